@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+import { createTextSchema } from '../../../http/fields.ts';
+
+export const FlowSchema = z
+  .enum(['none', 'spotting', 'light', 'medium', 'heavy'])
+  .meta({ id: 'Flow' });
+
+const RatingSchema = z.int().min(1).max(5);
+
+export const CycleDaySchema = z
+  .object({
+    /** Null when the member logged the day without answering for flow. */
+    flow: z.union([FlowSchema, z.null()]),
+    symptoms: z.array(createTextSchema(1, 40)).max(60),
+    mood: RatingSchema.nullable(),
+    energy: RatingSchema.nullable(),
+    note: createTextSchema(0, 2000),
+    /** Set on a period's first day to leave the cycle that it starts out of predictions. */
+    excludesCycle: z.boolean().optional(),
+  })
+  .meta({ id: 'CycleDay' });
+
+export const RecoveryCheckInSchema = z
+  .object({ sleepHours: z.number().min(0).max(24), soreness: RatingSchema })
+  .meta({ id: 'RecoveryCheckIn' });

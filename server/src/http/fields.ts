@@ -1,0 +1,29 @@
+import { z } from 'zod';
+
+/** PostgreSQL stores neither NUL nor an unpaired surrogate in `text` or `jsonb`. */
+const UNSTORABLE_CHARACTER = /[\0\p{Surrogate}]/u;
+
+export function createTextSchema(minLength: number, maxLength: number): z.ZodString {
+  return z
+    .string()
+    .min(minLength)
+    .max(maxLength)
+    .refine((text) => !UNSTORABLE_CHARACTER.test(text), {
+      message: 'must not contain NUL or an unpaired surrogate',
+    });
+}
+
+/** The id of a record, food or exercise. */
+export const IdSchema = z.string().regex(/^[\w:.-]{1,128}$/);
+
+/** A local calendar date, `YYYY-MM-DD`, from 1900 to 2199. */
+export const LocalDateSchema = z.iso.date().refine((date) => date >= '1900' && date < '2200', {
+  message: 'must be a date from 1900 to 2199',
+});
+
+export const InstantSchema = z.iso.datetime({ offset: true });
+
+export const TimeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+
+/** ISO weekday: 1 is Monday and 7 is Sunday. */
+export const WeekdaySchema = z.int().min(1).max(7);
