@@ -27,3 +27,19 @@ export const TimeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
 
 /** ISO weekday: 1 is Monday and 7 is Sunday. */
 export const WeekdaySchema = z.int().min(1).max(7);
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** An IANA time zone name, such as `Asia/Kolkata`. */
+export const TimeZoneSchema = z
+  .string()
+  .max(64)
+  .refine(isTimeZone, { message: 'must be an IANA time zone name' })
+  .meta({ example: 'Asia/Kolkata' });

@@ -1,0 +1,7 @@
+import type { Mailer } from '../src/mailer.ts';
+
+export const consoleMailer: Mailer = {
+  async send({ to, subject, text }) {
+    console.log(`Mail to ${to}: ${subject}\n${text}`);
+  },
+};

@@ -1,0 +1,4 @@
+import type { Seed } from './seed.ts';
+
+/** The catalogue seeds, in the order in which they run. */
+export const SEEDS: Seed[] = [];

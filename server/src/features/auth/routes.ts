@@ -1,0 +1,46 @@
+import { z } from 'zod';
+
+import { defineRoute } from '../../http/route.ts';
+import { getTokenHash } from './authenticator.ts';
+import { EmailSchema, SessionSchema, SignInCodeSchema } from './schemas.ts';
+import { createSession, deleteSession } from './sessions.ts';
+import { findOrCreateUser } from './users.ts';
+
+export const authRoutes = [
+  defineRoute({
+    operationId: 'sendSignInCode',
+    summary: 'Mail a six-digit sign-in code',
+    method: 'post',
+    path: '/auth/code',
+    access: 'public',
+    body: z.object({ email: EmailSchema }),
+    response: null,
+    problems: [429, 503],
+    handle: ({ body, request }, { signInCodes }) => signInCodes.send(body.email, request.ip ?? ''),
+  }),
+
+  defineRoute({
+    operationId: 'verifySignInCode',
+    summary: 'Exchange a sign-in code for a session, creating the account if it is new',
+    method: 'post',
+    path: '/auth/verify',
+    access: 'public',
+    body: z.object({ email: EmailSchema, code: SignInCodeSchema }),
+    response: SessionSchema,
+    problems: [429],
+    async handle({ body, request }, { database, getNow, signInCodes }) {
+      await signInCodes.verify(body.email, body.code, request.ip ?? '');
+      return createSession(database, await findOrCreateUser(database, body.email), getNow());
+    },
+  }),
+
+  defineRoute({
+    operationId: 'signOut',
+    summary: 'End the current session',
+    method: 'post',
+    path: '/auth/sign-out',
+    access: 'member',
+    response: null,
+    handle: ({ request }, { database }) => deleteSession(database, getTokenHash(request)),
+  }),
+];

@@ -1,0 +1,19 @@
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+
+import { createInstantColumn } from '../../db/columns.ts';
+import { createUserIdColumn } from '../auth/tables.ts';
+
+/** One row per store subscription or operator grant. The primary key binds it to one account. */
+export const entitlements = pgTable(
+  'entitlements',
+  {
+    userId: createUserIdColumn(),
+    source: text({ enum: ['app_store', 'google_play', 'operator'] }).notNull(),
+    /** The original transaction id, the purchase token or, for a grant, the user id. */
+    purchaseId: text().notNull(),
+    expiresAt: createInstantColumn().notNull(),
+    /** When the source stated `expiresAt`. An older statement never replaces a newer one. */
+    statedAt: createInstantColumn().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.source, table.purchaseId] }), index().on(table.userId)],
+);

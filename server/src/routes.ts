@@ -1,0 +1,7 @@
+import { accountRoutes } from './features/account/routes.ts';
+import { authRoutes } from './features/auth/routes.ts';
+import { healthRoutes } from './features/health/routes.ts';
+import { recordRoutes } from './features/records/routes.ts';
+import type { Route } from './http/route.ts';
+
+export const ROUTES: Route[] = [...recordRoutes, ...healthRoutes, ...authRoutes, ...accountRoutes];
