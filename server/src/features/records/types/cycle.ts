@@ -6,6 +6,14 @@ export const FlowSchema = z
   .enum(['none', 'spotting', 'light', 'medium', 'heavy'])
   .meta({ id: 'Flow' });
 
+const NoticeKindSchema = z.enum([
+  'missed_log',
+  'long_bleeding',
+  'no_period',
+  'irregular_cycles',
+  'unexpected_bleeding',
+]);
+
 const RatingSchema = z.int().min(1).max(5);
 
 export const CycleDaySchema = z
@@ -18,6 +26,8 @@ export const CycleDaySchema = z
     note: createTextSchema(0, 2000),
     /** Set on a period's first day to leave the cycle that it starts out of predictions. */
     excludesCycle: z.boolean().optional(),
+    /** The notices about this day, or the cycle that it starts, that the member has dismissed. */
+    dismissedNotices: z.array(NoticeKindSchema).max(5).optional(),
   })
   .meta({ id: 'CycleDay' });
 

@@ -1,0 +1,90 @@
+import { countDaysBetween, type LocalDate } from '@/domain/dates';
+
+import { listCycles, listIncludedCycles } from './periods';
+import { getPhase } from './phases';
+import {
+  estimateCycleLength,
+  isIrregular,
+  MAX_CYCLE_LENGTH,
+  predictNextPeriod,
+  RECENT_CYCLE_COUNT,
+} from './prediction';
+import { getMean } from './statistics';
+import type {
+  Cycle,
+  CycleAnalysis,
+  CycleDay,
+  CycleEntry,
+  CycleSettings,
+  CycleStatus,
+} from './types';
+
+/** Longer bleeding, such as after a birth, says nothing about the usual period. */
+export const MAX_USUAL_PERIOD_LENGTH = 14;
+
+function estimatePeriodLength(cycles: readonly Cycle[], fallback: number): number {
+  const lengths = cycles
+    .map(({ periodLength, isExcluded }) => (isExcluded ? null : periodLength))
+    .filter((length): length is number => length !== null && length <= MAX_USUAL_PERIOD_LENGTH)
+    .slice(-RECENT_CYCLE_COUNT);
+  return lengths.length > 0 ? Math.round(getMean(lengths)) : fallback;
+}
+
+/** After a pregnancy or similar break, the latest start is too old to predict from. */
+function predatesLifeStage(start: LocalDate, settings: CycleSettings, today: LocalDate): boolean {
+  const stageStart =
+    settings.lifeStageSince ?? (settings.lifeStage === 'postpartum' ? today : start);
+  return countDaysBetween(start, stageStart) > MAX_CYCLE_LENGTH;
+}
+
+function getStatus(
+  lastStart: LocalDate | undefined,
+  lengths: readonly number[],
+  settings: CycleSettings,
+  today: LocalDate,
+): CycleStatus {
+  if (settings.lifeStage === 'pregnant' || settings.lifeStage === 'no_periods') return 'paused';
+  if (!lastStart) return 'empty';
+  if (predatesLifeStage(lastStart, settings, today)) return 'waiting';
+  return isIrregular(lengths) ? 'irregular' : 'regular';
+}
+
+/** Derives cycles, the prediction and today's phase. Entries after `today` are ignored. */
+export function analyzeCycles(
+  entries: readonly CycleEntry[],
+  settings: CycleSettings,
+  today: LocalDate,
+): CycleAnalysis {
+  const pastEntries = entries.filter(({ date }) => date <= today);
+  const days = new Map<LocalDate, CycleDay>();
+  for (const { date, data } of pastEntries) days.set(date, data);
+
+  const cycles = listCycles(pastEntries, {
+    days,
+    today,
+    minPeriodLength: settings.periodLengthDays,
+  });
+  const lengths = listIncludedCycles(cycles).map(({ length }) => length);
+  const cycleLengthDays = estimateCycleLength(lengths, settings.cycleLengthDays);
+  const periodLengthDays = estimatePeriodLength(cycles, settings.periodLengthDays);
+  const lastStart = cycles.at(-1)?.start;
+  const status = getStatus(lastStart, lengths, settings, today);
+  const isPredicting = lastStart !== undefined && (status === 'regular' || status === 'irregular');
+
+  const analysis: CycleAnalysis = {
+    today,
+    status,
+    settings,
+    days,
+    cycles,
+    cycleLengthDays,
+    periodLengthDays,
+    hasOvulation: status === 'regular' && settings.lifeStage === 'natural',
+    prediction: isPredicting
+      ? predictNextPeriod({ lastStart, lengths, cycleLengthDays, periodLengthDays, today })
+      : null,
+    cycleDay: isPredicting ? countDaysBetween(lastStart, today) + 1 : null,
+    phase: null,
+  };
+  return { ...analysis, phase: getPhase(analysis, today) };
+}

@@ -1,0 +1,60 @@
+import type { Metric } from './patterns';
+import type { Segment } from './segments';
+import type { Flow, LifeStage, Phase } from './types';
+
+export const PHASE_LABELS: Record<Phase, string> = {
+  menstrual: 'Menstrual',
+  follicular: 'Follicular',
+  ovulatory: 'Ovulatory',
+  luteal: 'Luteal',
+};
+
+export const SEGMENT_LABELS: Record<Segment, string> = {
+  ...PHASE_LABELS,
+  menstrual: 'Period',
+  after_period: 'Days after',
+  between_periods: 'In between',
+  before_period: 'Days before',
+};
+
+export const METRIC_LABELS: Record<Metric, string> = {
+  energy: 'Energy',
+  mood: 'Mood',
+  effort: 'Effort',
+};
+
+export const FLOW_LABELS: Record<Flow, string> = {
+  none: 'None',
+  spotting: 'Spotting',
+  light: 'Light',
+  medium: 'Medium',
+  heavy: 'Heavy',
+};
+
+export const LIFE_STAGE_LABELS: Record<LifeStage, string> = {
+  natural: 'Natural cycle',
+  hormonal_contraception: 'Hormonal contraception',
+  pregnant: 'Pregnant',
+  postpartum: 'Postpartum or breastfeeding',
+  perimenopause: 'Perimenopause',
+  no_periods: 'No periods',
+};
+
+const LIFE_STAGE_DESCRIPTIONS: Record<LifeStage, string> = {
+  natural: 'Period, phase and fertile window estimates',
+  hormonal_contraception: 'Bleeding estimates, without ovulation',
+  pregnant: 'Estimates pause, gentle workouts, no calorie deficit',
+  postpartum: 'Period estimates once it returns, no calorie deficit',
+  perimenopause: 'Period estimates, without ovulation',
+  no_periods: 'No estimates; log how you feel',
+};
+
+export const LIFE_STAGE_OPTIONS = (Object.keys(LIFE_STAGE_LABELS) as LifeStage[]).map((value) => ({
+  value,
+  label: LIFE_STAGE_LABELS[value],
+  description: LIFE_STAGE_DESCRIPTIONS[value],
+}));
+
+export function formatDayCount(dayCount: number): string {
+  return dayCount === 1 ? '1 day' : `${dayCount} days`;
+}
