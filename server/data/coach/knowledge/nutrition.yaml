@@ -1,0 +1,338 @@
+- id: macros
+  topic: nutrition
+  questions:
+    - what are macros
+    - best macro split
+    - protein carb fat ratio
+    - do i need to count macros
+    - calories or macros which matters
+    - macros kya hote hai
+  answer: >-
+    Macros are protein, carbohydrate and fat, the three nutrients that supply energy. Protein and carbs give 4 kcal per gram and fat gives 9. Calories drive weight change, protein supports muscle, and the split between carbs and fat is largely preference. Landing within about 10% of your targets on most days is plenty accurate.
+
+- id: balanced-plate
+  topic: nutrition
+  questions:
+    - what does a balanced meal look like
+    - healthy thali
+    - how to eat healthy
+    - plate method
+    - simple diet for working women
+    - santulit khana kaisa ho
+  answer: >-
+    A balanced plate is about half vegetables, a quarter protein and a quarter grains, with a little fat. As a thali, that is sabzi and salad, a generous katori of dal or chana, and two rotis or a cup of rice. A tofu stir-fry with noodles works the same way. Add fruit daily, and aim for most meals, not all.
+
+- id: portions
+  topic: nutrition
+  questions:
+    - how to control portions
+    - portion size without weighing
+    - how big is a katori
+    - hand portion guide
+    - how many rotis should i eat
+    - kitni roti khani chahiye
+  answer: >-
+    For portions without scales, use your hand: a palm of protein, a fist or two of vegetables, a cupped hand or two of grains and a thumb of fat per meal. A standard katori holds about 150 ml. Two or three medium rotis suit many women. Serve onto a plate, eat slowly and have more if you are still hungry.
+
+- id: calorie-counting
+  topic: nutrition
+  questions:
+    - do i have to count calories
+    - how to track home cooked food
+    - weigh food raw or cooked
+    - how accurate is calorie counting
+    - lose weight without tracking
+    - ghar ke khane ki calories kaise gine
+  answer: >-
+    Calorie counting is an optional learning tool, and estimates are often out by 10 to 20%. For home cooking, pick the closest dish and pay most attention to oil. Match raw or cooked weights to the entry, as rice roughly triples when cooked. If tracking makes you anxious, stop and use the half-plate-of-vegetables method instead.
+
+- id: carbs
+  topic: nutrition
+  questions:
+    - are carbs bad
+    - should i cut carbs
+    - good carbs vs bad carbs
+    - do carbs make you fat
+    - how many carbs do women need
+    - carbs chhod du kya
+  answer: >-
+    Carbs are not fattening in themselves, and they are your main fuel for training. With equal calories and protein, low-carb and higher-carb diets give similar fat loss. Around 45 to 60% of your energy suits most women. Get most from whole grains, pulses, fruit and vegetables, such as roti, oats, rajma and bananas, and enjoy refined ones sometimes.
+
+- id: healthy-fats
+  topic: nutrition
+  questions:
+    - what are healthy fats
+    - how much fat do i need
+    - is a zero oil diet good
+    - good fat sources
+    - should i eat low fat
+    - fat khana zaruri hai kya
+  answer: >-
+    You need fat for hormones and for absorbing vitamins A, D, E and K, so aim for 20 to 35% of your calories. Favour nuts, seeds, avocado and oils such as mustard, groundnut or olive. Keep fried snacks and vanaspati occasional. Fat is energy-dense, at about 45 kcal per teaspoon of oil, so measuring helps more than cutting it out.
+
+- id: fibre
+  topic: nutrition
+  questions:
+    - how much fibre do i need
+    - high fibre foods
+    - fiber benefits
+    - is isabgol good daily
+    - how to eat more roughage
+    - fibre kisme hota hai
+  answer: >-
+    Aim for about 25 to 30 g of fibre a day for digestion, heart health and fullness. A cup of rajma gives around 11 g, a guava 5 g, a bowl of oats 4 g and a whole-wheat roti 3 g. Increase over a few weeks and drink more water, so that your gut has time to adjust.
+
+- id: snacks
+  topic: nutrition
+  questions:
+    - healthy snack ideas
+    - what to eat with evening tea
+    - office snacks
+    - low calorie munchies
+    - '4 pm hunger'
+    - shaam ko kya khau
+  answer: >-
+    A satisfying snack pairs protein or fibre with something you enjoy, at around 150 to 200 kcal. Try roasted chana, steamed sprouts chaat, dhokla, makhana with peanuts, hummus with carrots or an apple with peanut butter. Keep one in your bag for the 4 pm dip. Serving it in a bowl makes it easier to notice and enjoy.
+  variants:
+    - when: { diet: [veg, eggetarian, non_veg] }
+      text: >-
+        Curd with fruit or a glass of chaas works well too.
+
+- id: dinner
+  topic: nutrition
+  questions:
+    - healthy dinner ideas
+    - what to eat at night
+    - light dinner options
+    - quick weeknight meals
+    - is soup and salad enough for dinner
+    - raat ko kya khana chahiye
+  answer: >-
+    A good dinner has protein, vegetables and some carbs, so you do not go to bed hungry. Try moong khichdi with extra vegetables, tofu bhurji with two rotis, dosa with sambar, or a bean and vegetable pasta. Soup or salad alone is rarely enough, so add chickpeas and bread. Finishing 2 to 3 hours before bed helps digestion.
+  variants:
+    - when: { diet: [non_veg] }
+      text: >-
+        Fish curry with rice or grilled chicken also fits well.
+
+- id: meal-prep
+  topic: nutrition
+  questions:
+    - how to meal prep
+    - no time to cook
+    - healthy tiffin ideas
+    - office lunch box
+    - weekly meal planning
+    - tiffin me kya le jau
+  answer: >-
+    Meal prep works best when you prepare a few building blocks twice a week. Boil chana or rajma, make chilla batter, chop vegetables and cook one base masala. Then lunch is a ten-minute wrap, pulao or grain bowl. Cooked food keeps about three days in the fridge; cool rice quickly and use it within a day.
+
+- id: hunger
+  topic: nutrition
+  questions:
+    - why am i always hungry
+    - filling foods
+    - how to stay full longer
+    - hungry on a diet
+    - volume eating
+    - baar baar bhook lagti hai
+  answer: >-
+    Constant hunger usually means your meals are too small or low in protein and fibre, or you are short of sleep. Aim for 20 to 30 g of protein a meal, and add filling foods like dal, potatoes, oats, soup and fruit. Hunger is information, so eat a little more. See a doctor if it comes with unusual thirst or weight loss.
+
+- id: sugar-cravings
+  topic: nutrition
+  questions:
+    - how to stop sugar cravings
+    - sweet tooth after meals
+    - craving junk food
+    - am i addicted to sugar
+    - i always want dessert
+    - meetha khane ki craving kaise roke
+  answer: >-
+    Sugar cravings are strongest when you are under-fed, tired or banning sweets altogether. Eat regular meals with protein, and plan a small portion of something you love, like two squares of chocolate or one peda, without guilt. For habit cravings, try fruit, saunf or a ten-minute walk first. They often pass, and it is fine when they do not.
+
+- id: emotional-eating
+  topic: nutrition
+  questions:
+    - how to stop stress eating
+    - i eat when bored
+    - emotional eating
+    - mindful eating tips
+    - late night snacking habit
+    - tension me zyada khati hu
+  answer: >-
+    Eating for comfort when stressed or bored is human, and shame only feeds the cycle. Pause and ask whether you need food, rest or company. Regular meals help, as does a five-minute alternative like a walk or a call. If you do eat, sit down and enjoy it. If eating often feels out of control, a doctor or therapist can help.
+
+- id: overeating
+  topic: nutrition
+  questions:
+    - i overate yesterday what now
+    - went over my calories
+    - are cheat days ok
+    - cheat meal
+    - ate too much at a party
+    - aaj zyada kha liya ab kya karu
+  answer: >-
+    One big meal or day over your calories changes very little, and there is nothing to make up for. Eat your next meal as normal, drink some water and move as you usually would. Any jump on the scale is mostly water and settles in 2 to 3 days. Including favourite foods through the week works better than cheat days.
+
+- id: workout-food-before
+  topic: nutrition
+  questions:
+    - what to eat before a workout
+    - pre workout snack
+    - how long after eating can i exercise
+    - food before morning gym
+    - banana before exercise
+    - gym se pehle kya khaye
+  answer: >-
+    Before a workout, have easy carbs 30 to 60 minutes ahead, such as a banana, a few dates, toast or a small bowl of poha. After a full meal, wait 2 to 3 hours before hard training. Keep fried, very spicy and high-fibre food for later, and drink a glass of water. A gentle walk needs no special fuel.
+
+- id: workout-food-after
+  topic: nutrition
+  questions:
+    - what to eat after a workout
+    - post workout meal
+    - recovery food after gym
+    - do i need a shake after training
+    - hungry after exercise
+    - gym ke baad kya khaye
+  answer: >-
+    After a workout, eat a normal meal with about 20 to 30 g of protein and some carbs within a couple of hours. Rajma with rice, tofu bhurji with roti, or a soya milk and banana smoothie all work. Drink a glass or two of water as well. A shake is only a convenience, and eating does not undo your session.
+  variants:
+    - when: { diet: [non_veg] }
+      text: >-
+        Chicken or fish with rice is another good choice.
+    - when: { diet: [eggetarian] }
+      text: >-
+        Eggs on toast with curd is a quick option.
+
+- id: exercise-calories
+  topic: nutrition
+  questions:
+    - should i eat back exercise calories
+    - are smartwatch calories accurate
+    - how many calories does a workout burn
+    - eat less on rest days
+    - diet or exercise which matters more
+    - workout se kitni calorie jalti hai
+  answer: >-
+    Exercise calorie figures are rough, and watches can be out by 30% or more. A half-hour workout typically uses 120 to 300 kcal. Your Ritu target already includes your usual activity, so keep eating about the same on training and rest days, with an extra snack after unusually long sessions. Food never has to be earned.
+
+- id: bloating
+  topic: nutrition
+  questions:
+    - why am i bloated
+    - how to reduce gas
+    - bloating after meals
+    - dal and rajma give me gas
+    - stomach feels puffy
+    - pet me gas banti hai
+  answer: >-
+    Bloating usually comes from gas, constipation, eating quickly or a sudden rise in fibre. Eat slowly, limit fizzy drinks and walk for ten minutes after meals. Soak pulses overnight and cook them well; moong is the gentlest. See a doctor if you are bloated most days for three weeks, or have weight loss, pain or get full very quickly.
+
+- id: constipation
+  topic: nutrition
+  questions:
+    - what helps constipation
+    - not able to pass motion
+    - hard stools
+    - constipated on high protein diet
+    - foods for regular bowels
+    - kabz ke liye kya kare
+  answer: >-
+    Constipation usually improves with more fibre, fluid and movement. Try two kiwis, a guava, a few prunes or a spoon of ground flaxseed daily, with about two litres of fluid and a walk. Raising your feet on a stool in the toilet helps. See a doctor if it lasts over two weeks or comes with blood, pain or weight loss.
+
+- id: acidity
+  topic: nutrition
+  questions:
+    - how to avoid acidity
+    - acid reflux diet
+    - heartburn after meals
+    - reflux during workouts
+    - foods that trigger gerd
+    - acidity me kya khaye
+  answer: >-
+    Acidity often eases with smaller meals and finishing dinner three hours before lying down. Common triggers are fried or very spicy food, strong tea, coffee and alcohol. Leave two hours between a meal and hard exercise. See a doctor if it happens most weeks or swallowing is difficult, and treat chest pressure or breathlessness as an emergency.
+
+- id: eating-out
+  topic: nutrition
+  questions:
+    - what to order at a restaurant
+    - healthy eating out
+    - swiggy zomato healthy options
+    - fast food choices
+    - dining out on a diet
+    - bahar khane me kya order karu
+  answer: >-
+    When eating out, choose a protein and a vegetable dish, then add whatever you most fancy. Tandoori dishes, chana, dal, idli with sambar, stir-fries and burrito bowls are lighter than creamy or deep-fried options. Ask for sauces on the side and share dessert. Eat normally beforehand, and log a rough estimate; one meal does not decide your week.
+
+- id: festivals
+  topic: nutrition
+  questions:
+    - how to eat during diwali
+    - wedding season diet
+    - festival sweets
+    - managing mithai
+    - holiday eating tips
+    - tyohar me diet kaise kare
+  answer: >-
+    Festivals and weddings are meant to be enjoyed, and holding steady through them is a success. Eat regular meals so you do not arrive ravenous, pick the 1 or 2 sweets you really love, and fill the rest of your plate with protein and vegetables. Dancing and family walks count as movement. Afterwards, simply return to your routine, with no detox.
+
+- id: family-meals
+  topic: nutrition
+  questions:
+    - how to eat healthy with family food
+    - hostel mess diet
+    - mother in law cooks oily food
+    - cant cook separately
+    - relatives force me to eat
+    - ghar ka khana khakar diet kaise kare
+  answer: >-
+    You can eat well from family or mess meals without cooking separately. Change the proportions: more dal, sabzi and salad, and rice or roti to your appetite. Keep add-ons handy, such as roasted chana, steamed sprouts, peanuts or fruit. When someone presses you to take more, a warm compliment and a small spoonful usually satisfy everyone.
+
+- id: travel
+  topic: nutrition
+  questions:
+    - how to stay fit while travelling
+    - hotel room workout
+    - healthy travel food
+    - eating on a train journey
+    - exercise on holiday
+    - safar me kya khaye
+  answer: >-
+    While travelling, aim to keep a little going instead of your full routine. Walk to explore, and do 10 minutes of squats, push-ups and planks every other day if you like. Pack nuts, fruit, thepla or roasted chana, and drink safe water. A week or two away costs very little fitness, so enjoy the local food.
+
+- id: food-labels
+  topic: nutrition
+  questions:
+    - how to read nutrition labels
+    - are digestive biscuits healthy
+    - ultra processed food
+    - are protein bars good
+    - is packaged diet food ok
+    - packet ka label kaise padhe
+  answer: >-
+    On a food label, compare products per 100 g and check the real serving size. Over 22.5 g of sugar, 5 g of saturated fat or 1.5 g of salt per 100 g is high. Ingredients are listed by weight, so multigrain biscuits may still be mostly maida. Packaged foods can fit, with simple home-style meals as your base.
+
+- id: going-vegan
+  topic: nutrition
+  questions:
+    - how to go vegan healthily
+    - what do vegans lack
+    - plant based diet nutrients
+    - is a vegetarian diet enough for fitness
+    - dairy free diet
+    - vegan diet kaise shuru kare
+  answer: >-
+    A well-planned vegan or vegetarian diet can support any fitness goal. Eat pulses or soya at most meals, use calcium-fortified plant milk and iodised salt, and add a spoon of flax or chia daily. Vitamin B12 must come from supplements or fortified foods if you eat no animal products. Ask a doctor about checking iron, B12 and vitamin D.
+
+- id: jain-diet
+  topic: nutrition
+  questions:
+    - jain diet protein
+    - no onion no garlic healthy meals
+    - sattvic diet for fitness
+    - jain food for gym
+    - eating before sunset and training
+    - jain khane me protein kaise le
+  answer: >-
+    A Jain or sattvic diet can meet your protein needs through dals, chana, tofu, soya, peanuts and dairy if you take it. Moong chilla, dal dhokli and rajma without onion or garlic all work; aim for about 20 g a meal. If you finish eating by sunset, train earlier so a meal follows. Keep an eye on B12 and iron.
