@@ -1,7 +1,16 @@
 import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { exerciseRoutes } from './features/exercises/routes.ts';
+import { foodRoutes } from './features/foods/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
 import { recordRoutes } from './features/records/routes.ts';
 import type { Route } from './http/route.ts';
 
-export const ROUTES: Route[] = [...recordRoutes, ...healthRoutes, ...authRoutes, ...accountRoutes];
+export const ROUTES: Route[] = [
+  ...recordRoutes,
+  ...healthRoutes,
+  ...authRoutes,
+  ...accountRoutes,
+  ...foodRoutes,
+  ...exerciseRoutes,
+];

@@ -1,4 +1,4 @@
-import { bigint, integer, pgTable, text, varchar } from 'drizzle-orm/pg-core';
+import { bigint, integer, jsonb, pgTable, primaryKey, text, varchar } from 'drizzle-orm/pg-core';
 
 export const appliedSeeds = pgTable('applied_seeds', {
   name: text().primaryKey(),
@@ -11,3 +11,14 @@ export const rateLimits = pgTable('rate_limits', {
   points: integer().notNull().default(0),
   expire: bigint({ mode: 'number' }),
 });
+
+/** Each catalogue row as the seed last supplied it; a difference from the live row is an edit. */
+export const seededRows = pgTable(
+  'seeded_rows',
+  {
+    tableName: text().notNull(),
+    id: text().notNull(),
+    content: jsonb().$type<Record<string, unknown>>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tableName, table.id] })],
+);

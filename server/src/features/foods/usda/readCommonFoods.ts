@@ -3,9 +3,10 @@ import { readFileSync } from 'node:fs';
 import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
+import { resolveServerPath } from '../../../paths.ts';
 import { DietTagSchema, FoodNameSchema, ServingUnitSchema } from '../schemas.ts';
 
-const COMMON_FOODS_FILE = new URL('../../../../data/foods/usdaCommonFoods.txt', import.meta.url);
+const COMMON_FOODS_FILE = resolveServerPath('data/foods/usdaCommonFoods.txt');
 
 const ListSchema = z.string().transform((text) => text.split(/\s*;\s*/).filter(Boolean));
 

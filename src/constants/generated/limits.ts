@@ -1,0 +1,23 @@
+// Generated from server/openapi.json by `npm run generate:api`. Do not edit.
+export const FIELD_LIMITS = {
+  Profile: {"birthYear":{"min":1900,"max":2199},"heightCm":{"min":100,"max":250},"weightKg":{"min":25,"max":350},"targetWeightKg":{"min":25,"max":350},"kcalTarget":{"min":1200,"max":8000},"proteinG":{"min":0,"max":600},"carbG":{"min":0,"max":2000},"fatG":{"min":0,"max":600},"waterTargetMl":{"min":500,"max":6000},"cycleLengthDays":{"min":21,"max":45},"periodLengthDays":{"min":1,"max":14},"customTargets":{"min":0,"max":3},"equipment":{"min":0,"max":40}},
+  CustomFood: {"name":{"min":1,"max":200},"servingUnits":{"min":0,"max":20}},
+  Per100g: {"kcal":{"min":0,"max":950},"protein":{"min":0,"max":100},"carb":{"min":0,"max":100},"fat":{"min":0,"max":100},"fibre":{"min":0,"max":3000},"ironMg":{"min":0,"max":10000},"calciumMg":{"min":0,"max":500000}},
+  ServingUnit: {"label":{"min":1,"max":100},"grams":{"min":0,"max":3000}},
+  SavedMeal: {"name":{"min":1,"max":60},"items":{"min":1,"max":50}},
+  FoodPortion: {"name":{"min":1,"max":200},"grams":{"min":1,"max":3000},"kcal":{"min":0,"max":30000},"protein":{"min":0,"max":3000},"carb":{"min":0,"max":3000},"fat":{"min":0,"max":3000},"fibre":{"min":0,"max":3000},"ironMg":{"min":0,"max":10000},"calciumMg":{"min":0,"max":500000}},
+  Habit: {"name":{"min":1,"max":60}},
+  Reminder: {"days":{"min":0,"max":7}},
+  WorkoutPlan: {"weeks":{"min":1,"max":12}},
+  WaterLog: {"ml":{"min":1,"max":5000}},
+  FoodLog: {"name":{"min":1,"max":200},"grams":{"min":1,"max":3000},"kcal":{"min":0,"max":30000},"protein":{"min":0,"max":3000},"carb":{"min":0,"max":3000},"fat":{"min":0,"max":3000},"fibre":{"min":0,"max":3000},"ironMg":{"min":0,"max":10000},"calciumMg":{"min":0,"max":500000}},
+  CycleDay: {"symptoms":{"min":0,"max":60},"mood":{"min":1,"max":5},"energy":{"min":1,"max":5},"note":{"min":0,"max":2000},"dismissedNotices":{"min":0,"max":5}},
+  WeightEntry: {"kg":{"min":25,"max":350}},
+  RecoveryCheckIn: {"sleepHours":{"min":0,"max":24},"soreness":{"min":1,"max":5}},
+  PlanDay: {"title":{"min":1,"max":60},"items":{"min":0,"max":40}},
+  PlanItem: {"sets":{"min":1,"max":6},"reps":{"min":1,"max":200},"seconds":{"min":1,"max":7200},"restSec":{"min":0,"max":600}},
+  WorkoutSession: {"effort":{"min":1,"max":10},"kcalEstimate":{"min":0,"max":20000},"completedItems":{"min":0,"max":100}},
+  ChatMessage: {"text":{"min":1,"max":8000}},
+  Food: {"name":{"min":1,"max":200}},
+  Exercise: {"met":{"min":1,"max":16},"tier":{"min":1,"max":3}},
+};
