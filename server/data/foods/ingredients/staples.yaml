@@ -47,7 +47,7 @@
   servings: { glass: 250, cup: 150 }
   popularity: 2
 
-- name: Full cream milk
+- name: 'Milk, 6% fat'
   source: 'USDA 01108 buffalo milk and 01211 whole milk, blended to 6% fat.'
   ingredients: { buffalo-milk: 75, whole-milk: 25 }
   cookedGrams: 100
@@ -60,7 +60,7 @@
   cookedGrams: 100
   servings: { small katori: 100, tablespoon: 20 }
   popularity: 2
-  aliases: [chakka, strained curd]
+  aliases: [strained curd]
 
 - name: Malai
   source: 'Proxy: USDA 01052 light whipping cream.'
@@ -118,7 +118,7 @@
   ingredients: { millet: 94 }
   cookedGrams: 100
   unknownNutrients: [ironMg, calciumMg]
-  servings: { katori: 130, tablespoon: 12 }
+  servings: { serving: 40, tablespoon: 12 }
   popularity: 3
   aliases: [barnyard millet, bhagar, varai, समा के चावल]
 
@@ -178,7 +178,7 @@
   ingredients: { moth-beans: 96 }
   cookedGrams: 100
   unknownNutrients: [ironMg, calciumMg]
-  servings: { katori: 130, tablespoon: 12 }
+  servings: { serving: 30, tablespoon: 12 }
   popularity: 3
   aliases: [kulthi, kollu, कुलथी]
 
@@ -216,7 +216,7 @@
   unknownNutrients: [fibre, ironMg, calciumMg]
   servings: { katori: 100 }
   popularity: 3
-  aliases: [kathal, green jackfruit, कटहल]
+  aliases: [kacha kathal, green jackfruit]
 
 - name: Raw mango
   source: 'Proxy: USDA 09176 ripe mango at 85% of its solids.'

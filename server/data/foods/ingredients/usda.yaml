@@ -70,9 +70,11 @@ vegan:
   dried-figs: '09094' # Figs, dried, uncooked
   dried-peas: '16085' # Peas, green, split, mature seeds, raw
   drumstick: '11620' # Drumstick pods, raw
+  drumstick-leaves: '11222' # Drumstick leaves, raw
   dry-coconut: '12108' # Nuts, coconut meat, dried (desiccated), not sweetened
   espresso: '14210' # Beverages, coffee, brewed, espresso, restaurant-prepared
   fennel: '02018' # Spices, fennel seed
+  fenugreek-seed: '02019' # Spices, fenugreek seed
   flaxseed: '12220' # Seeds, flaxseed
   french-bread: '18029' # Bread, french or vienna (includes sourdough)
   garlic: '11215' # Garlic, raw
@@ -109,7 +111,6 @@ vegan:
   moong-sprouts: '11043' # Mung beans, mature seeds, sprouted, raw
   moth-beans: '16078' # Mothbeans, mature seeds, raw
   mushroom: '11260' # Mushrooms, white, raw
-  mustard: '02046' # Mustard, prepared, yellow
   mustard-greens: '11270' # Mustard greens, raw
   mustard-oil: '04583' # Oil, mustard
   mustard-seed: '02024' # Spices, mustard seed, ground
@@ -136,12 +137,10 @@ vegan:
   pita: '18413' # Bread, pita, white, unenriched
   plantain: '09277' # Plantains, raw
   pomegranate: '09286' # Pomegranates, raw
-  popcorn: '19034' # Snacks, popcorn, air-popped
   poppy-seeds: '02033' # Spices, poppy seed
   potato: '11352' # Potatoes, flesh and skin, raw
   puff-pastry: '18337' # Puff pastry, frozen, ready-to-bake
   pumpkin: '11422' # Pumpkin, raw
-  pumpkin-seeds: '12014' # Seeds, pumpkin and squash seed kernels, dried
   quinoa: '20035' # Quinoa, uncooked
   radish: '11429' # Radishes, raw
   raisins: '09298' # Raisins, seedless
@@ -195,7 +194,6 @@ vegan:
   zucchini: '11477' # Squash, summer, zucchini, includes skin, raw
 
 veg:
-  biscuit: '18173' # Cookies, graham crackers, plain or honey (includes cinnamon)
   buffalo-milk: '01108' # Milk, indian buffalo, fluid
   butter: '01145' # Butter, without salt
   cheddar: '01009' # Cheese, cheddar
@@ -256,11 +254,11 @@ non_veg:
   lamb: '17011' # Lamb, domestic, leg, whole (shank and sirloin), separable lean and fat, trimmed to 1/4" fat, choice, raw
   lamb-mince: '17224' # Lamb, ground, raw
   mackerel: '15046' # Fish, mackerel, Atlantic, raw
-  pepperoni: '07057' # Pepperoni, beef and pork, sliced
   pomfret: '15068' # Fish, pompano, florida, raw
   pork: '10080' # Pork, fresh, shoulder, (Boston butt), blade (steaks), separable lean and fat, raw
   prawns: '15149' # Crustaceans, shrimp, mixed species, raw (may have been previously frozen)
   salmon: '15236' # Fish, salmon, Atlantic, farmed, raw
   shad: '15094' # Fish, shad, american, raw
+  squid: '15175' # Mollusks, squid, mixed species, raw
   tuna: '15121' # Fish, tuna, light, canned in water, drained solids
   white-fish: '15261' # Fish, tilapia, raw

@@ -255,7 +255,7 @@
   cookedGrams: 150
   servings: { kulcha: 150 }
   popularity: 2
-  aliases: [aloo kulcha, stuffed kulcha, अमृतसरी कुलचा]
+  aliases: [aloo kulcha, अमृतसरी कुलचा]
 
 - name: Paneer kulcha
   ingredients: { maida: 55, curd: 10, paneer: 35, butter: 7 }
@@ -365,3 +365,56 @@
   servings: { pav: 40 }
   popularity: 1
   aliases: [ladi pav, pao, पाव]
+
+- name: Dal puri
+  ingredients: { atta: 24, chana: 10, spice-mix: 0.5 }
+  absorbedFat: { oil: 7 }
+  cookedGrams: 52
+  servings: { puri: 52 }
+  popularity: 3
+  aliases: [दाल पूरी]
+
+- name: Ajwain paratha
+  ingredients: { atta: 40, cumin: 1, ghee: 7 }
+  cookedGrams: 60
+  servings: { paratha: 60 }
+  popularity: 3
+  aliases: [namak paratha]
+
+- name: Beetroot paratha
+  ingredients: { atta: 42, beetroot: 30, oil: 6 }
+  cookedGrams: 82
+  servings: { paratha: 82 }
+  popularity: 3
+
+- name: Butter tandoori roti
+  ingredients: { tandoori-roti: 60, butter: 5 }
+  cookedGrams: 65
+  servings: { roti: 65 }
+  popularity: 2
+
+- name: Khoba roti
+  ingredients: { atta: 55, ghee: 10 }
+  cookedGrams: 85
+  servings: { roti: 85 }
+  popularity: 3
+
+- name: Bakarkhani
+  ingredients: { maida: 38, ghee: 12, whole-milk: 15, sugar: 4 }
+  cookedGrams: 60
+  servings: { piece: 60 }
+  popularity: 3
+
+- name: Girda
+  ingredients: { maida: 50, curd: 6, ghee: 2 }
+  cookedGrams: 75
+  servings: { piece: 75 }
+  popularity: 3
+  aliases: [Kashmiri roti]
+
+- name: Mangalore buns
+  ingredients: { maida: 30, banana: 16, curd: 6, sugar: 4 }
+  absorbedFat: { oil: 7 }
+  cookedGrams: 60
+  servings: { piece: 60 }
+  popularity: 3

@@ -113,14 +113,13 @@
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 1
-  aliases: [chole, chhole, chickpea curry, छोले, चना मसाला]
+  aliases: [Amritsari chole, chole, chhole, chickpea curry, छोले, चना मसाला]
 
 - name: Pindi chole
   ingredients: { chana: 48, onion-tomato-masala: 25, ghee: 6, spice-mix: 3 }
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 3
-  aliases: [Amritsari chole]
 
 - name: Kala chana curry
   ingredients: { chana: 35, onion-tomato-masala: 42 }
@@ -288,3 +287,37 @@
   servings: { katori: 150, bowl: 250 }
   popularity: 3
   aliases: [madra]
+
+- name: Boiled dal without tadka
+  ingredients: { toor-dal: 32, turmeric: 0.5 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 2
+  aliases: [oil-free dal]
+
+- name: Dal ka pani
+  ingredients: { moong: 10 }
+  cookedGrams: 200
+  servings: { bowl: 200, cup: 150 }
+  popularity: 3
+  aliases: [moong dal water]
+
+- name: Moringa dal
+  ingredients: { toor-dal: 28, drumstick-leaves: 20, onion: 12, oil-tempering: 4 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+  aliases: [drumstick leaves dal]
+
+- name: Mango dal
+  ingredients: { toor-dal: 28, raw-mango: 30, oil-tempering: 5 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+  aliases: [aam dal, mamidikaya pappu]
+
+- name: Dalitoy
+  ingredients: { toor-dal: 28, chilli: 3, coconut-oil: 3 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3

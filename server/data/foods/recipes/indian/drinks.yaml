@@ -46,7 +46,7 @@
   cookedGrams: 150
   servings: { cup: 150, mug: 250 }
   popularity: 2
-  aliases: [lebu cha, sulaimani]
+  aliases: [lebu cha]
 
 - name: Kahwa
   ingredients: { green-tea: 140, honey: 6, almonds: 3 }

@@ -118,7 +118,6 @@
   cookedGrams: 150
   servings: { katori: 150, small katori: 100 }
   popularity: 3
-  aliases: [labra]
 
 - name: Dhokar dalna
   ingredients: { chana: 28, potato: 20, onion-tomato-masala: 30 }
@@ -146,7 +145,6 @@
   cookedGrams: 52
   servings: { piece: 52 }
   popularity: 3
-  aliases: [dal puri]
 
 - name: Mughlai paratha
   ingredients: { maida: 55, egg: 50, chicken-keema: 35, onion: 15 }
@@ -249,4 +247,23 @@
   ingredients: { medu-vada: 70, curd: 80, dum-aloo: 60, ghugni: 40 }
   cookedGrams: 250
   servings: { plate: 250 }
+  popularity: 3
+
+- name: Labra
+  ingredients:
+    { pumpkin: 45, sweet-potato: 30, brinjal: 30, radish: 25, cabbage: 25, mustard-oil: 6 }
+  cookedGrams: 150
+  servings: { katori: 150, small katori: 100 }
+  popularity: 3
+
+- name: Jhinge posto
+  ingredients: { ridge-gourd: 175, poppy-seeds: 13, mustard-oil: 6 }
+  cookedGrams: 150
+  servings: { katori: 150, small katori: 100 }
+  popularity: 3
+
+- name: Muri ghonto
+  ingredients: { carp: 45, rice: 22, potato: 20, mustard-oil: 7, spice-mix: 2 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
   popularity: 3

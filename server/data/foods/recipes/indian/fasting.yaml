@@ -62,7 +62,6 @@
   cookedGrams: 16
   servings: { laddu: 16 }
   popularity: 3
-  aliases: [rajgira chikki]
 
 - name: Samak khichdi
   ingredients: { samak: 48, potato: 35, peanuts: 7, ghee: 7 }

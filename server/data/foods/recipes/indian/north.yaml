@@ -74,7 +74,6 @@
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 3
-  aliases: [paneer pasanda]
 
 - name: Methi malai matar
   ingredients: { methi-leaves: 25, peas: 45, korma-gravy: 60, cream: 15 }
@@ -116,14 +115,13 @@
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 2
-  aliases: [veg kadai, veg jalfrezi]
+  aliases: [veg kadai]
 
 - name: Veg makhanwala
   ingredients: { mixed-vegetables: 70, makhani-gravy: 85 }
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 3
-  aliases: [veg handi]
 
 - name: Soya chaap masala
   ingredients: { soy-flour: 16, maida: 14, makhani-gravy: 40, onion-tomato-masala: 35, oil: 3 }
@@ -242,7 +240,7 @@
   cookedGrams: 150
   servings: { plate: 150, piece: 25 }
   popularity: 2
-  aliases: [chicken malai tikka, reshmi kabab, Afghani chicken]
+  aliases: [chicken malai tikka]
 
 - name: Chicken seekh kabab
   ingredients: { chicken-mince: 62, onion: 8, spice-mix: 1, oil: 1.5 }
@@ -306,7 +304,7 @@
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 3
-  aliases: [nalli nihari, निहारी]
+  aliases: [निहारी]
 
 - name: Haleem
   ingredients: { mutton: 70, bulgur: 25, chana: 8, masoor: 8, onion: 20, ghee: 14 }
@@ -429,7 +427,7 @@
   cookedGrams: 300
   servings: { plate: 300 }
   popularity: 2
-  aliases: [dal bafla, दाल बाटी]
+  aliases: [दाल बाटी]
 
 - name: Kafuli
   ingredients: { spinach: 130, methi-leaves: 25, rice-flour: 5, curd: 15, mustard-oil: 5 }
@@ -455,3 +453,96 @@
   servings: { katori: 150, bowl: 250 }
   popularity: 3
   aliases: [निमोना]
+
+- name: Afghani chicken
+  ingredients: { chicken-thigh: 160, cream: 15, curd: 20, cashews: 7, butter: 4 }
+  cookedGrams: 150
+  servings: { plate: 150 }
+  popularity: 3
+
+- name: Chicken reshmi kabab
+  ingredients: { chicken-mince: 52, cream: 5, cashews: 3, butter: 1 }
+  cookedGrams: 46
+  servings: { piece: 46 }
+  popularity: 3
+  aliases: [reshmi kebab]
+
+- name: Chicken handi
+  ingredients: { chicken: 85, onion-tomato-masala: 40, korma-gravy: 30 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Paneer pasanda
+  ingredients: { paneer: 55, cashews: 4, cornflour: 3, korma-gravy: 42, makhani-gravy: 35 }
+  absorbedFat: { oil: 3 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Paneer jalfrezi
+  ingredients: { paneer: 55, capsicum: 35, carrot: 15, onion-tomato-masala: 42 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Veg jalfrezi
+  ingredients: { mixed-vegetables: 80, capsicum: 35, onion-tomato-masala: 42, oil: 3 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Veg kofta
+  ingredients:
+    { mixed-vegetables: 35, boiled-potato: 25, besan: 8, onion-tomato-masala: 45, cream: 5 }
+  absorbedFat: { oil: 6 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 2
+  aliases: [vegetable kofta]
+
+- name: Veg seekh kabab
+  ingredients: { mixed-vegetables: 22, boiled-potato: 20, besan: 6, oil: 3 }
+  cookedGrams: 46
+  servings: { piece: 46 }
+  popularity: 3
+
+- name: Soya kabab
+  ingredients: { soya-chunks: 9, boiled-potato: 14, onion: 5, oil: 3 }
+  cookedGrams: 45
+  servings: { piece: 45 }
+  popularity: 3
+  aliases: [soya cutlet, soya tikki]
+
+- name: Tandoori soya chaap
+  ingredients: { soy-flour: 26, maida: 22, hung-curd: 20, spice-mix: 3, butter: 7 }
+  cookedGrams: 150
+  servings: { plate: 150 }
+  popularity: 3
+
+- name: Palak tofu
+  ingredients: { spinach: 95, tofu: 55, onion-tomato-masala: 25 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Mutton kofta
+  ingredients: { mutton: 80, besan: 5, onion-tomato-masala: 48, oil: 3 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+  aliases: [meatball curry]
+
+- name: Paya
+  ingredients: { mutton: 55, onion-tomato-masala: 25, ghee: 5 }
+  cookedGrams: 250
+  servings: { bowl: 250, katori: 150 }
+  popularity: 3
+  aliases: [trotter soup]
+
+- name: Dal bafla
+  ingredients: { plain-dal: 180, atta: 70, maize-flour: 12, ghee: 20 }
+  cookedGrams: 330
+  servings: { plate: 330 }
+  popularity: 3
+  aliases: [दाल बाफला]

@@ -1,19 +1,5 @@
 # Rice dishes, biryanis and khichdis.
 
-- name: Steamed rice
-  ingredients: { rice: 53 }
-  cookedGrams: 150
-  servings: { katori: 150, plate: 250, cup: 160 }
-  popularity: 1
-  aliases: [chawal, plain rice, bhaat, sadam, annam, चावल]
-
-- name: Basmati rice
-  ingredients: { rice: 52 }
-  cookedGrams: 150
-  servings: { katori: 150, plate: 250, cup: 160 }
-  popularity: 1
-  aliases: [बासमती चावल]
-
 - name: Matta rice
   ingredients: { raw-brown-rice: 48 }
   cookedGrams: 150
@@ -67,7 +53,6 @@
   cookedGrams: 250
   servings: { plate: 250, katori: 150 }
   popularity: 3
-  aliases: [soya biryani]
 
 - name: Tawa pulao
   ingredients: { boiled-white-rice: 170, mixed-vegetables: 40, onion-tomato-masala: 35, butter: 8 }
@@ -116,12 +101,12 @@
 - name: Chicken biryani
   ingredients:
     {
-      rice: 70,
-      chicken: 105,
+      rice: 66,
+      chicken: 100,
       onion: 35,
       curd: 25,
-      ghee: 6,
-      oil: 10,
+      ghee: 5,
+      oil: 9,
       ginger-garlic-paste: 5,
       spice-mix: 3,
     }
@@ -301,28 +286,28 @@
   aliases: [मसाले भात]
 
 - name: Dal chawal
-  ingredients: { steamed-rice: 180, plain-dal: 170 }
+  ingredients: { boiled-white-rice: 180, plain-dal: 170 }
   cookedGrams: 350
   servings: { plate: 350, katori: 150 }
   popularity: 1
   aliases: [dal rice, dal bhat, varan bhaat, दाल चावल]
 
 - name: Rajma chawal
-  ingredients: { steamed-rice: 180, rajma-masala: 170 }
+  ingredients: { boiled-white-rice: 180, rajma-masala: 170 }
   cookedGrams: 350
   servings: { plate: 350, katori: 150 }
   popularity: 1
   aliases: [rajma rice, राजमा चावल]
 
 - name: Chole chawal
-  ingredients: { steamed-rice: 180, chana-masala: 170 }
+  ingredients: { boiled-white-rice: 180, chana-masala: 170 }
   cookedGrams: 350
   servings: { plate: 350, katori: 150 }
   popularity: 2
   aliases: [chole rice, छोले चावल]
 
 - name: Kadhi chawal
-  ingredients: { steamed-rice: 180, kadhi-pakora: 170 }
+  ingredients: { boiled-white-rice: 180, kadhi-pakora: 170 }
   cookedGrams: 350
   servings: { plate: 350, katori: 150 }
   popularity: 2
@@ -360,7 +345,7 @@
   ingredients:
     {
       roti: 80,
-      steamed-rice: 150,
+      boiled-white-rice: 150,
       dal-tadka: 150,
       mixed-vegetable-sabzi: 100,
       curd: 80,
@@ -373,8 +358,73 @@
 
 - name: South Indian meals
   ingredients:
-    { steamed-rice: 280, sambar: 130, rasam: 100, beans-poriyal: 80, curd: 80, fried-papad: 12 }
+    {
+      boiled-white-rice: 280,
+      sambar: 130,
+      rasam: 100,
+      beans-poriyal: 80,
+      curd: 80,
+      fried-papad: 12,
+    }
   cookedGrams: 682
   servings: { thali: 682 }
   popularity: 2
   aliases: [South Indian thali]
+
+- name: Soya biryani
+  ingredients: { rice: 66, soya-chunks: 22, onion: 35, curd: 25, oil: 13, spice-mix: 3 }
+  cookedGrams: 300
+  servings: { plate: 300, katori: 150 }
+  popularity: 3
+
+- name: Mushroom biryani
+  ingredients: { rice: 72, mushroom: 90, onion: 35, curd: 20, oil: 14, spice-mix: 3 }
+  cookedGrams: 300
+  servings: { plate: 300, katori: 150 }
+  popularity: 3
+
+- name: Palak rice
+  ingredients: { boiled-white-rice: 200, spinach: 60, onion: 15, oil-tempering: 9 }
+  cookedGrams: 250
+  servings: { plate: 250, katori: 150 }
+  popularity: 3
+  aliases: [spinach rice]
+
+- name: Pudina rice
+  ingredients: { boiled-white-rice: 215, mint: 15, onion: 20, oil-tempering: 10 }
+  cookedGrams: 250
+  servings: { plate: 250, katori: 150 }
+  popularity: 3
+  aliases: [mint rice]
+
+- name: Masala rice
+  ingredients: { boiled-white-rice: 195, onion-tomato-masala: 35, peas: 20, oil-tempering: 6 }
+  cookedGrams: 250
+  servings: { plate: 250, katori: 150 }
+  popularity: 2
+  aliases: [phodnicha bhaat, vagharelo bhaat]
+
+- name: Brown rice pulao
+  ingredients: { raw-brown-rice: 64, mixed-vegetables: 65, onion: 20, oil: 8 }
+  cookedGrams: 250
+  servings: { plate: 250, katori: 150 }
+  popularity: 3
+
+- name: Quinoa pulao
+  ingredients: { quinoa: 56, mixed-vegetables: 70, onion: 20, oil: 7 }
+  cookedGrams: 250
+  servings: { plate: 250, katori: 150 }
+  popularity: 3
+  aliases: [quinoa upma]
+
+- name: Daliya khichdi
+  ingredients: { bulgur: 32, moong: 20, mixed-vegetables: 40, ghee-tempering: 6 }
+  cookedGrams: 250
+  servings: { bowl: 250, katori: 150 }
+  popularity: 3
+
+- name: Millet rice
+  ingredients: { millet: 46 }
+  cookedGrams: 150
+  servings: { katori: 150, plate: 250 }
+  popularity: 3

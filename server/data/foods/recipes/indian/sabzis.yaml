@@ -288,7 +288,7 @@
   cookedGrams: 150
   servings: { katori: 150, small katori: 100 }
   popularity: 3
-  aliases: [lal saag, amaranth stir-fry, चौलाई साग]
+  aliases: [amaranth stir-fry, चौलाई साग]
 
 - name: Bathua saag
   ingredients: { lambsquarters: 170, onion: 15, ghee-tempering: 6 }

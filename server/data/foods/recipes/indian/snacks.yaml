@@ -12,7 +12,7 @@
   cookedGrams: 85
   servings: { chilla: 85 }
   popularity: 1
-  aliases: [moonglet, मूंग दाल चीला]
+  aliases: [मूंग दाल चीला]
 
 - name: Oats chilla
   ingredients: { oats: 22, besan: 10, mixed-vegetables: 20, curd: 12, oil: 4 }
@@ -25,7 +25,6 @@
   cookedGrams: 95
   servings: { chilla: 95 }
   popularity: 3
-  aliases: [rava uttapam]
 
 - name: Paneer chilla
   ingredients: { moong-dal-chilla: 85, paneer: 30 }
@@ -72,7 +71,7 @@
   cookedGrams: 150
   servings: { katori: 150, small katori: 100 }
   popularity: 1
-  aliases: [sprouts chaat, moong chaat, ankurit moong, अंकुरित सलाद]
+  aliases: [sprouts chaat, moong chaat, अंकुरित सलाद]
 
 - name: Roasted makhana
   ingredients: { makhana: 27, ghee: 3 }
@@ -195,7 +194,7 @@
   cookedGrams: 11
   servings: { papad: 11 }
   popularity: 1
-  aliases: [papad, papadum, पापड़]
+  aliases: [papadum, पापड़]
 
 - name: Fried papad
   ingredients: { papad: 10 }
@@ -210,13 +209,6 @@
   cookedGrams: 51
   servings: { papad: 51 }
   popularity: 2
-
-- name: Rusk
-  ingredients: { maida: 8, sugar: 2, shortening: 1 }
-  cookedGrams: 11
-  servings: { piece: 11 }
-  popularity: 1
-  aliases: [toast biscuit, रस्क]
 
 - name: Khari biscuit
   ingredients: { maida: 6, shortening: 3.7 }
@@ -244,3 +236,42 @@
   servings: { piece: 19.5 }
   popularity: 3
   aliases: [नानखटाई]
+
+- name: Moonglet
+  ingredients: { moong: 50, mixed-vegetables: 35, onion: 15, butter: 9 }
+  cookedGrams: 160
+  servings: { piece: 160 }
+  popularity: 3
+
+- name: Rava uttapam
+  ingredients: { semolina: 35, curd: 25, onion: 18, tomato: 12, oil: 5 }
+  cookedGrams: 120
+  servings: { uttapam: 120 }
+  popularity: 3
+
+- name: Ragi chilla
+  ingredients: { ragi-flour: 26, besan: 6, mixed-vegetables: 20, curd: 10, oil: 4 }
+  cookedGrams: 90
+  servings: { chilla: 90 }
+  popularity: 3
+
+- name: Masala murmura
+  ingredients: { puffed-rice: 23, peanuts: 4, oil-tempering: 3 }
+  cookedGrams: 30
+  servings: { bowl: 30 }
+  popularity: 2
+  aliases: [bhadang, roasted murmura]
+
+- name: Gur chana
+  ingredients: { roasted-chana: 20, jaggery: 10 }
+  cookedGrams: 30
+  servings: { handful: 30 }
+  popularity: 2
+  aliases: [गुड़ चना]
+
+- name: Soya sticks
+  ingredients: { soy-flour: 6, rice-flour: 15 }
+  absorbedFat: { oil: 9 }
+  cookedGrams: 30
+  servings: { handful: 30 }
+  popularity: 3

@@ -70,7 +70,7 @@
   cookedGrams: 90
   servings: { dosa: 90 }
   popularity: 2
-  aliases: [paper dosa, ney roast, benne dosa]
+  aliases: [ney roast]
 
 - name: Rava dosa
   ingredients: { semolina: 18, rice-flour: 18, maida: 7, onion: 10, oil: 8 }
@@ -397,7 +397,7 @@
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 2
-  aliases: [veg korma, sagu, salna]
+  aliases: [veg korma]
 
 - name: Mirchi ka salan
   ingredients:
@@ -476,7 +476,7 @@
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 2
-  aliases: [nadan kozhi curry, kori gassi]
+  aliases: [nadan kozhi curry]
 
 - name: Chicken stew
   ingredients: { chicken: 60, potato: 25, onion: 15, coconut-milk: 38, coconut-oil: 2 }
@@ -572,7 +572,6 @@
   cookedGrams: 150
   servings: { katori: 150, small katori: 100 }
   popularity: 3
-  aliases: [prawn koliwada]
 
 - name: Crab curry
   ingredients: { crab: 75, coconut-gravy: 60 }
@@ -589,7 +588,92 @@
   aliases: [mutta roast]
 
 - name: Kothu parotta
-  ingredients: { malabar-parotta: 140, egg: 50, onion-tomato-masala: 50, oil: 4 }
+  ingredients: { malabar-parotta: 110, egg: 50, onion-tomato-masala: 45, onion: 20, oil: 3 }
   cookedGrams: 250
   servings: { plate: 250, katori: 150 }
   popularity: 2
+
+- name: Paper dosa
+  ingredients: { idli-batter: 110, oil: 9 }
+  cookedGrams: 80
+  servings: { dosa: 80 }
+  popularity: 2
+
+- name: Benne dosa
+  ingredients: { idli-batter: 90, butter: 15 }
+  cookedGrams: 95
+  servings: { dosa: 95 }
+  popularity: 3
+  aliases: [butter dosa]
+
+- name: Podi dosa
+  ingredients: { plain-dosa: 80, idli-podi: 10, ghee: 5 }
+  cookedGrams: 95
+  servings: { dosa: 95 }
+  popularity: 3
+
+- name: Millet dosa
+  ingredients: { millet: 24, urad: 8, oil: 4 }
+  cookedGrams: 80
+  servings: { dosa: 80 }
+  popularity: 3
+
+- name: Mini idli
+  ingredients: { idli-batter: 133 }
+  cookedGrams: 140
+  servings: { plate: 140, piece: 10 }
+  popularity: 3
+  aliases: [button idli]
+
+- name: Fried idli
+  ingredients: { idli: 120, onion-tomato-masala: 20, oil-tempering: 7 }
+  cookedGrams: 140
+  servings: { plate: 140 }
+  popularity: 3
+  aliases: [masala idli]
+
+- name: Kori gassi
+  ingredients: { chicken: 82, coconut-gravy: 45, coconut-milk: 18 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+  aliases: [Mangalore chicken curry]
+
+- name: Salna
+  ingredients: { onion-tomato-masala: 35, coconut-gravy: 30 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+  aliases: [chalna]
+
+- name: Vegetable sagu
+  ingredients: { mixed-vegetables: 75, potato: 25, coconut: 14, roasted-chana: 4, oil-tempering: 4 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+  aliases: [saagu]
+
+- name: Theeyal
+  ingredients: { onion: 55, coconut: 25, tamarind: 4, spice-mix: 3, coconut-oil: 5 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Kaalan
+  ingredients: { plantain: 35, yam: 25, curd: 70, coconut: 16, coconut-oil: 3 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Pineapple gojju
+  ingredients: { pineapple: 70, coconut: 12, jaggery: 7, tamarind: 3, oil-tempering: 4 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+
+- name: Squid roast
+  ingredients: { squid: 170, onion-tomato-masala: 45, coconut-oil: 5 }
+  cookedGrams: 150
+  servings: { katori: 150, small katori: 100 }
+  popularity: 3
+  aliases: [koonthal roast]

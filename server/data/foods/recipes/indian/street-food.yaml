@@ -340,7 +340,7 @@
   cookedGrams: 55
   servings: { piece: 55 }
   popularity: 2
-  aliases: [mirchi vada, bajji, मिर्ची वड़ा]
+  aliases: [bajji]
 
 - name: Moong dal pakora
   ingredients: { moong: 42, onion: 12 }
@@ -348,7 +348,7 @@
   cookedGrams: 100
   servings: { plate: 100, piece: 17 }
   popularity: 3
-  aliases: [ram laddu, mangode]
+  aliases: [mangode]
 
 - name: Chicken pakora
   ingredients: { chicken: 85, besan: 20, spice-mix: 2 }
@@ -357,7 +357,7 @@
   servings: { plate: 100, piece: 20 }
   popularity: 3
 
-- name: Bread roll
+- name: Aloo bread roll
   ingredients: { bread: 28, potato-filling: 40 }
   absorbedFat: { oil: 9 }
   cookedGrams: 75
@@ -495,3 +495,42 @@
   servings: { cup: 150 }
   popularity: 2
   aliases: [corn chaat]
+
+- name: Ram laddu
+  ingredients: { moong: 32, chana: 10, radish: 35, green-chutney: 15 }
+  absorbedFat: { oil: 14 }
+  cookedGrams: 150
+  servings: { plate: 150 }
+  popularity: 3
+
+- name: Mirchi vada
+  ingredients: { chilli: 22, potato-filling: 40, besan: 17 }
+  absorbedFat: { oil: 9 }
+  cookedGrams: 90
+  servings: { piece: 90 }
+  popularity: 3
+  aliases: [मिर्ची वड़ा]
+
+- name: Masala puri
+  ingredients: { papdi: 28, ghugni: 120, onion: 18, tamarind-chutney: 12, sev: 10 }
+  cookedGrams: 188
+  servings: { plate: 188 }
+  popularity: 3
+
+- name: Masala pav
+  ingredients: { pav: 42, onion-tomato-masala: 35, butter: 7 }
+  cookedGrams: 80
+  servings: { piece: 80 }
+  popularity: 3
+
+- name: Tandoori momos
+  ingredients: { veg-momos: 180, hung-curd: 25, butter: 8, spice-mix: 2 }
+  cookedGrams: 190
+  servings: { plate: 190, piece: 32 }
+  popularity: 3
+
+- name: Baked samosa
+  ingredients: { atta: 20, oil: 4, potato-filling: 38, peas: 5 }
+  cookedGrams: 62
+  servings: { samosa: 62 }
+  popularity: 3

@@ -252,7 +252,7 @@
   cookedGrams: 100
   servings: { small katori: 70, tablespoon: 15 }
   popularity: 3
-  aliases: [churma laddu, चूरमा]
+  aliases: [चूरमा]
 
 - name: Sukhdi
   ingredients: { atta: 11, ghee: 7, jaggery: 8 }
@@ -273,7 +273,7 @@
   cookedGrams: 25
   servings: { piece: 25 }
   popularity: 2
-  aliases: [patisa, सोन पापड़ी]
+  aliases: [सोन पापड़ी]
 
 - name: Peanut chikki
   ingredients: { peanuts: 13, jaggery: 12 }
@@ -287,7 +287,7 @@
   cookedGrams: 24
   servings: { piece: 24 }
   popularity: 3
-  aliases: [til chikki, rewri, tilkut, गजक]
+  aliases: [til chikki, गजक]
 
 - name: Gajar ka halwa
   ingredients: { carrot: 100, whole-milk: 70, sugar: 16, ghee: 6, khoa: 8, cashews: 3 }
@@ -453,7 +453,7 @@
   cookedGrams: 95
   servings: { piece: 95 }
   popularity: 3
-  aliases: [double ka meetha, शाही टुकड़ा]
+  aliases: [शाही टुकड़ा]
 
 - name: Malpua
   ingredients: { maida: 14, whole-milk: 25, khoa: 5, sugar: 14 }
@@ -531,7 +531,7 @@
   cookedGrams: 40
   servings: { piece: 40 }
   popularity: 3
-  aliases: [ariselu, anarsa]
+  aliases: [ariselu]
 
 - name: Unniyappam
   ingredients: { rice-flour: 10, jaggery: 7, banana: 5, coconut: 1 }
@@ -565,3 +565,82 @@
   servings: { katori: 150, bowl: 250 }
   popularity: 2
   aliases: [फ्रूट कस्टर्ड]
+
+- name: Rewri
+  ingredients: { sesame: 9, sugar: 21 }
+  cookedGrams: 30
+  servings: { handful: 30, piece: 3 }
+  popularity: 3
+  aliases: [रेवड़ी]
+
+- name: Tilkut
+  ingredients: { sesame: 14, jaggery: 17 }
+  cookedGrams: 30
+  servings: { piece: 30 }
+  popularity: 3
+  aliases: [तिलकुट]
+
+- name: Anarsa
+  ingredients: { rice-flour: 14, jaggery: 11, poppy-seeds: 1 }
+  absorbedFat: { ghee: 5 }
+  cookedGrams: 32
+  servings: { piece: 32 }
+  popularity: 3
+  aliases: [अनरसा]
+
+- name: Churma laddu
+  ingredients: { atta: 19, ghee: 10, jaggery: 12 }
+  cookedGrams: 41
+  servings: { laddu: 41 }
+  popularity: 3
+
+- name: Methi laddu
+  ingredients: { atta: 11, fenugreek-seed: 2, ghee: 8, jaggery: 10, almonds: 3 }
+  cookedGrams: 33
+  servings: { laddu: 33 }
+  popularity: 3
+
+- name: Double ka meetha
+  ingredients: { bread: 24, whole-milk: 60, sugar: 17, almonds: 2 }
+  absorbedFat: { ghee: 9 }
+  cookedGrams: 100
+  servings: { small katori: 100, katori: 150, tablespoon: 20 }
+  popularity: 3
+
+- name: Besan halwa
+  ingredients: { besan: 21, ghee: 16, sugar: 20, toned-milk: 25 }
+  cookedGrams: 100
+  servings: { small katori: 100, katori: 150, tablespoon: 20 }
+  popularity: 3
+
+- name: Sweet boondi
+  ingredients: { besan: 26, sugar: 42 }
+  absorbedFat: { ghee: 18 }
+  cookedGrams: 100
+  servings: { small katori: 70, tablespoon: 15 }
+  popularity: 3
+
+- name: Nolen gur payesh
+  ingredients: { rice: 11, whole-milk: 175, jaggery: 17 }
+  cookedGrams: 150
+  servings: { katori: 150, bowl: 250 }
+  popularity: 3
+  aliases: [gur ki kheer]
+
+- name: Bal mithai
+  ingredients: { khoa: 24, sugar: 13 }
+  cookedGrams: 35
+  servings: { piece: 35 }
+  popularity: 3
+
+- name: Pootharekulu
+  ingredients: { rice-flour: 7, jaggery: 12, ghee: 6 }
+  cookedGrams: 25
+  servings: { piece: 25 }
+  popularity: 3
+
+- name: Ela ada
+  ingredients: { rice-flour: 24, coconut: 15, jaggery: 13 }
+  cookedGrams: 75
+  servings: { piece: 75 }
+  popularity: 3

@@ -122,9 +122,9 @@
   aliases: [matar kachori]
 
 - name: Misal pav
-  ingredients: { matki-usal: 180, namkeen-mixture: 30, onion: 20, oil: 4, pav: 80 }
-  cookedGrams: 314
-  servings: { plate: 314 }
+  ingredients: { matki-usal: 140, namkeen-mixture: 25, onion: 20, oil: 4, pav: 80 }
+  cookedGrams: 320
+  servings: { plate: 320 }
   popularity: 1
   aliases: [misal, मिसळ पाव]
 
@@ -284,4 +284,30 @@
   ingredients: { sweetcorn: 110, toned-milk: 50, ghee-tempering: 8 }
   cookedGrams: 150
   servings: { katori: 150, small katori: 100 }
+  popularity: 3
+
+- name: Prawn koliwada
+  ingredients: { prawns: 150, besan: 18, spice-mix: 3 }
+  absorbedFat: { oil: 14 }
+  cookedGrams: 150
+  servings: { plate: 150 }
+  popularity: 3
+
+- name: Poee
+  ingredients: { atta: 25, maida: 22, yeast: 0.5 }
+  cookedGrams: 70
+  servings: { piece: 70 }
+  popularity: 3
+  aliases: [Goan poi]
+
+- name: Amboli
+  ingredients: { idli-batter: 80, oil: 3 }
+  cookedGrams: 80
+  servings: { piece: 80 }
+  popularity: 3
+
+- name: Sev usal
+  ingredients: { ghugni: 200, sev: 25, onion: 15 }
+  cookedGrams: 240
+  servings: { bowl: 240 }
   popularity: 3

@@ -96,7 +96,8 @@
   aliases: [veg sushi]
 
 - name: Salmon sushi roll
-  ingredients: { boiled-white-rice: 115, salmon: 45, seaweed: 4, sugar: 4, vinegar: 7 }
+  ingredients:
+    { boiled-white-rice: 110, salmon: 35, cucumber: 15, seaweed: 4, sugar: 3, vinegar: 8 }
   cookedGrams: 175
   servings: { roll: 175, piece: 29 }
   popularity: 2
@@ -115,7 +116,7 @@
   popularity: 3
 
 - name: Kung pao chicken
-  ingredients: { chicken: 100, peanuts: 14, stir-fry-sauce: 52, oil: 4 }
+  ingredients: { chicken: 85, capsicum: 20, peanuts: 10, stir-fry-sauce: 48, oil: 2 }
   cookedGrams: 150
   servings: { katori: 150, bowl: 250 }
   popularity: 3

@@ -1,12 +1,5 @@
 # Eggs, porridges, toast and other breakfasts.
 
-- name: Omelette
-  ingredients: { egg: 100, oil: 5 }
-  cookedGrams: 95
-  servings: { omelette: 95, one egg omelette: 48 }
-  popularity: 1
-  aliases: [omelet, plain omelette, ऑमलेट]
-
 - name: Cheese omelette
   ingredients: { egg: 100, cheese: 20, butter: 5 }
   cookedGrams: 115
@@ -19,7 +12,7 @@
   servings: { omelette: 118 }
   popularity: 2
 
-- name: Vegetable omelette
+- name: Mixed vegetable omelette
   ingredients: { egg: 100, capsicum: 20, onion: 15, spinach: 15, oil: 5 }
   cookedGrams: 135
   servings: { omelette: 135 }
@@ -36,7 +29,6 @@
   cookedGrams: 135
   servings: { slice: 135 }
   popularity: 3
-  aliases: [frittata]
 
 - name: Scrambled eggs on toast
   ingredients: { egg: 100, toned-milk: 20, butter: 7, brown-bread: 60 }
@@ -188,13 +180,6 @@
   ingredients: { bagel: 95, cream-cheese: 30 }
   cookedGrams: 125
   servings: { bagel: 125 }
-  popularity: 3
-
-- name: Hash brown
-  ingredients: { potato: 85, cornflour: 2 }
-  absorbedFat: { oil: 8 }
-  cookedGrams: 58
-  servings: { piece: 58 }
   popularity: 3
 
 - name: English breakfast

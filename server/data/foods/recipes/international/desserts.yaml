@@ -33,26 +33,6 @@
   servings: { slice: 88 }
   popularity: 3
 
-- name: Plum cake
-  ingredients: { maida: 13, brown-sugar: 11, butter: 10, egg: 11, raisins: 15, cashews: 3 }
-  cookedGrams: 58
-  servings: { slice: 58 }
-  popularity: 3
-
-- name: Banana bread
-  ingredients: { maida: 19, banana: 24, sugar: 11, oil: 7, egg: 7 }
-  cookedGrams: 60
-  servings: { slice: 60 }
-  popularity: 2
-  aliases: [banana cake]
-
-- name: Chocolate brownie
-  ingredients: { dark-chocolate: 14, butter: 10, sugar: 17, egg: 11, maida: 9, cocoa: 2 }
-  cookedGrams: 58
-  servings: { piece: 58 }
-  popularity: 2
-  aliases: [brownie]
-
 - name: Choco lava cake
   ingredients: { dark-chocolate: 26, butter: 13, sugar: 13, egg: 22, maida: 10 }
   cookedGrams: 80
@@ -64,13 +44,6 @@
   cookedGrams: 61
   servings: { cupcake: 61 }
   popularity: 2
-
-- name: Baked cheesecake
-  ingredients: { cream-cheese: 55, sugar: 16, egg: 13, biscuit: 14, butter: 6 }
-  cookedGrams: 100
-  servings: { slice: 100 }
-  popularity: 2
-  aliases: [cheesecake]
 
 - name: Tiramisu
   ingredients:
@@ -110,7 +83,7 @@
   servings: { cookie: 18 }
   popularity: 3
 
-- name: Energy bar
+- name: Oat and date bar
   ingredients: { oats: 12, dates: 14, peanut-butter: 8, almonds: 5, honey: 3 }
   cookedGrams: 42
   servings: { bar: 42 }

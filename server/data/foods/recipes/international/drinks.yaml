@@ -19,13 +19,6 @@
   servings: { cup: 175 }
   popularity: 3
 
-- name: Americano
-  ingredients: { espresso: 50 }
-  cookedGrams: 240
-  servings: { cup: 240 }
-  popularity: 2
-  aliases: [long black]
-
 - name: Mocha
   ingredients: { espresso: 36, whole-milk: 190, chocolate-syrup: 24 }
   cookedGrams: 250
@@ -54,13 +47,6 @@
   popularity: 2
   aliases: [frappuccino, cold coffee with ice cream]
 
-- name: Hot chocolate
-  ingredients: { whole-milk: 225, cocoa: 8, sugar: 17 }
-  cookedGrams: 250
-  servings: { mug: 250 }
-  popularity: 2
-  aliases: [hot cocoa]
-
 - name: Matcha latte
   ingredients: { green-tea: 50, whole-milk: 190, sugar: 10 }
   cookedGrams: 250
@@ -78,7 +64,6 @@
   cookedGrams: 250
   servings: { glass: 250, cup: 150 }
   popularity: 2
-  aliases: [iced tea]
 
 - name: Green tea with honey
   ingredients: { green-tea: 190, honey: 7, lemon: 3 }

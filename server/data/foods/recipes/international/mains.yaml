@@ -5,28 +5,12 @@
   cookedGrams: 125
   servings: { piece: 125 }
   popularity: 1
-  aliases: [grilled chicken breast]
 
 - name: Roast chicken with vegetables
   ingredients: { chicken-thigh: 170, potato: 110, carrot: 55, olive-oil: 10 }
   cookedGrams: 270
   servings: { plate: 270 }
   popularity: 3
-
-- name: Fried chicken
-  ingredients: { chicken-thigh: 100, maida: 16, egg: 6 }
-  absorbedFat: { oil: 12 }
-  cookedGrams: 108
-  servings: { piece: 108 }
-  popularity: 2
-  aliases: [crispy chicken]
-
-- name: Chicken nuggets
-  ingredients: { chicken-mince: 12, breadcrumbs: 3, maida: 1 }
-  absorbedFat: { oil: 1.8 }
-  cookedGrams: 17
-  servings: { piece: 17, plate: 102 }
-  popularity: 2
 
 - name: Barbecue chicken wings
   ingredients: { chicken-wings: 45, ketchup: 6, honey: 1.5 }
@@ -47,17 +31,10 @@
   popularity: 3
 
 - name: Fish and chips
-  ingredients: { white-fish: 130, maida: 28, french-fries: 130 }
-  absorbedFat: { oil: 15 }
+  ingredients: { white-fish: 130, maida: 28, potato: 250 }
+  absorbedFat: { oil: 32 }
   cookedGrams: 285
   servings: { plate: 285 }
-  popularity: 3
-
-- name: Fish fingers
-  ingredients: { white-fish: 19, breadcrumbs: 5, maida: 1 }
-  absorbedFat: { oil: 2.5 }
-  cookedGrams: 26
-  servings: { piece: 26 }
   popularity: 3
 
 - name: Garlic butter prawns
@@ -72,21 +49,12 @@
   cookedGrams: 250
   servings: { serving: 250 }
   popularity: 3
-  aliases: [cottage pie]
 
 - name: Chilli con carne
   ingredients: { beef-mince: 75, cooked-rajma: 65, tomato: 90, onion: 25, oil: 3 }
   cookedGrams: 250
   servings: { bowl: 250, katori: 150 }
   popularity: 3
-
-- name: French fries
-  ingredients: { potato: 240 }
-  absorbedFat: { oil: 16 }
-  cookedGrams: 115
-  servings: { serving: 115, small serving: 70, large serving: 150 }
-  popularity: 1
-  aliases: [fries, finger chips, फ्रेंच फ्राइज़]
 
 - name: Potato wedges
   ingredients: { potato: 210, oil: 10 }
@@ -106,19 +74,6 @@
   servings: { katori: 150, small katori: 100 }
   popularity: 1
   aliases: [grilled vegetables, roasted vegetables]
-
-- name: Steamed vegetables
-  ingredients: { mixed-vegetables: 100, broccoli: 50 }
-  cookedGrams: 150
-  servings: { katori: 150, small katori: 100 }
-  popularity: 1
-  aliases: [boiled vegetables]
-
-- name: Sauteed mushrooms
-  ingredients: { mushroom: 220, butter: 8, garlic: 4 }
-  cookedGrams: 150
-  servings: { katori: 150, small katori: 100 }
-  popularity: 3
 
 - name: Herbed rice
   ingredients: { boiled-white-rice: 143, butter: 6, parsley: 2 }
@@ -145,36 +100,22 @@
   servings: { piece: 24 }
   popularity: 3
 
-- name: Onion rings
-  ingredients: { onion: 65, maida: 24, breadcrumbs: 10 }
-  absorbedFat: { oil: 18 }
+- name: Eggless mayonnaise
+  ingredients: { oil: 55, toned-milk: 36, vinegar: 6, sugar: 3 }
   cookedGrams: 100
-  servings: { serving: 100 }
-  popularity: 3
-
-- name: Butter popcorn
-  ingredients: { popcorn: 24, butter: 7 }
-  cookedGrams: 30
-  servings: { bowl: 30, tub: 90 }
+  servings: { tablespoon: 15, small katori: 100, teaspoon: 5 }
   popularity: 2
-
-- name: Trail mix
-  ingredients: { almonds: 8, cashews: 6, walnuts: 4, raisins: 8, pumpkin-seeds: 4 }
-  cookedGrams: 30
-  servings: { handful: 30 }
-  popularity: 2
-  aliases: [mixed dry fruits, dry fruits]
+  aliases: [veg mayonnaise]
 
 - name: Hummus
   ingredients: { cooked-chickpeas: 62, tahini: 12, olive-oil: 8, lemon: 8, garlic: 1 }
   cookedGrams: 100
   servings: { serving: 50, tablespoon: 15 }
   popularity: 2
-  aliases: [houmous]
 
 - name: Falafel
   ingredients: { chana: 10, onion: 3, parsley: 1 }
-  absorbedFat: { oil: 3 }
+  absorbedFat: { oil: 4 }
   cookedGrams: 22
   servings: { piece: 22, plate: 110 }
   popularity: 2
@@ -197,7 +138,6 @@
   cookedGrams: 370
   servings: { plate: 370 }
   popularity: 3
-  aliases: [kabsa]
 
 - name: Tabbouleh
   ingredients: { bulgur: 20, parsley: 30, tomato: 45, olive-oil: 9, lemon: 12 }
@@ -266,3 +206,60 @@
   servings: { plate: 132 }
   popularity: 2
   aliases: [nachos]
+
+- name: Grilled paneer with vegetables
+  ingredients: { paneer: 90, broccoli: 55, capsicum: 45, zucchini: 45, olive-oil: 4 }
+  cookedGrams: 210
+  servings: { plate: 210 }
+  popularity: 2
+  aliases: [paneer steak]
+
+- name: Chicken and rice bowl
+  ingredients: { boiled-white-rice: 150, cooked-chicken: 100, broccoli: 70, olive-oil: 6 }
+  cookedGrams: 326
+  servings: { bowl: 326 }
+  popularity: 2
+
+- name: Chicken fajitas
+  ingredients: { tortilla: 58, cooked-chicken: 70, capsicum: 45, onion: 30, oil: 6 }
+  cookedGrams: 195
+  servings: { wrap: 195 }
+  popularity: 3
+
+- name: Mexican rice
+  ingredients: { boiled-white-rice: 170, cooked-rajma: 30, sweetcorn: 20, salsa: 30, oil: 7 }
+  cookedGrams: 250
+  servings: { plate: 250, katori: 150 }
+  popularity: 3
+
+- name: Chicken meatballs in tomato sauce
+  ingredients: { chicken-mince: 115, breadcrumbs: 12, egg: 10, marinara: 90, olive-oil: 4 }
+  cookedGrams: 200
+  servings: { bowl: 200 }
+  popularity: 3
+
+- name: Baked sweet potato fries
+  ingredients: { sweet-potato: 190, olive-oil: 7 }
+  cookedGrams: 130
+  servings: { serving: 130 }
+  popularity: 3
+
+- name: Spinach quiche
+  ingredients: { maida: 22, butter: 12, egg: 32, cream: 20, spinach: 25, cheddar: 12 }
+  cookedGrams: 112
+  servings: { slice: 112 }
+  popularity: 3
+  aliases: [quiche]
+
+- name: Vegetable sizzler
+  ingredients:
+    {
+      herbed-rice: 120,
+      veg-cutlet: 70,
+      mixed-vegetables: 90,
+      potato-wedges: 60,
+      stir-fry-sauce: 40,
+    }
+  cookedGrams: 380
+  servings: { plate: 380 }
+  popularity: 3

@@ -12,7 +12,7 @@
   cookedGrams: 250
   servings: { plate: 250, katori: 150 }
   popularity: 1
-  aliases: [pasta, penne arrabbiata, tomato pasta, पास्ता]
+  aliases: [penne arrabbiata, tomato pasta, पास्ता]
 
 - name: Pink sauce pasta
   ingredients: { cooked-pasta: 140, marinara: 55, white-sauce: 45, cream: 10, cheese: 8 }

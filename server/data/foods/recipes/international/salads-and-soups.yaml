@@ -76,13 +76,14 @@
   popularity: 3
 
 - name: Russian salad
-  ingredients: { boiled-potato: 45, mixed-vegetables: 55, pineapple: 20, mayonnaise: 22, curd: 8 }
+  ingredients:
+    { boiled-potato: 45, mixed-vegetables: 55, pineapple: 20, eggless-mayonnaise: 22, curd: 8 }
   cookedGrams: 150
   servings: { katori: 150, small katori: 100 }
   popularity: 2
 
 - name: Coleslaw
-  ingredients: { cabbage: 62, carrot: 18, mayonnaise: 16, sugar: 3, vinegar: 1 }
+  ingredients: { cabbage: 62, carrot: 18, eggless-mayonnaise: 16, sugar: 3, vinegar: 1 }
   cookedGrams: 100
   servings: { small katori: 100, katori: 150, tablespoon: 20 }
   popularity: 2

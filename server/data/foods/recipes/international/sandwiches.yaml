@@ -92,7 +92,8 @@
   aliases: [PBJ]
 
 - name: Veg sub
-  ingredients: { french-bread: 78, salad-vegetables: 100, olives: 8, cheese: 14, mayonnaise: 12 }
+  ingredients:
+    { french-bread: 78, salad-vegetables: 100, olives: 8, cheese: 14, eggless-mayonnaise: 12 }
   cookedGrams: 212
   servings: { sub: 212 }
   popularity: 3
@@ -104,14 +105,15 @@
   popularity: 3
 
 - name: Veg burger
-  ingredients: { bun: 55, veg-cutlet: 70, salad-vegetables: 25, mayonnaise: 12, ketchup: 6 }
+  ingredients: { bun: 55, veg-cutlet: 70, salad-vegetables: 25, eggless-mayonnaise: 12, ketchup: 6 }
   cookedGrams: 168
   servings: { burger: 168 }
   popularity: 1
   aliases: [burger, veggie burger, aloo tikki burger, बर्गर]
 
 - name: Paneer burger
-  ingredients: { bun: 55, paneer: 55, breadcrumbs: 10, salad-vegetables: 25, mayonnaise: 14 }
+  ingredients:
+    { bun: 55, paneer: 55, breadcrumbs: 10, salad-vegetables: 25, eggless-mayonnaise: 14 }
   absorbedFat: { oil: 7 }
   cookedGrams: 166
   servings: { burger: 166 }
@@ -123,18 +125,6 @@
   cookedGrams: 172
   servings: { burger: 172 }
   popularity: 1
-
-- name: Cheeseburger
-  ingredients: { bun: 55, beef-mince: 90, cheese: 18, salad-vegetables: 20, ketchup: 10 }
-  cookedGrams: 170
-  servings: { burger: 170 }
-  popularity: 2
-
-- name: Hot dog
-  ingredients: { bun: 45, chicken-sausage: 50, ketchup: 10, mustard: 5 }
-  cookedGrams: 110
-  servings: { hot dog: 110 }
-  popularity: 3
 
 - name: Veg wrap
   ingredients: { tortilla: 58, salad-vegetables: 55, cooked-chickpeas: 40, hummus: 25 }
@@ -187,18 +177,6 @@
   ingredients: { pizza-base: 52, marinara: 18, mozzarella: 24, chicken-tikka: 22 }
   cookedGrams: 106
   servings: { slice: 106, personal pizza: 310 }
-  popularity: 2
-
-- name: Pepperoni pizza
-  ingredients: { pizza-base: 52, marinara: 18, mozzarella: 25, pepperoni: 11 }
-  cookedGrams: 96
-  servings: { slice: 96, personal pizza: 280 }
-  popularity: 2
-
-- name: Garlic bread
-  ingredients: { french-bread: 28, butter: 6, garlic: 1 }
-  cookedGrams: 33
-  servings: { slice: 33 }
   popularity: 2
 
 - name: Cheese garlic bread
