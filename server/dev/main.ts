@@ -11,6 +11,7 @@ import { startServer } from '../src/server.ts';
 import { consoleMailer } from './consoleMailer.ts';
 import { createDatabaseIfMissing } from './databases.ts';
 import { DEVELOPMENT_ENVIRONMENT } from './environment.ts';
+import { createFakeStore, fakeIdentityProvider } from './fakeVerifiers.ts';
 import { createTestLogins } from './testLogins.ts';
 
 const config = loadConfig(DEVELOPMENT_ENVIRONMENT);
@@ -26,6 +27,8 @@ await migrateDatabase(config.DATABASE_URL);
 
 const dependencies = createDependencies(config, {
   mailer: process.env.SMTP_URL ? undefined : consoleMailer,
+  identityProviders: { apple: fakeIdentityProvider, google: fakeIdentityProvider },
+  stores: { app_store: createFakeStore('app_store'), google_play: createFakeStore('google_play') },
 });
 await applySeeds(dependencies.database, SEEDS);
 

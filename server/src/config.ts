@@ -1,4 +1,16 @@
+import { createPrivateKey } from 'node:crypto';
+
 import { z } from 'zod';
+
+/** A PEM private key, whose line breaks may be written as `\n`. */
+const PrivateKeySchema = z.string().transform((pem, context) => {
+  try {
+    return createPrivateKey(pem.replaceAll('\\n', '\n'));
+  } catch {
+    context.addIssue('must be a PEM private key');
+    return z.NEVER;
+  }
+});
 
 const ConfigSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
@@ -13,13 +25,48 @@ const ConfigSchema = z.object({
   MAIL_FROM: z.string().min(3),
   MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(6000),
   MAX_RECORDS_PER_MEMBER: z.coerce.number().int().min(1).default(1_000_000),
+  APPLE_BUNDLE_ID: z.string().min(1).optional(),
+  APPLE_TEAM_ID: z.string().min(1).optional(),
+  APPLE_KEY_ID: z.string().min(1).optional(),
+  APPLE_PRIVATE_KEY: PrivateKeySchema.optional(),
+  GOOGLE_CLIENT_IDS: z
+    .string()
+    .min(1)
+    .transform((list) => list.split(/[\s,]+/))
+    .optional(),
+  GOOGLE_PLAY_PACKAGE_NAME: z.string().min(1).optional(),
+  GOOGLE_PLAY_CLIENT_EMAIL: z.email().optional(),
+  GOOGLE_PLAY_PRIVATE_KEY: PrivateKeySchema.optional(),
+  GOOGLE_PLAY_NOTIFICATION_AUDIENCE: z.string().min(1).optional(),
+  ALLOW_SANDBOX_PURCHASES: z.stringbool().default(false),
 });
 
 export type Config = z.output<typeof ConfigSchema>;
 
+/** The variables of a group are set together or not at all. */
+const VARIABLE_GROUPS: (keyof Config)[][] = [
+  ['APPLE_BUNDLE_ID', 'APPLE_TEAM_ID', 'APPLE_KEY_ID', 'APPLE_PRIVATE_KEY'],
+  [
+    'GOOGLE_PLAY_PACKAGE_NAME',
+    'GOOGLE_PLAY_CLIENT_EMAIL',
+    'GOOGLE_PLAY_PRIVATE_KEY',
+    'GOOGLE_PLAY_NOTIFICATION_AUDIENCE',
+  ],
+];
+
+function checkVariableGroups(config: Config, context: z.RefinementCtx): void {
+  for (const group of VARIABLE_GROUPS) {
+    const presentName = group.find((name) => config[name] !== undefined);
+    if (!presentName) continue;
+    for (const name of group.filter((name) => config[name] === undefined)) {
+      context.addIssue({ code: 'custom', path: [name], message: `required with ${presentName}` });
+    }
+  }
+}
+
 /** Validates environment variables. The error names each invalid variable, but never its value. */
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
-  const result = ConfigSchema.safeParse(environment);
+  const result = ConfigSchema.superRefine(checkVariableGroups).safeParse(environment);
   if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

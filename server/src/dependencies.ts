@@ -3,7 +3,11 @@ import type { Logger } from 'pino';
 
 import type { Config } from './config.ts';
 import { createDatabase, createPool, type Database } from './db/connection.ts';
+import type { IdentityProviders } from './features/auth/identities.ts';
+import { createIdentityProviders } from './features/auth/identityProviders.ts';
 import { createSignInCodes, type SignInCodes } from './features/auth/signInCodes.ts';
+import type { Stores } from './features/billing/purchases.ts';
+import { createStores } from './features/billing/stores.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mailer.ts';
 
@@ -15,6 +19,8 @@ export interface Dependencies {
   database: Database;
   getNow: () => Date;
   signInCodes: SignInCodes;
+  identityProviders: IdentityProviders;
+  stores: Stores;
 }
 
 export type DependencyOverrides = Partial<Dependencies> & { mailer?: Mailer };
@@ -38,6 +44,8 @@ export function createDependencies(
     database,
     getNow,
     signInCodes: createSignInCodes({ config, pool, database, getNow, logger, mailer }),
+    identityProviders: createIdentityProviders(config),
+    stores: createStores(config, getNow),
     ...overrides,
   };
 }

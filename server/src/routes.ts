@@ -1,5 +1,6 @@
 import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
+import { billingRoutes } from './features/billing/routes.ts';
 import { exerciseRoutes } from './features/exercises/routes.ts';
 import { foodRoutes } from './features/foods/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
@@ -11,6 +12,7 @@ export const ROUTES: Route[] = [
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
+  ...billingRoutes,
   ...foodRoutes,
   ...exerciseRoutes,
 ];

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 
 import { rateLimits } from '../../db/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { revokeIdentities } from '../auth/identities.ts';
 import { createAccountDeletedProblem, markSessionsDeleted } from '../auth/sessions.ts';
 import { deleteSignInState } from '../auth/signInCodes.ts';
 import { users } from '../auth/tables.ts';
@@ -32,6 +33,7 @@ export async function getAccount(
 /** Deletes every row of the member in one transaction; member tables cascade from `users`. */
 export async function deleteAccount(dependencies: Dependencies, userId: string): Promise<void> {
   const { config, database, getNow } = dependencies;
+  await revokeIdentities(dependencies, userId);
   await database.transaction(async (transaction) => {
     await markSessionsDeleted(transaction, userId, getNow());
     const [user] = await transaction.delete(users).where(eq(users.userId, userId)).returning();

@@ -2,7 +2,8 @@ import { z } from 'zod';
 
 import { defineRoute } from '../../http/route.ts';
 import { getTokenHash } from './authenticator.ts';
-import { EmailSchema, SessionSchema, SignInCodeSchema } from './schemas.ts';
+import { signInWithIdentity } from './identities.ts';
+import { EmailSchema, OAuthRequestSchema, SessionSchema, SignInCodeSchema } from './schemas.ts';
 import { createSession, deleteSession } from './sessions.ts';
 import { findOrCreateUser } from './users.ts';
 
@@ -31,6 +32,34 @@ export const authRoutes = [
     async handle({ body, request }, { database, getNow, signInCodes }) {
       await signInCodes.verify(body.email, body.code, request.ip ?? '');
       return createSession(database, await findOrCreateUser(database, body.email), getNow());
+    },
+  }),
+
+  defineRoute({
+    operationId: 'getIdentityProviders',
+    summary: 'Say which identity providers are configured',
+    method: 'get',
+    path: '/auth/providers',
+    access: 'public',
+    response: z.object({ apple: z.boolean(), google: z.boolean() }),
+    handle: async (_input, { identityProviders }) => ({
+      apple: Boolean(identityProviders.apple),
+      google: Boolean(identityProviders.google),
+    }),
+  }),
+
+  defineRoute({
+    operationId: 'signInWithIdentity',
+    summary: 'Exchange an Apple or Google identity token for a session',
+    method: 'post',
+    path: '/auth/oauth',
+    access: 'public',
+    body: OAuthRequestSchema,
+    response: SessionSchema,
+    problems: [503],
+    async handle({ body }, dependencies) {
+      const userId = await signInWithIdentity(dependencies, body);
+      return createSession(dependencies.database, userId, dependencies.getNow());
     },
   }),
 

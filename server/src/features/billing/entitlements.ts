@@ -1,21 +1,36 @@
-import { and, eq, lte, max } from 'drizzle-orm';
+import { and, eq, max, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { entitlements } from './tables.ts';
 
 type Entitlement = typeof entitlements.$inferSelect;
 
-/** Stores `entitlement`, unless it is older than the stored one or belongs to another member. */
+/**
+ * Stores `entitlement`; an existing one keeps its member. Statements can arrive in any order, so
+ * the one about the latest period wins, and then the one made last.
+ */
 export async function saveEntitlement(database: Database, entitlement: Entitlement): Promise<void> {
-  const { userId, expiresAt, statedAt } = entitlement;
+  const { purchasedAt, expiresAt, statedAt } = entitlement;
   await database
     .insert(entitlements)
     .values(entitlement)
     .onConflictDoUpdate({
       target: [entitlements.source, entitlements.purchaseId],
-      set: { expiresAt, statedAt },
-      setWhere: and(eq(entitlements.userId, userId), lte(entitlements.statedAt, statedAt)),
+      set: { purchasedAt, expiresAt, statedAt },
+      setWhere: sql`(${entitlements.purchasedAt}, ${entitlements.statedAt}) <= (excluded.purchased_at, excluded.stated_at)`,
     });
+}
+
+export async function findEntitlementOwner(
+  database: Database,
+  source: Entitlement['source'],
+  purchaseId: string,
+): Promise<string | undefined> {
+  const [row] = await database
+    .select({ userId: entitlements.userId })
+    .from(entitlements)
+    .where(and(eq(entitlements.source, source), eq(entitlements.purchaseId, purchaseId)));
+  return row?.userId;
 }
 
 /** Replaces the member's operator grant. Her store subscriptions are unaffected. */
@@ -25,8 +40,14 @@ export async function grantPremium(
   expiresAt: Date,
   now: Date,
 ): Promise<void> {
-  const source = 'operator';
-  await saveEntitlement(database, { userId, source, purchaseId: userId, expiresAt, statedAt: now });
+  await saveEntitlement(database, {
+    userId,
+    source: 'operator',
+    purchaseId: userId,
+    purchasedAt: now,
+    expiresAt,
+    statedAt: now,
+  });
 }
 
 /** Returns when the member's Premium ends, or null if she is not Premium at `now`. */

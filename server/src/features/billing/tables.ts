@@ -11,8 +11,10 @@ export const entitlements = pgTable(
     source: text({ enum: ['app_store', 'google_play', 'operator'] }).notNull(),
     /** The original transaction id, the purchase token or, for a grant, the user id. */
     purchaseId: text().notNull(),
+    /** The start of the billing period that `expiresAt` ends, or of the subscription. */
+    purchasedAt: createInstantColumn().notNull().defaultNow(),
     expiresAt: createInstantColumn().notNull(),
-    /** When the source stated `expiresAt`. An older statement never replaces a newer one. */
+    /** When the source stated `expiresAt`. */
     statedAt: createInstantColumn().notNull(),
   },
   (table) => [primaryKey({ columns: [table.source, table.purchaseId] }), index().on(table.userId)],

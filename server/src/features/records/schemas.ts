@@ -22,6 +22,7 @@ export const RecordContentSchema = z.object({
   date: LocalDateSchema.nullable(),
   updatedAt: InstantSchema.refine((instant) => Date.parse(instant) >= 0, {
     message: 'must not be before 1970',
+    when: ({ issues }) => issues.length === 0,
   }),
   data: z
     .record(z.string(), z.unknown())

@@ -1,0 +1,1 @@
+ALTER TABLE "entitlements" ADD COLUMN "purchased_at" timestamp (3) with time zone DEFAULT now() NOT NULL;
