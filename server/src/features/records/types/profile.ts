@@ -48,7 +48,8 @@ export const ProfileSchema = z
       .array(z.enum(['kcal', 'macros', 'water']))
       .max(3)
       .default([]),
-    lifeStage: LifeStageSchema.default('natural'),
+    // A `$ref` cannot carry a default in the OpenAPI document, so the options are inlined.
+    lifeStage: z.enum(LifeStageSchema.options).default('natural'),
     /** The date on which `lifeStage` began, if it was changed after onboarding. */
     lifeStageSince: LocalDateSchema.nullable().default(null),
     /** The equipment available at home. */

@@ -1,0 +1,14 @@
+import type { FileSharer } from '@/core/services/fileSharer';
+
+/** Downloads the file in place of opening a share sheet. */
+export const browserFileSharer: FileSharer = {
+  async shareJson(fileName, chunks) {
+    const parts: string[] = [];
+    for await (const chunk of chunks) parts.push(chunk);
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob(parts, { type: 'application/json' }));
+    link.download = fileName;
+    link.click();
+  },
+  deleteSharedFiles() {},
+};

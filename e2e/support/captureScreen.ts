@@ -1,0 +1,20 @@
+import type { Page } from '@playwright/test';
+
+const SETTLE_MS = 350;
+
+/** Writes `screenshots/<name>-light.png` and `-dark.png`. */
+export async function captureScreen(page: Page, name: string) {
+  for (const colorScheme of ['dark', 'light'] as const) {
+    await page.emulateMedia({ colorScheme });
+    await page.waitForTimeout(SETTLE_MS);
+    await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+  }
+}
+
+/** Captures a scrolling screen whole, by making the viewport `height` pixels tall. */
+export async function captureTallScreen(page: Page, name: string, height = 1500) {
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize({ ...viewport, height });
+  await captureScreen(page, name);
+  await page.setViewportSize(viewport);
+}

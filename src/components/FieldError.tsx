@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from './Icon';
+import { Row } from './Layout';
+import { Text } from './Text';
+
+export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  if (!message) return null;
+  return (
+    <Row gap="xs" align="flex-start">
+      <Icon name="alert-circle" size={18} color="error" />
+      <Text variant="bodySmall" color="error" role="alert" aria-live="polite">
+        {message}
+      </Text>
+    </Row>
+  );
+}

@@ -1,0 +1,101 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { SlideInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
+
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { SnackbarHost } from './SnackbarHost';
+import { Text } from './Text';
+
+const DISMISS_DISTANCE = 60;
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Stays below the scrolling content; it holds the primary action. */
+  footer?: ReactNode;
+  /** Called for the close button, the backdrop, a downward swipe and Android's back button. */
+  onClose: () => void;
+  children?: ReactNode;
+}
+
+/** A bottom sheet. It is open while it is mounted, so its state starts fresh each time. */
+export function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const swipeGesture = Gesture.Pan()
+    .runOnJS(true)
+    .activeOffsetY(12)
+    .onEnd(({ translationY }) => {
+      if (translationY > DISMISS_DISTANCE) onClose();
+    });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}
+          />
+          <SnackbarHost />
+          <Animated.View
+            entering={SlideInDown.duration(220)}
+            style={[
+              styles.sheet,
+              { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md },
+            ]}
+          >
+            <GestureDetector gesture={swipeGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={[styles.handle, { backgroundColor: colors.outline }]} />
+                <Row>
+                  <Column fill>
+                    <Text variant="heading">{title}</Text>
+                    {subtitle && (
+                      <Text variant="caption" color="textSecondary">
+                        {subtitle}
+                      </Text>
+                    )}
+                  </Column>
+                  <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+                </Row>
+              </View>
+            </GestureDetector>
+            {children && (
+              <ScrollView
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <View style={styles.footer}>{footer}</View>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
+  header: { gap: SPACING.sm, padding: SPACING.sm, paddingLeft: SPACING.lg },
+  handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.full },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },
+});

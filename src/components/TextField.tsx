@@ -1,0 +1,116 @@
+import { type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+
+import { RADIUS, SPACING, type TextVariant } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
+
+import { FieldError } from './FieldError';
+import { Icon, type IconName } from './Icon';
+import { Column } from './Layout';
+import { Text, useTextStyle } from './Text';
+
+export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
+  label: string;
+  /** Leaves the label to screen readers. */
+  isLabelHidden?: boolean;
+  error?: string;
+  hint?: string;
+  icon?: IconName;
+  /** A unit, shown after the value. */
+  suffix?: string;
+  trailing?: ReactNode;
+  variant?: TextVariant;
+  /** Shares the width of a row equally with its siblings. */
+  fill?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+  const {
+    label,
+    isLabelHidden,
+    error,
+    hint,
+    icon,
+    suffix,
+    trailing,
+    variant,
+    fill,
+    ...inputProps
+  } = props;
+  const { colors, isDark } = useTheme();
+  // A line height misaligns single-line input on iOS.
+  const { lineHeight, ...textStyle } = useTextStyle(variant ?? 'body');
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorderColor = isFocused ? colors.primary : colors.outline;
+
+  return (
+    <Column gap="xs" fill={fill} style={fill && styles.fill}>
+      {!isLabelHidden && (
+        <Text variant="label" aria-hidden>
+          {label}
+        </Text>
+      )}
+      <View
+        style={[
+          styles.frame,
+          { backgroundColor: colors.surface, borderColor: error ? colors.error : idleBorderColor },
+          trailing ? styles.frameWithTrailing : undefined,
+        ]}
+      >
+        {icon && <Icon name={icon} size={20} color="textSecondary" />}
+        <TextInput
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          selectionColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          {...inputProps}
+          onFocus={(event) => {
+            setIsFocused(true);
+            inputProps.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            inputProps.onBlur?.(event);
+          }}
+          style={[styles.input, textStyle]}
+        />
+        {suffix && (
+          <Text color="textSecondary" style={styles.suffix}>
+            {suffix}
+          </Text>
+        )}
+        {trailing}
+      </View>
+      <FieldError message={error} />
+      {hint && !error && (
+        <Text variant="caption" color="textSecondary">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { alignSelf: 'flex-start' },
+  frame: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+  },
+  frameWithTrailing: { paddingRight: SPACING.xs },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 50,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: 0,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
+  suffix: { flexShrink: 0 },
+});

@@ -1,0 +1,62 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { LocalDate } from '@/domain/dates';
+import type { OnboardingStep } from '@/domain/onboarding/draft';
+import type { Schemas } from '@/domain/records';
+
+export type TabParamList = {
+  Today: undefined;
+  Workouts: undefined;
+  Food: undefined;
+  Cycle: undefined;
+  Coach: undefined;
+};
+
+/** The meal to which a logging screen adds food. */
+export interface MealParams {
+  date: LocalDate;
+  meal: Schemas['Meal'];
+}
+
+export type StackParamList = {
+  Welcome: undefined;
+  Onboarding: { step: OnboardingStep };
+  SignIn: { isNewMember: boolean };
+  VerifyCode: { email: string };
+
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  SyncStatus: undefined;
+
+  ExerciseDetail: { exerciseId: string };
+
+  FoodSearch: MealParams;
+  PhotoLog: MealParams;
+
+  CycleSettings: undefined;
+  Recovery: undefined;
+
+  Progress: undefined;
+  Water: undefined;
+  Habits: undefined;
+  Reminders: undefined;
+
+  Settings: undefined;
+  HelpLines: undefined;
+  Legal: { page: 'disclaimer' | 'privacy' | 'terms' | 'credits' };
+  Import: undefined;
+  Paywall: { reason: 'coach' | 'photo' | 'adaptation' } | undefined;
+};
+
+export type ScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation's documented typing
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- as above
+    interface RootParamList extends StackParamList {}
+  }
+}

@@ -1,0 +1,7 @@
+import { type Context, useContext } from 'react';
+
+export function useRequiredContext<T>(context: Context<T | null>): T {
+  const value = useContext(context);
+  if (value === null) throw new Error(`The ${context.displayName} context has no provider`);
+  return value;
+}

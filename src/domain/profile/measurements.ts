@@ -1,0 +1,65 @@
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+
+import { getYear, type LocalDate } from '../dates';
+import { parseDecimal, roundTo, validateNumber, type Validation } from '../numbers';
+import { formatQuantity, type Unit, type UnitSystem, validateQuantity } from '../units';
+import { getMinHealthyWeightKg } from './targets';
+
+const AGE_LIMITS = { min: 13, max: 100 };
+const CENTIMETRES_PER_INCH = 2.54;
+
+/** A height as typed. The unit system decides which fields count. */
+export interface HeightText {
+  centimetres: string;
+  feet: string;
+  inches: string;
+}
+
+export function validateBirthYear(text: string, today: LocalDate): Validation<number> {
+  const min = getYear(today) - AGE_LIMITS.max;
+  const max = getYear(today) - AGE_LIMITS.min;
+  const result = validateNumber(text, { min, max }, { isInteger: true });
+  return result.error === undefined ? result : { error: `Enter a year from ${min} to ${max}.` };
+}
+
+export function formatHeightText(heightCm: number): HeightText {
+  const totalInches = Math.round(heightCm / CENTIMETRES_PER_INCH);
+  return {
+    centimetres: String(heightCm),
+    feet: String(Math.floor(totalInches / 12)),
+    inches: String(totalInches % 12),
+  };
+}
+
+/** Returns the height in centimetres. Empty inches count as zero. */
+export function validateHeight(text: HeightText, units: UnitSystem): Validation<number> {
+  const limits = FIELD_LIMITS.Profile.heightCm;
+  if (units === 'metric') return validateNumber(text.centimetres, limits, { unit: 'cm' });
+
+  const feet = parseDecimal(text.feet) ?? NaN;
+  const inches = parseDecimal(text.inches.trim() || '0') ?? NaN;
+  const heightCm = roundTo((feet * 12 + inches) * CENTIMETRES_PER_INCH, 1);
+  const isValid =
+    Number.isInteger(feet) && inches < 12 && heightCm >= limits.min && heightCm <= limits.max;
+  return isValid
+    ? { value: heightCm }
+    : { error: 'Enter your height in feet and inches, like 5 and 4.' };
+}
+
+export function validateWeight(text: string, unit: Unit): Validation<number> {
+  return validateQuantity(text, FIELD_LIMITS.Profile.weightKg, unit);
+}
+
+export function validateTargetWeight(
+  text: string,
+  heightCm: number,
+  unit: Unit,
+): Validation<number> {
+  const result = validateWeight(text, unit);
+  const minWeightKg = getMinHealthyWeightKg(heightCm);
+  if (result.error !== undefined || result.value >= minWeightKg) return result;
+  const suggestedWeight = formatQuantity(Math.ceil(minWeightKg * 2) / 2, unit);
+  return {
+    error: `That’s below a healthy weight for your height. Try ${suggestedWeight} or more.`,
+  };
+}

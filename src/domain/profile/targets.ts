@@ -1,0 +1,98 @@
+import { clamp } from 'es-toolkit';
+
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+
+import { getYear, type LocalDate } from '../dates';
+import type { Profile } from '../records';
+import { GLASS_ML } from '../water';
+
+const ACTIVITY_FACTORS: Record<Profile['activity'], number> = {
+  sedentary: 1.2,
+  light: 1.375,
+  moderate: 1.55,
+  active: 1.725,
+};
+
+const DEFICIT_KCAL = 400;
+const ADULT_AGE = 18;
+const MIN_HEALTHY_BMI = 18.5;
+const PROTEIN_GRAMS_PER_KG = 1.6;
+const FAT_ENERGY_SHARE = 0.25;
+const WATER_ML_PER_KG = 35;
+const KCAL_PER_GRAM = { protein: 4, carb: 4, fat: 9 };
+
+export type TargetInputs = Pick<
+  Profile,
+  'goal' | 'birthYear' | 'heightCm' | 'weightKg' | 'targetWeightKg' | 'activity' | 'lifeStage'
+>;
+
+type MacroTargets = Pick<Profile, 'proteinG' | 'carbG' | 'fatG'>;
+
+export type Targets = MacroTargets & Pick<Profile, 'kcalTarget' | 'waterTargetMl'>;
+
+export function getMinHealthyWeightKg(heightCm: number): number {
+  return MIN_HEALTHY_BMI * (heightCm / 100) ** 2;
+}
+
+/** Why a member whose goal is weight loss gets no deficit, in her words; null otherwise. */
+export function getNoDeficitReason(inputs: TargetInputs, today: LocalDate): string | null {
+  if (inputs.goal !== 'lose_weight') return null;
+  if (inputs.lifeStage === 'pregnant' || inputs.lifeStage === 'postpartum') {
+    return 'Ritu doesn’t cut calories while you’re pregnant or breastfeeding. Your body needs the energy.';
+  }
+  if (getYear(today) - inputs.birthYear < ADULT_AGE) {
+    return 'Ritu doesn’t cut calories under 18, because your body is still growing.';
+  }
+  if (inputs.weightKg < getMinHealthyWeightKg(inputs.heightCm)) {
+    return 'Your weight is already below the healthy range for your height, so Ritu doesn’t cut calories.';
+  }
+  if (inputs.weightKg <= inputs.targetWeightKg) {
+    return 'You’re at your target weight, so your calories are set to keep you there.';
+  }
+  return null;
+}
+
+/** Mifflin-St Jeor for women, times the activity factor, less the deficit where one applies. */
+function computeKcalTarget(inputs: TargetInputs, today: LocalDate): number {
+  const age = getYear(today) - inputs.birthYear;
+  const basalKcal = 10 * inputs.weightKg + 6.25 * inputs.heightCm - 5 * age - 161;
+  const hasDeficit = inputs.goal === 'lose_weight' && getNoDeficitReason(inputs, today) === null;
+  const kcal = basalKcal * ACTIVITY_FACTORS[inputs.activity] - (hasDeficit ? DEFICIT_KCAL : 0);
+  const { min, max } = FIELD_LIMITS.Profile.kcalTarget;
+  return clamp(Math.round(kcal), min, max);
+}
+
+function computeMacroTargets(weightKg: number, kcalTarget: number): MacroTargets {
+  const proteinG = Math.round(PROTEIN_GRAMS_PER_KG * weightKg);
+  const fatG = Math.round((FAT_ENERGY_SHARE * kcalTarget) / KCAL_PER_GRAM.fat);
+  const remainingKcal = kcalTarget - proteinG * KCAL_PER_GRAM.protein - fatG * KCAL_PER_GRAM.fat;
+  return { proteinG, fatG, carbG: Math.max(0, Math.round(remainingKcal / KCAL_PER_GRAM.carb)) };
+}
+
+function computeWaterTargetMl(weightKg: number): number {
+  const { min, max } = FIELD_LIMITS.Profile.waterTargetMl;
+  return clamp(Math.round((WATER_ML_PER_KG * weightKg) / GLASS_ML) * GLASS_ML, min, max);
+}
+
+export function computeTargets(inputs: TargetInputs, today: LocalDate): Targets {
+  const kcalTarget = computeKcalTarget(inputs, today);
+  return {
+    kcalTarget,
+    ...computeMacroTargets(inputs.weightKg, kcalTarget),
+    waterTargetMl: computeWaterTargetMl(inputs.weightKg),
+  };
+}
+
+/** Recomputes each target that is not listed in `profile.customTargets`. */
+export function recomputeTargets(profile: Profile, today: LocalDate): Profile {
+  const { customTargets, weightKg } = profile;
+  const kcalTarget = customTargets.includes('kcal')
+    ? profile.kcalTarget
+    : computeKcalTarget(profile, today);
+  return {
+    ...profile,
+    kcalTarget,
+    ...(!customTargets.includes('macros') && computeMacroTargets(weightKg, kcalTarget)),
+    ...(!customTargets.includes('water') && { waterTargetMl: computeWaterTargetMl(weightKg) }),
+  };
+}

@@ -1,0 +1,25 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { PERSISTED_QUERY_OPTIONS } from '@/core/api/queryCache';
+import { useMember } from '@/core/auth/MemberProvider';
+import type { Schemas } from '@/domain/records';
+
+import { useClockValue } from './useToday';
+
+export const ACCOUNT_QUERY_KEY = ['account'];
+
+/** The e-mail address, Premium end date and remaining quotas, as last fetched. */
+export function useAccount(): UseQueryResult<Schemas['Account']> {
+  const { api } = useMember();
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: ACCOUNT_QUERY_KEY,
+    queryFn: () => api.request('get', '/account'),
+    staleTime: 60_000,
+  });
+}
+
+export function useIsPremium(): boolean {
+  const premiumUntil = useAccount().data?.premiumUntil;
+  return useClockValue((now) => premiumUntil != null && new Date(premiumUntil) > now);
+}

@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+
+import { TabScreen } from '@/components/TabScreen';
+
+export function WorkoutsScreen(): ReactNode {
+  return <TabScreen title="Workouts">{null}</TabScreen>;
+}

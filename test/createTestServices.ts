@@ -1,0 +1,49 @@
+import type { Services } from '@/core/services/services';
+
+import { createFakeNetwork } from './fakes/fakeNetwork';
+import type { FakeServer } from './fakes/FakeServer';
+import { createMemoryStore } from './fakes/memoryStore';
+import { nodeCryptography } from './fakes/nodeCryptography';
+
+/** Local time, so that the date is the same in every time zone. */
+export const DEFAULT_NOW = '2027-05-04T09:00:00';
+
+function createFakeClock() {
+  let time = new Date(DEFAULT_NOW);
+  return {
+    now: () => time,
+    set(dateTime: string | number) {
+      time = new Date(dateTime);
+    },
+  };
+}
+
+function createFakeFileSharer() {
+  const sharedFiles = new Map<string, string>();
+  return {
+    sharedFiles,
+    async shareJson(fileName: string, chunks: AsyncIterable<string> | Iterable<string>) {
+      let text = '';
+      for await (const chunk of chunks) text += chunk;
+      sharedFiles.set(fileName, text);
+    },
+    deleteSharedFiles: () => sharedFiles.clear(),
+  };
+}
+
+/** The services of one phone that is connected to `server`. */
+export function createTestServices(server: FakeServer) {
+  const network = createFakeNetwork();
+  return {
+    apiUrl: 'https://api.example.com',
+    httpAdapter: server.createAdapter(() => network.isOnline),
+    clock: createFakeClock(),
+    keyValueStore: createMemoryStore(),
+    secureStore: createMemoryStore(),
+    cryptography: nodeCryptography,
+    network,
+    fileSharer: createFakeFileSharer(),
+  } satisfies Services;
+}
+
+export type TestServices = ReturnType<typeof createTestServices>;

@@ -1,0 +1,20 @@
+import 'react-native-gesture-handler/jestSetup';
+
+import { notifyManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// React Query's default timer would deliver its updates after `act` has returned.
+notifyManager.setScheduler(queueMicrotask);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+
+// Fake timers keep animations and polling from updating components between a test's steps.
+beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
