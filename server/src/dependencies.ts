@@ -8,6 +8,11 @@ import { createIdentityProviders } from './features/auth/identityProviders.ts';
 import { createSignInCodes, type SignInCodes } from './features/auth/signInCodes.ts';
 import type { Stores } from './features/billing/purchases.ts';
 import { createStores } from './features/billing/stores.ts';
+import { createRecordWriter, type RecordWriter } from './features/records/writer.ts';
+import {
+  createPhotoRecognizer,
+  type RecognizePhoto,
+} from './features/photos/recognition/recognizer.ts';
 import { createLogger } from './logger.ts';
 import { createSmtpMailer, type Mailer } from './mailer.ts';
 
@@ -21,6 +26,8 @@ export interface Dependencies {
   signInCodes: SignInCodes;
   identityProviders: IdentityProviders;
   stores: Stores;
+  recognizePhoto: RecognizePhoto;
+  recordWriter: RecordWriter;
 }
 
 export type DependencyOverrides = Partial<Dependencies> & { mailer?: Mailer };
@@ -46,6 +53,8 @@ export function createDependencies(
     signInCodes: createSignInCodes({ config, pool, database, getNow, logger, mailer }),
     identityProviders: createIdentityProviders(config),
     stores: createStores(config, getNow),
+    recordWriter: createRecordWriter({ config, database, pool }),
+    recognizePhoto: createPhotoRecognizer(logger),
     ...overrides,
   };
 }

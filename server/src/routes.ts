@@ -4,6 +4,7 @@ import { billingRoutes } from './features/billing/routes.ts';
 import { exerciseRoutes } from './features/exercises/routes.ts';
 import { foodRoutes } from './features/foods/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
+import { photoRoutes } from './features/photos/routes.ts';
 import { recordRoutes } from './features/records/routes.ts';
 import type { Route } from './http/route.ts';
 
@@ -14,5 +15,6 @@ export const ROUTES: Route[] = [
   ...accountRoutes,
   ...billingRoutes,
   ...foodRoutes,
+  ...photoRoutes,
   ...exerciseRoutes,
 ];

@@ -3,6 +3,7 @@ import { eq } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { identities } from '../auth/tables.ts';
 import { entitlements } from '../billing/tables.ts';
+import { exportPhotoEmbeddings } from '../photos/embeddingRepository.ts';
 
 interface ExportSection {
   /** The section's property in the export. */
@@ -28,4 +29,5 @@ export const EXPORT_SECTIONS: ExportSection[] = [
         .from(entitlements)
         .where(eq(entitlements.userId, userId)),
   },
+  { name: 'photoEmbeddings', load: exportPhotoEmbeddings },
 ];
