@@ -71,7 +71,7 @@ export async function createTestServer({ environment, overrides }: TestServerOpt
     const userId = await findOrCreateUser(database, email);
     const { token } = await createSession(database, userId, now);
     if (isPremium) await grantPremium(database, userId, addYears(now, 1), now);
-    return { userId, email, token, api: createClient(token) };
+    return { userId, email, token, serverUrl: url, api: createClient(token) };
   }
 
   return { url, api: supertest(url), clock, database, dependencies, createClient, createMember };

@@ -1,7 +1,8 @@
 import { addDays } from 'date-fns';
-import { eq, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Request } from 'express';
 
+import { createBatchedFunction } from '../../db/batching.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { Problem } from '../../http/problem.ts';
 import { createRequestRateLimit } from '../../http/rateLimit.ts';
@@ -33,16 +34,20 @@ export function createAuthenticator({
   pool,
 }: Dependencies): Authenticate {
   const limitRequestRate = createRequestRateLimit(pool, config.MAX_REQUESTS_PER_MINUTE);
-  const findSession = database
-    .select({ userId: sessions.userId, expiresAt: sessions.expiresAt })
+  const selectSessions = database
+    .select()
     .from(sessions)
-    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash')))
-    .prepare('find_session');
+    .where(sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`)
+    .prepare('select_sessions');
+  const findSession = createBatchedFunction(async (tokenHashes: readonly string[]) => {
+    const rows = await selectSessions.execute({ tokenHashes });
+    return tokenHashes.map((tokenHash) => rows.find((row) => row.tokenHash === tokenHash));
+  });
 
   return async (request) => {
     const tokenHash = getTokenHash(request);
     const now = getNow();
-    const [session] = await findSession.execute({ tokenHash });
+    const session = await findSession(tokenHash);
     if (!session || session.expiresAt <= now) {
       const isDeleted = await isDeletedSession(database, tokenHash, now);
       throw isDeleted ? createAccountDeletedProblem() : createUnauthorizedProblem();

@@ -13,63 +13,71 @@ const WIRE_COLUMNS = {
   data: records.data,
 };
 
+export type MemberRecordKey = RecordKey & { userId: string };
+export type MemberRecord = WireRecord & { userId: string };
+
 /**
- * Parameters: user id, records as JSON, maximum record count. The member's row stays locked until
+ * Parameters: user ids, records as JSON, maximum record count. A member's row stays locked until
  * the commit, so her versions become visible in increasing order and a cursor skips no record.
+ * Rows are locked in id order, which rules out a deadlock.
  */
 const UPSERT_RECORDS = `
-  with member as (
-    select record_version, record_count from users where user_id = $1 for no key update
+  with members as (
+    select user_id, record_version, record_count from users
+    where user_id = any($1) order by user_id for no key update
+  ), incoming as (
+    select * from rows from (jsonb_to_recordset($2) as (
+      "userId" uuid, type text, id text, date date, "updatedAt" timestamptz, data jsonb
+    )) with ordinality
   ), written as (
     insert into records (user_id, type, id, date, updated_at, data, version)
-    select $1, type, id, date, "updatedAt", data, record_version + ordinality
-    from member, rows from (
-      jsonb_to_recordset($2) as (type text, id text, date date, "updatedAt" timestamptz, data jsonb)
-    ) with ordinality as incoming
+    select user_id, type, id, date, "updatedAt", data, record_version + ordinality
+    from incoming join members on user_id = "userId"
     where record_count < $3 or (
-      select true from records where user_id = $1 and type = incoming.type and id = incoming.id
+      select true from records
+      where (user_id, type, id) = (incoming."userId", incoming.type, incoming.id)
     )
     on conflict (user_id, type, id) do update
       set updated_at = excluded.updated_at, data = excluded.data, version = excluded.version
       where excluded.updated_at > records.updated_at
         and excluded.date is not distinct from records.date
-    returning type, id, version, xmax = 0 as is_inserted
+    returning user_id, type, id, version, xmax = 0 as is_inserted
+  ), totals as (
+    select user_id, max(version) as version, count(*) filter (where is_inserted) as inserted_count
+    from written group by user_id
   ), counted as (
-    update users set
-      record_version = (select max(version) from written),
-      record_count = record_count + (select count(*) from written where is_inserted)
-    where user_id = $1 and exists (select from written)
+    update users set record_version = totals.version, record_count = record_count + inserted_count
+    from totals where users.user_id = totals.user_id and users.user_id = any($1)
   )
-  select type, id from written`;
+  select user_id as "userId", type, id from written`;
 
 /** Writes each record that is newer than the stored one, and returns those records' keys. */
 export async function upsertRecords(
   pool: pg.Pool,
-  userId: string,
-  distinctRecords: WireRecord[],
+  distinctRecords: MemberRecord[],
   maxRecordCount: number,
-): Promise<RecordKey[]> {
-  const { rows } = await pool.query<RecordKey>({
+): Promise<MemberRecordKey[]> {
+  const userIds = [...new Set(distinctRecords.map(({ userId }) => userId))];
+  const { rows } = await pool.query<MemberRecordKey>({
     name: 'upsert_records',
     text: UPSERT_RECORDS,
-    values: [userId, JSON.stringify(distinctRecords), maxRecordCount],
+    values: [userIds, JSON.stringify(distinctRecords), maxRecordCount],
   });
   return rows;
 }
 
 export async function findRecords(
   database: Database,
-  userId: string,
-  keys: RecordKey[],
-): Promise<WireRecord[]> {
+  keys: MemberRecordKey[],
+): Promise<MemberRecord[]> {
   if (keys.length === 0) return [];
-  const types = sql.param(keys.map(({ type }) => type));
-  const ids = sql.param(keys.map(({ id }) => id));
-  const isRequested = sql`(${records.type}, ${records.id}) in (select * from unnest(${types}::text[], ${ids}::text[]))`;
+  const keyRows = JSON.stringify(keys.map(({ userId, type, id }) => ({ userId, type, id })));
+  const isRequested = sql`(${records.userId}, ${records.type}, ${records.id}) in (
+    select * from jsonb_to_recordset(${keyRows}) as ("userId" uuid, type text, id text))`;
   return database
-    .select(WIRE_COLUMNS)
+    .select({ userId: records.userId, ...WIRE_COLUMNS })
     .from(records)
-    .where(and(eq(records.userId, userId), isRequested));
+    .where(isRequested);
 }
 
 /** Lists the records written after version `since`, oldest write first. */

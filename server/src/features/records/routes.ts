@@ -2,18 +2,17 @@ import { z } from 'zod';
 
 import { Problem } from '../../http/problem.ts';
 import { defineRoute } from '../../http/route.ts';
-import { findRecords } from './repository.ts';
 import {
   BatchRequestSchema,
   RecordContentSchema,
   RecordKeySchema,
   SyncPageSchema,
   SyncQuerySchema,
-  type WireRecord,
   WireRecordSchema,
   WriteResultSchema,
 } from './schemas.ts';
-import { getSyncPage, writeRecords } from './service.ts';
+import { getRecord, getSyncPage, writeRecords } from './service.ts';
+import { parseRecord } from './validation.ts';
 
 /** Fits a full batch of the longest chat messages. */
 const MAX_BATCH_BYTES = 16 * 1024 * 1024;
@@ -30,11 +29,8 @@ export const recordRoutes = [
     body: RecordContentSchema,
     response: WireRecordSchema,
     problems: [409],
-    async handle({ params, body, userId }, dependencies) {
-      const [outcome] = await writeRecords(dependencies, userId, [{ ...params, ...body }]);
-      if (outcome instanceof Problem) throw outcome;
-      return outcome as WireRecord;
-    },
+    handle: ({ params, body, userId }, { getNow, recordWriter }) =>
+      recordWriter.writeRecord({ userId, ...parseRecord({ ...params, ...body }, getNow()) }),
   }),
 
   defineRoute({
@@ -66,11 +62,7 @@ export const recordRoutes = [
     params: RecordKeySchema,
     response: WireRecordSchema,
     problems: [404],
-    async handle({ params, userId }, { database }) {
-      const [record] = await findRecords(database, userId, [params]);
-      if (!record) throw new Problem(404, 'not_found', `No ${params.type} has id ${params.id}.`);
-      return record;
-    },
+    handle: ({ params, userId }, { database }) => getRecord(database, { userId, ...params }),
   }),
 
   defineRoute({

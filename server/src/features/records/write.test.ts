@@ -125,6 +125,18 @@ describe('PUT /records/{type}/{id}', () => {
   });
 });
 
+test('concurrent writes of one id by several members each get their own winner', async () => {
+  const members = await Promise.all(Array.from({ length: 12 }, () => server.createMember()));
+  const records = members.map((_, index) => createWaterLog({ id: 'shared', ml: index + 1 }));
+
+  const responses = await Promise.all(
+    members.map((member, index) => putRecord(member, records[index])),
+  );
+
+  expect(responses.map(({ body }) => body)).toEqual(records);
+  expect((await Promise.all(members.map((member) => pullRecords(member)))).flat()).toEqual(records);
+});
+
 describe('POST /records/batch', () => {
   test('answers in request order, and an invalid record fails no other', async () => {
     const member = await server.createMember();
