@@ -21,7 +21,11 @@ export function createApp(dependencies: Dependencies): Express {
   app.use(helmet({ crossOriginResourcePolicy: { policy: 'cross-origin' } }));
   app.use(compression());
   app.use(createRouter(ROUTES, dependencies, createAuthenticator(dependencies)));
-  app.use('/media', express.static(resolveServerPath('media'), { maxAge: '1d', redirect: false }));
+  // Each media file's name contains a hash of its content.
+  app.use(
+    '/media',
+    express.static(resolveServerPath('media'), { maxAge: '1y', immutable: true, redirect: false }),
+  );
   app.use(() => {
     throw new Problem(404, 'not_found', 'No route matches the method and path.');
   });

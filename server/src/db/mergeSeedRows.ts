@@ -82,7 +82,11 @@ export async function mergeSeedRows<Table extends CatalogueTable>(
     .where(eq(seededRows.tableName, tableName));
   const previousRows = new Map(seeded.map(({ id, content }) => [id, content]));
   const changedRows = rows.filter((row) => !isDeepStrictEqual(row, previousRows.get(row.id)));
-  const currentIds = new Set(rows.map(({ id }) => id));
+  const currentIds = new Set<string>();
+  for (const { id } of rows) {
+    if (currentIds.has(id)) throw new Error(`The seed of ${tableName} has two rows with id ${id}.`);
+    currentIds.add(id);
+  }
 
   for (const [id, previousRow] of previousRows) {
     if (!currentIds.has(id)) await deleteUneditedRow(database, table, id, previousRow);

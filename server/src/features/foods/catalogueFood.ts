@@ -4,6 +4,9 @@ import type { DietTagSchema, Food, Per100gSchema } from './schemas.ts';
 
 export type DietTag = z.infer<typeof DietTagSchema>;
 
+/** Foods up to this popularity value have a readable name, aliases and household units. */
+export const MAX_CURATED_POPULARITY = 3;
+
 /** A food that the seed writes to the catalogue. */
 export interface CatalogueFood {
   id: string;

@@ -1,13 +1,9 @@
-import { createHash } from 'node:crypto';
-import { readdirSync, readFileSync } from 'node:fs';
-import path from 'node:path';
-
 import { sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { mergeSeedRows } from '../../db/mergeSeedRows.ts';
 import type { Seed } from '../../db/seed.ts';
-import { resolveServerPath } from '../../paths.ts';
+import { computeFilesChecksum, listDataFiles } from '../../db/seedFiles.ts';
 import type { CatalogueFood } from './catalogueFood.ts';
 import { loadRecipeFoods } from './recipes/loadRecipeFoods.ts';
 import { foods, foodWords } from './tables.ts';
@@ -15,15 +11,6 @@ import { loadUsdaFoods } from './usda/loadUsdaFoods.ts';
 
 /** Increment this when a change to `usda/` or `recipes/` gives other foods from the same data. */
 const LOADER_REVISION = 1;
-
-function computeDataChecksum(): string {
-  const directory = resolveServerPath('data/foods');
-  const hash = createHash('sha256');
-  for (const file of readdirSync(directory, { recursive: true, encoding: 'utf8' }).sort()) {
-    if (path.extname(file)) hash.update(readFileSync(path.join(directory, file)));
-  }
-  return hash.digest('hex');
-}
 
 export async function seedFoods(database: Database, catalogue: CatalogueFood[]): Promise<void> {
   const rows = catalogue.map(({ per100g, ...food }) => ({
@@ -40,7 +27,7 @@ export async function seedFoods(database: Database, catalogue: CatalogueFood[]):
 export const foodSeed: Seed = {
   name: 'foods',
   get version() {
-    return `${LOADER_REVISION}:${computeDataChecksum()}`;
+    return `${LOADER_REVISION}:${computeFilesChecksum(listDataFiles('data/foods'))}`;
   },
   run: (database) => {
     const usdaFoods = loadUsdaFoods();

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 import type { DietSchema } from '../../records/types/profile.ts';
-import type { DietTag } from '../catalogueFood.ts';
+import { type DietTag, MAX_CURATED_POPULARITY } from '../catalogueFood.ts';
 import type { QueryTerm } from './queryTerms.ts';
 import { NEUTRAL_WORDS } from './vocabulary.ts';
 
@@ -15,15 +15,22 @@ interface RankedFields {
   dietTag: DietTag | null;
 }
 
+export interface RankedFood<Candidate> {
+  food: Candidate;
+  cost: number;
+}
+
 const COST = {
   exactName: -10,
+  /** A generic alias such as "biryani" must not put a meat dish first for a vegetarian. */
+  exactAliasOutsideDiet: -0.5,
   alias: 0.1,
   completedLetter: 0.04,
   termInOtherName: 0.7,
   missingOptionalTerm: 0.4,
-  missingTerm: 4,
+  missingTerm: 4.5,
   /** English and Hindi names end with the head noun: "quinoa khichdi" is a khichdi. */
-  missingLastTerm: 4.4,
+  missingLastTerm: 4.9,
   extraWord: 0.7,
   extraNeutralWord: 0.15,
   /** USDA descriptions start with the head noun: "Cheese, edam". */
@@ -31,8 +38,10 @@ const COST = {
   outsideDiet: 1.5,
 };
 
+/** Part of an alias says less than part of a name: "cake" is in "rice cake", an alias of idli. */
+const ALIAS_EXTRA_WORDS_FACTOR = 1.8;
+/** Indexed by popularity. */
 const POPULARITY_COSTS = [0, 0, 0.4, 0.9, 2.4, 4.5];
-const MAX_CURATED_POPULARITY = 3;
 
 const EXCLUDED_DIET_TAGS: Record<Diet, DietTag[]> = {
   non_veg: [],
@@ -70,9 +79,26 @@ function getExtraWordsCost(terms: QueryTerm[], words: string[]): number {
   );
 }
 
+/** Lists `words` with each adjacent pair joined, and with all joined: "vanilla icecream". */
+function listCompoundSpellings(words: string[]): string[][] {
+  const withJoinedPair = words
+    .slice(1)
+    .map((word, index) => words.toSpliced(index, 2, `${words[index]}${word}`));
+  return [...withJoinedPair, [words.join('')]];
+}
+
+/** Splits each name into words, and adds its compound spellings if a term matches no word. */
+function splitNames(searchNames: string[], terms: QueryTerm[]): string[][] {
+  const names = searchNames.map((name) => name.split(' '));
+  const isEveryTermMatched = terms.every(
+    (term) => term.isOptional || names.some((words) => getLowestMatchCost(term, words) < Infinity),
+  );
+  return isEveryTermMatched ? names : [...names, ...names.flatMap(listCompoundSpellings)];
+}
+
 /** The cost of the name or alias that fits `terms` best. */
 function getTextCost(terms: QueryTerm[], searchNames: string[]): number {
-  const names = searchNames.map((name) => name.split(' '));
+  const names = splitNames(searchNames, terms);
   const termCosts = terms.map((term) => {
     const costsByName = names.map((words) => getLowestMatchCost(term, words));
     const fallbackCost = Math.min(
@@ -82,22 +108,27 @@ function getTextCost(terms: QueryTerm[], searchNames: string[]): number {
     return costsByName.map((cost) => Math.min(cost, fallbackCost));
   });
   const nameCosts = names.map((words, nameIndex) => {
-    const baseCost = getExtraWordsCost(terms, words) + (nameIndex === 0 ? 0 : COST.alias);
+    const extraWordsCost = getExtraWordsCost(terms, words);
+    const baseCost =
+      nameIndex === 0 ? extraWordsCost : extraWordsCost * ALIAS_EXTRA_WORDS_FACTOR + COST.alias;
     return termCosts.reduce((sum, costs) => sum + (costs[nameIndex] ?? 0), baseCost);
   });
   return Math.min(...nameCosts);
 }
 
+function getExactMatchCost(food: RankedFields, terms: QueryTerm[], isOutsideDiet: boolean): number {
+  const nameIndex = food.searchNames.indexOf(terms.map(({ text }) => text).join(' '));
+  if (nameIndex === -1 || food.popularity > MAX_CURATED_POPULARITY) return 0;
+  return nameIndex > 0 && isOutsideDiet ? COST.exactAliasOutsideDiet : COST.exactName;
+}
+
 function getFoodCost(food: RankedFields, terms: QueryTerm[], diet: Diet): number {
   const isOutsideDiet = food.dietTag !== null && EXCLUDED_DIET_TAGS[diet].includes(food.dietTag);
-  const exactIndex = food.searchNames.indexOf(terms.map(({ text }) => text).join(' '));
-  // A generic alias such as "biryani" does not put a meat dish first for a vegetarian.
-  const isExact = exactIndex === 0 || (exactIndex > 0 && !isOutsideDiet);
   return (
     getTextCost(terms, food.searchNames) +
+    getExactMatchCost(food, terms, isOutsideDiet) +
     (POPULARITY_COSTS[food.popularity] ?? 0) +
-    (isOutsideDiet ? COST.outsideDiet : 0) +
-    (isExact && food.popularity <= MAX_CURATED_POPULARITY ? COST.exactName : 0)
+    (isOutsideDiet ? COST.outsideDiet : 0)
   );
 }
 
@@ -106,9 +137,8 @@ export function rankFoods<Candidate extends RankedFields>(
   foods: Candidate[],
   terms: QueryTerm[],
   diet: Diet,
-): Candidate[] {
+): RankedFood<Candidate>[] {
   return foods
     .map((food) => ({ food, cost: getFoodCost(food, terms, diet) }))
-    .sort((first, second) => first.cost - second.cost || (first.food.id < second.food.id ? -1 : 1))
-    .map(({ food }) => food);
+    .sort((first, second) => first.cost - second.cost || (first.food.id < second.food.id ? -1 : 1));
 }

@@ -2,52 +2,41 @@ import type pg from 'pg';
 
 import { type FoodRow, toFood } from '../repository.ts';
 import type { Food } from '../schemas.ts';
-import { type ExpandedTerm, type QueryTerm, toQueryTerms } from './queryTerms.ts';
-import { type Diet, rankFoods } from './rankFoods.ts';
+import { expandQuery, findFullMatches, findPartialMatches, RESULT_COUNT } from './candidates.ts';
+import { toQueryTerms } from './queryTerms.ts';
+import { type Diet, type RankedFood, rankFoods } from './rankFoods.ts';
+import { transliterateDevanagari } from './transliterate.ts';
 
-const RESULT_COUNT = 20;
+type Ranking = RankedFood<FoodRow>[];
 
-const SELECT_CANDIDATES = `
-  select id, name, brand, barcode, region, diet_tag as "dietTag", kcal, protein, carb, fat, fibre,
-    iron_mg as "ironMg", calcium_mg as "calciumMg", serving_units as "servingUnits", popularity,
-    source, to_json(search_names) as "searchNames"
-  from foods
-  where id = any (array(select find_food_candidates($1, $2, $3, $4, $5, $6)))`;
+/** Above this cost, the best full match is too obscure or too distant to trust on its own. */
+const MAX_CONFIDENT_COST = 2.5;
 
-async function expandQuery(pool: pg.Pool, query: string): Promise<ExpandedTerm[]> {
-  const { rows } = await pool.query<{ terms: ExpandedTerm[] }>({
-    name: 'expand_food_query',
-    text: 'select expand_food_query($1) as terms',
-    values: [query],
-  });
-  return rows[0]?.terms ?? [];
+function getBestCost(ranking: Ranking): number {
+  return ranking[0]?.cost ?? Infinity;
 }
 
-/** Normalized words have no quote or backslash, so they need no escaping in a `tsquery`. */
-function toWordQuery(term: QueryTerm): string {
-  return `(${[...term.wordCosts.keys()].map((word) => `'${word}'`).join(' | ')})`;
+/** Adds foods that lack a term, and readings in which a real word is a typo of another. */
+async function rankWithPartialMatches(
+  pool: pg.Pool,
+  query: string,
+  fullMatches: FoodRow[],
+  diet: Diet,
+): Promise<Ranking> {
+  const terms = toQueryTerms(await expandQuery(pool, query, { shouldCorrectKnownWords: true }));
+  const matches = [...fullMatches, ...(await findPartialMatches(pool, terms))];
+  const distinctMatches = new Map(matches.map((food) => [food.id, food]));
+  return rankFoods([...distinctMatches.values()], terms, diet);
 }
 
-function toWordOrPrefixQuery(term: QueryTerm): string {
-  return term.prefixCost === null ? toWordQuery(term) : `(${toWordQuery(term)} | '${term.text}':*)`;
-}
+async function rankMatches(pool: pg.Pool, query: string, diet: Diet): Promise<Ranking> {
+  const terms = toQueryTerms(await expandQuery(pool, query, { shouldCorrectKnownWords: false }));
+  if (terms.length === 0) return [];
 
-async function findCandidates(pool: pg.Pool, terms: QueryTerm[]): Promise<FoodRow[]> {
-  const requiredTerms = terms.filter((term) => !term.isOptional);
-  const termQueries = requiredTerms.map(toWordOrPrefixQuery);
-  const { rows } = await pool.query<FoodRow>({
-    name: 'find_food_candidates',
-    text: SELECT_CANDIDATES,
-    values: [
-      terms.map(({ text }) => text).join(' '),
-      termQueries.join(' & '),
-      requiredTerms.map(toWordQuery).join(' & '),
-      termQueries.join(' | '),
-      termQueries,
-      RESULT_COUNT,
-    ],
-  });
-  return rows;
+  const fullMatches = await findFullMatches(pool, terms);
+  const ranking = rankFoods(fullMatches, terms, diet);
+  if (getBestCost(ranking) <= MAX_CONFIDENT_COST) return ranking;
+  return rankWithPartialMatches(pool, query, fullMatches, diet);
 }
 
 /** Returns up to 20 catalogue foods for `query`, best first. `diet` reorders and never filters. */
@@ -56,8 +45,12 @@ export async function searchFoods(
   query: string,
   diet: Diet = 'non_veg',
 ): Promise<Food[]> {
-  const terms = toQueryTerms(await expandQuery(pool, query));
-  if (terms.length === 0) return [];
-  const candidates = await findCandidates(pool, terms);
-  return rankFoods(candidates, terms, diet).slice(0, RESULT_COUNT).map(toFood);
+  let ranking = await rankMatches(pool, query, diet);
+  const latinQuery = transliterateDevanagari(query);
+  // Only some foods have a Devanagari alias, and only an exact one has a negative cost.
+  if (latinQuery !== query && getBestCost(ranking) >= 0) {
+    const latinRanking = await rankMatches(pool, latinQuery, diet);
+    if (getBestCost(latinRanking) < getBestCost(ranking)) ranking = latinRanking;
+  }
+  return ranking.slice(0, RESULT_COUNT).map(({ food }) => toFood(food));
 }

@@ -1,0 +1,56 @@
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { DrizzleQueryError } from 'drizzle-orm';
+
+import { loadDatabaseUrl } from '../config.ts';
+import { runWithConnection } from '../db/connection.ts';
+import {
+  type ImportCounts,
+  importProducts,
+} from '../features/foods/openFoodFacts/importProducts.ts';
+import { readProducts } from '../features/foods/openFoodFacts/readProducts.ts';
+
+const USAGE =
+  'Usage: import:foods FILE [--country NAME]...  (FILE: .csv or .jsonl, optionally .gz)';
+const PROGRESS_INTERVAL_ROWS = 20_000;
+
+function printProgress({ read, inserted, updated, unchanged }: ImportCounts): void {
+  if (read % PROGRESS_INTERVAL_ROWS !== 0) return;
+  console.error(`${read} rows read, ${inserted + updated + unchanged} products stored`);
+}
+
+async function runImport(): Promise<void> {
+  const { positionals, values } = parseArgs({
+    allowPositionals: true,
+    options: { country: { type: 'string', multiple: true } },
+  });
+  const [file] = positionals;
+  if (file === undefined || positionals.length > 1) throw new Error(USAGE);
+  // npm runs scripts in the package's directory and sets INIT_CWD to the caller's.
+  const products = readProducts(path.resolve(process.env.INIT_CWD ?? '', file));
+  const countries = values.country?.flatMap((list) => list.split(','));
+
+  const counts = await runWithConnection(loadDatabaseUrl(process.env), (database) =>
+    importProducts(database, products, { countries, onProgress: printProgress }),
+  );
+  const { skipped, ...totals } = counts;
+  const skippedRows = Object.entries(skipped).map(([reason, count]) => [
+    `skipped: ${reason}`,
+    count,
+  ]);
+  console.table({ ...totals, ...Object.fromEntries(skippedRows) });
+  console.log(JSON.stringify(counts));
+  if (counts.inserted + counts.updated + counts.unchanged === 0) {
+    throw new Error('No product was accepted. --country takes an English name such as "India".');
+  }
+}
+
+try {
+  await runImport();
+} catch (error) {
+  // Drizzle's own message contains the whole batch.
+  const cause = error instanceof DrizzleQueryError ? error.cause : error;
+  console.error(`Import failed: ${cause instanceof Error ? cause.message : String(cause)}`);
+  process.exitCode = 1;
+}
