@@ -29,6 +29,13 @@ export type StackParamList = {
   SyncStatus: undefined;
 
   ExerciseDetail: { exerciseId: string };
+  ExerciseProgress: { exerciseId: string } | undefined;
+  NewPlan: undefined;
+  PlanDayEditor: { dayId: string };
+  RoutineEditor: { routineId: string } | undefined;
+  WorkoutPlayer: undefined;
+  WorkoutSession: { sessionId: string; date: LocalDate };
+  SessionEditor: { sessionId: string; date: LocalDate };
 
   FoodSearch: MealParams;
   PhotoLog: MealParams;

@@ -9,6 +9,7 @@ const TYPE_LABELS: Partial<Record<RecordType, string>> = {
   habitCheck: 'Habit tick',
   reminder: 'Reminder',
   workoutPlan: 'Workout plan',
+  workoutRoutine: 'Routine',
   planDay: 'Planned workout',
   workoutSession: 'Workout',
   waterLog: 'Water',

@@ -4,18 +4,7 @@ import { IdSchema, LocalDateSchema, TimeOfDaySchema, WeekdaySchema } from '../..
 import { FoodPortionSchema, MealSchema } from '../records/types/food.ts';
 import { PlaceSchema, ProfileSchema, WeightKgSchema } from '../records/types/profile.ts';
 import { HabitSchema, ReminderKindSchema, WaterLogSchema } from '../records/types/progress.ts';
-
-const ProgrammeSchema = z.enum([
-  'weight_loss',
-  'fat_burning',
-  'strength',
-  'toning',
-  'home',
-  'gym',
-  'hiit',
-  'yoga',
-  'beginners',
-]);
+import { ProgrammeSchema } from '../records/types/workouts.ts';
 
 const PlanChangeSchema = z
   .discriminatedUnion('kind', [

@@ -9,7 +9,12 @@ import {
   WaterLogSchema,
   WeightEntrySchema,
 } from './progress.ts';
-import { PlanDaySchema, WorkoutPlanSchema, WorkoutSessionSchema } from './workouts.ts';
+import {
+  PlanDaySchema,
+  WorkoutPlanSchema,
+  WorkoutRoutineSchema,
+  WorkoutSessionSchema,
+} from './workouts.ts';
 
 /** The `data` schema of each record type whose `date` is null. */
 export const UNDATED_RECORD_SCHEMAS = {
@@ -19,6 +24,7 @@ export const UNDATED_RECORD_SCHEMAS = {
   habit: HabitSchema,
   reminder: ReminderSchema,
   workoutPlan: WorkoutPlanSchema,
+  workoutRoutine: WorkoutRoutineSchema,
 };
 
 /** The `data` schema of each record type that has a local calendar `date`. */
