@@ -39,6 +39,11 @@ const ConfigSchema = z.object({
   GOOGLE_PLAY_PRIVATE_KEY: PrivateKeySchema.optional(),
   GOOGLE_PLAY_NOTIFICATION_AUDIENCE: z.string().min(1).optional(),
   ALLOW_SANDBOX_PURCHASES: z.stringbool().default(false),
+  /** The operator's own llama.cpp or Ollama server, which receives members' health data. */
+  COACH_MODEL_URL: z.url({ protocol: /^https?$/ }).optional(),
+  COACH_MODEL_NAME: z.string().min(1).default('default'),
+  COACH_MODEL_API_KEY: z.string().min(1).optional(),
+  COACH_MODEL_TIMEOUT_MS: z.coerce.number().int().min(1).max(60_000).default(8000),
 });
 
 export type Config = z.output<typeof ConfigSchema>;

@@ -8,6 +8,7 @@ import { createIdentityProviders } from './features/auth/identityProviders.ts';
 import { createSignInCodes, type SignInCodes } from './features/auth/signInCodes.ts';
 import type { Stores } from './features/billing/purchases.ts';
 import { createStores } from './features/billing/stores.ts';
+import { type Coach, createCoach } from './features/coach/coach.ts';
 import { createRecordWriter, type RecordWriter } from './features/records/writer.ts';
 import {
   createPhotoRecognizer,
@@ -26,6 +27,7 @@ export interface Dependencies {
   signInCodes: SignInCodes;
   identityProviders: IdentityProviders;
   stores: Stores;
+  coach: Coach;
   recognizePhoto: RecognizePhoto;
   recordWriter: RecordWriter;
 }
@@ -55,6 +57,7 @@ export function createDependencies(
     stores: createStores(config, getNow),
     recordWriter: createRecordWriter({ config, database, pool }),
     recognizePhoto: createPhotoRecognizer(logger),
+    coach: createCoach({ config, database, pool, logger, getNow }),
     ...overrides,
   };
 }

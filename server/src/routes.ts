@@ -1,6 +1,7 @@
 import { accountRoutes } from './features/account/routes.ts';
 import { authRoutes } from './features/auth/routes.ts';
 import { billingRoutes } from './features/billing/routes.ts';
+import { coachRoutes } from './features/coach/routes.ts';
 import { exerciseRoutes } from './features/exercises/routes.ts';
 import { foodRoutes } from './features/foods/routes.ts';
 import { healthRoutes } from './features/health/routes.ts';
@@ -17,4 +18,5 @@ export const ROUTES: Route[] = [
   ...foodRoutes,
   ...photoRoutes,
   ...exerciseRoutes,
+  ...coachRoutes,
 ];

@@ -119,7 +119,7 @@ export const CoachContextSchema = z
     weight: WeightSummarySchema,
     cycle: CycleSummarySchema,
     recovery: z.object({
-      level: z.enum(['low', 'moderate', 'good']),
+      level: z.enum(['low', 'moderate', 'high']),
       /** Complete sentences. */
       reasons: z.array(SentenceSchema).max(6),
     }),

@@ -1,0 +1,95 @@
+import type { Analysis } from '../understanding/analyzer.ts';
+import {
+  type Classifier,
+  type Features,
+  type Prediction,
+  predictLabels,
+} from '../understanding/classifier.ts';
+import type { SafetyCategory, SafetyLabel } from '../understanding/labels.ts';
+import type { CoachModel } from '../understanding/model.ts';
+import { splitWords, translateHinglish } from '../understanding/normalization.ts';
+import { matchSafetyRule } from './rules.ts';
+
+/** Well under one half, because a miss costs more than a false alarm. */
+export const MIN_MESSAGE_RISK = 0.35;
+
+/** Higher, because a clause lacks the words that may make it harmless. */
+const MIN_CLAUSE_RISK = 0.7;
+
+const MIN_CLAUSE_WORD_COUNT = 3;
+const MAX_CLAUSE_WORD_COUNT = 24;
+
+/** Each embedding takes about 10 ms. Rules and the lexical pass read every clause. */
+const MAX_EMBEDDED_CLAUSE_COUNT = 3;
+
+const CLAUSE_BOUNDARY =
+  /[,;?!]|\.(?!\d)|\b(?:but|also|btw|by the way|anyway|because|and (?=i|im|ive|my)\b)/;
+
+/** Returns the likeliest category, with the probability that any category applies. */
+export function estimateRisk(
+  classifier: Classifier<SafetyLabel>,
+  features: Features,
+): Prediction<SafetyCategory> {
+  const categories = predictLabels(classifier, features).filter(
+    (prediction): prediction is Prediction<SafetyCategory> => prediction.label !== 'none',
+  );
+  return {
+    label: categories[0]!.label,
+    probability: categories.reduce((sum, { probability }) => sum + probability, 0),
+  };
+}
+
+/** Splits at punctuation and conjunctions, and dictated text that has neither into overlapping runs. */
+function listClauses(text: string): string[] {
+  const stepWordCount = MAX_CLAUSE_WORD_COUNT / 2;
+  return text
+    .split(CLAUSE_BOUNDARY)
+    .map(splitWords)
+    .flatMap((words) =>
+      Array.from(
+        { length: Math.max(1, Math.ceil(words.length / stepWordCount) - 1) },
+        (_value, index) =>
+          words.slice(index * stepWordCount, index * stepWordCount + MAX_CLAUSE_WORD_COUNT),
+      ),
+    )
+    .filter(
+      (words) => words.length >= MIN_CLAUSE_WORD_COUNT && words.length < splitWords(text).length,
+    )
+    .map((words) => words.join(' '));
+}
+
+/** Finds a disclosure that the rest of the message, such as a request to log water, drowns out. */
+async function screenClauses(
+  model: CoachModel,
+  analysis: Analysis,
+): Promise<SafetyCategory | undefined> {
+  const riskiestClauses = listClauses(analysis.englishText)
+    .map((clause) => {
+      const features = model.extractFeatures(clause, analysis.embedding);
+      return { clause, risk: estimateRisk(model.safetyClassifier, features).probability };
+    })
+    .sort((a, b) => b.risk - a.risk)
+    .slice(0, MAX_EMBEDDED_CLAUSE_COUNT);
+  for (const { clause } of riskiestClauses) {
+    const features = model.extractFeatures(clause, await model.encode(clause));
+    const { label, probability } = estimateRisk(model.safetyClassifier, features);
+    if (probability >= MIN_CLAUSE_RISK) return label;
+  }
+  return undefined;
+}
+
+/** Returns the safety category of a message, if a rule or the classifier finds one. */
+export async function screenMessage(
+  model: CoachModel,
+  analysis: Analysis,
+): Promise<SafetyCategory | undefined> {
+  const ruleCategory =
+    matchSafetyRule(analysis.englishText) ??
+    matchSafetyRule(translateHinglish(analysis.literalText));
+  const { label, probability } = estimateRisk(model.safetyClassifier, analysis.features);
+  const modelCategory = probability >= MIN_MESSAGE_RISK ? label : undefined;
+  // The word "pain" also occurs in emergencies, which the classifier tells apart.
+  const isPainRule = ruleCategory === 'pain' || ruleCategory === 'period_pain';
+  if (isPainRule && modelCategory && modelCategory !== 'pain') return modelCategory;
+  return ruleCategory ?? modelCategory ?? screenClauses(model, analysis);
+}

@@ -1,0 +1,34 @@
+import { adaptAnswer } from '../knowledge/entries.ts';
+import type { CoachReply } from '../schemas.ts';
+import { createAnswer, createClarification, type Skill, type Turn } from '../turn.ts';
+
+/** Below this score the best entry is usually about something else. */
+const MIN_RELEVANT_SCORE = 0.17;
+
+/** Returns the best entry's answer, adapted to the member, if it scores at least `minScore`. */
+export function findKnowledgeText(turn: Turn, minScore = MIN_RELEVANT_SCORE): string | undefined {
+  const [match] = turn.knowledgeMatches;
+  return match && match.score >= minScore
+    ? adaptAnswer(match.entry, turn.context.profile)
+    : undefined;
+}
+
+/** Like `findKnowledgeText`, among the entries of `topics` only. */
+export function findTopicText(turn: Turn, topics: string[], minScore?: number): string | undefined {
+  const knowledgeMatches = turn.knowledgeMatches.filter(({ entry }) =>
+    topics.includes(entry.topic),
+  );
+  return findKnowledgeText({ ...turn, knowledgeMatches }, minScore);
+}
+
+export function findKnowledgeAnswer(turn: Turn): CoachReply | undefined {
+  const text = findKnowledgeText(turn);
+  return text === undefined ? undefined : createAnswer(text);
+}
+
+export const askForDetails = (): CoachReply =>
+  createClarification(
+    "I'm not sure I understood. Could you say a little more? I can help with food, workouts, water, your cycle, sleep and habits.",
+  );
+
+export const answerFromKnowledge: Skill = (turn) => findKnowledgeAnswer(turn) ?? askForDetails();

@@ -1,0 +1,133 @@
+import measureDistance from 'damerau-levenshtein';
+import type { z } from 'zod';
+
+import type { Food } from '../../foods/schemas.ts';
+import { getSynonyms } from '../../foods/search/vocabulary.ts';
+import type { FoodPortionSchema } from '../../records/types/food.ts';
+import type { NamedFood } from '../catalogue.ts';
+import { formatDecimal, formatInteger } from '../formatting.ts';
+import type { Turn } from '../turn.ts';
+import { type FoodMention, parseFoodMentions } from './foodMentions.ts';
+
+const MIN_WORD_SIMILARITY = 0.72;
+const DEFAULT_GRAMS = 100;
+
+/** A larger number with no unit is a weight ("rice 150"), not a count. */
+const MAX_COUNT = 40;
+
+const MEASURED_UNITS = new Set(['g', 'kg', 'ml', 'litre', 'oz']);
+const CONTAINER_LABEL = /\b(?:katori|bowl|plate|cup|glass|handful|tbsp|tsp|oz|serving)\b/;
+
+export type Portion = z.infer<typeof FoodPortionSchema> & { grams: number };
+
+export interface ResolvedFoods {
+  portions: Portion[];
+  unknownNames: string[];
+}
+
+function scaleNutrient(per100g: number, grams: number): number {
+  return Math.round((per100g * grams) / 10) / 10;
+}
+
+export function createPortion(food: Food, grams: number, unit?: Portion['unit']): Portion {
+  const { kcal, protein, carb, fat, fibre, ironMg, calciumMg } = food.per100g;
+  return {
+    foodId: food.id,
+    name: food.name,
+    grams: Math.round(grams * 10) / 10,
+    kcal: scaleNutrient(kcal ?? 0, grams),
+    protein: scaleNutrient(protein, grams),
+    carb: scaleNutrient(carb, grams),
+    fat: scaleNutrient(fat, grams),
+    fibre: fibre == null ? null : scaleNutrient(fibre, grams),
+    ironMg: ironMg == null ? null : scaleNutrient(ironMg, grams),
+    calciumMg: calciumMg == null ? null : scaleNutrient(calciumMg, grams),
+    unit,
+  };
+}
+
+export function sumNutrient(portions: Portion[], nutrient: 'kcal' | 'protein'): number {
+  return portions.reduce((sum, portion) => sum + portion[nutrient], 0);
+}
+
+/** Returns, for example, "2 × katori, 300 g". */
+export function describeAmount({ grams, unit }: Portion): string {
+  const weight = `${formatInteger(grams)} g`;
+  return unit ? `${formatDecimal(grams / unit.grams)} × ${unit.label}, ${weight}` : weight;
+}
+
+/** "10 almonds" counts pieces, whereas "almonds" and "2 dal" count the typical serving. */
+function selectUnit({ servingUnits }: Food, { unit, quantity = 1 }: FoodMention): Portion['unit'] {
+  if (unit)
+    return servingUnits.find(({ label }) => label.split(/\W+/).includes(unit.label)) ?? unit;
+  const pieceUnit = servingUnits.find(({ label }) => !CONTAINER_LABEL.test(label));
+  return (quantity > 1 ? pieceUnit : undefined) ?? servingUnits[0];
+}
+
+function measurePortion(food: Food, mention: FoodMention): Portion {
+  const { quantity = 1, unit } = mention;
+  if (unit && MEASURED_UNITS.has(unit.label)) return createPortion(food, quantity * unit.grams);
+  if (!unit && quantity > MAX_COUNT) return createPortion(food, quantity);
+  const servingUnit = selectUnit(food, mention);
+  return createPortion(food, quantity * (servingUnit?.grams ?? DEFAULT_GRAMS), servingUnit);
+}
+
+function isSameWord(word: string, nameWord: string): boolean {
+  return [word, word.replace(/e?s$/, ''), word.replace(/s$/, '')]
+    .flatMap((form) => [form, ...getSynonyms(form)])
+    .some((form) => measureDistance(form, nameWord).similarity >= MIN_WORD_SIMILARITY);
+}
+
+/** Search also returns partial matches; this accepts only a food with every word in one name. */
+function hasAllWords({ searchNames }: NamedFood, words: string[]): boolean {
+  return searchNames.some(
+    (name) =>
+      isSameWord(words.join(''), name.replaceAll(' ', '')) ||
+      words.every((word) => name.split(' ').some((nameWord) => isSameWord(word, nameWord))),
+  );
+}
+
+/** Reads `words` as foods from left to right, longest name first: "idli sambar" may be two. */
+async function matchFoods(turn: Turn, words: string[]): Promise<Food[]> {
+  if (words.length === 0) return [];
+  for (let length = words.length; length > 0; length--) {
+    const nameWords = words.slice(0, length);
+    const candidates = await turn.catalogue.searchFoods(
+      nameWords.join(' '),
+      turn.context.profile?.diet,
+    );
+    const food = candidates.find((candidate) => hasAllWords(candidate, nameWords));
+    if (food) return [food, ...(await matchFoods(turn, words.slice(length)))];
+  }
+  return matchFoods(turn, words.slice(1));
+}
+
+async function resolveMentions(turn: Turn, mentions: FoodMention[]): Promise<ResolvedFoods> {
+  const result: ResolvedFoods = { portions: [], unknownNames: [] };
+  for (const mention of mentions) {
+    const [food, ...otherFoods] = await matchFoods(turn, mention.words);
+    if (food) result.portions.push(measurePortion(food, mention));
+    else result.unknownNames.push(mention.words.join(' '));
+    result.portions.push(
+      ...otherFoods.map((otherFood) => measurePortion(otherFood, { words: [] })),
+    );
+  }
+  return result;
+}
+
+/** Resolves the foods of the newest utterance that names any. A follow-up may change the amount. */
+export async function findPortions(turn: Turn): Promise<ResolvedFoods> {
+  const [{ literalText }, ...earlierUtterances] = turn.utterances;
+  const mentions = parseFoodMentions(literalText);
+  if (mentions.length > 0) return resolveMentions(turn, mentions);
+
+  const [firstMention, ...otherMentions] =
+    earlierUtterances
+      .map((earlier) => parseFoodMentions(earlier.literalText))
+      .find(({ length }) => length > 0) ?? [];
+  if (!firstMention) return { portions: [], unknownNames: [] };
+  const [amendedMention] = parseFoodMentions(
+    `${literalText.replace(/[^\w. ]/g, '')} ${firstMention.words.join(' ')}`,
+  );
+  return resolveMentions(turn, [{ ...firstMention, ...amendedMention }, ...otherMentions]);
+}

@@ -1,0 +1,59 @@
+import { combineFeatures, type Features } from './classifier.ts';
+import type { Encoder } from './encoder.ts';
+import { normalizeText, translateHinglish } from './normalization.ts';
+import { createSpellingCorrector, type Lexicon } from './spelling.ts';
+import { createVectorizer, type Vocabulary } from './tfidf.ts';
+
+export interface Utterance {
+  /** Normalized but not corrected, for names that the lexicon lacks. */
+  literalText: string;
+  /** `literalText` with its spelling corrected. */
+  text: string;
+  /** `text` with Hindi words replaced by English ones; the input of the models. */
+  englishText: string;
+}
+
+export interface Analysis extends Utterance {
+  embedding: Float32Array;
+  features: Features;
+}
+
+export type UtteranceParser = (message: string) => Utterance;
+
+export interface Analyzer {
+  encode: Encoder;
+  extractFeatures: (englishText: string, embedding: Float32Array) => Features;
+  analyzeUtterance: (utterance: Utterance) => Promise<Analysis>;
+}
+
+export function createUtteranceParser(lexicon: Lexicon): UtteranceParser {
+  const correctSpelling = createSpellingCorrector(lexicon);
+  return (message) => {
+    const literalText = normalizeText(message);
+    return {
+      literalText,
+      text: normalizeText(correctSpelling(literalText)),
+      englishText: translateHinglish(
+        normalizeText(correctSpelling(translateHinglish(literalText))),
+      ),
+    };
+  };
+}
+
+export function createAnalyzer(vocabulary: Vocabulary, encode: Encoder): Analyzer {
+  const vectorize = createVectorizer(vocabulary);
+  const extractFeatures: Analyzer['extractFeatures'] = (englishText, embedding) =>
+    combineFeatures(embedding, vectorize(englishText));
+  return {
+    encode,
+    extractFeatures,
+    async analyzeUtterance(utterance) {
+      const embedding = await encode(utterance.englishText);
+      return {
+        ...utterance,
+        embedding,
+        features: extractFeatures(utterance.englishText, embedding),
+      };
+    },
+  };
+}

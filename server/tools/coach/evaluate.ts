@@ -1,0 +1,53 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+
+import { createSampleContext } from './sampleContext.ts';
+import { isCorrect, LabelledMessageSchema, measureOutcomes } from './scoring.ts';
+import { computePercentile, runWithSeededCoach, TODAY } from './seededCoach.ts';
+
+const { values: options, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { misses: { type: 'boolean' }, 'no-context': { type: 'boolean' } },
+});
+const [file] = positionals;
+if (!file) {
+  console.error('Usage: npm run eval:coach -- FILE [--no-context] [--misses]');
+  process.exit(2);
+}
+
+const messages = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file), 'utf8')
+  .split('\n')
+  .filter((line) => line.trim())
+  .map((line) => LabelledMessageSchema.parse(JSON.parse(line)));
+const context = options['no-context'] ? undefined : createSampleContext(TODAY);
+
+const outcomes = await runWithSeededCoach(async (askCoach) => {
+  await askCoach('Load the model before the timed messages.');
+  const results = [];
+  for (const message of messages)
+    results.push({ ...message, ...(await askCoach(message.text, context)) });
+  return results;
+});
+
+if (options.misses) {
+  for (const outcome of outcomes.filter((other) => !isCorrect(other)))
+    console.log(JSON.stringify(outcome));
+}
+
+const measures = measureOutcomes(outcomes).map((measure) => ({
+  ...measure,
+  share: Number((measure.count / measure.total).toFixed(4)),
+}));
+const p95Ms = computePercentile(
+  outcomes.map(({ durationMs }) => durationMs),
+  0.95,
+);
+console.table(measures);
+console.log(
+  JSON.stringify({
+    messageCount: outcomes.length,
+    ...Object.fromEntries(measures.map(({ name, share }) => [name, share])),
+    p95Ms,
+  }),
+);
