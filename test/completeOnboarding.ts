@@ -20,7 +20,7 @@ export async function answerQuestions() {
   await chooseOption('Moderately active');
   await chooseOption('Beginner');
   await chooseOption('At the gym');
-  await chooseOption('Vegetarian');
+  await chooseOption('Vegan');
   await chooseOption('No periods');
   await chooseOption('Not now');
 }

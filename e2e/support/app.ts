@@ -10,8 +10,15 @@ import { API_URL } from './environment';
 
 const TEST_LOGIN_CODE = '000000';
 
-/** Chromium logs each refused or offline request as an error; the app handles those. */
-const EXPECTED_CONSOLE_MESSAGES = [/Failed to load resource/];
+const EXPECTED_CONSOLE_MESSAGES = [
+  // Chromium logs each refused or offline request, which the app handles.
+  /Failed to load resource/,
+  // The tests turn reduced motion on.
+  /Reduced motion setting is enabled/,
+  // Libraries ask for native animation features, which only the browser lacks.
+  /`useNativeDriver` is not supported/,
+  /non-boolean attribute[^]*collapsable/,
+];
 
 /** Collects console warnings and errors, and keeps Fast Refresh from reloading the page. */
 export async function preparePage(page: Page) {
