@@ -1,0 +1,26 @@
+import { join } from 'node:path';
+import { parseArgs } from 'node:util';
+import { loadFamilies, selectFamilies } from '../catalogue/families.ts';
+import { COMPACT_LAYOUT, DETAILED_LAYOUT, writeContactSheet } from '../output/contactSheet.ts';
+import { CACHE_DIRECTORY } from '../paths.ts';
+
+const { values, positionals: filters } = parseArgs({
+  allowPositionals: true,
+  options: { detail: { type: 'boolean' } },
+});
+const families = selectFamilies(await loadFamilies(filters), filters);
+for (const error of families.flatMap(({ errors }) => errors)) console.error(error);
+
+const entries = families.flatMap((family) => family.entries);
+const layout = values.detail ? DETAILED_LAYOUT : COMPACT_LAYOUT;
+const pageSize = layout.columnCount * layout.rowCount;
+const sheetName = (filters[0] ?? 'all').replace(/\W/g, '-');
+for (let page = 0; page * pageSize < entries.length; page++) {
+  const outputPath = join(CACHE_DIRECTORY, 'sheets', `${sheetName}-${page + 1}.png`);
+  await writeContactSheet(
+    entries.slice(page * pageSize, (page + 1) * pageSize),
+    layout,
+    outputPath,
+  );
+  console.log(outputPath);
+}

@@ -1,0 +1,48 @@
+// Everything that a catalogue file imports; docs/exercises.md is the manual.
+import { ACCESSORIES } from './props/accessories.ts';
+import { CARDIO_MACHINES } from './props/cardioMachines.ts';
+import { FREE_WEIGHTS } from './props/freeWeights.ts';
+import { FURNITURE } from './props/furniture.ts';
+import { MACHINES } from './props/machines.ts';
+import {
+  createBall,
+  createBox,
+  createDisc,
+  createPipe,
+  createPost,
+  createTube,
+  createWeightStack,
+} from './props/shapes.ts';
+
+export { ARMS } from './authoring/armHolds.ts';
+export { POSE } from './authoring/poses.ts';
+export {
+  alternateSides,
+  cyclePose,
+  enterPose,
+  holdPose,
+  loopPoses,
+  repeatPoses,
+} from './authoring/timelines.ts';
+export { defineFamily } from './catalogue/entry.ts';
+export type { Pose } from './motion/pose.ts';
+export { mirrorPose } from './motion/poseLayers.ts';
+export type { Prop } from './props/shapes.ts';
+
+export const PROP = {
+  ...FREE_WEIGHTS,
+  ...ACCESSORIES,
+  ...FURNITURE,
+  ...MACHINES,
+  ...CARDIO_MACHINES,
+};
+
+export const SHAPE = {
+  ball: createBall,
+  box: createBox,
+  disc: createDisc,
+  tube: createTube,
+  pipe: createPipe,
+  post: createPost,
+  weightStack: createWeightStack,
+};
