@@ -17,7 +17,18 @@ const PROGRESS_INTERVAL_ROWS = 20_000;
 
 function printProgress({ read, inserted, updated, unchanged }: ImportCounts): void {
   if (read % PROGRESS_INTERVAL_ROWS !== 0) return;
-  console.error(`${read} rows read, ${inserted + updated + unchanged} products stored`);
+  process.stderr.write(`${read} rows read, ${inserted + updated + unchanged} products stored\n`);
+}
+
+/** Prints one count per line, then all counts as one line of JSON. */
+function printSummary(counts: ImportCounts): void {
+  const { skipped, ...totals } = counts;
+  const lines = [
+    ...Object.entries(totals).map(([name, count]) => `${name}: ${count}`),
+    ...Object.entries(skipped).map(([reason, count]) => `skipped (${reason}): ${count}`),
+    JSON.stringify(counts),
+  ];
+  process.stdout.write(`${lines.join('\n')}\n`);
 }
 
 async function runImport(): Promise<void> {
@@ -34,13 +45,7 @@ async function runImport(): Promise<void> {
   const counts = await runWithConnection(loadDatabaseUrl(process.env), (database) =>
     importProducts(database, products, { countries, onProgress: printProgress }),
   );
-  const { skipped, ...totals } = counts;
-  const skippedRows = Object.entries(skipped).map(([reason, count]) => [
-    `skipped: ${reason}`,
-    count,
-  ]);
-  console.table({ ...totals, ...Object.fromEntries(skippedRows) });
-  console.log(JSON.stringify(counts));
+  printSummary(counts);
   if (counts.inserted + counts.updated + counts.unchanged === 0) {
     throw new Error('No product was accepted. --country takes an English name such as "India".');
   }
@@ -51,6 +56,8 @@ try {
 } catch (error) {
   // Drizzle's own message contains the whole batch.
   const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  console.error(`Import failed: ${cause instanceof Error ? cause.message : String(cause)}`);
+  process.stderr.write(
+    `Import failed: ${cause instanceof Error ? cause.message : String(cause)}\n`,
+  );
   process.exitCode = 1;
 }
