@@ -3,6 +3,7 @@ import { ACCESSORIES } from './props/accessories.ts';
 import { CARDIO_MACHINES } from './props/cardioMachines.ts';
 import { FREE_WEIGHTS } from './props/freeWeights.ts';
 import { FURNITURE } from './props/furniture.ts';
+import { LEG_MACHINES } from './props/legMachines.ts';
 import { MACHINES } from './props/machines.ts';
 import {
   createBall,
@@ -34,6 +35,7 @@ export const PROP = {
   ...ACCESSORIES,
   ...FURNITURE,
   ...MACHINES,
+  ...LEG_MACHINES,
   ...CARDIO_MACHINES,
 };
 
