@@ -1,0 +1,61 @@
+import { createTestServices } from '../../../test/createTestServices';
+import { FakeProblem, FakeServer } from '../../../test/fakes/FakeServer';
+import { createSampleRecord } from '../../../test/sampleRecords';
+import { AuthController } from './AuthController';
+
+beforeEach(() => jest.useFakeTimers());
+
+function getMember(auth: AuthController) {
+  const state = auth.getState();
+  if (state.status !== 'signedIn') throw new Error(`Expected signedIn, got ${state.status}`);
+  return state.member;
+}
+
+/** Signs in, then saves one log, which the server answers with a 401 of the given code. */
+async function receiveUnauthorized(code: string) {
+  const server = new FakeServer();
+  const services = createTestServices(server);
+  const auth = new AuthController(services);
+  await auth.restoreSession();
+  await auth.signIn({ userId: 'first', token: 'token' });
+  const storeBatch = server.setHandler('POST /records/batch', () => {
+    throw new FakeProblem(401, code);
+  });
+  await getMember(auth).records.save([createSampleRecord('waterLog', '2026-06-12', 250)]);
+  await jest.advanceTimersByTimeAsync(0);
+  server.setHandler('POST /records/batch', storeBatch);
+  return { server, services, auth };
+}
+
+test('a 401 clears the token', async () => {
+  const { services } = await receiveUnauthorized('unauthorized');
+
+  expect(services.secureStore.values.has('ritu.session')).toBe(false);
+});
+
+test('a queue is never sent as another member', async () => {
+  const { server, auth } = await receiveUnauthorized('unauthorized');
+
+  await auth.signIn({ userId: 'second', token: 'token' });
+  await getMember(auth).sync.requestSync();
+
+  expect(server.listRecords('waterLog')).toEqual([]);
+});
+
+test('account_deleted clears the member’s data and key', async () => {
+  const { services } = await receiveUnauthorized('account_deleted');
+
+  expect([...services.keyValueStore.values.keys(), ...services.secureStore.values.keys()]).toEqual([
+    'ritu.key.guest',
+  ]);
+});
+
+test('an unreadable secure store gives the unreadable state', async () => {
+  const services = createTestServices(new FakeServer());
+  services.secureStore.getItem = () => Promise.reject(new Error('Keychain locked'));
+  const auth = new AuthController(services);
+
+  await auth.restoreSession();
+
+  expect(auth.getState().status).toBe('unreadable');
+});

@@ -1,0 +1,57 @@
+import { createDraftProfile, createOnboardingRecords, getStepError } from './answers';
+import { EMPTY_DRAFT, type OnboardingDraft } from './draft';
+import { convertDraftUnits } from './unitConversion';
+
+const TODAY = '2027-05-04';
+
+const DRAFT: OnboardingDraft = {
+  ...EMPTY_DRAFT,
+  goal: 'tone',
+  birthYear: '1997',
+  height: { centimetres: '165', feet: '', inches: '' },
+  weight: '70',
+  activity: 'moderate',
+  fitnessLevel: 'beginner',
+  place: 'home',
+  diet: 'veg',
+  reminders: 'no',
+  lastPeriodStart: '2027-04-26',
+  disclaimerAcceptedAt: '2027-05-04T09:00:00.000Z',
+  isComplete: true,
+};
+
+const listTypes = (draft: OnboardingDraft) =>
+  createOnboardingRecords(draft, TODAY)?.map((record) => record.type);
+
+test('a finished draft gives a weight, a period day and the profile', () => {
+  expect(listTypes(DRAFT)).toEqual(['weightEntry', 'cycleDay', 'profile']);
+});
+
+test('nothing is saved without the disclaimer', () => {
+  expect(listTypes({ ...DRAFT, disclaimerAcceptedAt: undefined })).toBeUndefined();
+});
+
+test('a period date is dropped when she then chooses a stage without periods', () => {
+  expect(listTypes({ ...DRAFT, lifeStage: 'pregnant' })).not.toContain('cycleDay');
+});
+
+test('skipped optional answers take their defaults', () => {
+  expect(createDraftProfile(DRAFT, TODAY)).toMatchObject({
+    targetWeightKg: 70,
+    cycleLengthDays: 28,
+    lifeStage: 'natural',
+  });
+});
+
+test('weight loss needs a target weight', () => {
+  expect(getStepError('targetWeight', { ...DRAFT, goal: 'lose_weight' }, TODAY)).toMatch(
+    /^Enter a number/,
+  );
+});
+
+test('switching to imperial converts the typed measurements', () => {
+  expect(convertDraftUnits(DRAFT, 'imperial')).toMatchObject({
+    weight: '154.3',
+    height: { feet: '5', inches: '5' },
+  });
+});
