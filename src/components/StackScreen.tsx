@@ -11,6 +11,8 @@ import { Text } from './Text';
 
 interface Props extends Omit<ScreenLayoutProps, 'header'> {
   title?: string;
+  /** Replaces the title with a control. */
+  titleControl?: ReactNode;
   /** An icon button at the end of the header. */
   action?: ReactNode;
   /** Shows a close button in place of the back arrow. */
@@ -20,7 +22,14 @@ interface Props extends Omit<ScreenLayoutProps, 'header'> {
 }
 
 /** A pushed screen, with a back button and a centred title. */
-export function StackScreen({ title, action, isModal, onBack, ...props }: Props): ReactNode {
+export function StackScreen({
+  title,
+  titleControl,
+  action,
+  isModal,
+  onBack,
+  ...props
+}: Props): ReactNode {
   const navigation = useNavigation();
   const header = (
     <Row style={styles.header}>
@@ -29,16 +38,18 @@ export function StackScreen({ title, action, isModal, onBack, ...props }: Props)
         label={isModal ? 'Close' : 'Back'}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <Text
-        variant="section"
-        role={title ? 'heading' : undefined}
-        align="center"
-        numberOfLines={1}
-        maxScale={1.3}
-        style={styles.title}
-      >
-        {title}
-      </Text>
+      {titleControl ?? (
+        <Text
+          variant="section"
+          role={title ? 'heading' : undefined}
+          align="center"
+          numberOfLines={1}
+          maxScale={1.3}
+          style={styles.title}
+        >
+          {title}
+        </Text>
+      )}
       <Row style={styles.action}>{action}</Row>
     </Row>
   );

@@ -8,7 +8,8 @@ import type { Schemas } from '@/domain/records';
 export type TabParamList = {
   Today: undefined;
   Workouts: undefined;
-  Food: undefined;
+  /** Without `date`, the diary shows today and follows it over midnight. */
+  Food: { date?: LocalDate } | undefined;
   Cycle: undefined;
   Coach: undefined;
 };
@@ -39,6 +40,12 @@ export type StackParamList = {
 
   FoodSearch: MealParams;
   PhotoLog: MealParams;
+  BarcodeScanner: MealParams;
+  MyFoods: undefined;
+  /** With `target`, saving a new food continues to its portion. */
+  CustomFood: { foodId?: string; name?: string; barcode?: string; target?: MealParams };
+  Recipe: { foodId?: string };
+  SavedMeal: { mealId: string };
 
   CycleSettings: undefined;
   Recovery: undefined;

@@ -5,6 +5,7 @@ const TYPE_LABELS: Partial<Record<RecordType, string>> = {
   profile: 'Profile',
   food: 'Custom food',
   savedMeal: 'Saved meal',
+  servingSize: 'Serving size',
   habit: 'Habit',
   habitCheck: 'Habit tick',
   reminder: 'Reminder',

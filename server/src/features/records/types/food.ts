@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createTextSchema, IdSchema, InstantSchema } from '../../../http/fields.ts';
 import {
   FoodNameSchema,
+  FoodSchema,
   MicronutrientFields,
   Per100gSchema,
   RegionSchema,
@@ -27,6 +28,8 @@ export const FoodPortionSchema = z
     ...MicronutrientFields,
     /** The unit in which the portion was entered; absent for grams. */
     unit: ServingUnitSchema.optional(),
+    /** The origin of the nutrients, which decides the attribution. */
+    source: FoodSchema.shape.source.optional(),
   })
   .meta({ id: 'FoodPortion' });
 
@@ -40,6 +43,16 @@ export const FoodLogSchema = z
   })
   .meta({ id: 'FoodLog' });
 
+const RecipeSchema = z
+  .object({
+    ingredients: z.array(FoodPortionSchema).min(1).max(50),
+    oilTeaspoons: z.number().min(0).max(200),
+    servingCount: z.number().min(1).max(100),
+    /** Null when the dish was not weighed; the ingredients' total weight is then used. */
+    cookedGrams: z.number().min(1).max(30_000).nullable(),
+  })
+  .meta({ id: 'Recipe' });
+
 export const CustomFoodSchema = z
   .object({
     name: FoodNameSchema,
@@ -50,9 +63,16 @@ export const CustomFoodSchema = z
       .nullable(),
     per100g: Per100gSchema,
     servingUnits: z.array(ServingUnitSchema).max(20),
+    /** Present when `per100g` and `servingUnits` are computed from ingredients. */
+    recipe: RecipeSchema.optional(),
   })
   .meta({ id: 'CustomFood' });
 
 export const SavedMealSchema = z
   .object({ name: createTextSchema(1, 60), items: z.array(FoodPortionSchema).min(1).max(50) })
   .meta({ id: 'SavedMeal' });
+
+/** A serving unit that the member defined for one catalogue or custom food. */
+export const ServingSizeSchema = z
+  .object({ ...ServingUnitSchema.shape, foodId: IdSchema, foodName: FoodNameSchema })
+  .meta({ id: 'ServingSize' });

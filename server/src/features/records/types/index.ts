@@ -1,6 +1,6 @@
 import { ChatMessageSchema } from './coach.ts';
 import { CycleDaySchema, RecoveryCheckInSchema } from './cycle.ts';
-import { CustomFoodSchema, FoodLogSchema, SavedMealSchema } from './food.ts';
+import { CustomFoodSchema, FoodLogSchema, SavedMealSchema, ServingSizeSchema } from './food.ts';
 import { ProfileSchema } from './profile.ts';
 import {
   HabitCheckSchema,
@@ -21,6 +21,7 @@ export const UNDATED_RECORD_SCHEMAS = {
   profile: ProfileSchema,
   food: CustomFoodSchema,
   savedMeal: SavedMealSchema,
+  servingSize: ServingSizeSchema,
   habit: HabitSchema,
   reminder: ReminderSchema,
   workoutPlan: WorkoutPlanSchema,
