@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { FoodSearchScreen } from '@/screens/food/FoodSearchScreen';
 import { SyncStatusScreen } from '@/screens/settings/SyncStatusScreen';
 
 import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './Stack';
@@ -11,6 +12,7 @@ export function MemberNavigator(): ReactNode {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Stack.Screen name="FoodSearch" component={FoodSearchScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

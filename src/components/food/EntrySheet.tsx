@@ -1,0 +1,80 @@
+import { type ReactNode, useState } from 'react';
+
+import { useServices } from '@/core/services/ServicesProvider';
+import { formatRelativeDate } from '@/domain/dateFormats';
+import { addDays } from '@/domain/dates';
+import { createEditChanges, toPortion } from '@/domain/food/foodLogs';
+import { restoreChoice } from '@/domain/food/portions';
+import type { FoodLog, FoodPortion } from '@/domain/food/types';
+import { createDeletion } from '@/domain/records';
+import { useSaveRecords } from '@/hooks/useSaveRecords';
+import { useToday } from '@/hooks/useToday';
+
+import { Button } from '../Button';
+import { IconButton } from '../IconButton';
+import { Row } from '../Layout';
+import { Text } from '../Text';
+import { MealControl } from './MealControl';
+import { PortionSheet } from './PortionSheet';
+import { QuickAddSheet } from './QuickAddSheet';
+
+/** Edits, moves or deletes one diary entry. Its nutrients scale from the logged values. */
+export function EntrySheet({ log, onClose }: { log: FoodLog; onClose: () => void }): ReactNode {
+  const { cryptography } = useServices();
+  const saveRecords = useSaveRecords();
+  const today = useToday();
+  const [meal, setMeal] = useState(log.data.meal);
+  const [date, setDate] = useState(log.date);
+  const choice = restoreChoice(log.data);
+
+  async function saveEntry(portion: FoodPortion): Promise<void> {
+    const changes = createEditChanges(log, portion, { date, meal }, () =>
+      cryptography.createUuid(),
+    );
+    const isMoved = date !== log.date || meal !== log.data.meal;
+    if (await saveRecords(changes, `${portion.name} ${isMoved ? 'moved' : 'updated'}`)) onClose();
+  }
+
+  async function deleteEntry(): Promise<void> {
+    if (await saveRecords([createDeletion(log)], `${log.data.name} deleted`)) onClose();
+  }
+
+  const sheetProps = {
+    submitLabel: 'Save',
+    secondaryAction: (
+      <Button variant="destructive" icon="trash-outline" label="Delete" onPress={deleteEntry} />
+    ),
+    onSubmit: saveEntry,
+    onClose,
+  };
+  const targetFields = (
+    <>
+      <MealControl value={meal} onChange={setMeal} />
+      <Row justify="space-between">
+        <IconButton
+          icon="chevron-back"
+          label="Move a day earlier"
+          onPress={() => setDate(addDays(date, -1))}
+        />
+        <Text variant="bodyStrong" aria-live="polite">
+          {formatRelativeDate(date, today)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Move a day later"
+          disabled={date >= today}
+          onPress={() => setDate(addDays(date, 1))}
+        />
+      </Row>
+    </>
+  );
+  return choice ? (
+    <PortionSheet choice={choice} {...sheetProps}>
+      {targetFields}
+    </PortionSheet>
+  ) : (
+    <QuickAddSheet portion={toPortion(log)} {...sheetProps}>
+      {targetFields}
+    </QuickAddSheet>
+  );
+}

@@ -1,0 +1,41 @@
+import { formatCount, formatNumber } from '../numbers';
+import { sumNutrients } from './nutrients';
+import { getQuantity } from './portions';
+import type { Amount, Food, FoodPortion } from './types';
+
+const DIET_LABELS = { vegan: 'vegan', veg: 'vegetarian', egg: 'has egg', non_veg: 'non-veg' };
+
+export function formatGrams(grams: number): string {
+  return `${formatNumber(grams, 1)} g`;
+}
+
+/** `1.5 katori`, `2 × 8 inch slice` or `225 g`. */
+export function formatAmount(amount: Amount): string {
+  if (!amount.unit) return formatGrams(amount.grams);
+  const separator = /^\d/.test(amount.unit.label) ? ' × ' : ' ';
+  return formatNumber(getQuantity(amount), 2) + separator + amount.unit.label;
+}
+
+/** `1.5 katori · 225 g` or `225 g`. */
+export function formatAmountWithWeight(amount: Amount): string {
+  if (!amount.unit) return formatGrams(amount.grams);
+  return `${formatAmount(amount)} · ${formatGrams(amount.grams)}`;
+}
+
+/** Undefined for a portion without a weight. */
+export function formatPortionAmount({ grams, unit }: FoodPortion): string | undefined {
+  return grams === null ? undefined : formatAmount({ grams, unit });
+}
+
+/** `3 foods · 540 kcal`. */
+export function summarizePortions(portions: readonly FoodPortion[]): string {
+  const { kcal } = sumNutrients(portions);
+  return `${formatCount(portions.length, 'food')} · ${formatNumber(kcal)} kcal`;
+}
+
+/** `Indian · vegetarian · 112 kcal per 100 g`. */
+export function describeFood({ source, brand, region, dietTag, per100g }: Food): string {
+  const origin = source === 'member' ? 'Your food' : (brand ?? (region === 'indian' && 'Indian'));
+  const energy = per100g.kcal !== null && `${formatNumber(per100g.kcal, 1)} kcal per 100 g`;
+  return [origin, dietTag && DIET_LABELS[dietTag], energy].filter(Boolean).join(' · ');
+}

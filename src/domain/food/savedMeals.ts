@@ -1,0 +1,17 @@
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+
+import type { RecordData } from '../records';
+import { type FormResult, getItemCountError, hasErrors } from './forms';
+import type { FoodPortion } from './types';
+
+export function validateSavedMeal(
+  nameText: string,
+  items: FoodPortion[],
+): FormResult<RecordData<'savedMeal'>, 'name' | 'items'> {
+  const name = nameText.trim();
+  const errors = {
+    name: name ? undefined : 'Give this meal a name.',
+    items: getItemCountError(items.length, FIELD_LIMITS.SavedMeal.items),
+  };
+  return hasErrors(errors) ? { errors } : { value: { name, items } };
+}
