@@ -1,9 +1,10 @@
 import { readFileSync } from 'node:fs';
 
+import { mean } from 'es-toolkit';
+
 import { analyzeCycles } from '@/domain/cycle/analysis';
 import { EMPTY_CYCLE_DAY } from '@/domain/cycle/cycleDay';
 import { RECENT_CYCLE_COUNT } from '@/domain/cycle/prediction';
-import { getMean } from '@/domain/cycle/statistics';
 import type { CycleEntry, CycleSettings } from '@/domain/cycle/types';
 import { addDays, countDaysBetween, isInRange } from '@/domain/dates';
 
@@ -71,7 +72,7 @@ function evaluateCase(earlierLengths: number[], actualLength: number): CaseResul
 }
 
 function getRoundedMean(results: CaseResult[], getValue: (result: CaseResult) => number): number {
-  return Number(getMean(results.map(getValue)).toFixed(4));
+  return Number(mean(results.map(getValue)).toFixed(4));
 }
 
 function printEvaluation(path: string | undefined): void {

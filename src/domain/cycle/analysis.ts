@@ -1,3 +1,5 @@
+import { mean } from 'es-toolkit';
+
 import { countDaysBetween, type LocalDate } from '@/domain/dates';
 
 import { listCycles, listIncludedCycles } from './periods';
@@ -9,7 +11,6 @@ import {
   predictNextPeriod,
   RECENT_CYCLE_COUNT,
 } from './prediction';
-import { getMean } from './statistics';
 import type {
   Cycle,
   CycleAnalysis,
@@ -27,7 +28,7 @@ function estimatePeriodLength(cycles: readonly Cycle[], fallback: number): numbe
     .map(({ periodLength, isExcluded }) => (isExcluded ? null : periodLength))
     .filter((length): length is number => length !== null && length <= MAX_USUAL_PERIOD_LENGTH)
     .slice(-RECENT_CYCLE_COUNT);
-  return lengths.length > 0 ? Math.round(getMean(lengths)) : fallback;
+  return lengths.length > 0 ? Math.round(mean(lengths)) : fallback;
 }
 
 /** After a pregnancy or similar break, the latest start is too old to predict from. */

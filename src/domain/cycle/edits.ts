@@ -7,6 +7,7 @@ import {
   type DateRange,
   type LocalDate,
 } from '@/domain/dates';
+import type { RecordChange } from '@/domain/records';
 
 import { EMPTY_CYCLE_DAY, hasObservations } from './cycleDay';
 import { isFlow, MIN_FLOW_FREE_DAYS } from './periods';
@@ -14,11 +15,7 @@ import type { CompletedCycle, Cycle, CycleAnalysis, CycleDay, CycleDays } from '
 
 export const MAX_PERIOD_RANGE_DAYS = 31;
 
-/** `data: null` deletes the day's record. */
-export interface CycleDayEdit {
-  date: LocalDate;
-  data: CycleDay | null;
-}
+type CycleDayEdit = RecordChange<'cycleDay'>;
 
 /** `end` is null when the member knows only the start, or the period is in progress. */
 export interface PeriodSelection {
@@ -33,7 +30,8 @@ export function createDayEdit(
   changes: Partial<CycleDay>,
 ): CycleDayEdit {
   const data = { ...EMPTY_CYCLE_DAY, ...days.get(date), ...changes };
-  return { date, data: data.flow !== null || hasObservations(data) ? data : null };
+  const isEmpty = data.flow === null && !hasObservations(data);
+  return { type: 'cycleDay', id: date, date, data: isEmpty ? null : data };
 }
 
 /** Whether flow on `date` would start a new period. */

@@ -1,3 +1,5 @@
+import { mean } from 'es-toolkit';
+
 import type { LocalDate } from '@/domain/dates';
 import type { SessionEntry } from '@/domain/recovery/trainingLoad';
 
@@ -12,7 +14,6 @@ import {
 import { listIncludedCycles } from './periods';
 import { isValidLength } from './prediction';
 import { getCurrentSegment, listSegmentDays, listSegments, type Segment } from './segments';
-import { getMean } from './statistics';
 import type { CompletedCycle, Cycle, CycleAnalysis } from './types';
 
 /** Insights read this many recent cycles, so their cost does not grow with the history. */
@@ -40,7 +41,7 @@ export interface LengthSummary {
 function summarizeLengths(lengths: number[]): LengthSummary | null {
   if (lengths.length === 0) return null;
   return {
-    mean: Math.round(getMean(lengths)),
+    mean: Math.round(mean(lengths)),
     min: Math.min(...lengths),
     max: Math.max(...lengths),
   };
@@ -96,8 +97,8 @@ function summarizeSegment(cycles: CycleSample[], segment: Segment): SegmentSumma
     const cycleMeans = cycles
       .map((cycle) => cycle.get(segment)?.ratings[metric] ?? [])
       .filter((ratings) => ratings.length > 0)
-      .map(getMean);
-    return cycleMeans.length >= MIN_PATTERN_CYCLES ? getMean(cycleMeans) : null;
+      .map((ratings) => mean(ratings));
+    return cycleMeans.length >= MIN_PATTERN_CYCLES ? mean(cycleMeans) : null;
   };
   return {
     segment,
@@ -109,14 +110,19 @@ function summarizeSegment(cycles: CycleSample[], segment: Segment): SegmentSumma
   };
 }
 
+/** Phases cannot be placed in a cycle outside 21–45 days; distances from bleeding can. */
+export function listInsightCycles(analysis: CycleAnalysis): CompletedCycle[] {
+  return listIncludedCycles(analysis.cycles)
+    .filter(({ length }) => !analysis.hasOvulation || isValidLength(length))
+    .slice(-INSIGHT_CYCLE_COUNT);
+}
+
 /** Mood, energy, workout effort and symptoms by segment, over the recent completed cycles. */
 export function computeInsights(
   analysis: CycleAnalysis,
   sessions: readonly SessionEntry[],
 ): CycleInsights {
-  const cycles = listIncludedCycles(analysis.cycles)
-    .filter(({ length }) => !analysis.hasOvulation || isValidLength(length))
-    .slice(-INSIGHT_CYCLE_COUNT);
+  const cycles = listInsightCycles(analysis);
   const efforts = groupEffortsByDate(sessions, cycles[0]?.start ?? analysis.today);
   const samples = cycles.map((cycle) => sampleCycle(analysis, cycle, efforts));
   const segments = listSegments(analysis);

@@ -39,22 +39,3 @@ export const LIFE_STAGE_LABELS: Record<LifeStage, string> = {
   perimenopause: 'Perimenopause',
   no_periods: 'No periods',
 };
-
-const LIFE_STAGE_DESCRIPTIONS: Record<LifeStage, string> = {
-  natural: 'Period, phase and fertile window estimates',
-  hormonal_contraception: 'Bleeding estimates, without ovulation',
-  pregnant: 'Estimates pause, gentle workouts, no calorie deficit',
-  postpartum: 'Period estimates once it returns, no calorie deficit',
-  perimenopause: 'Period estimates, without ovulation',
-  no_periods: 'No estimates; log how you feel',
-};
-
-export const LIFE_STAGE_OPTIONS = (Object.keys(LIFE_STAGE_LABELS) as LifeStage[]).map((value) => ({
-  value,
-  label: LIFE_STAGE_LABELS[value],
-  description: LIFE_STAGE_DESCRIPTIONS[value],
-}));
-
-export function formatDayCount(dayCount: number): string {
-  return dayCount === 1 ? '1 day' : `${dayCount} days`;
-}

@@ -1,3 +1,5 @@
+import { median } from 'es-toolkit';
+
 import {
   addDays,
   countDaysBetween,
@@ -8,7 +10,6 @@ import {
 
 import { isFlow, listIncludedCycles } from './periods';
 import { RECENT_CYCLE_COUNT } from './prediction';
-import { getMedian } from './statistics';
 import type { CompletedCycle, CycleAnalysis, CycleDay } from './types';
 
 type NoticeKind = NonNullable<CycleDay['dismissedNotices']>[number];
@@ -42,7 +43,7 @@ export function listMissedLogs(analysis: CycleAnalysis): MissedLog[] {
   const recentCycles = listIncludedCycles(analysis.cycles).slice(-RECENT_CYCLE_COUNT);
   const typicalLength =
     recentCycles.length >= MIN_CYCLES_FOR_MEDIAN
-      ? getMedian(recentCycles.map(({ length }) => length))
+      ? median(recentCycles.map(({ length }) => length))
       : analysis.settings.cycleLengthDays;
 
   return recentCycles

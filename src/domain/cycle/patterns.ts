@@ -1,5 +1,6 @@
+import { mean, median, sum } from 'es-toolkit';
+
 import type { Segment } from './segments';
-import { getMean, getMedian, getSum } from './statistics';
 
 export const METRICS = ['energy', 'mood', 'effort'] as const;
 export type Metric = (typeof METRICS)[number];
@@ -46,9 +47,9 @@ function getDifference(cycle: CycleSample, segment: Segment, metric: Metric): nu
   const ratings = cycle.get(segment)?.ratings[metric] ?? [];
   const otherMeans = [...cycle]
     .filter(([other, sample]) => other !== segment && sample.ratings[metric].length > 0)
-    .map(([, sample]) => getMean(sample.ratings[metric]));
+    .map(([, sample]) => mean(sample.ratings[metric]));
   if (ratings.length === 0 || otherMeans.length === 0) return null;
-  return getMean(ratings) - getMedian(otherMeans);
+  return mean(ratings) - median(otherMeans);
 }
 
 /** At most one higher and one lower segment: those with the largest mean difference. */
@@ -63,7 +64,7 @@ function findMetricPatterns(cycles: CycleSample[], segments: Segment[], metric: 
   return (['lower', 'higher'] as const).flatMap((direction) => {
     const sign = direction === 'higher' ? 1 : -1;
     return [...comparisons]
-      .sort((left, right) => sign * (getMean(right.differences) - getMean(left.differences)))
+      .sort((left, right) => sign * (mean(right.differences) - mean(left.differences)))
       .slice(0, 1)
       .map(({ segment, differences }): Pattern => {
         const matches = differences.filter((value) => sign * value >= MIN_DIFFERENCE[metric]);
@@ -87,7 +88,7 @@ function findSymptomPatterns(cycles: CycleSample[], segment: Segment): Pattern[]
   );
   const getDailyRates = (samples: SegmentSample[]): ((symptom: string) => number) => {
     const counts = countOccurrences(samples.flatMap(({ symptoms }) => symptoms));
-    const dayCount = Math.max(1, getSum(samples.map((sample) => sample.dayCount)));
+    const dayCount = Math.max(1, sum(samples.map((sample) => sample.dayCount)));
     return (symptom) => (counts.get(symptom) ?? 0) / dayCount;
   };
   const getInsideRate = getDailyRates(inside);

@@ -1,6 +1,7 @@
+import { mean, sum } from 'es-toolkit';
+
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from '@/domain/dates';
 
-import { getMean, getSum } from './statistics';
 import type { Prediction } from './types';
 
 export const MIN_CYCLE_LENGTH = 21;
@@ -29,15 +30,15 @@ export function isIrregular(lengths: readonly number[]): boolean {
 
 export function estimateCycleLength(lengths: readonly number[], fallback: number): number {
   const counted = lengths.filter(isValidLength).slice(-RECENT_CYCLE_COUNT);
-  return counted.length > 0 ? Math.round(getMean(counted)) : fallback;
+  return counted.length > 0 ? Math.round(mean(counted)) : fallback;
 }
 
 function getRangeHalfWidth(lengths: readonly number[]): number {
   const counted = lengths.filter(isValidLength).slice(-DEVIATION_CYCLE_COUNT);
   if (counted.length === 0) return DEFAULT_HALF_WIDTH;
 
-  const mean = getMean(counted);
-  const sumOfSquares = getSum(counted.map((length) => (length - mean) ** 2));
+  const meanLength = mean(counted);
+  const sumOfSquares = sum(counted.map((length) => (length - meanLength) ** 2));
   const variance =
     (PRIOR_WEIGHT * PRIOR_DEVIATION ** 2 + sumOfSquares) / (PRIOR_WEIGHT + counted.length - 1);
   // The mean is itself an estimate, which adds its own variance.

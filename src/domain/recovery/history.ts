@@ -1,0 +1,51 @@
+import { createDayEdit } from '@/domain/cycle/edits';
+import type { CycleDays } from '@/domain/cycle/types';
+import { type DateRange, listDates, type LocalDate } from '@/domain/dates';
+import type { RecordChange, RecordData, StoredRecord } from '@/domain/records';
+
+import { assessRecovery, type Recovery } from './assessment';
+import { getTrainingLoad, type SessionEntry, type TrainingLoad } from './trainingLoad';
+
+export type CheckInAnswers = RecordData<'recoveryCheckIn'> & { energy: number };
+
+export interface RecoveryDay {
+  date: LocalDate;
+  checkIn: RecordData<'recoveryCheckIn'> | null;
+  energy: number | null;
+  load: TrainingLoad;
+  recovery: Recovery | null;
+}
+
+interface RecoveryRecords {
+  checkIns: readonly StoredRecord<'recoveryCheckIn'>[];
+  cycleDays: CycleDays;
+  sessions: readonly SessionEntry[];
+}
+
+export function listRecoveryDays(range: DateRange, records: RecoveryRecords): RecoveryDay[] {
+  const { checkIns, cycleDays, sessions } = records;
+  return listDates(range).map((date) => {
+    const checkIn = checkIns.find((record) => record.date === date)?.data ?? null;
+    const energy = cycleDays.get(date)?.energy ?? null;
+    const load = getTrainingLoad(sessions, date);
+    return {
+      date,
+      checkIn,
+      energy,
+      load,
+      recovery: assessRecovery({ date, checkIn, energy, sessions }),
+    };
+  });
+}
+
+/** Energy is stored on the cycle day, so the check-in and the day sheet show one value. */
+export function createCheckInChanges(
+  cycleDays: CycleDays,
+  date: LocalDate,
+  { energy, ...data }: CheckInAnswers,
+): RecordChange[] {
+  return [
+    { type: 'recoveryCheckIn', id: date, date, data },
+    createDayEdit(cycleDays, date, { energy }),
+  ];
+}
