@@ -4,6 +4,7 @@ export const DEVELOPMENT_ENVIRONMENT = {
   SERVER_SECRET: 'development-secret-that-protects-nothing',
   SMTP_URL: 'smtp://127.0.0.1:1025',
   MAIL_FROM: 'Ritu <hello@ritu.test>',
+  LOG_LEVEL: 'warn',
   MAX_REQUESTS_PER_MINUTE: '100000000',
   ...process.env,
 };

@@ -38,3 +38,6 @@ const app = express()
   .use(cors({ exposedHeaders: ['ETag', 'Retry-After'], maxAge: 600 }))
   .use(createApp({ ...dependencies, signInCodes: createTestLogins(dependencies) }));
 await startServer(app, dependencies);
+console.log(
+  `Ritu server at http://localhost:${config.PORT}. Test logins: *@ritu.test, code 000000.`,
+);

@@ -1,4 +1,5 @@
 import { getTableName } from 'drizzle-orm';
+import ipaddr from 'ipaddr.js';
 import type pg from 'pg';
 import {
   type RateLimiterAbstract,
@@ -22,6 +23,13 @@ interface RateLimitRule {
   name: string;
   maxCount: number;
   windowSeconds: number;
+}
+
+/** Returns an IPv4 address itself, and an IPv6 address's /64, all of which one client holds. */
+export function getClientNetwork(ipAddress: string): string {
+  if (!ipaddr.IPv6.isValid(ipAddress)) return ipAddress;
+  const address = ipaddr.process(ipAddress);
+  return 'parts' in address ? address.parts.slice(0, 4).join(':') : address.toString();
 }
 
 function createSharedLimiter(pool: pg.Pool, rule: RateLimitRule): RateLimiterPostgres {

@@ -7,7 +7,7 @@ import type { Database } from '../../db/connection.ts';
 import { rateLimits } from '../../db/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { Problem } from '../../http/problem.ts';
-import { createRateLimit } from '../../http/rateLimit.ts';
+import { createRateLimit, getClientNetwork } from '../../http/rateLimit.ts';
 import type { Mail, Mailer } from '../../mailer.ts';
 import { hashWithSecret } from './hashing.ts';
 import { signInCodes } from './tables.ts';
@@ -83,7 +83,7 @@ export function createSignInCodes(dependencies: SignInCodeDependencies): SignInC
   return {
     async send(email, ipAddress) {
       const emailHash = hashValue(email);
-      await limitSendsPerIp(hashValue(ipAddress));
+      await limitSendsPerIp(hashValue(getClientNetwork(ipAddress)));
       await limitSendsPerEmail(emailHash);
 
       const code = String(randomInt(1_000_000)).padStart(6, '0');
@@ -105,7 +105,7 @@ export function createSignInCodes(dependencies: SignInCodeDependencies): SignInC
 
     async verify(email, code, ipAddress) {
       const emailHash = hashValue(email);
-      await limitAttemptsPerIp(hashValue(ipAddress));
+      await limitAttemptsPerIp(hashValue(getClientNetwork(ipAddress)));
       await limitAttemptsPerEmail(emailHash);
 
       const codeHash = await countAttempt(database, emailHash, getNow());

@@ -1,17 +1,12 @@
-import { and, eq, gt, gte, sql } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type pg from 'pg';
 
 import type { Database } from '../../db/connection.ts';
 import type { RecordKey, SyncQuery, WireRecord } from './schemas.ts';
-import { RECENCY_DATE, records } from './tables.ts';
+import { RECENCY_DATE } from './tables.ts';
 
-const WIRE_COLUMNS = {
-  type: records.type,
-  id: records.id,
-  date: records.date,
-  updatedAt: sql<string>`to_char(${records.updatedAt} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
-  data: records.data,
-};
+const WIRE_COLUMNS = sql`type, id, date, data,
+  to_char(updated_at at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "updatedAt"`;
 
 export type MemberRecordKey = RecordKey & { userId: string };
 export type MemberRecord = WireRecord & { userId: string };
@@ -72,12 +67,12 @@ export async function findRecords(
 ): Promise<MemberRecord[]> {
   if (keys.length === 0) return [];
   const keyRows = JSON.stringify(keys.map(({ userId, type, id }) => ({ userId, type, id })));
-  const isRequested = sql`(${records.userId}, ${records.type}, ${records.id}) in (
-    select * from jsonb_to_recordset(${keyRows}) as ("userId" uuid, type text, id text))`;
-  return database
-    .select({ userId: records.userId, ...WIRE_COLUMNS })
-    .from(records)
-    .where(isRequested);
+  const { rows } = await database.execute<MemberRecord>(sql`
+    select user_id as "userId", ${WIRE_COLUMNS} from records
+    where (user_id, type, id) in (
+      select * from jsonb_to_recordset(${keyRows}) as ("userId" uuid, type text, id text)
+    )`);
+  return rows;
 }
 
 /** Lists the records written after version `since`, oldest write first. */
@@ -87,18 +82,14 @@ export async function listChanges(
   { since, minDate }: SyncQuery,
   limit: number,
 ): Promise<{ record: WireRecord; version: number }[]> {
-  return database
-    .select({ record: WIRE_COLUMNS, version: records.version })
-    .from(records)
-    .where(
-      and(
-        eq(records.userId, userId),
-        gt(records.version, since),
-        minDate ? gte(RECENCY_DATE, minDate) : undefined,
-      ),
-    )
-    .orderBy(records.version)
-    .limit(limit);
+  // Given a constant limit and too low an estimate of her record count, PostgreSQL sorts her whole
+  // history for every page. Given a subquery, it reads the version index in order and stops early.
+  const { rows } = await database.execute<WireRecord & { version: string }>(sql`
+    select ${WIRE_COLUMNS}, version from records
+    where user_id = ${userId} and version > ${since}
+      ${minDate ? sql`and ${RECENCY_DATE} >= ${minDate}` : undefined}
+    order by version limit (select ${limit}::integer)`);
+  return rows.map(({ version, ...record }) => ({ record, version: Number(version) }));
 }
 
 /**
