@@ -27,6 +27,9 @@ function createFakeFileSharer() {
       for await (const chunk of chunks) text += chunk;
       sharedFiles.set(fileName, text);
     },
+    async sharePdf(fileName: string, html: string) {
+      sharedFiles.set(fileName, html);
+    },
     deleteSharedFiles: () => sharedFiles.clear(),
   };
 }

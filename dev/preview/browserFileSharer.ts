@@ -10,5 +10,9 @@ export const browserFileSharer: FileSharer = {
     link.download = fileName;
     link.click();
   },
+  /** The browser cannot write a PDF itself, so the page opens in a tab, ready to print. */
+  async sharePdf(_fileName, html) {
+    window.open(URL.createObjectURL(new Blob([html], { type: 'text/html' })));
+  },
   deleteSharedFiles() {},
 };

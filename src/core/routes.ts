@@ -48,6 +48,10 @@ export type StackParamList = {
   SavedMeal: { mealId: string };
 
   CycleSettings: undefined;
+  CycleHistory: undefined;
+  CycleReport: undefined;
+  /** `start` names the period to correct; without it, a period is added. */
+  PeriodEditor: { start?: LocalDate; suggestedStart?: LocalDate } | undefined;
   Recovery: undefined;
 
   Progress: undefined;

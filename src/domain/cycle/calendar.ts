@@ -6,10 +6,12 @@ import { getFertility, isPeriodDay, isPredictedPeriodDay } from './phases';
 import type { CycleAnalysis } from './types';
 
 /**
+ * - `logged`: a day of another period, while one is being edited.
  * - `assumed`: an unlogged day within the usual period length.
  * - `possible`: a day of the span in which an irregular cycle may end.
  */
-export type DayKind = 'period' | 'assumed' | 'predicted' | 'possible' | 'ovulation' | 'fertile';
+export type DayKind =
+  'period' | 'logged' | 'assumed' | 'predicted' | 'possible' | 'ovulation' | 'fertile';
 
 export interface DayMark {
   kind: DayKind | null;
@@ -37,4 +39,11 @@ export function getDayMark(analysis: CycleAnalysis, date: LocalDate): DayMark {
     hasSpotting: day?.flow === 'spotting',
     hasObservations: day !== undefined && hasObservations(day),
   };
+}
+
+/** The kinds that the calendar can show for `analysis`; `assumed` reads as predicted. */
+export function listLegendKinds({ prediction, status, hasOvulation }: CycleAnalysis): DayKind[] {
+  if (!prediction) return ['period'];
+  if (status === 'irregular') return ['period', 'possible'];
+  return hasOvulation ? ['period', 'predicted', 'fertile', 'ovulation'] : ['period', 'predicted'];
 }

@@ -11,7 +11,14 @@ import type { RecordChange } from '@/domain/records';
 
 import { EMPTY_CYCLE_DAY, hasObservations } from './cycleDay';
 import { isFlow, MIN_FLOW_FREE_DAYS } from './periods';
-import type { CompletedCycle, Cycle, CycleAnalysis, CycleDay, CycleDays } from './types';
+import type {
+  CompletedCycle,
+  Cycle,
+  CycleAnalysis,
+  CycleDay,
+  CycleDays,
+  NoticeKind,
+} from './types';
 
 export const MAX_PERIOD_RANGE_DAYS = 31;
 
@@ -49,6 +56,16 @@ export function findSelectionError(
   return countDaysBetween(start, lastDate) >= MAX_PERIOD_RANGE_DAYS ? 'too_long' : null;
 }
 
+/** The end is left open when only the start is logged, so that one tap sets it. */
+export function getInitialSelection(
+  cycle: Cycle | null,
+  suggestedStart?: LocalDate,
+): PeriodSelection | null {
+  if (!cycle) return suggestedStart ? { start: suggestedStart, end: null } : null;
+  const { start, lastFlowDate, periodLength } = cycle;
+  return { start, end: lastFlowDate === start && periodLength === null ? null : lastFlowDate };
+}
+
 /** The first tap picks the start and a later date the end; any other tap starts over. */
 export function extendSelection(
   selection: PeriodSelection | null,
@@ -61,6 +78,20 @@ export function extendSelection(
 
 function getLoggedRange({ start, lastFlowDate }: Cycle): DateRange {
   return { start, end: lastFlowDate };
+}
+
+/** The start of a period other than `edited` that is too near `range` for two cycles. */
+export function findJoinedPeriodStart(
+  { cycles }: CycleAnalysis,
+  edited: Cycle | null,
+  range: DateRange,
+): LocalDate | undefined {
+  const earliestDate = addDays(range.start, -MIN_FLOW_FREE_DAYS);
+  const latestDate = addDays(range.end, MIN_FLOW_FREE_DAYS);
+  return cycles.find(
+    ({ start, lastFlowDate }) =>
+      start !== edited?.start && lastFlowDate >= earliestDate && start <= latestDate,
+  )?.start;
 }
 
 /** The changes that clear a period's flow and the "none" that ends it. */
@@ -124,7 +155,7 @@ export function createExclusionEdits(
 export function createDismissalEdit(
   days: CycleDays,
   date: LocalDate,
-  kind: NonNullable<CycleDay['dismissedNotices']>[number],
+  kind: NoticeKind,
 ): CycleDayEdit {
   const dismissedNotices = [...new Set([...(days.get(date)?.dismissedNotices ?? []), kind])];
   return createDayEdit(days, date, { dismissedNotices });

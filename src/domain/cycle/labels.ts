@@ -39,3 +39,12 @@ export const LIFE_STAGE_LABELS: Record<LifeStage, string> = {
   perimenopause: 'Perimenopause',
   no_periods: 'No periods',
 };
+
+export const LIFE_STAGE_EFFECTS: Record<LifeStage, string> = {
+  natural: 'Period, phase and fertile estimates',
+  hormonal_contraception: 'Bleeding estimates, no ovulation',
+  pregnant: 'Estimates pause. Gentle workouts, no calorie deficit',
+  postpartum: 'Estimates once periods return. No calorie deficit',
+  perimenopause: 'Period estimates, no ovulation',
+  no_periods: 'No estimates. Log how you feel',
+};

@@ -10,9 +10,7 @@ import {
 
 import { isFlow, listIncludedCycles } from './periods';
 import { RECENT_CYCLE_COUNT } from './prediction';
-import type { CompletedCycle, CycleAnalysis, CycleDay } from './types';
-
-type NoticeKind = NonNullable<CycleDay['dismissedNotices']>[number];
+import type { CompletedCycle, CycleAnalysis, NoticeKind } from './types';
 
 /** A suggestion to see a professional. Its dismissal is stored on the cycle day of `date`. */
 export interface HealthNotice {

@@ -1,5 +1,8 @@
 import type { CycleDays } from './types';
 
+/** The server's limit on each element of `CycleDay.symptoms`. */
+export const MAX_SYMPTOM_LENGTH = 40;
+
 /** Most common first. A symptom is stored as this text, like the member's own symptoms. */
 export const BUILT_IN_SYMPTOMS = [
   'Cramps',

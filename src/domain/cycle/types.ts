@@ -3,6 +3,7 @@ import type { Profile, RecordData } from '@/domain/records';
 
 export type CycleDay = RecordData<'cycleDay'>;
 export type Flow = NonNullable<CycleDay['flow']>;
+export type NoticeKind = NonNullable<CycleDay['dismissedNotices']>[number];
 export type LifeStage = Profile['lifeStage'];
 export type Phase = 'menstrual' | 'follicular' | 'ovulatory' | 'luteal';
 

@@ -2,8 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/IconButton';
+import { RecoveryCard } from '@/components/recovery/RecoveryCard';
 import { TabScreen } from '@/components/TabScreen';
 import { NutritionCard } from '@/components/today/NutritionCard';
+import { StatusChips } from '@/components/today/StatusChips';
 import { WaterCard } from '@/components/today/WaterCard';
 import { formatLongDate } from '@/domain/dateFormats';
 import { useClockValue, useToday } from '@/hooks/useToday';
@@ -34,8 +36,10 @@ export function TodayScreen(): ReactNode {
 
   return (
     <TabScreen overline={formatLongDate(today)} title={greeting} actions={actions}>
+      <StatusChips />
       <NutritionCard />
       <WaterCard />
+      <RecoveryCard />
     </TabScreen>
   );
 }

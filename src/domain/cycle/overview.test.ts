@@ -1,0 +1,37 @@
+import { analyzeLengths } from '../../../test/fixtures/cycle';
+import { getDayMark } from './calendar';
+import { getOverview } from './overview';
+import { listRingArcs } from './ring';
+
+it.each([
+  [[28, 28], '2026-04-27', 'Day 2 of your period'],
+  [[28, 28], '2026-05-23', 'Period in about 1 day'],
+  [[28, 28], '2026-05-24', 'Period may start today'],
+  [[28, 28], '2026-05-27', '3 days late'],
+  [[52, 61, 48], '2026-05-04', 'Period in 40–53 days'],
+  [[52, 61, 48], '2026-06-20', 'Period could start any day'],
+])('heads cycles of %j on %s with "%s"', (lengths, today, expectedHeadline) => {
+  expect(getOverview(analyzeLengths(lengths, today)).headline).toBe(expectedHeadline);
+});
+
+it.each([
+  ['2026-04-26', 'period'],
+  ['2026-04-27', 'assumed'],
+  ['2026-05-04', null],
+  ['2026-05-05', 'fertile'],
+  ['2026-06-07', 'ovulation'],
+  ['2026-07-23', 'predicted'],
+  ['2026-08-02', null],
+])('marks %s as %s', (date, expectedKind) => {
+  expect(getDayMark(analyzeLengths([28, 28]), date).kind).toBe(expectedKind);
+});
+
+it.each([
+  [[28, 28], { menstrual: 5, follicular: 8, ovulatory: 3, luteal: 12 }],
+  [[52, 61, 48], { menstrual: 5, unknown: 43, possible: 14 }],
+])('divides the ring for cycles of %j', (lengths, expectedDayCounts) => {
+  const arcs = listRingArcs(analyzeLengths(lengths));
+  expect(arcs.map(({ kind, dayCount }) => [kind, dayCount])).toEqual(
+    Object.entries(expectedDayCounts),
+  );
+});

@@ -1,0 +1,93 @@
+import { formatDate } from '@/domain/dateFormats';
+import { countDaysBetween, type DateRange, getMonth } from '@/domain/dates';
+import { formatCount } from '@/domain/numbers';
+
+import { LIFE_STAGE_LABELS, PHASE_LABELS } from './labels';
+import { getPeriodRange } from './phases';
+import type { CycleAnalysis, Prediction } from './types';
+
+/** The text beside the cycle ring. */
+export interface Overview {
+  overline: string;
+  headline: string;
+  details: string[];
+}
+
+function describeRange({ start, end }: DateRange): string {
+  const startPattern = getMonth(start) === getMonth(end) ? 'd' : 'd MMM';
+  return `between ${formatDate(start, startPattern)} and ${formatDate(end, 'd MMM')}`;
+}
+
+function getOverline({ phase, status, settings }: CycleAnalysis): string {
+  if (phase) return `${PHASE_LABELS[phase]} phase`;
+  return status === 'irregular' ? 'Irregular cycles' : LIFE_STAGE_LABELS[settings.lifeStage];
+}
+
+function describeDate(analysis: CycleAnalysis, prediction: Prediction): Omit<Overview, 'overline'> {
+  const { nextStart, range, daysLate } = prediction;
+  const estimate = `${analysis.phase === 'menstrual' ? 'Next estimated' : 'Estimated'} ${formatDate(nextStart)}`;
+  if (daysLate > 0) {
+    const reassurance =
+      analysis.today <= range.end ? 'Still within your usual range' : 'Log it whenever it starts';
+    return { headline: `${formatCount(daysLate, 'day')} late`, details: [estimate, reassurance] };
+  }
+  const dayCount = countDaysBetween(analysis.today, nextStart);
+  return {
+    headline:
+      dayCount === 0 ? 'Period may start today' : `Period in about ${formatCount(dayCount, 'day')}`,
+    details: [estimate, `Likely ${describeRange(range)}`],
+  };
+}
+
+function describeSpan(analysis: CycleAnalysis, prediction: Prediction): Omit<Overview, 'overline'> {
+  const { range, daysLate } = prediction;
+  const lastStart = analysis.cycles.at(-1)?.start ?? analysis.today;
+  const [shortest, longest] = [range.start, range.end].map((date) =>
+    countDaysBetween(lastStart, date),
+  );
+  const details = [
+    `Your cycles run ${shortest}–${longest} days`,
+    `Next likely ${describeRange(range)}`,
+  ];
+  if (daysLate > 0) return { headline: `${formatCount(daysLate, 'day')} late`, details };
+  if (analysis.today >= range.start) return { headline: 'Period could start any day', details };
+  const [fewest, most] = [range.start, range.end].map((date) =>
+    countDaysBetween(analysis.today, date),
+  );
+  return { headline: `Period in ${fewest}–${most} days`, details };
+}
+
+export function getOverview(analysis: CycleAnalysis): Overview {
+  const { prediction, status, cycles, cycleDay, today } = analysis;
+  const overline = getOverline(analysis);
+  if (!prediction) {
+    return status === 'paused'
+      ? {
+          overline,
+          headline: 'Estimates are paused',
+          details: ['You can still log symptoms, mood and energy.'],
+        }
+      : {
+          overline,
+          headline: 'No estimate for now',
+          details: ['Estimates return when you log your next period.'],
+        };
+  }
+
+  const { headline, details } =
+    status === 'irregular'
+      ? describeSpan(analysis, prediction)
+      : describeDate(analysis, prediction);
+  const cycle = cycles.at(-1);
+  const isInPeriod = cycle !== undefined && today <= getPeriodRange(analysis, cycle).end;
+  return { overline, headline: isInPeriod ? `Day ${cycleDay} of your period` : headline, details };
+}
+
+/** The text of Today's chip, or null when there is no cycle day. */
+export function getChipLabel({ cycleDay, phase, prediction }: CycleAnalysis): string | null {
+  if (!prediction) return null;
+  if (prediction.daysLate > 0 && phase !== 'menstrual') {
+    return `Day ${cycleDay} · ${formatCount(prediction.daysLate, 'day')} late`;
+  }
+  return phase ? `Day ${cycleDay} · ${PHASE_LABELS[phase]}` : `Cycle day ${cycleDay}`;
+}
