@@ -45,6 +45,7 @@ export function createTestServices(server: FakeServer) {
     secureStore: createMemoryStore(),
     cryptography: nodeCryptography,
     network,
+    clipCache: { loadClip: async (url: string) => url },
     fileSharer: createFakeFileSharer(),
   } satisfies Services;
 }

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeviceCryptography } from '@/core/services/cryptography';
 import type { Services } from '@/core/services/services';
 
+import { browserClipCache } from './browserClipCache';
 import { browserFileSharer } from './browserFileSharer';
 import { browserNetwork } from './browserNetwork';
 
@@ -15,6 +16,7 @@ export function createPreviewServices(apiUrl: string): Services {
     secureStore: AsyncStorage,
     cryptography: createDeviceCryptography(),
     network: browserNetwork,
+    clipCache: browserClipCache,
     fileSharer: browserFileSharer,
   };
 }

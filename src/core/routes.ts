@@ -35,7 +35,7 @@ export type StackParamList = {
   PlanDayEditor: { dayId: string };
   RoutineEditor: { routineId: string } | undefined;
   WorkoutPlayer: undefined;
-  WorkoutSession: { sessionId: string; date: LocalDate };
+  WorkoutSession: { sessionId: string; date: LocalDate; isNew?: boolean };
   SessionEditor: { sessionId: string; date: LocalDate };
 
   FoodSearch: MealParams;

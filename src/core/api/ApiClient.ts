@@ -1,4 +1,11 @@
-import { type AxiosError, type AxiosInstance, create, isAxiosError } from 'axios';
+import {
+  type AxiosError,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  type AxiosResponse,
+  create,
+  isAxiosError,
+} from 'axios';
 
 import type { paths } from '@/constants/generated/api';
 
@@ -76,17 +83,36 @@ export class ApiClient {
     options: RequestOptions<paths[P][M]> = {},
   ): Promise<ResponseBody<paths[P][M]>> {
     const pathValues = options.path as Record<string, string>;
+    const response = await this.send({
+      method,
+      url: pathTemplate.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(pathValues[name]!)),
+      params: options.query,
+      data: options.body,
+      headers: options.headers,
+      signal: options.signal,
+      timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+    });
+    return response.data;
+  }
+
+  /** A conditional GET. Resolves to null if the resource still has the version `etag`. */
+  async getIfModified<P extends PathWith<'get'>>(
+    path: P,
+    etag: string | null | undefined,
+    timeoutMs = DEFAULT_TIMEOUT_MS,
+  ): Promise<{ body: ResponseBody<paths[P]['get']>; etag: string | null } | null> {
+    const { status, data, headers } = await this.send({
+      url: path,
+      headers: etag ? { 'If-None-Match': etag } : {},
+      timeout: timeoutMs,
+      validateStatus: (code) => code === 200 || code === 304,
+    });
+    return status === 304 ? null : { body: data, etag: headers.etag ?? null };
+  }
+
+  private async send(config: AxiosRequestConfig): Promise<AxiosResponse> {
     try {
-      const response = await this.http.request({
-        method,
-        url: pathTemplate.replace(/\{(\w+)\}/g, (_, name) => encodeURIComponent(pathValues[name]!)),
-        params: options.query,
-        data: options.body,
-        headers: options.headers,
-        signal: options.signal,
-        timeout: options.timeoutMs ?? DEFAULT_TIMEOUT_MS,
-      });
-      return response.data;
+      return await this.http.request(config);
     } catch (error) {
       if (!isAxiosError(error)) throw error;
       const apiError = toApiError(error);

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { createDeviceClipCache } from './clipCache';
 import { createDeviceCryptography } from './cryptography';
 import { createDeviceFileSharer } from './fileSharer';
 import { createDeviceNetwork } from './network';
@@ -14,6 +15,7 @@ export function createDeviceServices(apiUrl: string): Services {
     secureStore: createDeviceSecureStore(),
     cryptography: createDeviceCryptography(),
     network: createDeviceNetwork(),
+    clipCache: createDeviceClipCache(),
     fileSharer: createDeviceFileSharer(),
   };
 }

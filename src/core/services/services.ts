@@ -1,5 +1,6 @@
 import type { AxiosAdapter } from 'axios';
 
+import type { ClipCache } from './clipCache';
 import type { Cryptography } from './cryptography';
 import type { FileSharer } from './fileSharer';
 import type { KeyValueStore } from './keyValueStore';
@@ -17,4 +18,5 @@ export interface Services {
   cryptography: Cryptography;
   network: Network;
   fileSharer: FileSharer;
+  clipCache: ClipCache;
 }

@@ -1,0 +1,45 @@
+import { clamp, maxBy } from 'es-toolkit';
+
+import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../dates';
+import type { StoredRecord } from '../records';
+
+export type Plan = Omit<StoredRecord<'workoutPlan'>, 'updatedAt'>;
+
+export type PlanDay = Omit<StoredRecord<'planDay'>, 'updatedAt'>;
+
+export interface ActivePlan {
+  plan: Plan;
+  /** Ordered by date. */
+  days: readonly PlanDay[];
+}
+
+/** Two phones can each create a plan while offline; the one created last is the active one. */
+export function findActivePlan(plans: readonly Plan[]): Plan | undefined {
+  const activePlans = plans.filter(({ data }) => data.status === 'active');
+  activePlans.sort((first, second) => (first.id < second.id ? -1 : 1));
+  return maxBy(activePlans, ({ data }) => Date.parse(data.createdAt));
+}
+
+/** The dates that can hold a day of `plan`: its weeks, and one more for moved days. */
+export function getPlanRange({ data }: Plan): DateRange {
+  return { start: data.startDate, end: addDays(data.startDate, 7 * (data.weeks + 1) - 1) };
+}
+
+export function getWeekNumber({ data }: Plan, date: LocalDate): number {
+  return clamp(Math.floor(countDaysBetween(data.startDate, date) / 7) + 1, 1, data.weeks);
+}
+
+export function listUpcomingDays(days: readonly PlanDay[], fromDate: LocalDate): PlanDay[] {
+  return days.filter(({ date, data }) => data.status === 'pending' && date >= fromDate);
+}
+
+export function updateDay(
+  { type, id, date, data }: PlanDay,
+  changes: Partial<PlanDay['data']>,
+): PlanDay {
+  return { type, id, date, data: { ...data, ...changes } };
+}
+
+export function updatePlan({ type, id, date, data }: Plan, changes: Partial<Plan['data']>): Plan {
+  return { type, id, date, data: { ...data, ...changes } };
+}

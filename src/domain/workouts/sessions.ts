@@ -1,0 +1,119 @@
+import { sumBy } from 'es-toolkit';
+
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+
+import type { LocalDate } from '../dates';
+import type { RecordData, Schemas, StoredRecord } from '../records';
+import { formatQuantity, type Unit } from '../units';
+import { formatSeconds } from './items';
+
+export type Session = Omit<StoredRecord<'workoutSession'>, 'updatedAt'>;
+
+export type LoggedExercise = Schemas['LoggedExercise'];
+
+export type LoggedSet = Schemas['LoggedSet'];
+
+export type Activity = Schemas['Activity'];
+
+type SessionData = RecordData<'workoutSession'>;
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+export const MINUTE_LIMITS = { min: 1, max: 600 };
+
+/** The MET values are those of a moderate pace. */
+export const ACTIVITIES: Record<Activity, { label: string; met: number }> = {
+  walk: { label: 'Walk', met: 3.5 },
+  run: { label: 'Run', met: 8.3 },
+  cycle: { label: 'Cycling', met: 6.8 },
+  swim: { label: 'Swim', met: 5.8 },
+  dance: { label: 'Dance', met: 5 },
+  yoga: { label: 'Yoga', met: 2.5 },
+  sport: { label: 'Sport', met: 6 },
+  hike: { label: 'Hike', met: 6 },
+  other: { label: 'Other', met: 4 },
+};
+
+/** One MET is 1 kcal per kilogram of body weight and hour. */
+export function estimateKcal(met: number, weightKg: number, minutes: number): number {
+  return Math.min(
+    Math.round((met * weightKg * minutes) / 60),
+    FIELD_LIMITS.WorkoutSession.kcalEstimate.max,
+  );
+}
+
+export function getSessionMinutes({
+  startedAt,
+  endedAt,
+}: Pick<SessionData, 'startedAt' | 'endedAt'>): number {
+  return Math.max(
+    1,
+    Math.round((Date.parse(endedAt) - Date.parse(startedAt)) / MILLISECONDS_PER_MINUTE),
+  );
+}
+
+export function getSessionTitle({ title, activity }: SessionData): string {
+  return title ?? (activity && activity !== 'other' ? ACTIVITIES[activity].label : 'Workout');
+}
+
+export function compareStartTimes(first: Session, second: Session): number {
+  return Date.parse(first.data.startedAt) - Date.parse(second.data.startedAt);
+}
+
+export function countSets({ exercises = [] }: SessionData): number {
+  return sumBy(exercises, ({ sets }) => sets.length);
+}
+
+/** `10 × 12 kg`, `10 reps`, `30 s`. */
+export function formatSet({ reps, seconds, kg }: LoggedSet, unit: Unit): string {
+  const load = kg ? ` × ${formatQuantity(kg, unit)}` : '';
+  if (seconds !== null) return formatSeconds(seconds) + load;
+  return load ? `${reps}${load}` : `${reps} ${reps === 1 ? 'rep' : 'reps'}`;
+}
+
+interface ActivityLog {
+  id: string;
+  date: LocalDate;
+  activity: Activity;
+  minutes: number;
+  effort: number;
+  endTime: Date;
+}
+
+export function createActivitySession(
+  { id, date, activity, minutes, effort, endTime }: ActivityLog,
+  weightKg: number,
+): Session {
+  const data = {
+    planDayId: null,
+    startedAt: new Date(endTime.getTime() - minutes * MILLISECONDS_PER_MINUTE).toISOString(),
+    endedAt: endTime.toISOString(),
+    effort,
+    kcalEstimate: estimateKcal(ACTIVITIES[activity].met, weightKg, minutes),
+    completedItems: 0,
+    activity,
+  };
+  return { type: 'workoutSession', id, date, data };
+}
+
+export interface SessionCorrection {
+  minutes: number;
+  effort: number;
+  exercises: LoggedExercise[];
+}
+
+/** The kcal estimate scales with the duration. */
+export function correctSession(
+  { type, id, date, data }: Session,
+  { minutes, effort, exercises }: SessionCorrection,
+): Session {
+  const kcalEstimate = Math.round((data.kcalEstimate * minutes) / getSessionMinutes(data));
+  const corrections = {
+    effort,
+    exercises,
+    completedItems: data.exercises || exercises.length > 0 ? exercises.length : data.completedItems,
+    endedAt: new Date(Date.parse(data.startedAt) + minutes * MILLISECONDS_PER_MINUTE).toISOString(),
+    kcalEstimate: Math.min(kcalEstimate, FIELD_LIMITS.WorkoutSession.kcalEstimate.max),
+  };
+  return { type, id, date, data: { ...data, ...corrections } };
+}

@@ -1,0 +1,46 @@
+import { clamp, meanBy } from 'es-toolkit';
+
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+
+import { addDays, getWeekStart, type LocalDate } from '../dates';
+import { compareStartTimes, type Session } from './sessions';
+
+const SESSION_COUNT = 3;
+const MAX_EASY_EFFORT = 4;
+const MIN_HARD_EFFORT = 9;
+const MAX_OFFSET = FIELD_LIMITS.PlanItem.sets.max - FIELD_LIMITS.PlanItem.sets.min;
+
+/** How many days before the plan's start a session still counts. */
+export const ADAPTATION_HISTORY_DAYS = 28;
+
+function getSetChange(lastSessions: readonly Session[]): number {
+  if (lastSessions.length < SESSION_COUNT) return 0;
+  const meanEffort = meanBy(lastSessions, ({ data }) => data.effort);
+  if (meanEffort <= MAX_EASY_EFFORT) return 1;
+  return meanEffort >= MIN_HARD_EFFORT ? -1 : 0;
+}
+
+/**
+ * The sets to add in the week of `date`. Each Monday after `planStart` adds one or removes one
+ * according to the three sessions before it, unless no session happened since the last Monday.
+ */
+export function getSetOffset(
+  sessions: readonly Session[],
+  planStart: LocalDate,
+  date: LocalDate,
+): number {
+  const workouts = sessions.filter(({ data }) => !data.activity).sort(compareStartTimes);
+  let offset = 0;
+  let countedLength = 0;
+  for (
+    let monday = addDays(getWeekStart(planStart), 7);
+    monday <= date;
+    monday = addDays(monday, 7)
+  ) {
+    const earlierWorkouts = workouts.filter((session) => session.date < monday);
+    if (earlierWorkouts.length > countedLength)
+      offset += getSetChange(earlierWorkouts.slice(-SESSION_COUNT));
+    countedLength = earlierWorkouts.length;
+  }
+  return clamp(offset, -MAX_OFFSET, MAX_OFFSET);
+}

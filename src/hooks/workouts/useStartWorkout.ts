@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useServices } from '@/core/services/ServicesProvider';
+import { useSnackbar } from '@/core/SnackbarProvider';
+import type { AdaptedDay } from '@/domain/workouts/adaptDay';
+import type { PlanItem, Sections } from '@/domain/workouts/items';
+import type { PlanDay } from '@/domain/workouts/plan';
+import { createWorkout } from '@/domain/workouts/player/activeWorkout';
+import { advanceWorkout, resumeWorkout } from '@/domain/workouts/player/transitions';
+
+import { useToday } from '../useToday';
+import { useActiveWorkout } from './useActiveWorkout';
+import { usePrefillContext } from './usePrefillContext';
+
+interface WorkoutStarter {
+  /** False while the loads to prefill are being read. */
+  isReady: boolean;
+  startDay: (adaptedDay: AdaptedDay) => void;
+  startItems: (title: string, items: PlanItem[]) => void;
+  resume: () => void;
+}
+
+export function useStartWorkout(): WorkoutStarter {
+  const navigation = useNavigation();
+  const { clock, cryptography } = useServices();
+  const showSnackbar = useSnackbar();
+  const today = useToday();
+  const context = usePrefillContext();
+  const { workout, setWorkout, updateWorkout } = useActiveWorkout();
+
+  function resume(): void {
+    const now = clock.now().getTime();
+    updateWorkout((current) => resumeWorkout(advanceWorkout(current, now), now));
+    navigation.navigate('WorkoutPlayer');
+  }
+
+  function startWorkout(title: string, sections: Sections, day?: PlanDay): void {
+    if (workout) {
+      showSnackbar({
+        text: `Finish “${workout.title}” first.`,
+        action: { label: 'Resume', onPress: resume },
+      });
+      return;
+    }
+    if (!context) return;
+    const details = {
+      id: cryptography.createUuid(),
+      title,
+      date: today,
+      planDay: day ? { id: day.id, date: day.date } : null,
+    };
+    const suggestsLoad = context.suggestsLoad && !day?.data.isLight;
+    showSnackbar(null);
+    setWorkout(
+      createWorkout(details, sections, { ...context, suggestsLoad }, clock.now().getTime()),
+    );
+    navigation.navigate('WorkoutPlayer');
+  }
+
+  return {
+    isReady: context !== undefined && workout !== undefined,
+    startDay: (adaptedDay) => startWorkout(adaptedDay.day.data.title, adaptedDay, adaptedDay.day),
+    startItems: (title, items) => startWorkout(title, { warmUp: [], items, coolDown: [] }),
+    resume,
+  };
+}
