@@ -11,7 +11,7 @@ interface LoggedError {
  * Keeps an error's class, code and stack frames. Its message is omitted, because database, mail
  * and parser errors quote their input: query parameters, e-mail addresses or a request body.
  */
-export function serializeError(error: unknown): LoggedError {
+function serializeError(error: unknown): LoggedError {
   if (!(error instanceof Error)) return { type: typeof error };
   const source = error instanceof DrizzleQueryError && error.cause ? error.cause : error;
   const messageEnd = (error.stack?.indexOf(error.message) ?? 0) + error.message.length;

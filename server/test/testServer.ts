@@ -20,7 +20,7 @@ interface TestServerOptions {
   overrides?: DependencyOverrides;
 }
 
-export type TestServer = Awaited<ReturnType<typeof createTestServer>>;
+type TestServer = Awaited<ReturnType<typeof createTestServer>>;
 export type TestMember = Awaited<ReturnType<TestServer['createMember']>>;
 
 /** A clock that follows real time until a test sets it, and again after that test. */

@@ -2,7 +2,7 @@ import { Problem } from './problem.ts';
 
 const UPSTREAM_TIMEOUT_MS = 10_000;
 
-export function createUpstreamProblem(url: string): Problem {
+function createUpstreamProblem(url: string): Problem {
   return new Problem(503, 'upstream_unavailable', `The request to ${new URL(url).host} failed.`);
 }
 
