@@ -4,9 +4,9 @@ const REQUIRED_COLUMNS = ['code', 'product_name'];
 const ENERGY_COLUMNS = ['energy-kcal_100g', 'energy-kj_100g', 'energy_100g'];
 const MAX_LINES_PER_ROW = 50;
 
-const QUOTED_FIELD = /^"(?:[^"]|"")*"$/;
-const QUOTED_OR_BARE_FIELD = /(?<=^|\t)(?:"(?:[^"]|"")*"(?=\t|$)|[^\t]*)/g;
-const UNCLOSED_QUOTED_FIELD = /(?:^|\t)"(?:[^"]|"")*$/;
+const QUOTED_FIELD = /^"[^"]*(?:""[^"]*)*"$/;
+const QUOTED_OR_BARE_FIELD = /(?<=^|\t)(?:"[^"]*(?:""[^"]*)*"(?=\t|$)|[^\t]*)/g;
+const UNCLOSED_QUOTED_FIELD = /(?:^|\t)"[^"]*(?:""[^"]*)*$/;
 
 function unquoteField(field: string): string {
   return QUOTED_FIELD.test(field) ? field.slice(1, -1).replaceAll('""', '"') : field;
