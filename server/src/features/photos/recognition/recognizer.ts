@@ -10,6 +10,7 @@ import type { PhotoAnalysis } from './photoModel.ts';
 export const MAX_PENDING_COUNT = 16;
 
 const RETRY_AFTER_SECONDS = 5;
+const TASK_TIMEOUT_MS = 60_000;
 const IDLE_TIMEOUT_MS = 60 * 60 * 1000;
 
 /** The worker has this module's extension: `.ts` in the source and `.js` in the build. */
@@ -35,7 +36,8 @@ export function createPhotoRecognizer(logger: Logger): RecognizePhoto {
       });
     }
     pendingCount++;
-    const analysis = await pool.run(file).finally(() => pendingCount--);
+    const signal = AbortSignal.timeout(TASK_TIMEOUT_MS);
+    const analysis = await pool.run(file, { signal }).finally(() => pendingCount--);
     if (!analysis) throw new Problem(422, 'unreadable_image', 'photo has corrupt pixel data.');
     return analysis;
   };
