@@ -14,6 +14,8 @@ export interface Option<T> {
   value: T;
   label: string;
   description?: string;
+  /** A number shown at the end of the card, such as a price. */
+  figure?: string;
   icon?: IconName;
   tone?: Tone;
 }
@@ -39,7 +41,9 @@ export function OptionList<T extends string | number>({
           <Card
             key={option.value}
             role="radio"
-            aria-label={[option.label, option.description].filter(Boolean).join(', ')}
+            aria-label={[option.label, option.description, option.figure]
+              .filter(Boolean)
+              .join(', ')}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
             style={[
@@ -56,6 +60,7 @@ export function OptionList<T extends string | number>({
                 </Text>
               )}
             </Column>
+            {option.figure && <Text variant="numeral">{option.figure}</Text>}
             <Icon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               size={24}

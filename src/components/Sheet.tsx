@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useContext } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { SlideInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/theme';
+import { AppLockContext } from '@/core/AppLockContext';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 
 import { IconButton } from './IconButton';
@@ -28,6 +29,8 @@ interface Props {
 export function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // A modal is drawn above the lock screen, so it hides while the app is locked.
+  const isLocked = useContext(AppLockContext)?.isLocked;
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(12)
@@ -37,6 +40,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
 
   return (
     <Modal
+      visible={!isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

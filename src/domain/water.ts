@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 
-import { toLocalDate } from './dates';
+import { countDaysBetween, toLocalDate } from './dates';
 import type { RecordChange, StoredRecord } from './records';
 
 export const GLASS_ML = 250;
@@ -9,7 +9,14 @@ export function sumWaterMl(logs: readonly StoredRecord<'waterLog'>[]): number {
   return sumBy(logs, (log) => log.data.ml);
 }
 
-/** The log keeps the local date of `at`, whatever time zone the phone is in later. */
-export function createWaterLog(id: string, ml: number, at: Date): RecordChange<'waterLog'> {
-  return { type: 'waterLog', id, date: toLocalDate(at), data: { at: at.toISOString(), ml } };
+/** A log at the time of day of `now`. It keeps its `date` in whatever time zone she is later. */
+export function createWaterLog(
+  id: string,
+  ml: number,
+  now: Date,
+  date = toLocalDate(now),
+): RecordChange<'waterLog'> {
+  const at = new Date(now);
+  at.setDate(at.getDate() + countDaysBetween(toLocalDate(now), date));
+  return { type: 'waterLog', id, date, data: { at: at.toISOString(), ml } };
 }

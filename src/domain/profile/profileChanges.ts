@@ -37,7 +37,17 @@ export function validateWaterTarget(
   return { value: { waterTargetMl: result.value, ...markTargetCustom(profile, 'water') } };
 }
 
-export function markTargetCustom(profile: Profile, target: CustomTarget): Partial<Profile> {
+export function validateMacroTarget(
+  profile: Profile,
+  field: 'proteinG' | 'carbG' | 'fatG',
+  text: string,
+): Validation<Partial<Profile>> {
+  const result = validateNumber(text, FIELD_LIMITS.Profile[field], { unit: 'g', isInteger: true });
+  if (result.error !== undefined) return result;
+  return { value: { [field]: result.value, ...markTargetCustom(profile, 'macros') } };
+}
+
+function markTargetCustom(profile: Profile, target: CustomTarget): Partial<Profile> {
   return { customTargets: union(profile.customTargets, [target]) };
 }
 

@@ -8,7 +8,7 @@ import { StackScreen } from '@/components/StackScreen';
 import { TextField } from '@/components/TextField';
 import { useAuthState } from '@/core/auth/AuthProvider';
 import type { ScreenProps } from '@/core/routes';
-import { useEmailSignIn } from '@/hooks/auth/useEmailSignIn';
+import { useSignIn } from '@/hooks/auth/useSignIn';
 
 const SIGN_UP_INTRO = {
   title: 'Create your account',
@@ -18,7 +18,7 @@ const SIGN_IN_INTRO = { title: 'Welcome back', text: 'We’ll e-mail you a six-d
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): ReactNode {
   const authState = useAuthState();
-  const { isPending, error, clearError, requestCode } = useEmailSignIn();
+  const { isPending, error, clearError, requestCode } = useSignIn();
   const [text, setText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const email = text.trim();

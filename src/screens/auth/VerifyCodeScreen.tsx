@@ -9,11 +9,11 @@ import { PageIntro } from '@/components/PageIntro';
 import { StackScreen } from '@/components/StackScreen';
 import type { ScreenProps } from '@/core/routes';
 import { useSnackbar } from '@/core/SnackbarProvider';
-import { useEmailSignIn } from '@/hooks/auth/useEmailSignIn';
+import { useSignIn } from '@/hooks/auth/useSignIn';
 
 export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNode {
   const { email } = route.params;
-  const { isPending, error, clearError, requestCode, verifyCode } = useEmailSignIn();
+  const { isPending, error, clearError, requestCode, verifyCode } = useSignIn();
   const showSnackbar = useSnackbar();
   const [code, setCode] = useState('');
 

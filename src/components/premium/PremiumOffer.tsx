@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import { useQuery } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { useServices } from '@/core/services/ServicesProvider';
+import { usePurchase } from '@/hooks/premium/usePurchase';
+
+import { Banner } from '../Banner';
+import { Button } from '../Button';
+import { Row } from '../Layout';
+import { Skeleton } from '../Skeleton';
+import { StackScreen } from '../StackScreen';
+import { Text } from '../Text';
+import { TextLink } from '../TextLink';
+import { PlanPicker } from './PlanPicker';
+import { PremiumBenefits } from './PremiumBenefits';
+import { PurchaseBanner } from './PurchaseBanner';
+
+export function PremiumOffer({ text }: { text: string }): ReactNode {
+  const navigation = useNavigation();
+  const { billing } = useServices();
+  const {
+    data: plans = [],
+    isPending,
+    isError,
+    refetch,
+  } = useQuery({ queryKey: ['billingPlans'], queryFn: () => billing.plans() });
+  const { outcome, isBusy, buyPlan, restorePurchase } = usePurchase();
+  const [chosenPlanId, setChosenPlanId] = useState<string>();
+  const planId = chosenPlanId ?? plans[0]?.id;
+
+  const footer = (
+    <>
+      <PurchaseBanner outcome={outcome} />
+      {planId ? (
+        <Button label="Continue" isLoading={isBusy} onPress={() => buyPlan(planId)} />
+      ) : (
+        <Button
+          variant="secondary"
+          label="Keep using Ritu for free"
+          onPress={() => navigation.goBack()}
+        />
+      )}
+      <Row wrap justify="center">
+        {planId && (
+          <TextLink label="Restore purchase" disabled={isBusy} onPress={restorePurchase} />
+        )}
+        <TextLink label="Terms" onPress={() => navigation.navigate('Legal', { page: 'terms' })} />
+        <TextLink
+          label="Privacy"
+          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
+        />
+      </Row>
+    </>
+  );
+
+  function renderPlans(): ReactNode {
+    if (isPending) return <Skeleton height={72} count={2} />;
+    if (isError)
+      return (
+        <Banner
+          icon="cloud-offline-outline"
+          text="Needs connection to load the plans."
+          action={{ label: 'Try again', onPress: () => refetch() }}
+        />
+      );
+    if (!planId)
+      return (
+        <Banner
+          icon="storefront-outline"
+          text="Premium can’t be bought in this version of Ritu. Your free messages and scans renew at midnight."
+        />
+      );
+    return <PlanPicker plans={plans} planId={planId} onChange={setChosenPlanId} />;
+  }
+
+  return (
+    <StackScreen isModal gap="xl" footer={footer}>
+      <PremiumBenefits title="Ritu Premium" text={text} />
+      {renderPlans()}
+      <Text variant="caption" color="textSecondary" align="center">
+        {planId && 'Renews automatically until you cancel in your store account. '}Tracking is
+        always free.
+      </Text>
+    </StackScreen>
+  );
+}

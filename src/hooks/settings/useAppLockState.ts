@@ -1,0 +1,67 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { AppState, type AppStateStatus } from 'react-native';
+
+import type { AppLock } from '@/core/AppLockContext';
+import { useMember } from '@/core/auth/MemberProvider';
+import { useServices } from '@/core/services/ServicesProvider';
+import { useSnackbar } from '@/core/SnackbarProvider';
+
+import { useStoredValue } from '../useStoredValue';
+
+/** A return within this time needs no prompt, so the camera or the share sheet does not cause one. */
+const GRACE_PERIOD_MS = 30_000;
+
+/** The app lock of this phone, or undefined while its setting loads. */
+export function useAppLockState(): AppLock | undefined {
+  const { deviceLock, clock } = useServices();
+  const showSnackbar = useSnackbar();
+  const [setting, saveSetting] = useStoredValue<boolean>(useMember().storage, 'isAppLockEnabled');
+  const [isUnlocked, setIsUnlocked] = useState(false);
+  const backgroundTime = useRef<number | null>(null);
+  const isEnabled = setting === true;
+
+  async function unlock(): Promise<void> {
+    // With the phone's own lock removed, no prompt could ever succeed.
+    if (!(await deviceLock.isAvailable()) || (await deviceLock.authenticate())) setIsUnlocked(true);
+  }
+
+  async function setEnabled(shouldEnable: boolean): Promise<void> {
+    if (await deviceLock.isAvailable()) {
+      if (!(await deviceLock.authenticate())) return;
+    } else if (shouldEnable) {
+      return showSnackbar({ text: 'Set up a screen lock in your phone’s settings first.' });
+    }
+    setIsUnlocked(true);
+    await saveSetting(shouldEnable);
+  }
+
+  const handleAppState = useEffectEvent((appState: AppStateStatus) => {
+    const time = clock.now().getTime();
+    if (appState === 'background' && isUnlocked) {
+      backgroundTime.current = time;
+      setIsUnlocked(false);
+    } else if (appState === 'active' && backgroundTime.current !== null) {
+      const elapsedMs = time - backgroundTime.current;
+      backgroundTime.current = null;
+      if (elapsedMs >= 0 && elapsedMs < GRACE_PERIOD_MS) setIsUnlocked(true);
+      else void unlock();
+    }
+  });
+  const promptIfLocked = useEffectEvent(() => isUnlocked || unlock());
+
+  useEffect(() => {
+    if (!isEnabled) return;
+    void promptIfLocked();
+    void deviceLock.setAppSwitcherHidden(true);
+    const subscription = AppState.addEventListener('change', (appState) =>
+      handleAppState(appState),
+    );
+    return () => {
+      subscription.remove();
+      void deviceLock.setAppSwitcherHidden(false);
+    };
+  }, [isEnabled, deviceLock]);
+
+  if (setting === undefined) return undefined;
+  return { isEnabled, isLocked: isEnabled && !isUnlocked, setEnabled, unlock };
+}

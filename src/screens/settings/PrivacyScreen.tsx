@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { ListGroup } from '@/components/ListGroup';
+import { ListRow } from '@/components/ListRow';
+import { Section } from '@/components/Section';
+import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
+import { SheetRow } from '@/components/settings/SheetRow';
+import { StackScreen } from '@/components/StackScreen';
+import { SwitchRow } from '@/components/SwitchRow';
+import { AppLockContext } from '@/core/AppLockContext';
+import { useRequiredContext } from '@/core/useRequiredContext';
+import { useExportData } from '@/hooks/settings/useExportData';
+
+export function PrivacyScreen(): ReactNode {
+  const appLock = useRequiredContext(AppLockContext);
+  const dataExport = useExportData();
+  return (
+    <StackScreen title="Privacy and data" gap="xl">
+      <Section
+        title="On this phone"
+        footnote="Your data on this phone is always encrypted. Ritu has no ads or trackers."
+      >
+        <ListGroup>
+          <SwitchRow
+            icon="lock-closed"
+            tone="fertile"
+            title="App lock"
+            subtitle="Asks for your face, fingerprint or passcode, and hides Ritu in the app switcher"
+            value={appLock.isEnabled}
+            onChange={appLock.setEnabled}
+          />
+        </ListGroup>
+      </Section>
+      <Section title="Your account">
+        <ListGroup>
+          <ListRow
+            icon="share-outline"
+            tone="water"
+            title="Export my data"
+            subtitle="Everything, as one JSON file"
+            disabled={dataExport.isPending}
+            trailing={
+              dataExport.isPending && <ActivityIndicator aria-label="Exporting" size={20} />
+            }
+            onPress={() => dataExport.mutate()}
+          />
+          <SheetRow
+            icon="trash"
+            tone="error"
+            title="Delete account"
+            subtitle="Erases everything, for good"
+            renderSheet={(onClose) => <DeleteAccountSheet onClose={onClose} />}
+          />
+        </ListGroup>
+      </Section>
+    </StackScreen>
+  );
+}
