@@ -1,5 +1,10 @@
 import type { Services } from '@/core/services/services';
 
+import { createFakeDeviceLock } from '../dev/fakeDeviceLock';
+import { createFakeIdentityProviders } from '../dev/fakeIdentityProviders';
+import { createFakeNotifier } from '../dev/fakeNotifier';
+import { createFakeBilling } from './fakes/fakeBilling';
+import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import type { FakeServer } from './fakes/FakeServer';
 import { createMemoryStore } from './fakes/memoryStore';
@@ -46,7 +51,13 @@ export function createTestServices(server: FakeServer) {
     cryptography: nodeCryptography,
     network,
     clipCache: { loadClip: async (url: string) => url },
+    camera: createFakeCamera(),
     fileSharer: createFakeFileSharer(),
+    notifier: createFakeNotifier(),
+    billing: createFakeBilling(),
+    identityProviders: createFakeIdentityProviders(),
+    deviceLock: createFakeDeviceLock(),
+    TimePicker: ({ children }) => children,
   } satisfies Services;
 }
 

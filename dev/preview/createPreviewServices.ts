@@ -3,12 +3,18 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createDeviceCryptography } from '@/core/services/cryptography';
 import type { Services } from '@/core/services/services';
 
+import { createFakeDeviceLock } from '../fakeDeviceLock';
+import { createFakeNotifier } from '../fakeNotifier';
 import { browserClipCache } from './browserClipCache';
+import { createBrowserCamera } from './browserCamera';
 import { browserFileSharer } from './browserFileSharer';
 import { browserNetwork } from './browserNetwork';
+import { BrowserTimePicker } from './BrowserTimePicker';
 
 /** The browser's replacements for what only a phone has. */
-export function createPreviewServices(apiUrl: string): Services {
+export function createPreviewServices(
+  apiUrl: string,
+): Omit<Services, 'billing' | 'identityProviders'> {
   return {
     apiUrl,
     clock: { now: () => new Date() },
@@ -17,6 +23,10 @@ export function createPreviewServices(apiUrl: string): Services {
     cryptography: createDeviceCryptography(),
     network: browserNetwork,
     clipCache: browserClipCache,
+    camera: createBrowserCamera(),
     fileSharer: browserFileSharer,
+    notifier: createFakeNotifier(),
+    deviceLock: createFakeDeviceLock(),
+    TimePicker: BrowserTimePicker,
   };
 }

@@ -45,7 +45,7 @@ export type StackParamList = {
   /** With `target`, saving a new food continues to its portion. */
   CustomFood: { foodId?: string; name?: string; barcode?: string; target?: MealParams };
   Recipe: { foodId?: string };
-  SavedMeal: { mealId: string };
+  SavedMeal: { mealId?: string };
 
   CycleSettings: undefined;
   CycleHistory: undefined;
@@ -55,11 +55,15 @@ export type StackParamList = {
   Recovery: undefined;
 
   Progress: undefined;
+  WeightHistory: undefined;
   Water: undefined;
   Habits: undefined;
   Reminders: undefined;
 
   Settings: undefined;
+  Profile: undefined;
+  Targets: undefined;
+  Privacy: undefined;
   HelpLines: undefined;
   Legal: { page: 'disclaimer' | 'privacy' | 'terms' | 'credits' };
   Import: undefined;

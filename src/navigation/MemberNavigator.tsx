@@ -4,8 +4,26 @@ import { CycleHistoryScreen } from '@/screens/cycle/CycleHistoryScreen';
 import { CycleReportScreen } from '@/screens/cycle/CycleReportScreen';
 import { CycleSettingsScreen } from '@/screens/cycle/CycleSettingsScreen';
 import { PeriodEditorScreen } from '@/screens/cycle/PeriodEditorScreen';
+import { BarcodeScannerScreen } from '@/screens/food/BarcodeScannerScreen';
+import { CustomFoodScreen } from '@/screens/food/CustomFoodScreen';
 import { FoodSearchScreen } from '@/screens/food/FoodSearchScreen';
+import { MyFoodsScreen } from '@/screens/food/MyFoodsScreen';
+import { PhotoLogScreen } from '@/screens/food/PhotoLogScreen';
+import { RecipeScreen } from '@/screens/food/RecipeScreen';
+import { SavedMealScreen } from '@/screens/food/SavedMealScreen';
 import { RecoveryScreen } from '@/screens/recovery/RecoveryScreen';
+import { ProgressScreen } from '@/screens/progress/ProgressScreen';
+import { WeightHistoryScreen } from '@/screens/progress/WeightHistoryScreen';
+import { WaterScreen } from '@/screens/progress/WaterScreen';
+import { HabitsScreen } from '@/screens/habits/HabitsScreen';
+import { RemindersScreen } from '@/screens/habits/RemindersScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { ProfileScreen } from '@/screens/settings/ProfileScreen';
+import { TargetsScreen } from '@/screens/settings/TargetsScreen';
+import { PrivacyScreen } from '@/screens/settings/PrivacyScreen';
+import { HelpLinesScreen } from '@/screens/settings/HelpLinesScreen';
+import { LegalScreen } from '@/screens/settings/LegalScreen';
+import { PaywallScreen } from '@/screens/premium/PaywallScreen';
 import { SyncStatusScreen } from '@/screens/settings/SyncStatusScreen';
 
 import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './Stack';
@@ -17,12 +35,30 @@ export function MemberNavigator(): ReactNode {
       <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="SyncStatus" component={SyncStatusScreen} />
+        <Stack.Screen name="BarcodeScanner" component={BarcodeScannerScreen} />
+        <Stack.Screen name="CustomFood" component={CustomFoodScreen} />
         <Stack.Screen name="FoodSearch" component={FoodSearchScreen} />
+        <Stack.Screen name="MyFoods" component={MyFoodsScreen} />
+        <Stack.Screen name="PhotoLog" component={PhotoLogScreen} />
+        <Stack.Screen name="Recipe" component={RecipeScreen} />
+        <Stack.Screen name="SavedMeal" component={SavedMealScreen} />
         <Stack.Screen name="CycleHistory" component={CycleHistoryScreen} />
         <Stack.Screen name="CycleReport" component={CycleReportScreen} />
         <Stack.Screen name="CycleSettings" component={CycleSettingsScreen} />
         <Stack.Screen name="PeriodEditor" component={PeriodEditorScreen} />
         <Stack.Screen name="Recovery" component={RecoveryScreen} />
+        <Stack.Screen name="Progress" component={ProgressScreen} />
+        <Stack.Screen name="WeightHistory" component={WeightHistoryScreen} />
+        <Stack.Screen name="Water" component={WaterScreen} />
+        <Stack.Screen name="Habits" component={HabitsScreen} />
+        <Stack.Screen name="Reminders" component={RemindersScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="Targets" component={TargetsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="HelpLines" component={HelpLinesScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
+        <Stack.Screen name="Paywall" component={PaywallScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

@@ -38,7 +38,7 @@ export function MealSheet({ target: { date, meal }, logs, onClose }: Props): Rea
   const subtitle = summarizePortions(portions);
 
   async function saveMeal(mealName: string): Promise<void> {
-    const { value: data, errors } = validateSavedMeal(mealName, portions);
+    const { value: data, errors } = validateSavedMeal({ name: mealName, items: portions });
     setError(errors?.name ?? errors?.items);
     if (!data) return;
     const change = { type: 'savedMeal', id: cryptography.createUuid(), date: null, data } as const;

@@ -57,7 +57,7 @@ export function MealTitle({ target: { date, meal }, onChange }: Props): ReactNod
       </Touchable>
       {isOpen && (
         <Sheet title="Which meal?" onClose={() => setIsOpen(false)}>
-          <OptionList label="Meal" options={OPTIONS} value={meal} onChange={selectMeal} />
+          <OptionList options={OPTIONS} value={meal} onChange={selectMeal} />
         </Sheet>
       )}
     </>

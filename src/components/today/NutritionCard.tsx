@@ -3,11 +3,12 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { suggestMeal } from '@/domain/food/meals';
 import { sumNutrients } from '@/domain/food/nutrients';
 import { formatNumber } from '@/domain/numbers';
 import { useProfile } from '@/hooks/useProfile';
 import { useDayRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
+import { useClockValue, useToday } from '@/hooks/useToday';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -21,11 +22,14 @@ import { Touchable } from '../Touchable';
 export function NutritionCard(): ReactNode {
   const navigation = useNavigation();
   const profile = useProfile();
-  const logs = useDayRecords('foodLog', useToday());
+  const today = useToday();
+  const meal = useClockValue(suggestMeal);
+  const logs = useDayRecords('foodLog', today);
   if (!logs) return <Skeleton height={160} />;
 
   const eaten = sumNutrients(logs.map((log) => log.data));
-  const openDiary = (): void => navigation.navigate('Tabs', { screen: 'Food' });
+  const openDiary = (): void =>
+    navigation.navigate('Tabs', { screen: 'Food', params: { date: undefined } });
   return (
     <Card>
       <Touchable
@@ -53,7 +57,7 @@ export function NutritionCard(): ReactNode {
           variant="secondary"
           icon="add"
           label="Log your first meal"
-          onPress={openDiary}
+          onPress={() => navigation.navigate('FoodSearch', { date: today, meal })}
         />
       )}
     </Card>

@@ -1,11 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { unavailableBilling } from './billing';
 import { createDeviceClipCache } from './clipCache';
+import { createDeviceCamera } from './camera';
 import { createDeviceCryptography } from './cryptography';
+import { createDeviceLock } from './deviceLock';
 import { createDeviceFileSharer } from './fileSharer';
+import { createDeviceIdentityProviders } from './identityProviders';
 import { createDeviceNetwork } from './network';
+import { createDeviceNotifier } from './notifier';
 import { createDeviceSecureStore } from './secureStore';
 import type { Services } from './services';
+import { DeviceTimePicker } from './TimePicker';
 
 export function createDeviceServices(apiUrl: string): Services {
   return {
@@ -16,6 +22,12 @@ export function createDeviceServices(apiUrl: string): Services {
     cryptography: createDeviceCryptography(),
     network: createDeviceNetwork(),
     clipCache: createDeviceClipCache(),
+    camera: createDeviceCamera(),
     fileSharer: createDeviceFileSharer(),
+    notifier: createDeviceNotifier(),
+    billing: unavailableBilling,
+    identityProviders: createDeviceIdentityProviders(),
+    deviceLock: createDeviceLock(),
+    TimePicker: DeviceTimePicker,
   };
 }

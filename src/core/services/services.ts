@@ -1,11 +1,18 @@
 import type { AxiosAdapter } from 'axios';
+import type { ComponentType } from 'react';
 
+import type { Billing } from './billing';
 import type { ClipCache } from './clipCache';
+import type { Camera } from './camera';
 import type { Cryptography } from './cryptography';
+import type { DeviceLock } from './deviceLock';
 import type { FileSharer } from './fileSharer';
+import type { IdentityProviders } from './identityProviders';
 import type { KeyValueStore } from './keyValueStore';
 import type { Network } from './network';
+import type { Notifier } from './notifier';
 import type { SecureStore } from './secureStore';
+import type { TimePickerProps } from './TimePicker';
 
 /** Everything that differs between a phone, the browser preview and a test. */
 export interface Services {
@@ -18,5 +25,11 @@ export interface Services {
   cryptography: Cryptography;
   network: Network;
   fileSharer: FileSharer;
+  notifier: Notifier;
+  billing: Billing;
+  identityProviders: IdentityProviders;
+  deviceLock: DeviceLock;
+  TimePicker: ComponentType<TimePickerProps>;
+  camera: Camera;
   clipCache: ClipCache;
 }

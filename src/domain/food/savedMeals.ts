@@ -2,12 +2,11 @@ import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import type { RecordData } from '../records';
 import { type FormResult, getItemCountError, hasErrors } from './forms';
-import type { FoodPortion } from './types';
 
-export function validateSavedMeal(
-  nameText: string,
-  items: FoodPortion[],
-): FormResult<RecordData<'savedMeal'>, 'name' | 'items'> {
+export function validateSavedMeal({
+  name: nameText,
+  items,
+}: RecordData<'savedMeal'>): FormResult<RecordData<'savedMeal'>, 'name' | 'items'> {
   const name = nameText.trim();
   const errors = {
     name: name ? undefined : 'Give this meal a name.',

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+
+import { useServices } from '@/core/services/ServicesProvider';
+import type { RecordChange, RecordData } from '@/domain/records';
+
+import { useRecords } from '../useRecords';
+import { useSaveRecords } from '../useSaveRecords';
+
+type LibraryType = 'food' | 'savedMeal';
+
+export interface LibraryRecord<T extends LibraryType> {
+  id: string;
+  /** Undefined for a record that is not saved yet. */
+  data: RecordData<T> | undefined;
+  save: (data: RecordData<T>) => Promise<boolean>;
+  /** Undefined for a record that is not saved yet. */
+  remove: (() => Promise<boolean>) | undefined;
+}
+
+/** A custom food or saved meal to edit, or a new one without `existingId`. Undefined while loading. */
+export function useLibraryRecord<T extends LibraryType>(
+  type: T,
+  existingId: string | undefined,
+): LibraryRecord<T> | undefined {
+  const { cryptography } = useServices();
+  const saveRecords = useSaveRecords();
+  const records = useRecords(type);
+  const [id] = useState(() => existingId ?? cryptography.createUuid());
+  if (!records) return undefined;
+
+  const data = records.find((record) => record.id === existingId)?.data;
+  const writeRecord = (newData: RecordData<T> | null, confirmation: string): Promise<boolean> =>
+    saveRecords([{ type, id, date: null, data: newData } as RecordChange], confirmation);
+  return {
+    id,
+    data,
+    save: (newData) => writeRecord(newData, `${newData.name} saved`),
+    remove: data && (() => writeRecord(null, `${data.name} deleted`)),
+  };
+}
