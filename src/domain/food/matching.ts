@@ -39,7 +39,7 @@ export function filterByName<T>(
   getName: (item: T) => string,
 ): T[] {
   const terms = splitWords(query);
-  if (terms.length === 0) return [...items];
+  if (terms.length === 0) return query === '' ? [...items] : [];
   return items
     .map((item) => {
       const words = splitWords(getName(item));
