@@ -1,6 +1,6 @@
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 
-/** Adds the API address to `app.json`. A release cannot be built without an HTTPS one. */
+/** Adds the deployment's settings to `app.json`. A release needs an HTTPS API address. */
 export default function createAppConfig({ config }: ConfigContext): Partial<ExpoConfig> {
   const apiUrl = process.env.RITU_API_URL ?? '';
   if (URL.parse(apiUrl)?.protocol !== 'https:') {
@@ -8,5 +8,12 @@ export default function createAppConfig({ config }: ConfigContext): Partial<Expo
       'Set RITU_API_URL to the HTTPS address of the Ritu server, such as https://api.example.com',
     );
   }
-  return { ...config, extra: { ...config.extra, apiUrl: apiUrl.replace(/\/+$/, '') } };
+  const googleClientIds = {
+    ios: process.env.RITU_GOOGLE_IOS_CLIENT_ID,
+    android: process.env.RITU_GOOGLE_ANDROID_CLIENT_ID,
+  };
+  return {
+    ...config,
+    extra: { ...config.extra, googleClientIds, apiUrl: apiUrl.replace(/\/+$/, '') },
+  };
 }

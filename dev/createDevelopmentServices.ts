@@ -1,9 +1,11 @@
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { createDeviceServices } from '@/core/services/createDeviceServices';
+import type * as DeviceServices from '@/core/services/createDeviceServices';
 import type { Services } from '@/core/services/services';
 
+import { createFakeBilling } from '../test/fakes/fakeBilling';
+import { createFakeIdentityProviders } from './fakeIdentityProviders';
 import { createPreviewServices } from './preview/createPreviewServices';
 
 const SERVER_PORT = 3000;
@@ -17,5 +19,13 @@ function getApiUrl(): string {
 
 export function createDevelopmentServices(): Services {
   const apiUrl = getApiUrl();
-  return Platform.OS === 'web' ? createPreviewServices(apiUrl) : createDeviceServices(apiUrl);
+  const accountFakes = {
+    billing: createFakeBilling(),
+    identityProviders: createFakeIdentityProviders(),
+  };
+  if (Platform.OS === 'web') return { ...createPreviewServices(apiUrl), ...accountFakes };
+
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- only a phone may load these native modules
+  const deviceServices: typeof DeviceServices = require('@/core/services/createDeviceServices');
+  return { ...deviceServices.createDeviceServices(apiUrl), ...accountFakes };
 }

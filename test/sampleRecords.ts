@@ -40,6 +40,11 @@ const DATA_FACTORIES: { [T in RecordType]: (marker: number) => RecordData<T> } =
     source: 'generated',
     createdAt: new Date(marker * 1000).toISOString(),
   }),
+  workoutRoutine: (marker) => ({
+    name: `Routine ${marker}`,
+    items: [{ exerciseId: 'push-up', sets: 3, reps: 10, seconds: null, restSec: 60 }],
+  }),
+  servingSize: (marker) => ({ label: 'bowl', grams: marker, foodId: 'poha', foodName: 'Poha' }),
   waterLog: (marker) => ({ at: INSTANT, ml: marker }),
   foodLog: (marker) => ({ ...createPortion(marker), meal: 'lunch', method: 'search' }),
   cycleDay: (marker) => ({
@@ -77,6 +82,8 @@ const UNDATED_TYPES: RecordType[] = [
   'habit',
   'reminder',
   'workoutPlan',
+  'workoutRoutine',
+  'servingSize',
 ];
 const DATE_KEYED_TYPES: RecordType[] = ['cycleDay', 'weightEntry', 'recoveryCheckIn'];
 

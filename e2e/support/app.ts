@@ -83,6 +83,11 @@ export async function openMemberApp(
   return { ...session, email: address } as { token: string; userId: string; email: string };
 }
 
+/** Opens a new account that has the demo's six months of history. */
+export function openDemoApp(page: Page, records: RecordChange[] = []) {
+  return openMemberApp(page, { email: `demo-${randomUUID().slice(0, 8)}@ritu.test`, records });
+}
+
 export function tap(
   page: Page,
   name: string | RegExp,

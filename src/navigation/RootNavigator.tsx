@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { AppLockGate } from '@/components/settings/AppLockGate';
 import { useAuth, useAuthState } from '@/core/auth/AuthProvider';
 import { MemberProvider } from '@/core/auth/MemberProvider';
 import { OnboardingProvider } from '@/hooks/onboarding/OnboardingProvider';
@@ -22,9 +23,11 @@ export function RootNavigator(): ReactNode {
         <GuestNavigator reason={state.reason} />
       ) : (
         <MemberProvider member={state.member}>
-          <ProfileGate>
-            <MemberNavigator />
-          </ProfileGate>
+          <AppLockGate>
+            <ProfileGate>
+              <MemberNavigator />
+            </ProfileGate>
+          </AppLockGate>
         </MemberProvider>
       )}
     </OnboardingProvider>

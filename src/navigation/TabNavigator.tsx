@@ -6,6 +6,9 @@ import { Icon, type IconName } from '@/components/Icon';
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import type { TabParamList } from '@/core/routes';
+import { useEntitlementSync } from '@/hooks/premium/useSubmitReceipt';
+import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule';
+import { useReminderTaps } from '@/hooks/reminders/useReminderTaps';
 import { CoachScreen } from '@/screens/coach/CoachScreen';
 import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { FoodScreen } from '@/screens/food/FoodScreen';
@@ -27,6 +30,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The tabs stay mounted while she is signed in, so they host the app-wide effects.
+  useReminderSchedule();
+  useReminderTaps();
+  useEntitlementSync();
+
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

@@ -41,6 +41,7 @@ export class FakeServer {
       if (body.code !== SIGN_IN_CODE) throw new FakeProblem(400, 'invalid_code');
       return { token: TOKEN, userId: USER_ID };
     });
+    this.setHandler('GET /auth/providers', () => ({ apple: false, google: false }));
     this.setHandler('GET /account', () => this.account);
     this.setHandler('POST /records/batch', ({ body }) => ({
       results: body.records.map((record: SyncRecord) => ({

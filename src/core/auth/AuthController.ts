@@ -45,7 +45,7 @@ export class AuthController {
     await this.openSession({ userId, token }, guestStorage);
   }
 
-  /** Ends the session and removes the member's records, caches, drafts and key from the phone. */
+  /** Ends the session and removes the member's records, caches, drafts, key and notifications. */
   async signOut(reason?: SignOutReason): Promise<void> {
     if (this.state.status !== 'signedIn') return;
     const { member, guestStorage } = this.state;
@@ -54,6 +54,7 @@ export class AuthController {
     this.services.fileSharer.deleteSharedFiles();
     await this.services.secureStore.removeItem(SESSION_KEY);
     this.setState({ status: 'signedOut', guestStorage, reason });
+    await this.services.notifier.cancelAll();
     // Revocation is best effort: without a connection, the token is gone and expires by itself.
     if (!reason) member.api.request('post', '/auth/sign-out').catch(() => undefined);
   }

@@ -55,3 +55,11 @@ test('switching to imperial converts the typed measurements', () => {
     height: { feet: '5', inches: '5' },
   });
 });
+
+test('reminder consent creates a default of each general kind', () => {
+  const records = createOnboardingRecords({ ...DRAFT, reminders: 'yes' }, TODAY)!;
+
+  const kinds = records.flatMap((record) => (record.type === 'reminder' ? record.data!.kind : []));
+
+  expect(new Set(kinds)).toEqual(new Set(['water', 'workout', 'meal', 'period']));
+});

@@ -1,5 +1,6 @@
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
+import { EMPTY_CYCLE_DAY } from '../cycle/cycleDay';
 import type { LocalDate } from '../dates';
 import { validateNumber, type Validation } from '../numbers';
 import {
@@ -10,7 +11,9 @@ import {
 } from '../profile/measurements';
 import { computeTargets } from '../profile/targets';
 import { type Profile, PROFILE_ID, type RecordChange } from '../records';
+import { createDefaultReminders } from '../reminders/reminders';
 import { UNITS } from '../units';
+import { DAYS_PER_WEEK_BY_LEVEL, getDefaultWeekdays } from '../workouts/generation/weekdays';
 import {
   isNumericStep,
   listSteps,
@@ -127,12 +130,17 @@ export function createOnboardingRecords(
   const changes: RecordChange[] = [
     { type: 'weightEntry', id: today, date: today, data: { kg: profile.weightKg } },
   ];
-  if (lastPeriodStart && listSteps(draft).includes('lastPeriod')) {
+  const hasPeriods = listSteps(draft).includes('lastPeriod');
+  if (draft.reminders === 'yes') {
+    const workoutDays = getDefaultWeekdays(DAYS_PER_WEEK_BY_LEVEL[profile.fitnessLevel], today);
+    changes.push(...createDefaultReminders(workoutDays, hasPeriods));
+  }
+  if (lastPeriodStart && hasPeriods) {
     changes.push({
       type: 'cycleDay',
       id: lastPeriodStart,
       date: lastPeriodStart,
-      data: { flow: 'medium', symptoms: [], mood: null, energy: null, note: '' },
+      data: { ...EMPTY_CYCLE_DAY, flow: 'medium' },
     });
   }
   changes.push({

@@ -5,6 +5,7 @@ import { Keyboard } from 'react-native';
 
 import { useAuthState } from '@/core/auth/AuthProvider';
 import type { StackParamList } from '@/core/routes';
+import { useServices } from '@/core/services/ServicesProvider';
 import { getStepError } from '@/domain/onboarding/answers';
 import { listSteps, type OnboardingStep } from '@/domain/onboarding/draft';
 
@@ -23,6 +24,7 @@ export function useOnboardingStep(step: OnboardingStep): StepState {
   const navigation = useNavigation<NativeStackNavigationProp<StackParamList>>();
   const { draft, updateDraft } = useOnboarding();
   const isSignedIn = useAuthState().status === 'signedIn';
+  const { notifier } = useServices();
   const today = useToday();
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const steps = listSteps(draft);
@@ -33,6 +35,7 @@ export function useOnboardingStep(step: OnboardingStep): StepState {
     setHasSubmitted(true);
     if (error) return;
     Keyboard.dismiss();
+    if (step === 'reminders' && draft.reminders === 'yes') void notifier.requestPermission();
     const nextStep = steps[stepIndex + 1];
     updateDraft({ step: nextStep ?? step, isComplete: !nextStep });
     if (nextStep) navigation.push('Onboarding', { step: nextStep });

@@ -1,6 +1,7 @@
 import { validate as isEmailAddress } from 'email-validator';
 import { type ReactNode, useState } from 'react';
 
+import { ProviderButtons } from '@/components/auth/ProviderButtons';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { PageIntro } from '@/components/PageIntro';
@@ -59,6 +60,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         }}
         onSubmitEditing={submitEmail}
       />
+      <ProviderButtons />
     </StackScreen>
   );
 }

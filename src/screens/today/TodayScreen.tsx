@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { RecoveryCard } from '@/components/recovery/RecoveryCard';
 import { TabScreen } from '@/components/TabScreen';
+import { HabitsCard } from '@/components/today/HabitsCard';
 import { NutritionCard } from '@/components/today/NutritionCard';
 import { StatusChips } from '@/components/today/StatusChips';
 import { WaterCard } from '@/components/today/WaterCard';
@@ -40,6 +41,7 @@ export function TodayScreen(): ReactNode {
       <NutritionCard />
       <WaterCard />
       <RecoveryCard />
+      <HabitsCard />
     </TabScreen>
   );
 }

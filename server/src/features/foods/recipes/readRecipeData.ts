@@ -1,16 +1,16 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
 
 import { parse } from 'yaml';
 import { z } from 'zod';
 
+import { resolveServerPath } from '../../../paths.ts';
 import type { CatalogueFood } from '../catalogueFood.ts';
 import { RegionSchema } from '../schemas.ts';
 import type { Dish, Recipe } from './recipeSchemas.ts';
 import { DishSchema, RecipeSchema, StapleSchema, UsdaIngredientsSchema } from './recipeSchemas.ts';
 
-const DATA_DIRECTORY = fileURLToPath(new URL('../../../../data/foods', import.meta.url));
+const DATA_DIRECTORY = resolveServerPath('data/foods');
 
 export type RegionalDish = Dish & Pick<CatalogueFood, 'region'>;
 

@@ -1,0 +1,85 @@
+import { createProfile } from '../../../test/createProfile';
+import type { StoredRecord } from '../records';
+import { averageLoggedDays } from './dailyTotals';
+import { listBuckets } from './periods';
+import { createAverageSeries, createWorkoutSeries } from './series';
+import { computeWeightTrend, createWeightChanges } from './weight';
+
+const TODAY = '2027-05-04';
+const WEEK = { start: '2027-04-28', end: TODAY };
+
+const createEntries = (weights: Record<string, number>) =>
+  Object.entries(weights).map(
+    ([date, kg]) => ({ date, data: { kg } }) as StoredRecord<'weightEntry'>,
+  );
+const createTotals = (totals: Record<string, number>) => new Map(Object.entries(totals));
+
+describe('averages', () => {
+  test('an unlogged day is a gap', () => {
+    const { bars } = createAverageSeries(
+      createTotals({ '2027-05-03': 1800 }),
+      listBuckets('week', TODAY),
+      TODAY,
+    );
+
+    expect(bars.map((bar) => bar.value)).toEqual([null, null, null, null, null, 1800, null]);
+  });
+
+  test('unlogged days and the incomplete today do not lower the average', () => {
+    expect(
+      averageLoggedDays(
+        createTotals({ '2027-05-01': 1600, '2027-05-03': 1800, [TODAY]: 300 }),
+        WEEK,
+        TODAY,
+      ),
+    ).toBe(1700);
+  });
+
+  test('today counts when it is the only logged day', () => {
+    expect(averageLoggedDays(createTotals({ [TODAY]: 300 }), WEEK, TODAY)).toBe(300);
+  });
+
+  test('workouts per week start at her first week of training', () => {
+    const dates = ['2027-04-20', '2027-04-22', '2027-04-27', '2027-04-29'];
+
+    expect(createWorkoutSeries(dates, listBuckets('twoMonths', '2027-05-02')).overall).toBe(2);
+  });
+
+  test('a year has twelve calendar months', () => {
+    expect(
+      listBuckets('year', TODAY)
+        .map((bucket) => bucket.label)
+        .join(''),
+    ).toBe('JJASONDJFMAM');
+  });
+});
+
+describe('weight', () => {
+  test('the trend dampens a one-day jump', () => {
+    const trend = computeWeightTrend(createEntries({ '2027-05-01': 70, '2027-05-02': 72 }));
+
+    expect(trend[1].trendKg).toBeCloseTo(70.3);
+  });
+
+  test('the trend follows a weight logged after a long gap', () => {
+    const trend = computeWeightTrend(createEntries({ '2027-01-01': 70, '2027-05-02': 66 }));
+
+    expect(trend[1].trendKg).toBeCloseTo(66);
+  });
+
+  const entries = createEntries({ '2027-04-01': 72, '2027-05-01': 70 });
+  const getProfileChange = (date: string, kg: number | null) =>
+    createWeightChanges({ date, kg }, entries, createProfile(), TODAY)[1]?.data;
+
+  test('targets follow the latest weight', () => {
+    expect(getProfileChange(TODAY, 80)).toMatchObject({ weightKg: 80, proteinG: 128 });
+  });
+
+  test('an earlier weight leaves the profile alone', () => {
+    expect(getProfileChange('2027-04-15', 80)).toBeUndefined();
+  });
+
+  test('deleting the latest weight returns to the one before', () => {
+    expect(getProfileChange('2027-05-01', null)).toMatchObject({ weightKg: 72 });
+  });
+});
