@@ -17,8 +17,8 @@ const MENUS: Record<string, { time: string; menus: Menu[] }> = {
     time: '13:15',
     menus: [
       { roti: 2, 'dal-tadka': 1, 'palak-paneer': 1 },
-      { 'usda-20445': 1, rajma: 1.5, 'cucumber-raita': 1 },
-      { roti: 2, chole: 1, 'usda-01116': 1 },
+      { 'usda-20445': 1, 'rajma-masala': 1.5, 'cucumber-raita': 1 },
+      { roti: 2, 'chana-masala': 1, 'usda-01116': 1 },
     ],
   },
   snack: {
