@@ -14,6 +14,8 @@ interface Props<T> {
   value: T | null;
   /** Fills the selected segment with amber, for an answer rather than a view. */
   isAccented?: boolean;
+  /** Sizes each segment by its label, so that a long word fits a narrow screen. */
+  isProportional?: boolean;
   onChange: (value: T) => void;
 }
 
@@ -22,6 +24,7 @@ export function SegmentedControl<T extends string | number>({
   options,
   value,
   isAccented,
+  isProportional,
   onChange,
 }: Props<T>): ReactNode {
   const { colors, isDark } = useTheme();
@@ -43,7 +46,7 @@ export function SegmentedControl<T extends string | number>({
             aria-label={option.accessibilityLabel ?? option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={isProportional ? styles.proportionalTarget : styles.target}
           >
             <View style={[styles.segment, isSelected && { backgroundColor: selectedFill }]}>
               <Text
@@ -65,6 +68,7 @@ export function SegmentedControl<T extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.control },
   target: { flex: 1, padding: 3 },
+  proportionalTarget: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',

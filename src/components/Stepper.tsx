@@ -70,7 +70,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 0,
-    paddingHorizontal: SPACING.xs,
+    padding: SPACING.xs,
     paddingVertical: SPACING.sm,
   },
   fill: { flex: 1 },
