@@ -25,6 +25,14 @@ import { HelpLinesScreen } from '@/screens/settings/HelpLinesScreen';
 import { LegalScreen } from '@/screens/settings/LegalScreen';
 import { PaywallScreen } from '@/screens/premium/PaywallScreen';
 import { SyncStatusScreen } from '@/screens/settings/SyncStatusScreen';
+import { ExerciseDetailScreen } from '@/screens/exercises/ExerciseDetailScreen';
+import { ExerciseProgressScreen } from '@/screens/workouts/ExerciseProgressScreen';
+import { NewPlanScreen } from '@/screens/workouts/NewPlanScreen';
+import { PlanDayEditorScreen } from '@/screens/workouts/PlanDayEditorScreen';
+import { RoutineEditorScreen } from '@/screens/workouts/RoutineEditorScreen';
+import { SessionEditorScreen } from '@/screens/workouts/SessionEditorScreen';
+import { WorkoutPlayerScreen } from '@/screens/workouts/WorkoutPlayerScreen';
+import { WorkoutSessionScreen } from '@/screens/workouts/WorkoutSessionScreen';
 
 import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './Stack';
 import { TabNavigator } from './TabNavigator';
@@ -59,6 +67,18 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="HelpLines" component={HelpLinesScreen} />
         <Stack.Screen name="Legal" component={LegalScreen} />
         <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
+        <Stack.Screen name="ExerciseProgress" component={ExerciseProgressScreen} />
+        <Stack.Screen name="NewPlan" component={NewPlanScreen} />
+        <Stack.Screen name="PlanDayEditor" component={PlanDayEditorScreen} />
+        <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />
+        <Stack.Screen name="SessionEditor" component={SessionEditorScreen} />
+        <Stack.Screen
+          name="WorkoutPlayer"
+          component={WorkoutPlayerScreen}
+          options={{ gestureEnabled: false }}
+        />
+        <Stack.Screen name="WorkoutSession" component={WorkoutSessionScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

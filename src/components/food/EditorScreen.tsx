@@ -15,6 +15,7 @@ interface Props {
   title: string;
   saveLabel: string;
   isDirty: boolean;
+  canSave?: boolean;
   children: ReactNode;
   onSave: EditorAction;
   onDelete?: EditorAction;
@@ -30,7 +31,7 @@ export function EditorSkeleton(): ReactNode {
 
 /** A form's screen. Leaving it with unsaved changes asks first. */
 export function EditorScreen(props: Props): ReactNode {
-  const { title, saveLabel, isDirty, children, onSave, onDelete } = props;
+  const { title, saveLabel, isDirty, canSave = true, children, onSave, onDelete } = props;
   const navigation = useNavigation();
   const isFinishedRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -56,7 +57,9 @@ export function EditorScreen(props: Props): ReactNode {
           <IconButton icon="trash-outline" label="Delete" onPress={() => runAction(onDelete)} />
         )
       }
-      footer={<SaveButton label={saveLabel} onPress={() => runAction(onSave)} />}
+      footer={
+        <SaveButton label={saveLabel} disabled={!canSave} onPress={() => runAction(onSave)} />
+      }
     >
       {children}
       {blockedAction && (

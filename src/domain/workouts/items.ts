@@ -1,8 +1,9 @@
-import { clamp, sumBy } from 'es-toolkit';
+import { clamp, sumBy, uniq } from 'es-toolkit';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import type { Catalogue, Exercise } from '../exercises/catalogue';
+import { formatEquipment } from '../exercises/labels';
 import { formatNumber } from '../numbers';
 import type { RecordData, Schemas } from '../records';
 
@@ -31,6 +32,10 @@ const MIN_SINGLE_SET_SECONDS = 120;
 
 export function listItems({ warmUp, items, coolDown }: Sections): PlanItem[] {
   return [...warmUp, ...items, ...coolDown];
+}
+
+export function listExercises(items: readonly PlanItem[], catalogue: Catalogue): Exercise[] {
+  return items.flatMap(({ exerciseId }) => catalogue.byId.get(exerciseId) ?? []);
 }
 
 export function mapSections(
@@ -100,4 +105,18 @@ export function formatPrescription(
   const repText = sets === 1 ? `${reps} reps` : String(reps);
   const amount = seconds === null ? repText : formatSeconds(seconds);
   return `${sets > 1 ? `${sets} × ` : ''}${amount}${isUnilateral ? ' each side' : ''}`;
+}
+
+/** `Home · dumbbells · about 32 min`. A gym day lists no equipment. */
+export function describeDay(
+  place: RecordData<'planDay'>['place'],
+  sections: Sections,
+  catalogue: Catalogue,
+): string {
+  const duration = `about ${estimateMinutes(listItems(sections), catalogue)} min`;
+  if (place === 'gym') return `Gym · ${duration}`;
+  const equipment = uniq(
+    listExercises(sections.items, catalogue).flatMap((exercise) => exercise.equipment),
+  );
+  return `Home · ${formatEquipment(equipment).toLowerCase()} · ${duration}`;
 }

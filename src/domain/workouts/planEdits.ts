@@ -14,6 +14,7 @@ import {
   updatePlan,
 } from './plan';
 import { getDefaultProgramme } from './programmes';
+import type { Session } from './sessions';
 
 /** The plan that follows onboarding. Two phones that generate it on one date get the same ids. */
 export function generateFirstPlan(
@@ -114,4 +115,15 @@ export function swapExercise(
         ),
       ),
     );
+}
+
+/** The day that `session` finished is pending again, with the sets that it had then. */
+export function deleteSession(session: Session, days: readonly PlanDay[]): RecordChange[] {
+  const finishedDays = days.filter(({ id }) => id === session.data.planDayId);
+  return [
+    createDeletion(session),
+    ...finishedDays.map((day) =>
+      updateDay(day, { status: 'pending', isEdited: true, isLight: false }),
+    ),
+  ];
 }

@@ -1,8 +1,7 @@
-import { sumBy } from 'es-toolkit';
-
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
-import type { LocalDate } from '../dates';
+import { addDays, toLocalDate } from '../dates';
+import { formatNumber, validateNumber, type Validation } from '../numbers';
 import type { RecordData, Schemas, StoredRecord } from '../records';
 import { formatQuantity, type Unit } from '../units';
 import { formatSeconds } from './items';
@@ -18,6 +17,7 @@ export type Activity = Schemas['Activity'];
 type SessionData = RecordData<'workoutSession'>;
 
 const MILLISECONDS_PER_MINUTE = 60_000;
+const MINUTES_PER_DAY = 1440;
 
 export const MINUTE_LIMITS = { min: 1, max: 600 };
 
@@ -60,10 +60,6 @@ export function compareStartTimes(first: Session, second: Session): number {
   return Date.parse(first.data.startedAt) - Date.parse(second.data.startedAt);
 }
 
-export function countSets({ exercises = [] }: SessionData): number {
-  return sumBy(exercises, ({ sets }) => sets.length);
-}
-
 /** `10 × 12 kg`, `10 reps`, `30 s`. */
 export function formatSet({ reps, seconds, kg }: LoggedSet, unit: Unit): string {
   const load = kg ? ` × ${formatQuantity(kg, unit)}` : '';
@@ -71,19 +67,31 @@ export function formatSet({ reps, seconds, kg }: LoggedSet, unit: Unit): string 
   return load ? `${reps}${load}` : `${reps} ${reps === 1 ? 'rep' : 'reps'}`;
 }
 
+/** `32 min · 180 kcal · effort 6`. */
+export function describeSession(data: SessionData): string {
+  return `${getSessionMinutes(data)} min · ${formatNumber(data.kcalEstimate)} kcal · effort ${data.effort}`;
+}
+
+export function validateMinutes(text: string): Validation<number> {
+  return validateNumber(text, MINUTE_LIMITS, { unit: 'minutes', isInteger: true });
+}
+
 interface ActivityLog {
   id: string;
-  date: LocalDate;
   activity: Activity;
   minutes: number;
   effort: number;
-  endTime: Date;
+  /** 0 is today and -1 yesterday. */
+  dayOffset: number;
 }
 
 export function createActivitySession(
-  { id, date, activity, minutes, effort, endTime }: ActivityLog,
+  { id, activity, minutes, effort, dayOffset }: ActivityLog,
   weightKg: number,
+  now: Date,
 ): Session {
+  const date = addDays(toLocalDate(now), dayOffset);
+  const endTime = new Date(now.getTime() + dayOffset * MINUTES_PER_DAY * MILLISECONDS_PER_MINUTE);
   const data = {
     planDayId: null,
     startedAt: new Date(endTime.getTime() - minutes * MILLISECONDS_PER_MINUTE).toISOString(),

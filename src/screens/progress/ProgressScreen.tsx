@@ -7,6 +7,7 @@ import { WeightCard } from '@/components/progress/WeightCard';
 import { WeightSheet } from '@/components/progress/WeightSheet';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { StackScreen } from '@/components/StackScreen';
+import { LoadProgressCard } from '@/components/workouts/progress/LoadProgressCard';
 import { type ChartPeriod, getBucketsRange, listBuckets } from '@/domain/progress/periods';
 import { useToday } from '@/hooks/useToday';
 
@@ -35,6 +36,7 @@ export function ProgressScreen(): ReactNode {
       />
       <WeightCard range={getBucketsRange(buckets)} onAddWeight={addWeight} />
       <ProgressCharts buckets={buckets} />
+      <LoadProgressCard />
       <WeeklyReviewCard />
       {isAddingWeight && <WeightSheet onClose={() => setIsAddingWeight(false)} />}
     </StackScreen>

@@ -8,6 +8,7 @@ import { HabitsCard } from '@/components/today/HabitsCard';
 import { NutritionCard } from '@/components/today/NutritionCard';
 import { StatusChips } from '@/components/today/StatusChips';
 import { WaterCard } from '@/components/today/WaterCard';
+import { WorkoutCard } from '@/components/workouts/WorkoutCard';
 import { formatLongDate } from '@/domain/dateFormats';
 import { useClockValue, useToday } from '@/hooks/useToday';
 
@@ -39,6 +40,7 @@ export function TodayScreen(): ReactNode {
     <TabScreen overline={formatLongDate(today)} title={greeting} actions={actions}>
       <StatusChips />
       <NutritionCard />
+      <WorkoutCard />
       <WaterCard />
       <RecoveryCard />
       <HabitsCard />

@@ -1,6 +1,12 @@
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
-import { type ActiveWorkout, findCurrentSet, isPending, type WorkoutEntry } from './activeWorkout';
+import {
+  type ActiveWorkout,
+  findCurrentSet,
+  isPending,
+  type WorkoutEntry,
+  type WorkoutSet,
+} from './activeWorkout';
 import { startCountdown } from './transitions';
 
 /** Replaces the entries. If that changes the current exercise, its countdown starts. */
@@ -26,10 +32,17 @@ export function canAddSet({ sets }: WorkoutEntry): boolean {
   return sets.length < FIELD_LIMITS.LoggedExercise.sets.max;
 }
 
-export function addSet(entry: WorkoutEntry): WorkoutEntry {
-  const { reps, seconds } = entry.item;
-  const kg = entry.sets.at(-1)?.kg ?? null;
-  return { ...entry, sets: [...entry.sets, { reps, seconds, kg, status: 'pending' }] };
+export function addSet(entries: readonly WorkoutEntry[], index: number): WorkoutEntry[] {
+  const { item, sets } = entries[index]!;
+  const newSet: WorkoutSet = {
+    reps: item.reps,
+    seconds: item.seconds,
+    kg: sets.at(-1)?.kg ?? null,
+    status: 'pending',
+  };
+  return entries.map((entry, entryIndex) =>
+    entryIndex === index ? { ...entry, sets: [...sets, newSet] } : entry,
+  );
 }
 
 /** Removes the last set of the entry at `index`, and the entry with its only set. */

@@ -30,6 +30,11 @@ function getMeanMet({ entries }: ActiveWorkout, elapsedSeconds: number): number 
   return metSeconds / Math.max(1, workSeconds + restSeconds);
 }
 
+export function estimateWorkoutKcal(workout: ActiveWorkout, weightKg: number, now: number): number {
+  const elapsedSeconds = getElapsedSeconds(workout, now);
+  return estimateKcal(getMeanMet(workout, elapsedSeconds), weightKg, elapsedSeconds / 60);
+}
+
 function logEntry(entry: WorkoutEntry): LoggedExercise {
   const { exercise, item } = entry;
   const target = item.reps === null ? null : { sets: item.sets, reps: item.reps };
@@ -53,7 +58,7 @@ export function createSession(
     startedAt: new Date(workout.startedAt).toISOString(),
     endedAt: new Date(workout.startedAt + elapsedSeconds * 1000).toISOString(),
     effort,
-    kcalEstimate: estimateKcal(getMeanMet(workout, elapsedSeconds), weightKg, elapsedSeconds / 60),
+    kcalEstimate: estimateWorkoutKcal(workout, weightKg, now),
     completedItems: exercises.length,
     exercises,
   };

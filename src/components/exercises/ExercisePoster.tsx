@@ -1,0 +1,45 @@
+import { Image } from 'expo-image';
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
+import { useServices } from '@/core/services/ServicesProvider';
+import type { Exercise } from '@/domain/exercises/catalogue';
+
+import { IconTile } from '../IconTile';
+
+interface Props {
+  exercise: Exercise | undefined;
+  size?: number;
+}
+
+/** The exercise's still picture, or an icon if the picture cannot be loaded. */
+export function ExercisePoster({ exercise, size = 56 }: Props): ReactNode {
+  const { colors } = useTheme();
+  const { apiUrl } = useServices();
+  const [failedUrl, setFailedUrl] = useState<string>();
+  const posterUrl = exercise?.posterUrl;
+  if (posterUrl === undefined || posterUrl === failedUrl)
+    return <IconTile icon="barbell-outline" size={size} />;
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        { width: size, height: size, backgroundColor: colors.figureBackground },
+      ]}
+    >
+      <Image
+        source={{ uri: apiUrl + posterUrl }}
+        recyclingKey={posterUrl}
+        onError={() => setFailedUrl(posterUrl)}
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { borderRadius: RADIUS.control, overflow: 'hidden' },
+});

@@ -1,0 +1,31 @@
+import { sumBy } from 'es-toolkit';
+import type { ReactNode } from 'react';
+
+import { formatCount } from '@/domain/numbers';
+import { type ActiveWorkout, findCurrentSet } from '@/domain/workouts/player/activeWorkout';
+import { countDoneSets } from '@/domain/workouts/player/finishWorkout';
+import { useStartWorkout } from '@/hooks/workouts/useStartWorkout';
+
+import { Button } from '../Button';
+import { WorkoutTeaser } from './WorkoutTeaser';
+
+export function ResumeCard({ workout }: { workout: ActiveWorkout }): ReactNode {
+  const { resume } = useStartWorkout();
+  const setCount = sumBy(workout.entries, ({ sets }) => sets.length);
+  const entry = findCurrentSet(workout)?.entry ?? workout.entries.at(-1);
+  return (
+    <WorkoutTeaser
+      overline="In progress"
+      title={workout.title}
+      caption={
+        setCount > 0
+          ? `${countDoneSets(workout)} of ${formatCount(setCount, 'set')} done`
+          : 'No exercises yet'
+      }
+      exercise={entry?.exercise}
+      onPress={resume}
+    >
+      <Button isCompact icon="play" label="Resume" aria-label="Resume workout" onPress={resume} />
+    </WorkoutTeaser>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import type { AdaptedDay } from '@/domain/workouts/adaptDay';
+import { describeSetOffset } from '@/domain/workouts/setAdaptation';
+import { useRecovery } from '@/hooks/recovery/useRecovery';
+import { useToday } from '@/hooks/useToday';
+
+import { Banner } from '../../Banner';
+
+interface Props {
+  adaptedDay: AdaptedDay;
+  onSetLight: (isLight: boolean) => void;
+}
+
+/** Why a pending day differs from its plan, and the changes on offer. */
+export function DayNotices({ adaptedDay, onSetLight }: Props): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const recovery = useRecovery();
+  const { day, setOffset, lockedSetOffset, hasPeriodSwaps, constraints } = adaptedDay;
+  const { isLight } = day.data;
+  return (
+    <>
+      {constraints.gentleStage && (
+        <Banner
+          icon="medkit-outline"
+          tone="water"
+          text="Kept low in intensity. Ask your clinician before you start, and stop if you feel pain or dizziness, or bleed."
+        />
+      )}
+      {setOffset !== 0 && (
+        <Banner
+          icon={setOffset > 0 ? 'trending-up' : 'trending-down'}
+          tone="success"
+          text={describeSetOffset(setOffset)}
+        />
+      )}
+      {lockedSetOffset !== 0 && (
+        <Banner
+          icon="sparkles"
+          tone="primary"
+          text={`With Premium, ${describeSetOffset(lockedSetOffset).toLowerCase()}`}
+          action={{
+            label: 'See Premium',
+            onPress: () => navigation.navigate('Paywall', { reason: 'adaptation' }),
+          }}
+        />
+      )}
+      {hasPeriodSwaps && (
+        <Banner icon="moon" tone="period" text="Gentler moves swapped in for your period" />
+      )}
+      {isLight && (
+        <Banner
+          icon="leaf"
+          tone="fertile"
+          text="Lighter day: one set fewer and no jumps"
+          action={{ label: 'Restore', onPress: () => onSetLight(false) }}
+        />
+      )}
+      {!isLight && day.date === today && recovery?.level === 'low' && (
+        <Banner
+          icon="battery-dead-outline"
+          tone="primary"
+          text="Your recovery is low today"
+          action={{ label: 'Go lighter', onPress: () => onSetLight(true) }}
+        />
+      )}
+    </>
+  );
+}

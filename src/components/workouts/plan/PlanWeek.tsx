@@ -1,0 +1,137 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { formatDate } from '@/domain/dateFormats';
+import {
+  addDays,
+  countDaysBetween,
+  type DateRange,
+  getWeekStart,
+  isInRange,
+  type LocalDate,
+} from '@/domain/dates';
+import type { Catalogue } from '@/domain/exercises/catalogue';
+import { getGentleStage } from '@/domain/exercises/constraints';
+import type { AdaptedDay } from '@/domain/workouts/adaptDay';
+import { type ActivePlan, listUpcomingDays } from '@/domain/workouts/plan';
+import { useProfile } from '@/hooks/useProfile';
+import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
+
+import { Banner } from '../../Banner';
+import { ListGroup } from '../../ListGroup';
+import { SessionRow } from '../history/SessionRow';
+import { RangeNavigator } from '../RangeNavigator';
+import { StatusCard } from '../StatusCard';
+import { PlanDayCard } from './PlanDayCard';
+import { WeekStrip } from './WeekStrip';
+
+interface Props {
+  activePlan: ActivePlan;
+  /** The selected date's day, if it has one. */
+  adaptedDay: AdaptedDay | undefined;
+  catalogue: Catalogue;
+  selectedDate: LocalDate;
+  onSelectDate: (date: LocalDate) => void;
+}
+
+function formatWeek({ start, end }: DateRange, today: LocalDate): string {
+  const name = ['Last week', 'This week', 'Next week'][
+    countDaysBetween(getWeekStart(today), start) / 7 + 1
+  ];
+  return name ?? `${formatDate(start, 'd MMM')} – ${formatDate(end, 'd MMM')}`;
+}
+
+export function PlanWeek({
+  activePlan,
+  adaptedDay,
+  catalogue,
+  selectedDate,
+  onSelectDate,
+}: Props): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const isGentle = getGentleStage(useProfile(), today) !== null;
+  const { plan, days } = activePlan;
+  const weekStart = getWeekStart(selectedDate);
+  const week = { start: weekStart, end: addDays(weekStart, 6) };
+  const sessions = useRecords('workoutSession', week) ?? [];
+  const selectedSessions = sessions.filter(
+    ({ date, data }) =>
+      date === selectedDate || (adaptedDay && data.planDayId === adaptedDay.day.id),
+  );
+  const hasEnded = listUpcomingDays(days, today).length === 0;
+  const openNewPlan = (): void => navigation.navigate('NewPlan');
+
+  function stepWeek(direction: number): void {
+    const range = {
+      start: addDays(week.start, 7 * direction),
+      end: addDays(week.end, 7 * direction),
+    };
+    onSelectDate(
+      isInRange(today, range)
+        ? today
+        : (days.find(({ date }) => isInRange(date, range))?.date ?? range.start),
+    );
+  }
+
+  return (
+    <>
+      {hasEnded && (
+        <StatusCard
+          icon="trophy"
+          title="Your plan is complete"
+          caption="Choose your next four weeks."
+          onPress={openNewPlan}
+        />
+      )}
+      {!hasEnded && isGentle !== plan.data.isGentle && (
+        <Banner
+          icon="refresh"
+          tone="primary"
+          text="Your life stage has changed since this plan was made."
+          action={{ label: 'Update plan', onPress: openNewPlan }}
+        />
+      )}
+      <RangeNavigator
+        title={formatWeek(week, today)}
+        unit="week"
+        hasPrevious={week.start > plan.data.startDate || week.start > today}
+        hasNext={week.end < today || days.some(({ date }) => date > week.end)}
+        onStep={stepWeek}
+      />
+      <WeekStrip
+        week={week}
+        days={days}
+        sessions={sessions}
+        selectedDate={selectedDate}
+        today={today}
+        onSelect={onSelectDate}
+      />
+      {selectedSessions.length > 0 && (
+        <ListGroup>
+          {selectedSessions.map((session) => (
+            <SessionRow key={session.id} session={session} />
+          ))}
+        </ListGroup>
+      )}
+      {adaptedDay && (
+        <PlanDayCard
+          key={selectedDate}
+          activePlan={activePlan}
+          adaptedDay={adaptedDay}
+          catalogue={catalogue}
+          onMoved={onSelectDate}
+        />
+      )}
+      {!adaptedDay && !hasEnded && selectedSessions.length === 0 && (
+        <StatusCard
+          icon="leaf"
+          tone="fertile"
+          title="Rest day"
+          caption="You get stronger between workouts. A walk or a stretch is plenty."
+        />
+      )}
+    </>
+  );
+}

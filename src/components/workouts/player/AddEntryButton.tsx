@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+import type { Exercise } from '@/domain/exercises/catalogue';
+import { createItem } from '@/domain/workouts/items';
+import { type ActiveWorkout, createEntry } from '@/domain/workouts/player/activeWorkout';
+import { insertEntry, replaceEntries } from '@/domain/workouts/player/entryEdits';
+import type { Transition } from '@/domain/workouts/player/transitions';
+import { usePrefillContext } from '@/hooks/workouts/usePrefillContext';
+
+import { AddExerciseButton } from '../../exercises/AddExerciseButton';
+
+interface Props {
+  workout: ActiveWorkout;
+  variant?: 'primary' | 'secondary';
+  dispatch: (transition: Transition) => void;
+}
+
+export function AddEntryButton({ workout, variant, dispatch }: Props): ReactNode {
+  const context = usePrefillContext();
+  const mainEntryCount = workout.entries.filter(({ section }) => section === 'items').length;
+
+  function addEntry(exercise: Exercise): void {
+    if (!context) return;
+    const entry = createEntry(createItem(exercise), 'items', exercise, context);
+    dispatch((current, now) => replaceEntries(current, insertEntry(current.entries, entry), now));
+  }
+
+  return (
+    <AddExerciseButton
+      variant={variant}
+      disabled={!context || mainEntryCount >= FIELD_LIMITS.PlanDay.items.max}
+      onAdd={addEntry}
+    />
+  );
+}

@@ -1,0 +1,91 @@
+import { type ReactNode, useState } from 'react';
+
+import { formatNumber } from '@/domain/numbers';
+import {
+  type ActiveWorkout,
+  formatClock,
+  getElapsedSeconds,
+} from '@/domain/workouts/player/activeWorkout';
+import { countDoneSets, estimateWorkoutKcal } from '@/domain/workouts/player/finishWorkout';
+import type { Transition } from '@/domain/workouts/player/transitions';
+import { useProfile } from '@/hooks/useProfile';
+import { useFinishWorkout } from '@/hooks/workouts/useFinishWorkout';
+
+import { Button } from '../../Button';
+import { Card } from '../../Card';
+import { EmptyState } from '../../EmptyState';
+import { Row } from '../../Layout';
+import { StackScreen } from '../../StackScreen';
+import { Statistic } from '../../Statistic';
+import { EffortPicker } from '../EffortPicker';
+import { AddEntryButton } from './AddEntryButton';
+
+interface Props {
+  workout: ActiveWorkout;
+  now: number;
+  dispatch: (transition: Transition) => void;
+  /** Present if sets remain. */
+  onContinue?: () => void;
+  onClose: () => void;
+}
+
+/** Asks for the effort and saves. With no set done it offers to add an exercise. */
+export function FinishView({ workout, now, dispatch, onContinue, onClose }: Props): ReactNode {
+  const { weightKg } = useProfile();
+  const { isSaving, saveWorkout } = useFinishWorkout(workout);
+  const [effort, setEffort] = useState<number | null>(null);
+  const doneCount = countDoneSets(workout);
+
+  if (doneCount === 0) {
+    return (
+      <StackScreen
+        isModal
+        title={workout.title}
+        onBack={onClose}
+        footer={<AddEntryButton variant="primary" workout={workout} dispatch={dispatch} />}
+      >
+        <EmptyState
+          icon="barbell"
+          title="What will you start with?"
+          message="Add exercises as you go. The clock starts with the first one."
+        />
+      </StackScreen>
+    );
+  }
+
+  const footer = (
+    <>
+      <Button
+        label="Save workout"
+        disabled={effort === null}
+        isLoading={isSaving}
+        onPress={() => effort !== null && saveWorkout(effort)}
+      />
+      {onContinue ? (
+        <Button variant="secondary" label="Back to the workout" onPress={onContinue} />
+      ) : (
+        <AddEntryButton workout={workout} dispatch={dispatch} />
+      )}
+    </>
+  );
+  return (
+    <StackScreen isModal gap="lg" title={workout.title} onBack={onClose} footer={footer}>
+      <EmptyState
+        icon="trophy"
+        title="Well done"
+        message="Every set counts. Your effort shapes the weeks ahead."
+      />
+      <Card>
+        <Row>
+          <Statistic value={formatClock(getElapsedSeconds(workout, now))} label="Time" />
+          <Statistic value={formatNumber(doneCount)} label={doneCount === 1 ? 'Set' : 'Sets'} />
+          <Statistic
+            value={formatNumber(estimateWorkoutKcal(workout, weightKg, now))}
+            label="kcal, estimated"
+          />
+        </Row>
+      </Card>
+      <EffortPicker value={effort} onChange={setEffort} />
+    </StackScreen>
+  );
+}

@@ -1,0 +1,79 @@
+import type { ReactNode } from 'react';
+
+import {
+  type ActiveWorkout,
+  findNextEntry,
+  isPending,
+  type SetPosition,
+} from '@/domain/workouts/player/activeWorkout';
+import {
+  completeSet,
+  extendRest,
+  hasSecondSide,
+  REST_EXTENSION_SECONDS,
+  resumeWorkout,
+  skipSet,
+  startSet,
+  type Transition,
+} from '@/domain/workouts/player/transitions';
+
+import { Button } from '../../Button';
+import type { IconName } from '../../Icon';
+import { Row } from '../../Layout';
+
+interface Action {
+  label: string;
+  icon?: IconName;
+  transition: Transition;
+}
+
+interface Props {
+  workout: ActiveWorkout;
+  current: SetPosition;
+  hasInputError: boolean;
+  dispatch: (transition: Transition) => void;
+}
+
+function getDoneLabel(workout: ActiveWorkout, current: SetPosition): string {
+  const { sets, item } = current.entry;
+  if (hasSecondSide(workout, current)) return 'Switch sides';
+  if (sets.filter(isPending).length === 1 && !findNextEntry(workout, current)) return 'Finish';
+  if (current.set.seconds !== null) return 'Next';
+  return item.restSec > 0 ? `Done, rest ${item.restSec} s` : 'Done';
+}
+
+function getMainAction(workout: ActiveWorkout, current: SetPosition): Action {
+  if (workout.pausedAt !== null)
+    return { label: 'Resume', icon: 'play', transition: resumeWorkout };
+  if (workout.phase === 'work')
+    return { label: getDoneLabel(workout, current), icon: 'checkmark', transition: completeSet };
+  return {
+    label: workout.phase === 'rest' ? 'Skip rest' : 'Start now',
+    icon: 'play-skip-forward',
+    transition: startSet,
+  };
+}
+
+export function PlayerActions({ workout, current, hasInputError, dispatch }: Props): ReactNode {
+  const mainAction = getMainAction(workout, current);
+  const sideAction: Action =
+    workout.phase === 'rest'
+      ? { label: `+${REST_EXTENSION_SECONDS} s`, transition: extendRest }
+      : { label: 'Skip', transition: skipSet };
+  return (
+    <Row gap="md" align="stretch">
+      <Button
+        variant="secondary"
+        label={sideAction.label}
+        onPress={() => dispatch(sideAction.transition)}
+      />
+      <Button
+        fill
+        icon={mainAction.icon}
+        label={mainAction.label}
+        disabled={hasInputError && mainAction.transition === completeSet}
+        onPress={() => dispatch(mainAction.transition)}
+      />
+    </Row>
+  );
+}

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { LineChart } from 'react-native-gifted-charts';
+
+import { useTheme } from '@/core/preferences/ThemeProvider';
+import { formatDate } from '@/domain/dateFormats';
+import type { ProgressSeries } from '@/domain/workouts/loadProgress';
+
+import { Column, Row } from '../../Layout';
+import { ChartFrame } from '../../progress/ChartFrame';
+import { Text, useTextStyle } from '../../Text';
+
+const CHART_HEIGHT = 140;
+const FRAME_HEIGHT = CHART_HEIGHT + 20;
+const AXIS_WIDTH = 32;
+const EDGE_SPACING = 8;
+const SECTION_COUNT = 3;
+const MAX_DOT_COUNT = 30;
+
+/** One point a workout, on an axis from zero. `series` has at least two points. */
+export function LoadChart({ series: { symbol, points } }: { series: ProgressSeries }): ReactNode {
+  const { colors } = useTheme();
+  const { fontFamily, fontSize } = useTextStyle('caption', 1);
+  const firstPoint = points[0]!;
+  const lastPoint = points.at(-1)!;
+  const stepValue = Math.ceil(
+    (1.1 * Math.max(...points.map(({ value }) => value))) / SECTION_COUNT,
+  );
+  const summary = `From ${firstPoint.value} ${symbol} on ${formatDate(firstPoint.date)} to ${lastPoint.value} ${symbol} on ${formatDate(lastPoint.date)}`;
+  return (
+    <Column>
+      <ChartFrame height={FRAME_HEIGHT} summary={summary}>
+        {(width) => (
+          <LineChart
+            data={points.map(({ value }) => ({ value }))}
+            width={width - AXIS_WIDTH}
+            height={CHART_HEIGHT}
+            noOfSections={SECTION_COUNT}
+            maxValue={stepValue * SECTION_COUNT}
+            spacing={(width - AXIS_WIDTH - 2 * EDGE_SPACING) / (points.length - 1)}
+            initialSpacing={EDGE_SPACING}
+            endSpacing={0}
+            areaChart
+            startFillColor={colors.primary}
+            endFillColor={colors.primary}
+            startOpacity={0.3}
+            endOpacity={0}
+            color={colors.primary}
+            thickness={3}
+            dataPointsColor={colors.primaryText}
+            hideDataPoints={points.length > MAX_DOT_COUNT}
+            rulesType="solid"
+            rulesColor={colors.outline}
+            xAxisColor={colors.outline}
+            xAxisLabelsHeight={0}
+            yAxisThickness={0}
+            yAxisLabelWidth={AXIS_WIDTH}
+            yAxisTextStyle={{ fontFamily, fontSize, color: colors.textSecondary }}
+            disableScroll
+          />
+        )}
+      </ChartFrame>
+      <Row aria-hidden justify="space-between" style={{ paddingLeft: AXIS_WIDTH }}>
+        {[firstPoint, lastPoint].map(({ date }, index) => (
+          <Text key={index} variant="caption" color="textSecondary">
+            {formatDate(date, 'd MMM')}
+          </Text>
+        ))}
+      </Row>
+    </Column>
+  );
+}
