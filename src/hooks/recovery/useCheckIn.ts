@@ -23,7 +23,8 @@ export function useCheckIn({ date, checkIn, energy }: RecoveryDay): CheckInForm 
 
   async function setAnswer(field: keyof CheckInAnswers, value: number | undefined): Promise<void> {
     setUnsavedAnswers({ ...unsavedAnswers, [field]: value });
-    const { sleepHours, soreness, energy } = { ...answers, [field]: value };
+    const newAnswers: Partial<CheckInAnswers> = { ...answers, [field]: value };
+    const { sleepHours, soreness, energy } = newAnswers;
     if (!analysis || sleepHours === undefined || soreness === undefined || energy === undefined)
       return;
     const changes = createCheckInChanges(analysis.days, date, { sleepHours, soreness, energy });
