@@ -1,0 +1,22 @@
+// Props that several lower-body families use. Family discovery ignores this directory.
+import { PROP, type Prop, SHAPE } from '../../../../tools/animation/kit.ts';
+import type { Coordinates } from '../../../../tools/animation/motion/pose.ts';
+import type { Point } from '../../../../tools/animation/props/shapes.ts';
+
+/** The backrest is nearest to the figure, at z 0.33. */
+export const CHAIR_IN_FRONT = PROP.chair(0.53, 1);
+
+/** A long band from `point` to a post that stands at `anchor`. */
+export function createAnchoredBand(point: Point, anchor: Coordinates): Prop {
+  return {
+    equipment: 'resistance_band',
+    isSupport: true,
+    shapes: [
+      SHAPE.tube(point, anchor, 0.009, 'teal'),
+      ...SHAPE.post({ on: anchor, offset: [0, 0.25, 0] }, 0.3),
+    ],
+  };
+}
+
+/** A soft ball between the knees; a cushion serves equally well, so it adds no equipment. */
+export const KNEE_BALL: Prop = { shapes: [SHAPE.ball('knees', 0.085, 'teal')] };
