@@ -1,4 +1,3 @@
-import { xor } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { useTheme } from '@/core/preferences/ThemeProvider';
@@ -9,7 +8,6 @@ import {
   EVERY_DAY,
   formatTimeOfDay,
   validateReminder,
-  WEEKDAY_NAMES,
 } from '@/domain/reminders/reminders';
 import type { Reminder } from '@/domain/reminders/schedule';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
@@ -17,12 +15,11 @@ import { useRecords } from '@/hooks/useRecords';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 
 import { Card } from '../Card';
-import { Chip } from '../Chip';
-import { ChipGroup } from '../ChipGroup';
 import { FieldError } from '../FieldError';
 import { FormSheet } from '../FormSheet';
 import { Section } from '../Section';
 import { Text } from '../Text';
+import { WeekdayPicker } from '../WeekdayPicker';
 import { SubjectPicker } from './SubjectPicker';
 
 interface Props {
@@ -94,17 +91,10 @@ export function ReminderSheet({ record, habitId, onClose }: Props): ReactNode {
                 {describeDays(reminder)}. It moves with your prediction.
               </Text>
             ) : (
-              <ChipGroup>
-                {WEEKDAY_NAMES.map((name, index) => (
-                  <Chip
-                    key={name}
-                    label={name.slice(0, 3)}
-                    aria-label={name}
-                    isSelected={days.includes(index + 1)}
-                    onPress={() => setReminder({ ...reminder, days: xor(days, [index + 1]) })}
-                  />
-                ))}
-              </ChipGroup>
+              <WeekdayPicker
+                value={days}
+                onChange={(newDays) => setReminder({ ...reminder, days: newDays })}
+              />
             )}
           </Section>
           <FieldError message={error} />

@@ -24,7 +24,7 @@ import { Section } from '../../Section';
 import { SegmentedControl } from '../../SegmentedControl';
 import { EditorScreen } from '../../food/EditorScreen';
 import { PROGRAMME_DETAILS, PROGRAMMES } from './programmeOptions';
-import { WeekdayPicker } from './WeekdayPicker';
+import { WeekdayPicker } from '../../WeekdayPicker';
 
 interface Props {
   activePlan: ActivePlan | null;

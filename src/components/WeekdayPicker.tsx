@@ -1,18 +1,10 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { Chip } from '../../Chip';
-import { ChipGroup } from '../../ChipGroup';
+import { WEEKDAY_NAMES } from '@/domain/reminders/reminders';
 
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
+import { Chip } from './Chip';
+import { ChipGroup } from './ChipGroup';
 
 interface Props {
   /** ISO weekdays. */
