@@ -1,7 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { SPACING } from '@/constants/theme';
 import type { Nutrients } from '@/domain/food/nutrients';
 import { formatNumber } from '@/domain/numbers';
 import { useProfile } from '@/hooks/useProfile';
@@ -21,7 +19,7 @@ export function DaySummaryCard({ eaten }: { eaten: Nutrients }): ReactNode {
   const profile = useProfile();
   const remainingKcal = profile.kcalTarget - Math.round(eaten.kcal);
   return (
-    <Card gap="sm" style={styles.card}>
+    <Card gap="sm">
       <Row accessible wrap align="baseline" justify="space-between">
         <Row gap="xs" align="baseline">
           <Text variant="numeralLarge" maxScale={1.3}>
@@ -56,5 +54,3 @@ export function DaySummaryCard({ eaten }: { eaten: Nutrients }): ReactNode {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingTop: SPACING.md } });

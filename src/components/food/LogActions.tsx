@@ -74,5 +74,11 @@ export function LogActions({ date }: { date: LocalDate }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignItems: 'center', paddingHorizontal: 0, paddingVertical: SPACING.md },
+  tile: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: 68,
+    padding: SPACING.xs,
+  },
 });

@@ -22,6 +22,7 @@ import { MEAL_ICONS } from './mealIcons';
 import { MealSheet } from './MealSheet';
 
 const TILE_SIZE = 38;
+const ENTRY_INDENT = SPACING.sm + TILE_SIZE + SPACING.md;
 
 interface Props {
   target: MealTarget;
@@ -63,7 +64,7 @@ export function MealCard({ target, logs, previousLogs, onSelectLog }: Props): Re
 
   return (
     <Card style={styles.card}>
-      <Row>
+      <Row style={styles.header}>
         <IconTile icon={MEAL_ICONS[meal]} size={TILE_SIZE} />
         <Column fill style={styles.title}>
           <Text variant="section" role="heading">
@@ -110,15 +111,16 @@ export function MealCard({ target, logs, previousLogs, onSelectLog }: Props): Re
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+  card: { gap: 0, padding: SPACING.sm },
+  header: { paddingLeft: SPACING.sm },
   title: { paddingLeft: SPACING.md },
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingLeft: TILE_SIZE + SPACING.md,
+    paddingLeft: ENTRY_INDENT,
     paddingRight: SPACING.sm,
   },
   entryName: { flex: 1 },
-  repeatChip: { alignSelf: 'flex-start', paddingLeft: TILE_SIZE + SPACING.md },
+  repeatChip: { alignSelf: 'flex-start', paddingLeft: ENTRY_INDENT },
 });

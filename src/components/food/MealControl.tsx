@@ -13,5 +13,5 @@ interface Props {
 }
 
 export function MealControl(props: Props): ReactNode {
-  return <SegmentedControl label="Meal" options={OPTIONS} {...props} />;
+  return <SegmentedControl isProportional label="Meal" options={OPTIONS} {...props} />;
 }

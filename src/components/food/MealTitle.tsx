@@ -25,7 +25,7 @@ interface Props {
   onChange: (meal: Meal) => void;
 }
 
-/** A screen title that names the target meal, and any day but today, and changes the meal. */
+/** A screen title that names the target meal and day, and changes the meal. */
 export function MealTitle({ target: { date, meal }, onChange }: Props): ReactNode {
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
@@ -42,18 +42,20 @@ export function MealTitle({ target: { date, meal }, onChange }: Props): ReactNod
 
   return (
     <>
-      <Touchable aria-label={`Change meal, ${meal}`} onPress={openSheet} style={styles.title}>
+      <Touchable
+        aria-label={`Change meal, ${meal}, ${formatRelativeDate(date, today)}`}
+        onPress={openSheet}
+        style={styles.title}
+      >
         <Row gap="xs">
           <Text variant="section" numberOfLines={1} maxScale={1.3}>
-            Add to {meal}
+            {MEAL_LABELS[meal]}
           </Text>
           <Icon name="chevron-down" size={16} color="textSecondary" />
         </Row>
-        {date !== today && (
-          <Text variant="caption" color="textSecondary" maxScale={1.3}>
-            {formatRelativeDate(date, today)}
-          </Text>
-        )}
+        <Text variant="caption" color="textSecondary" maxScale={1.3}>
+          {formatRelativeDate(date, today)}
+        </Text>
       </Touchable>
       {isOpen && (
         <Sheet title="Which meal?" onClose={() => setIsOpen(false)}>

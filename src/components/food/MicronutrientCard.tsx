@@ -21,21 +21,23 @@ export function MicronutrientCard({ portions }: { portions: FoodPortion[] }): Re
     ...column,
     ...sumMicronutrient(portions, column.nutrient),
   }));
-  const hasLowerBound = totals.some(({ value, isPartial }) => isPartial && value !== null);
+  const hasUnknownValue = totals.some((total) => total.isPartial);
   return (
     <Card>
       <Row>
         {totals.map(({ label, unit, value, isPartial }) => (
           <Statistic
             key={label}
-            label={value === null ? `${label}, unknown` : `${label}, ${unit}`}
-            value={value === null ? '–' : `${formatNumber(value, 1)}${isPartial ? '+' : ''}`}
+            label={label}
+            value={
+              value === null ? '–' : `${formatNumber(value, 1)}${isPartial ? '+' : ''} ${unit}`
+            }
           />
         ))}
       </Row>
-      {hasLowerBound && (
+      {hasUnknownValue && (
         <Text variant="caption" color="textSecondary" align="center">
-          + means at least this much: some foods don’t list it.
+          Some foods don’t list these: + means at least this much, and – means unknown.
         </Text>
       )}
     </Card>

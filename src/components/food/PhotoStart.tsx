@@ -27,12 +27,16 @@ export function PhotoStart({ photoLog, target }: Props): ReactNode {
     return (
       <CameraDeniedScreen
         screenTitle={TITLE}
-        title="Ritu needs your camera for this"
-        message="It is only used to photograph your meal. You can allow it in Settings, or use a photo you already have."
+        title="Ritu needs your camera"
+        message="It is only used to photograph your meal. You can allow it in Settings, or choose a photo."
         target={target}
       >
-        <Button variant="link" label="Choose a photo" onPress={() => pickPhoto('library')} />
-        <Button variant="link" label="I’ve allowed it" onPress={() => pickPhoto('camera')} />
+        <Button
+          variant="link"
+          icon="images-outline"
+          label="Choose a photo"
+          onPress={() => pickPhoto('library')}
+        />
       </CameraDeniedScreen>
     );
   }

@@ -9,6 +9,9 @@ import { ListGroup } from '../ListGroup';
 import { Section } from '../Section';
 import { FoodRow } from './FoodRow';
 
+/** By the number of items on the plate. */
+const TITLES = ['Which is it?', 'Or is it one of these?'];
+
 interface Props {
   suggestions: FoodPortion[];
   items: FoodPortion[];
@@ -19,7 +22,7 @@ interface Props {
 export function PhotoSuggestions({ suggestions, items, onChange }: Props): ReactNode {
   if (suggestions.length === 0) return null;
   return (
-    <Section title={items.length === 0 ? 'Which is it?' : 'Or is it one of these?'}>
+    <Section title={TITLES[items.length] ?? 'Anything else?'}>
       <ListGroup>
         {suggestions.map((portion) => (
           <FoodRow

@@ -78,7 +78,7 @@ export function PortionSheet(props: Props): ReactNode {
         <NumberField
           label="Calories per 100 g"
           suffix="kcal"
-          hint="This product is listed without calories. Copy them from the pack."
+          hint="These are missing. Copy them from the pack."
           value={input.energyText}
           error={isSubmitted ? input.energyError : undefined}
           onChangeText={input.setEnergyText}

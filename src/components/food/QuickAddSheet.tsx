@@ -31,7 +31,10 @@ export function QuickAddSheet(props: Props): ReactNode {
   const [error, setError] = useState<string>();
 
   async function submitPortion(): Promise<void> {
-    const kcal = validateNumber(kcalText, QUICK_ADD_KCAL_LIMITS, { unit: 'kcal' });
+    // An imported entry may be outside the limits and must still be movable.
+    const isUnchanged = portion && kcalText === String(portion.kcal);
+    const limits = isUnchanged ? FIELD_LIMITS.FoodLog.kcal : QUICK_ADD_KCAL_LIMITS;
+    const kcal = validateNumber(kcalText, limits, { unit: 'kcal' });
     setError(kcal.error);
     if (kcal.value === undefined) return;
     await onSubmit({

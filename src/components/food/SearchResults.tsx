@@ -49,7 +49,11 @@ export function SearchResults({ library, query, ...handlers }: Props): ReactNode
         <EmptyState
           icon="restaurant"
           title={status === 'ready' ? 'No match for that' : 'No match on this phone'}
-          message="Try another name or fewer words."
+          message={
+            status === 'ready'
+              ? 'Try another name or fewer words.'
+              : 'Search again once the catalogue is back.'
+          }
         />
       )}
       <Attribution foods={[...own, ...catalogue].map((choice) => choice.food)} />

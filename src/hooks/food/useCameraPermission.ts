@@ -3,18 +3,30 @@ import { AppState } from 'react-native';
 
 import { useServices } from '@/core/services/ServicesProvider';
 
-/** Asks for the camera on mount; undefined until she answers. It notices a change in Settings. */
-export function useCameraPermission(): boolean | undefined {
+interface CameraPermission {
+  /** Undefined until a request is answered. */
+  isGranted: boolean | undefined;
+  request: () => Promise<boolean>;
+}
+
+/** The camera permission. It notices a grant that she makes in the system's settings. */
+export function useCameraPermission({ shouldRequestOnMount = false } = {}): CameraPermission {
   const { camera } = useServices();
   const [isGranted, setIsGranted] = useState<boolean>();
 
   useEffect(() => {
-    camera.requestPermission().then(setIsGranted, () => setIsGranted(false));
+    if (shouldRequestOnMount) void camera.requestPermission().then(setIsGranted);
     const subscription = AppState.addEventListener('change', async (state) => {
       if (state === 'active' && (await camera.hasPermission())) setIsGranted(true);
     });
     return () => subscription.remove();
-  }, [camera]);
+  }, [camera, shouldRequestOnMount]);
 
-  return isGranted;
+  async function requestPermission(): Promise<boolean> {
+    const isNowGranted = await camera.requestPermission();
+    setIsGranted(isNowGranted);
+    return isNowGranted;
+  }
+
+  return { isGranted, request: requestPermission };
 }

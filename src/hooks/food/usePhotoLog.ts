@@ -12,6 +12,7 @@ import type { MealTarget } from '@/domain/food/types';
 
 import { ACCOUNT_QUERY_KEY } from '../useAccount';
 import { useDraft } from '../useStoredValue';
+import { useCameraPermission } from './useCameraPermission';
 import { useLogFood } from './useLogFood';
 
 const SCAN_TIMEOUT_MS = 30_000;
@@ -38,6 +39,7 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
   const { camera, cryptography } = useServices();
   const queryClient = useQueryClient();
   const showSnackbar = useSnackbar();
+  const permission = useCameraPermission();
   const logFood = useLogFood();
   const [draft, setDraft] = useDraft<PhotoDraft>('foodPhoto');
 
@@ -66,13 +68,12 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
 
   const pick = useMutation({
     mutationFn: async (source: PhotoSource) => {
-      if (source === 'camera' && !(await camera.requestPermission())) return 'denied';
+      if (source === 'camera' && !(await permission.request())) return;
       const photoUri = await camera.pickPhoto(source);
-      if (!photoUri) return 'cancelled';
+      if (!photoUri) return;
       const newDraft = { id: cryptography.createUuid(), photoUri, target, items: [] };
       void setDraft(newDraft);
       scanPhoto(newDraft);
-      return 'picked';
     },
     onError: () => showSnackbar({ text: 'That photo couldn’t be opened. Try another one.' }),
   });
@@ -89,7 +90,7 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
   return {
     draft,
     isPicking: pick.isPending,
-    isCameraDenied: pick.data === 'denied',
+    isCameraDenied: permission.isGranted === false,
     isScanning: scan.isPending,
     scanError: scan.error,
     pickPhoto: pick.mutate,

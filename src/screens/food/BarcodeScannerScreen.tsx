@@ -20,7 +20,7 @@ const TITLE = 'Scan barcode';
 export function BarcodeScannerScreen(props: ScreenProps<'BarcodeScanner'>): ReactNode {
   const { navigation, route } = props;
   const target = route.params;
-  const isCameraGranted = useCameraPermission();
+  const isCameraGranted = useCameraPermission({ shouldRequestOnMount: true }).isGranted;
   const library = useFoodLibrary();
   const lookup = useBarcodeLookup();
   const [isTyping, setIsTyping] = useState(false);

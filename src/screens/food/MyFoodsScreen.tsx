@@ -40,7 +40,13 @@ export function MyFoodsScreen({ navigation }: ScreenProps<'MyFoods'>): ReactNode
   return (
     <StackScreen title="My foods" isScrollable={false} footer={footer}>
       <Column gap="md" style={styles.header}>
-        <SegmentedControl label="Show" options={KINDS} value={kind} onChange={setKind} />
+        <SegmentedControl
+          isProportional
+          label="Show"
+          options={KINDS}
+          value={kind}
+          onChange={setKind}
+        />
         {!items && <Skeleton height={56} count={4} />}
       </Column>
       {items && <LibraryList kind={kind} items={listLibraryItems(items, kind)} />}
