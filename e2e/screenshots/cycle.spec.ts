@@ -131,6 +131,14 @@ for (const [name, lengths, cycleDay] of [
   });
 }
 
+test('cycle tab on a narrow phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 700 });
+  await openCycleTab(page, createCycleHistory([28], 9));
+  await captureScreen(page, 'cycle-narrow');
+  await tap(page, 'Log today');
+  await captureScreen(page, 'cycle-day-sheet-narrow');
+});
+
 test('recovery check-in and detail', async ({ page }) => {
   await openMemberApp(page, {
     records: [...createCycleHistory([28], 9), ...createRecoveryHistory()],

@@ -54,7 +54,7 @@ export function FlowPicker({ value, onChange }: Props): ReactNode {
                 />
               ))}
             </Row>
-            <Text variant="label" maxScale={1.1} numberOfLines={1}>
+            <Text variant="label" maxScale={1.1} numberOfLines={1} adjustsFontSizeToFit>
               {FLOW_LABELS[flow]}
             </Text>
           </Touchable>
@@ -67,13 +67,11 @@ export function FlowPicker({ value, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: { gap: 6 },
   option: {
-    flexGrow: 1,
+    flex: 1,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,
-    paddingHorizontal: 2,
     borderRadius: RADIUS.control,
     borderWidth: 1,
-    minWidth: 50,
   },
 });

@@ -18,16 +18,12 @@ const EVIDENCE_NOTE =
 /** The member's own patterns for this part of her cycle, above the general guidance. */
 export function GuidanceCard({ analysis }: { analysis: CycleAnalysis }): ReactNode {
   const patterns = useCycleInsights()?.currentPatterns ?? [];
+  const patternText = patterns.slice(0, MAX_PATTERN_COUNT).map(describePattern).join(' ');
   const { training, food, rest } = getGuidance(analysis);
   return (
     <Section title="For today" footnote={analysis.phase ? EVIDENCE_NOTE : undefined}>
       <Card gap="lg">
-        {patterns
-          .slice(0, MAX_PATTERN_COUNT)
-          .map(describePattern)
-          .map((text) => (
-            <Banner key={text} icon="sparkles" tone="primary" text={text} />
-          ))}
+        {patternText !== '' && <Banner icon="sparkles" tone="primary" text={patternText} />}
         <FeatureRow icon="barbell" title="Training" text={training} />
         <FeatureRow icon="restaurant" tone="success" title="Food" text={food} />
         <FeatureRow icon="bed" tone="luteal" title="Rest" text={rest} />

@@ -13,6 +13,8 @@ import { Text } from '../Text';
 import { CycleRing } from './CycleRing';
 import { SEGMENT_TONES } from './segmentTones';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export function OverviewCard({ analysis }: { analysis: CycleAnalysis }): ReactNode {
   const { cycleDay, phase } = analysis;
   const { overline, headline, details } = getOverview(analysis);
@@ -23,11 +25,11 @@ export function OverviewCard({ analysis }: { analysis: CycleAnalysis }): ReactNo
       ) : (
         <CycleRing arcs={listRingArcs(analysis)} cycleDay={cycleDay} />
       )}
-      <Column fill gap="xs">
+      <Column gap="xs" style={styles.text}>
         <Text variant="overline" color={phase ? TONES[SEGMENT_TONES[phase]].content : undefined}>
           {overline}
         </Text>
-        <Text variant="heading">{headline}</Text>
+        <Text variant="heading">{headline.replace(/(\d) day/, `$1${NO_BREAK_SPACE}day`)}</Text>
         <Column>
           {details.map((detail) => (
             <Text key={detail} variant="caption" color="textSecondary">
@@ -41,5 +43,13 @@ export function OverviewCard({ analysis }: { analysis: CycleAnalysis }): ReactNo
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.md,
+  },
+  // On a narrow phone the text wraps below the ring.
+  text: { flexGrow: 1, flexBasis: 150 },
 });

@@ -21,7 +21,7 @@ import type {
 } from './types';
 
 /** Longer bleeding, such as after a birth, says nothing about the usual period. */
-export const MAX_USUAL_PERIOD_LENGTH = 14;
+const MAX_USUAL_PERIOD_LENGTH = 14;
 
 function estimatePeriodLength(cycles: readonly Cycle[], fallback: number): number {
   const lengths = cycles

@@ -22,6 +22,7 @@ export interface DayMark {
 function getDayKind(analysis: CycleAnalysis, date: LocalDate): DayKind | null {
   const { days, prediction, status, today } = analysis;
   if (isFlow(days.get(date)?.flow)) return 'period';
+  if (status === 'paused') return null;
   if (isPeriodDay(analysis, date)) return date > today ? 'predicted' : 'assumed';
   if (isPredictedPeriodDay(analysis, date)) return 'predicted';
   if (status === 'irregular' && prediction && date >= today && isInRange(date, prediction.range)) {

@@ -1,6 +1,6 @@
 import type { CycleAnalysis, LifeStage, Phase } from './types';
 
-export interface Guidance {
+interface Guidance {
   training: string;
   food: string;
   rest: string;

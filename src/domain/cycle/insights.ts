@@ -17,7 +17,7 @@ import { getCurrentSegment, listSegmentDays, listSegments, type Segment } from '
 import type { CompletedCycle, Cycle, CycleAnalysis } from './types';
 
 /** Insights read this many recent cycles, so their cost does not grow with the history. */
-export const INSIGHT_CYCLE_COUNT = 12;
+const INSIGHT_CYCLE_COUNT = 12;
 
 export interface SegmentSummary {
   segment: Segment;

@@ -18,7 +18,7 @@ export interface HealthNotice {
   date: LocalDate;
 }
 
-export interface MissedLog {
+interface MissedLog {
   cycle: CompletedCycle;
   /** Where the unlogged period would have started, had the cycles been of equal length. */
   suggestedStart: LocalDate;

@@ -35,3 +35,12 @@ it.each([
     Object.entries(expectedDayCounts),
   );
 });
+
+it('mentions a pregnancy test once a period is a week late', () => {
+  expect(getOverview(analyzeLengths([28, 28], '2026-05-31')).details[1]).toMatch(/pregnancy/);
+});
+
+it('assumes no period days after bleeding in pregnancy', () => {
+  const analysis = analyzeLengths([], '2026-04-28', { lifeStage: 'pregnant' });
+  expect(getDayMark(analysis, '2026-04-27').kind).toBeNull();
+});

@@ -6,8 +6,10 @@ import { LIFE_STAGE_LABELS, PHASE_LABELS } from './labels';
 import { getPeriodRange } from './phases';
 import type { CycleAnalysis, Prediction } from './types';
 
+const PREGNANCY_TEST_DAYS_LATE = 7;
+
 /** The text beside the cycle ring. */
-export interface Overview {
+interface Overview {
   overline: string;
   headline: string;
   details: string[];
@@ -23,13 +25,19 @@ function getOverline({ phase, status, settings }: CycleAnalysis): string {
   return status === 'irregular' ? 'Irregular cycles' : LIFE_STAGE_LABELS[settings.lifeStage];
 }
 
+function getLateAdvice({ today }: CycleAnalysis, { range, daysLate }: Prediction): string {
+  if (today <= range.end) return 'Still within your usual range';
+  return daysLate >= PREGNANCY_TEST_DAYS_LATE
+    ? 'If pregnancy is possible, a test can tell'
+    : 'Log it whenever it starts';
+}
+
 function describeDate(analysis: CycleAnalysis, prediction: Prediction): Omit<Overview, 'overline'> {
   const { nextStart, range, daysLate } = prediction;
   const estimate = `${analysis.phase === 'menstrual' ? 'Next estimated' : 'Estimated'} ${formatDate(nextStart)}`;
   if (daysLate > 0) {
-    const reassurance =
-      analysis.today <= range.end ? 'Still within your usual range' : 'Log it whenever it starts';
-    return { headline: `${formatCount(daysLate, 'day')} late`, details: [estimate, reassurance] };
+    const advice = getLateAdvice(analysis, prediction);
+    return { headline: `${formatCount(daysLate, 'day')} late`, details: [estimate, advice] };
   }
   const dayCount = countDaysBetween(analysis.today, nextStart);
   return {

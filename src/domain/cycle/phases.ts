@@ -11,11 +11,11 @@ import { findCycle, isFlow } from './periods';
 import { isValidLength, MAX_CYCLE_LENGTH } from './prediction';
 import type { Cycle, CycleAnalysis, Phase } from './types';
 
-export const LUTEAL_LENGTH = 14;
+const LUTEAL_LENGTH = 14;
 const FERTILE_DAYS_BEFORE_OVULATION = 5;
 const FERTILE_DAYS_AFTER_OVULATION = 1;
 
-export interface Fertility {
+interface Fertility {
   ovulation: LocalDate;
   window: DateRange;
 }

@@ -4,7 +4,7 @@ import { addDays, countDaysBetween, type DateRange, type LocalDate } from '@/dom
 
 import type { Prediction } from './types';
 
-export const MIN_CYCLE_LENGTH = 21;
+const MIN_CYCLE_LENGTH = 21;
 export const MAX_CYCLE_LENGTH = 45;
 
 /** The number of recent cycles that decide the mean length and irregularity. */

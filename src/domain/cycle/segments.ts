@@ -18,7 +18,7 @@ const BLEEDING_SEGMENTS: Segment[] = [
 /** The length of `after_period` and of `before_period`. */
 export const NEAR_PERIOD_DAYS = 5;
 
-export interface SegmentDay {
+interface SegmentDay {
   date: LocalDate;
   segment: Segment;
   day: CycleDay | undefined;
