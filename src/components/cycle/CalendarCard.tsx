@@ -35,6 +35,6 @@ export function CalendarCard({
 }
 
 const styles = StyleSheet.create({
-  card: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.xs, paddingBottom: SPACING.md },
-  legend: { columnGap: SPACING.md },
+  card: { padding: SPACING.sm },
+  legend: { columnGap: SPACING.md, paddingBottom: SPACING.xs },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { FONTS, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import { FLOW_LABELS } from '@/domain/cycle/labels';
 import type { Flow } from '@/domain/cycle/types';
@@ -28,7 +28,7 @@ interface Props {
 export function FlowPicker({ value, onChange }: Props): ReactNode {
   const { colors } = useTheme();
   return (
-    <Row role="radiogroup" aria-label="Flow" align="stretch" style={styles.row}>
+    <Row role="radiogroup" aria-label="Flow" align="stretch" gap="xs">
       {FLOW_OPTIONS.map(({ flow, icons }) => {
         const isSelected = flow === value;
         return (
@@ -54,7 +54,13 @@ export function FlowPicker({ value, onChange }: Props): ReactNode {
                 />
               ))}
             </Row>
-            <Text variant="label" maxScale={1.1} numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="caption"
+              style={styles.label}
+              maxScale={1.1}
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {FLOW_LABELS[flow]}
             </Text>
           </Touchable>
@@ -65,7 +71,7 @@ export function FlowPicker({ value, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { gap: 6 },
+  label: { fontFamily: FONTS.semiBold },
   option: {
     flex: 1,
     alignItems: 'center',
