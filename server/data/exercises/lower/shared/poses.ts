@@ -136,3 +136,9 @@ export function createCurtsyLunge(arms: Pose): Timeline {
     3,
   );
 }
+
+/** Adds the arms of a Romanian deadlift, which keep the load against the legs. */
+export const LOADED_HINGE: Pose = [
+  POSE.hinge,
+  { hips: [0, 0.86, -0.23], arms: { reach: [0.07, -0.62, -0.11] } },
+];
