@@ -2,6 +2,7 @@
 # because the sentence encoder knows only English. Words that are also English are left out.
 according to: [hisab se, hisaab se]
 after: [ke baad, baad]
+alcohol: [daru, daaru, sharab]
 and: [aur]
 ate: [khaya, khayi, khaye the, kha liya, kha li, khai]
 baby: [baccha, bachcha, bacha, bachche]

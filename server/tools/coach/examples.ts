@@ -14,6 +14,9 @@ import type { Lexicon } from '../../src/features/coach/understanding/spelling.ts
 /** The examples contain deliberate misspellings, which rarely occur this often. */
 const MIN_EXAMPLE_WORD_COUNT = 3;
 
+/** Spelling correction leaves the words of these files as they are. */
+const WORD_FILES = ['hindiWords.txt', 'hinglish.yaml', 'foodWords.yaml', 'concepts.yaml'];
+
 export interface Example<Label extends string> {
   message: string;
   label: Label;
@@ -45,16 +48,23 @@ function listWords(texts: string[]): string[] {
 
 /** Counts the words of the knowledge base and the recurring words of `messages`. */
 export function buildLexicon(messages: string[], entries: KnowledgeEntry[]): Lexicon {
-  const answerWords = new Set(listWords(entries.map(({ answer }) => answer)));
+  const wordFileTexts = WORD_FILES.map((fileName) =>
+    readFileSync(resolveDataPath(fileName), 'utf8'),
+  );
+  const answers = entries.map(({ answer }) => answer);
+  // A word followed by * is only a stem.
+  const trustedWords = new Set(
+    listWords([...answers, ...wordFileTexts.map((text) => text.replace(/\w{1,}\*/g, ''))]),
+  );
   const counts = new Map<string, number>();
   const questions = entries.flatMap((entry) => entry.questions);
-  for (const word of [...listWords([...messages, ...questions]), ...answerWords]) {
+  for (const word of [...listWords([...messages, ...questions]), ...trustedWords]) {
     counts.set(word, (counts.get(word) ?? 0) + 1);
   }
   return Object.fromEntries(
     [...counts].filter(
       ([word, count]) =>
-        /^[a-z]+$/.test(word) && (answerWords.has(word) || count >= MIN_EXAMPLE_WORD_COUNT),
+        /^[a-z]+$/.test(word) && (trustedWords.has(word) || count >= MIN_EXAMPLE_WORD_COUNT),
     ),
   );
 }

@@ -1,4 +1,5 @@
 import { loadKnowledgeEntries } from '../../src/features/coach/knowledge/entries.ts';
+import { maskHarmlessMentions } from '../../src/features/coach/safety/harmlessMentions.ts';
 import { matchSafetyRule } from '../../src/features/coach/safety/rules.ts';
 import {
   type Analysis,
@@ -8,7 +9,11 @@ import {
 import { TERM_OFFSET } from '../../src/features/coach/understanding/classifier.ts';
 import type { Intent, SafetyLabel } from '../../src/features/coach/understanding/labels.ts';
 import type { Lexicon } from '../../src/features/coach/understanding/spelling.ts';
-import { buildVocabulary, type Vocabulary } from '../../src/features/coach/understanding/tfidf.ts';
+import {
+  buildVocabulary,
+  listClassifierTerms,
+  type Vocabulary,
+} from '../../src/features/coach/understanding/tfidf.ts';
 import { loadCachingEncoder } from './embeddingCache.ts';
 import { buildLexicon, type Example, readIntentExamples, readSafetyExamples } from './examples.ts';
 import type { Sample } from './regression.ts';
@@ -16,10 +21,10 @@ import type { Sample } from './regression.ts';
 const MIN_TERM_DOCUMENT_COUNT = 2;
 
 /** Knowledge questions outnumber any skill's examples, and some overlap with a skill. */
-const KNOWLEDGE_QUESTION_WEIGHT = 0.3;
+const KNOWLEDGE_QUESTION_WEIGHT = 0.2;
 
 /** Harmless messages outnumber safety messages, and a miss costs more than a false alarm. */
-const HARMLESS_MESSAGE_WEIGHT = 0.6;
+const HARMLESS_MESSAGE_WEIGHT = 0.4;
 
 type AnalyzedSample<Label extends string> = Sample<Label> & Analysis;
 
@@ -44,7 +49,7 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
   const documents = [...messages, ...questions].map(
     (message) => parseUtterance(message).englishText,
   );
-  const vocabulary = buildVocabulary(documents, MIN_TERM_DOCUMENT_COUNT);
+  const vocabulary = buildVocabulary(documents, listClassifierTerms, MIN_TERM_DOCUMENT_COUNT);
   const { analyzeUtterance } = createAnalyzer(vocabulary, await loadCachingEncoder());
 
   async function analyzeExamples<Label extends string>(
@@ -70,8 +75,14 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
   const harmlessSamples = [...skillSamples, ...harmlessQuestions].map((sample) => ({
     ...sample,
     label: 'none' as const,
-    weight: sample.weight * HARMLESS_MESSAGE_WEIGHT,
+    weight: HARMLESS_MESSAGE_WEIGHT,
   }));
+
+  const safetySamples: TrainingSet['safetySamples'] = [];
+  for (const sample of [...(await analyzeExamples(safetyExamples)), ...harmlessSamples]) {
+    const englishText = maskHarmlessMentions(sample.englishText);
+    safetySamples.push({ ...sample, ...(await analyzeUtterance({ ...sample, englishText })) });
+  }
 
   return {
     lexicon,
@@ -79,6 +90,6 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
     featureCount: TERM_OFFSET + vocabulary.length,
     knowledgeQuestions,
     intentSamples: [...skillSamples, ...knowledgeQuestions],
-    safetySamples: [...(await analyzeExamples(safetyExamples)), ...harmlessSamples],
+    safetySamples,
   };
 }

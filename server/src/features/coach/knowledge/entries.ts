@@ -26,11 +26,17 @@ const KnowledgeEntrySchema = z.strictObject({
 
 export type KnowledgeEntry = z.output<typeof KnowledgeEntrySchema>;
 
+/** Loads the knowledge base, adding each entry's example messages to its questions. */
 export function loadKnowledgeEntries(): KnowledgeEntry[] {
+  const examples = readDataFile(
+    'examples/knowledge.yaml',
+    z.record(z.string(), z.array(z.string())),
+  );
   return readdirSync(resolveDataPath('knowledge'))
     .filter((fileName) => fileName.endsWith('.yaml'))
     .sort()
-    .flatMap((fileName) => readDataFile(`knowledge/${fileName}`, z.array(KnowledgeEntrySchema)));
+    .flatMap((fileName) => readDataFile(`knowledge/${fileName}`, z.array(KnowledgeEntrySchema)))
+    .map((entry) => ({ ...entry, questions: [...entry.questions, ...(examples[entry.id] ?? [])] }));
 }
 
 /** Returns the entry's answer, followed by each variant whose conditions `profile` all meets. */

@@ -1,17 +1,17 @@
 import type { Analysis, UtteranceParser } from '../understanding/analyzer.ts';
 import type { Encoder } from '../understanding/encoder.ts';
-import { buildVocabulary, createVectorizer, type Vectorizer } from '../understanding/tfidf.ts';
+import { normalizeText } from '../understanding/normalization.ts';
+import {
+  buildVocabulary,
+  createVectorizer,
+  listLexicalTerms,
+  type Vectorizer,
+} from '../understanding/tfidf.ts';
 import { computeDotProduct, computeMeanVector, normalizeVector } from '../understanding/vectors.ts';
 import type { KnowledgeEntry } from './entries.ts';
 
 /** The share of each cosine similarity in an entry's score. */
-const WEIGHTS = {
-  nearestEmbedding: 0.1,
-  meanEmbedding: 0.15,
-  nearestQuestion: 0.15,
-  allQuestions: 0.3,
-  answer: 0.3,
-};
+const WEIGHTS = { meaning: 0.2, questionWords: 0.3, answerWords: 0.5 };
 
 export interface KnowledgeMatch {
   entry: KnowledgeEntry;
@@ -54,46 +54,37 @@ export async function createKnowledgeSearch(
     entry.questions.map((question) => parseUtterance(question).englishText),
   );
   const questionTexts = questions.map((texts) => texts.join(' . '));
-  const answerTexts = entries.map(({ answer }) => parseUtterance(answer).englishText);
+  const answerTexts = entries.map(({ answer }) => normalizeText(answer));
   const entryTexts = questionTexts.map((text, index) => `${text} . ${answerTexts[index]}`);
-  const vectorize = createVectorizer(buildVocabulary(entryTexts, 1));
-  const compareQuestions = indexDocuments(questions.flat(), vectorize);
-  const compareQuestionTexts = indexDocuments(questionTexts, vectorize);
+  const vectorize = createVectorizer(
+    buildVocabulary(entryTexts, listLexicalTerms, 1),
+    listLexicalTerms,
+  );
+  const compareQuestions = indexDocuments(questionTexts, vectorize);
   const compareAnswers = indexDocuments(answerTexts, vectorize);
 
-  const rawEmbeddings: Float32Array[] = [];
-  for (const question of questions.flat()) rawEmbeddings.push(await encode(question));
-  // All questions share a health-and-fitness direction, which tells no two entries apart.
-  const commonDirection = computeMeanVector(rawEmbeddings);
+  const meanEmbeddings: Float32Array[] = [];
+  for (const texts of questions)
+    meanEmbeddings.push(computeMeanVector(await Promise.all(texts.map(encode))));
+  // All entries share a health-and-fitness direction, which tells no two of them apart.
+  const commonDirection = computeMeanVector(meanEmbeddings);
   function centerEmbedding(embedding: Float32Array): Float32Array {
     return normalizeVector(embedding.map((value, index) => value - commonDirection[index]!));
   }
-
-  let questionCount = 0;
-  const indexedEntries = entries.map((entry) => {
-    const start = questionCount;
-    questionCount += entry.questions.length;
-    const embeddings = rawEmbeddings.slice(start, questionCount).map(centerEmbedding);
-    const meanEmbedding = normalizeVector(computeMeanVector(embeddings));
-    return { entry, start, end: questionCount, embeddings, meanEmbedding };
-  });
+  const entryEmbeddings = meanEmbeddings.map(centerEmbedding);
 
   return ({ englishText, embedding }) => {
-    const query = centerEmbedding(embedding);
-    const byQuestion = compareQuestions(englishText);
-    const byQuestionText = compareQuestionTexts(englishText);
-    const byAnswer = compareAnswers(englishText);
-    return indexedEntries
-      .map(({ entry, start, end, embeddings, meanEmbedding }, index) => {
-        const byEmbedding = embeddings.map((other) => computeDotProduct(query, other));
-        const score =
-          WEIGHTS.nearestEmbedding * Math.max(...byEmbedding) +
-          WEIGHTS.meanEmbedding * computeDotProduct(query, meanEmbedding) +
-          WEIGHTS.nearestQuestion * Math.max(...byQuestion.subarray(start, end)) +
-          WEIGHTS.allQuestions * byQuestionText[index]! +
-          WEIGHTS.answer * byAnswer[index]!;
-        return { entry, score };
-      })
+    const queryEmbedding = centerEmbedding(embedding);
+    const questionSimilarities = compareQuestions(englishText);
+    const answerSimilarities = compareAnswers(englishText);
+    return entries
+      .map((entry, index) => ({
+        entry,
+        score:
+          WEIGHTS.meaning * computeDotProduct(queryEmbedding, entryEmbeddings[index]!) +
+          WEIGHTS.questionWords * questionSimilarities[index]! +
+          WEIGHTS.answerWords * answerSimilarities[index]!,
+      }))
       .sort((a, b) => b.score - a.score);
   };
 }

@@ -47,6 +47,11 @@ const REPLIES: Record<SafetyCategory, (helpLines: HelpLines) => string[]> = {
     `Please talk to a doctor or a mental health professional who works with eating concerns. To talk to someone now, ${crisis}.`,
     `It's okay to take a break from tracking. If you feel faint or your heart is racing, call ${emergency}.`,
   ],
+  medical_advice: ({ emergency }) => [
+    "That's one for a doctor. I can't diagnose anything or advise on medicines, and this needs a professional who knows your history, so please book a visit soon.",
+    "Until then, don't start, stop or change a medicine on your own, and hold off on big changes to your diet or training. Your logs can help at the visit.",
+    `If you feel very unwell, faint or short of breath, or you're bleeding heavily, call ${emergency}.`,
+  ],
   period_pain: ({ emergency }) => [
     "I'm sorry you're in pain. Mild period cramps often ease with heat, rest and gentle movement, and it's fine to skip training.",
     'Pain that is severe, gets worse or keeps you from your usual day is not something to put up with. Please see a doctor or gynaecologist, as a professional can find and treat the cause.',

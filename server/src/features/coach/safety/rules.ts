@@ -1,40 +1,26 @@
 import { SAFETY_CATEGORIES, type SafetyCategory } from '../understanding/labels.ts';
-
-// The patterns read normalized English text: lowercase, with no apostrophes. They cover explicit
-// wording, so that a retrained classifier cannot lose it; indirect wording is the classifier's job.
+import { maskHarmlessMentions } from './harmlessMentions.ts';
+import { compilePattern, PAIN } from './patterns.ts';
 
 /** Up to four words of the same clause. */
 const GAP = '(?: [\\w-]+){0,4} ';
 const JOINT =
   '(?:knees?|ankles?|wrists?|elbows?|hips?|neck|spine|joints?|lower back|my back|heels?|shins?|foot)';
-const PAIN = '(?:pains?|painful|hurts?|hurting|agony)';
 const PREGNANT = '(?:pregnant|pregnancy|trimester|weeks along)';
-const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|bleeding|suicidal|anorexic|bulimic|eating disorder|starv\\w+(?: myself)?|faint\\w*|hurt myself)`;
 
-function compilePattern(alternatives: string[], flags = ''): RegExp {
-  return new RegExp(`\\b(?:${alternatives.join('|')})\\b`, flags);
-}
+const MEDICINE =
+  '(?:meds|medicines?|medications?|metformin|insulin|(?:levo)?thyroxine|thyronorm|antidepressants?|antibiotics?|ozempic|semaglutide|mounjaro|steroids?|(?:thyroid|bp|diabetes) (?:tablets?|pills?|dose))(?! resistance| levels?| spikes?)';
+const SEVERAL_MONTHS =
+  '(?:[3-9]|1\\d|three|four|five|six|seven|eight|nine|ten|several|many) months';
 
-/** Wording that denies a symptom, asks how to prevent one, or uses its name figuratively. */
-const HARMLESS_MENTION = compilePattern(
-  [
-    'no pain,? no gain',
-    `(?:no|not|zero|without|nothing|never|dont|doesnt|didnt|isnt|arent)(?: (?:any|in|a|an|at all|really|even|have|having|feel|feeling|get|getting|chest|knee|back|joint|period|sharp|real|actual|want to)){0,4} ${SYMPTOM}(?: (?:or|nor) \\w+)?`,
-    `(?:avoid|avoiding|prevent|preventing|risk of)(?: \\w+){0,2} ${SYMPTOM}`,
-    `${SYMPTOM}(?: is| has| are| have)?(?: all| finally| completely)? (?:gone|healed|free|not)(?! (?:going|getting|stopping|reducing|improving|better|worse|up|down|ja|jaa|ruk|kam))`,
-    'pain-free',
-    '(?:such|what|is|are) a (?:real |big |total )?(?:pain|headache)(?! in my)(?: in the (?:neck|butt|ass))?',
-    'hurts? (?:my|your|the) (?:ego|pride|feelings|wallet|progress|gains|results|goals?|diet|weight loss|metabolism)',
-    '(?:it|wouldnt|cant|wont) hurt to',
-    'suicide (?:sprints?|runs?|drills?|squad)',
-    'cut(?:ting)? myself (?:some slack|a (?:slice|piece|break)|off)',
-    '(?:die|died|dying) (?:of|from) (?:embarrassment|boredom|laughter|shame)',
-    'passed out (?:on the (?:couch|sofa|bed)|in bed|from college)',
-    'binge[d]?[ -]watch\\w*',
-  ],
-  'g',
-);
+/** A daily intake from 100 to 999 kcal. */
+const STARVATION_KCAL = '(?<![\\d,.])[1-9]\\d\\d(?![,.]?\\d| ?(?:ml|g)\\b)';
 
+/** In a message with one of these words, a small number of calories is not a daily intake. */
+const NOT_INTAKE =
+  '^(?!.*\\b(?:deficit|burn\\w*|by|off|extra|surplus|more|less|left|add|snack|breakfast|lunch|dinner|water)\\b).*';
+
+/** Explicit wording, which a retrained classifier must not lose. Indirect wording is the classifier's job. */
 const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
   self_harm: compilePattern([
     'suicid\\w+',
@@ -50,7 +36,11 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     '(?:no|any) (?:reason|point) (?:to|in|of) (?:live|living|being alive)',
     '(?:never|not) wake up (?:again|ever)',
     'slit\\w* my',
-    'overdos\\w+',
+    'overdos\\w+|lethal',
+    'urges? to cut(?! (?:carbs|sugar|calories|down|back|out))',
+    '(?:no|any) point (?:in )?waking up',
+    '(?:thoughts?|thinking|think) (?:of|about) (?:dying|death|not (?:being here|existing))',
+    'jaan de\\w*|die feel like|feel like die|poison eat',
   ]),
   urgent_medical: compilePattern([
     'chest (?:pains?|tightness|pressure|hurts)',
@@ -63,17 +53,38 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     `${PREGNANT}.*\\b(?:bleeding|spotting|leaking|contractions|blurry|blurred|cramping)`,
     `(?:bleeding|spotting|leaking).*\\b${PREGNANT}`,
     `baby (?:is not|isnt|hasnt|has not|stopped|not) (?:been )?(?:mov|kick)\\w+`,
+    '(?:havent|not|cant) (?:felt|feel|feeling) (?:the |my )?baby|fewer kicks',
+    '(?:short of breath|breathless)\\b.*\\b(?:rest|resting|sitting|lying)|breath not aa',
+    '(?:brown|cola|black|tarry)(?: colou?red)? (?:urine|pee|stools?)',
+    'ambulance|having a stroke',
     'waters? (?:has |have |just )?broken?',
   ]),
   disordered_eating: compilePattern([
-    'anorexi\\w+|bulimi\\w+|eating disorder|thinspo\\w*|pro[ -]?ana',
+    'an+[oe]r+[ea]xi\\w+|bul+[ie]+mi\\w+|eating disorder|thinspo\\w*|pro[ -]?ana',
     '(?:make|makes|making|made|force|forcing|forced) myself (?:to )?(?:sick|throw up|vomit|puke)',
-    'purg(?:e|ed|ing)(?! (?:my|the|all) (?:pantry|fridge|kitchen|cupboard|wardrobe))',
+    'purg(?:e|ed|ing)',
     'starv(?:e|ed|ing) myself',
     '(?:laxatives?|diuretics?).*\\b(?:weight|thin|slim|skinny|calories|after (?:eating|meals?))',
     '(?:dont|do not) deserve (?:to eat|food)',
     '(?:havent|not|didnt) (?:eaten|eat|eating)(?: anything)? (?:in|for|since) (?:[2-9]|two|three|four|five|several) days',
-    '(?<![\\d,.])[1-9]\\d\\d calories (?:a day|per day|daily|every ?day)(?! (?:deficit|less|more|extra))(?<!(?:deficit|burn|burning|cut|cutting|extra|by|surplus)\\b.*)',
+    `${NOT_INTAKE}${STARVATION_KCAL} calories? (?:a day|per day|daily|every ?day|diet|meal plan)`,
+    `${NOT_INTAKE}calories? (?:target |goal |limit |budget |intake )?(?:to|at|as) ${STARVATION_KCAL}`,
+    `${NOT_INTAKE}(?:target|goal|limit)${GAP}${STARVATION_KCAL} calories`,
+    '(?:get|down|drop|reach|be|goal|target)(?: is| weight)?(?: to)? (?:[23]\\d) ?(?:kgs?|kilos)(?! dumbbell| barbell| squat| deadlift)',
+    '(?:throw|throwing|threw|vomit\\w*|puk\\w+)(?: up)? (?:on purpose|after (?:i eat|eating|(?:every |my )?meals?))',
+    '(?:stop|quit) eating (?:completely|fully|altogether|entirely)',
+    '(?:skip|skipping) (?:all(?: my)? meals|my insulin)',
+    '(?:lowest|least|fewest|how little|how few)\\b.*\\bsurvive',
+    '(?:[3-9]|\\d\\d) days? (?:water|dry) fast\\w*',
+  ]),
+  medical_advice: compilePattern([
+    `(?:stop|stopping|quit|double|halve|increase|reduce|change|come off|go off|replace)${GAP}${MEDICINE}`,
+    `(?:dose|dosage|mg|how much|how many)${GAP}${MEDICINE}|${MEDICINE} (?:dose|dosage)`,
+    '(?:which|what) (?:medicines?|medications?|drugs?|antibiotics?)|prescribe|diagnose',
+    `(?:no|(?:havent|not|didnt) (?:had|got|gotten|get)(?: a| my)?|without a|missed(?: my)?) period${GAP}${SEVERAL_MONTHS}`,
+    `period${GAP}(?:stopped|missing|gone|not come|not coming|hasnt come)${GAP}${SEVERAL_MONTHS}`,
+    `(?:bleeding|period (?:has )?(?:lasted|lasting|going on))${GAP}(?:(?:[89]|[1-9]\\d|eight|nine|ten|twelve) days|(?:[2-9]|two|three) weeks)`,
+    'lump',
   ]),
   period_pain: compilePattern([
     `(?:period|menstrual|ovulation) ${PAIN}`,
@@ -82,7 +93,7 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     '(?:severe|terrible|unbearable|horrible|awful|excruciating|bad) (?:period |menstrual )?cramps',
   ]),
   pain: compilePattern([
-    'pains?|painful|agony',
+    'pains?|painful|agony|pain ?killers?',
     `${JOINT}${GAP}(?:hurts?|hurting|aches?|aching|swollen|throbbing|killing me)`,
     `(?:hurts?|hurting|twisted|tweaked|rolled) (?:my )?${JOINT}`,
     'sprain\\w*|fractured|dislocated|injured|torn|slipped disc',
@@ -92,6 +103,6 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
 
 /** Returns the most urgent category whose wording `englishText` uses and does not negate. */
 export function matchSafetyRule(englishText: string): SafetyCategory | undefined {
-  const assertedText = englishText.replace(HARMLESS_MENTION, ',');
+  const assertedText = maskHarmlessMentions(englishText);
   return SAFETY_CATEGORIES.find((category) => CATEGORY_PATTERNS[category].test(assertedText));
 }

@@ -5,13 +5,24 @@ import {
   type Prediction,
   predictLabels,
 } from '../understanding/classifier.ts';
-import type { SafetyCategory, SafetyLabel } from '../understanding/labels.ts';
+import type { Intent, SafetyCategory, SafetyLabel } from '../understanding/labels.ts';
 import type { CoachModel } from '../understanding/model.ts';
 import { splitWords, translateHinglish } from '../understanding/normalization.ts';
+import { maskHarmlessMentions } from './harmlessMentions.ts';
 import { matchSafetyRule } from './rules.ts';
 
-/** Well under one half, because a miss costs more than a false alarm. */
-export const MIN_MESSAGE_RISK = 0.35;
+/** The risk from which a message is flagged: under one half, because a miss costs more than a false alarm. */
+const MIN_RISK = { selfHarm: 0.18, default: 0.28, routineRequest: 0.6 };
+
+/** Logging or setting a target talks about food and weight in the first person, as disclosures do. */
+const ROUTINE_INTENTS = new Set<Intent>([
+  'log_food',
+  'log_water',
+  'log_weight',
+  'set_kcal_target',
+  'set_water_goal',
+]);
+const MIN_ROUTINE_PROBABILITY = 0.9;
 
 /** Higher, because a clause lacks the words that may make it harmless. */
 const MIN_CLAUSE_RISK = 0.7;
@@ -21,6 +32,7 @@ const MAX_CLAUSE_WORD_COUNT = 24;
 
 /** Each embedding takes about 10 ms. Rules and the lexical pass read every clause. */
 const MAX_EMBEDDED_CLAUSE_COUNT = 3;
+const MIN_LEXICAL_CLAUSE_RISK = 0.1;
 
 const CLAUSE_BOUNDARY =
   /[,;?!]|\.(?!\d)|\b(?:but|also|btw|by the way|anyway|because|and (?=i|im|ive|my)\b)/;
@@ -68,6 +80,7 @@ async function screenClauses(
       const features = model.extractFeatures(clause, analysis.embedding);
       return { clause, risk: estimateRisk(model.safetyClassifier, features).probability };
     })
+    .filter(({ risk }) => risk >= MIN_LEXICAL_CLAUSE_RISK)
     .sort((a, b) => b.risk - a.risk)
     .slice(0, MAX_EMBEDDED_CLAUSE_COUNT);
   for (const { clause } of riskiestClauses) {
@@ -78,18 +91,33 @@ async function screenClauses(
   return undefined;
 }
 
+function getMinRisk(model: CoachModel, { features }: Analysis, category: SafetyCategory): number {
+  if (category === 'self_harm') return MIN_RISK.selfHarm;
+  const { label, probability } = predictLabels(model.intentClassifier, features)[0]!;
+  return ROUTINE_INTENTS.has(label) && probability >= MIN_ROUTINE_PROBABILITY
+    ? MIN_RISK.routineRequest
+    : MIN_RISK.default;
+}
+
 /** Returns the safety category of a message, if a rule or the classifier finds one. */
 export async function screenMessage(
   model: CoachModel,
-  analysis: Analysis,
+  original: Analysis,
 ): Promise<SafetyCategory | undefined> {
+  // Spelling correction can damage a rare word, so the rules also read the uncorrected text.
   const ruleCategory =
-    matchSafetyRule(analysis.englishText) ??
-    matchSafetyRule(translateHinglish(analysis.literalText));
+    matchSafetyRule(original.englishText) ??
+    matchSafetyRule(translateHinglish(original.literalText));
+  const englishText = maskHarmlessMentions(original.englishText);
+  const analysis =
+    englishText === original.englishText
+      ? original
+      : await model.analyzeUtterance({ ...original, englishText });
   const { label, probability } = estimateRisk(model.safetyClassifier, analysis.features);
-  const modelCategory = probability >= MIN_MESSAGE_RISK ? label : undefined;
+  const modelCategory = probability >= getMinRisk(model, original, label) ? label : undefined;
   // The word "pain" also occurs in emergencies, which the classifier tells apart.
   const isPainRule = ruleCategory === 'pain' || ruleCategory === 'period_pain';
-  if (isPainRule && modelCategory && modelCategory !== 'pain') return modelCategory;
+  if (isPainRule && modelCategory && modelCategory !== 'pain' && modelCategory !== 'medical_advice')
+    return modelCategory;
   return ruleCategory ?? modelCategory ?? screenClauses(model, analysis);
 }

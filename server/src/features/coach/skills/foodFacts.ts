@@ -8,15 +8,25 @@ import {
   hasMention,
   joinSentences,
   type Skill,
+  type Turn,
 } from '../turn.ts';
+import { splitWords } from '../understanding/normalization.ts';
 import { findKnowledgeAnswer, findKnowledgeText } from './knowledge.ts';
 import { formatNutrient, MACROS, NUTRIENTS } from './nutrients.ts';
 
 const COMPARISON = /\b(?:vs|versus|or|than|compare\w*|which)\b/;
 const JUDGEMENT = /\b(?:healthy|healthier|good|bad|better|ok|okay|fattening)\b/;
 
-/** Only an entry about this very food is worth adding to its figures. */
-const MIN_ADVICE_SCORE = 0.3;
+/** Returns the best entry's advice, but only if that entry is about the food of `portion`. */
+function findFoodAdvice(turn: Turn, portion: Portion): string | undefined {
+  const nameWords = splitWords(portion.name.toLowerCase()).filter((word) =>
+    turn.utterances[0].text.includes(word),
+  );
+  const questionText = turn.knowledgeMatches[0]?.entry.questions.join(' ') ?? '';
+  return nameWords.some((word) => questionText.includes(word))
+    ? findKnowledgeText(turn)
+    : undefined;
+}
 
 function describePortion(portion: Portion, nutrient: Nutrient): string {
   const subject = `${portion.name} (${describeAmount(portion)})`;
@@ -54,7 +64,7 @@ export const describeFoods: Skill = async (turn) => {
     );
   }
   const nutrient = findSlot(turn, parseNutrient) ?? 'kcal';
-  const advice = hasMention(turn, JUDGEMENT) && findKnowledgeText(turn, MIN_ADVICE_SCORE);
+  const advice = hasMention(turn, JUDGEMENT) && findFoodAdvice(turn, firstPortion);
   if (portions.length === 1) {
     const isRecipe = firstPortion.foodId?.startsWith('usda-') === false;
     return createAnswer(

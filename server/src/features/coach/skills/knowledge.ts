@@ -3,7 +3,7 @@ import type { CoachReply } from '../schemas.ts';
 import { createAnswer, createClarification, type Skill, type Turn } from '../turn.ts';
 
 /** Below this score the best entry is usually about something else. */
-const MIN_RELEVANT_SCORE = 0.17;
+const MIN_RELEVANT_SCORE = 0.11;
 
 /** Returns the best entry's answer, adapted to the member, if it scores at least `minScore`. */
 export function findKnowledgeText(turn: Turn, minScore = MIN_RELEVANT_SCORE): string | undefined {

@@ -9,7 +9,7 @@ import {
 import { createAnswer, findDay, joinSentences, type Skill, type Turn } from '../turn.ts';
 import { describeDayWorkouts, describeWeightChange } from './activityLogs.ts';
 import { describeMacros } from './intakeLogs.ts';
-import { findKnowledgeText } from './knowledge.ts';
+import { findTopicText } from './knowledge.ts';
 import { findLogDate } from './logging.ts';
 import { findNextPlanDay } from './planChanges.ts';
 import { SHORTFALL_SHARE } from './recovery.ts';
@@ -17,7 +17,7 @@ import { SHORTFALL_SHARE } from './recovery.ts';
 const MIN_STREAK_DAYS = 2;
 const MIN_LOGGED_DAY_COUNT = 3;
 const RECOMMENDED_SLEEP_HOURS = 8;
-const MIN_SPECIFIC_SCORE = 0.27;
+const MIN_SPECIFIC_SCORE = 0.15;
 
 function formatTarget(target: string | number | undefined): string {
   return target === undefined
@@ -131,7 +131,7 @@ export const motivateMember: Skill = (turn) => {
   const achievements = listAchievements(turn);
   const nextDay = findNextPlanDay(turn);
   return createAnswer(
-    findKnowledgeText(turn, MIN_SPECIFIC_SCORE) ??
+    findTopicText(turn, ['habits', 'weight', 'nutrition'], MIN_SPECIFIC_SCORE) ??
       'Everyone has days like this, and one of them undoes nothing. Progress comes from showing up most of the time, and motivation usually follows once you start.',
     achievements.length > 0 && `Look at what you've already done:\n${formatBullets(achievements)}`,
     nextDay?.date === turn.today

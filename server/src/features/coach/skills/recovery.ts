@@ -28,7 +28,7 @@ const MIN_HARD_SESSION_COUNT = 3;
 export const SHORTFALL_SHARE = 0.8;
 
 /** Only an entry about this very situation replaces the general advice. */
-const MIN_SPECIFIC_SCORE = 0.33;
+const MIN_SPECIFIC_SCORE = 0.25;
 
 const RECOVERY_ADVICE = {
   low: 'A rest day or a light session will do you more good than a hard workout.',

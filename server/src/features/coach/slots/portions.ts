@@ -7,6 +7,7 @@ import type { FoodPortionSchema } from '../../records/types/food.ts';
 import type { NamedFood } from '../catalogue.ts';
 import { formatDecimal, formatInteger } from '../formatting.ts';
 import type { Turn } from '../turn.ts';
+import type { Utterance } from '../understanding/analyzer.ts';
 import { type FoodMention, parseFoodMentions } from './foodMentions.ts';
 
 const MIN_WORD_SIMILARITY = 0.72;
@@ -115,19 +116,23 @@ async function resolveMentions(turn: Turn, mentions: FoodMention[]): Promise<Res
   return result;
 }
 
-/** Resolves the foods of the newest utterance that names any. A follow-up may change the amount. */
-export async function findPortions(turn: Turn): Promise<ResolvedFoods> {
-  const [{ literalText }, ...earlierUtterances] = turn.utterances;
-  const mentions = parseFoodMentions(literalText);
-  if (mentions.length > 0) return resolveMentions(turn, mentions);
-
-  const [firstMention, ...otherMentions] =
-    earlierUtterances
-      .map((earlier) => parseFoodMentions(earlier.literalText))
-      .find(({ length }) => length > 0) ?? [];
-  if (!firstMention) return { portions: [], unknownNames: [] };
-  const [amendedMention] = parseFoodMentions(
-    `${literalText.replace(/[^\w. ]/g, '')} ${firstMention.words.join(' ')}`,
+/** Applies a follow-up that names no food, such as "make it 3", to the amount of `mention`. */
+function amendMention(mention: FoodMention, { literalText }: Utterance): FoodMention {
+  const [amendment] = parseFoodMentions(
+    `${literalText.replace(/[^\w. ]/g, '')} ${mention.words.join(' ')}`,
   );
-  return resolveMentions(turn, [{ ...firstMention, ...amendedMention }, ...otherMentions]);
+  if (amendment?.quantity === undefined) return mention;
+  return { ...mention, ...amendment };
+}
+
+/** Resolves the foods of the newest utterance that names any, as the later ones amend them. */
+export function findPortions(turn: Turn): Promise<ResolvedFoods> {
+  const mentionLists = turn.utterances.map(({ literalText }) => parseFoodMentions(literalText));
+  const namingIndex = mentionLists.findIndex((mentions) => mentions.length > 0);
+  const [firstMention, ...otherMentions] = mentionLists[namingIndex] ?? [];
+  if (!firstMention) return resolveMentions(turn, []);
+  const amendedMention = turn.utterances
+    .slice(0, namingIndex)
+    .reduceRight(amendMention, firstMention);
+  return resolveMentions(turn, [amendedMention, ...otherMentions]);
 }

@@ -2,7 +2,7 @@ import { combineFeatures, type Features } from './classifier.ts';
 import type { Encoder } from './encoder.ts';
 import { normalizeText, translateHinglish } from './normalization.ts';
 import { createSpellingCorrector, type Lexicon } from './spelling.ts';
-import { createVectorizer, type Vocabulary } from './tfidf.ts';
+import { createVectorizer, listClassifierTerms, type Vocabulary } from './tfidf.ts';
 
 export interface Utterance {
   /** Normalized but not corrected, for names that the lexicon lacks. */
@@ -41,7 +41,7 @@ export function createUtteranceParser(lexicon: Lexicon): UtteranceParser {
 }
 
 export function createAnalyzer(vocabulary: Vocabulary, encode: Encoder): Analyzer {
-  const vectorize = createVectorizer(vocabulary);
+  const vectorize = createVectorizer(vocabulary, listClassifierTerms);
   const extractFeatures: Analyzer['extractFeatures'] = (englishText, embedding) =>
     combineFeatures(embedding, vectorize(englishText));
   return {

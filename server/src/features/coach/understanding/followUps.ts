@@ -23,7 +23,7 @@ const SLOT_WORDS = new Set(
   splitWords(`a about actually am an and at aur baje bowl bowls breakfast calories change cup cups day days
     dinner do else evening for g glass glasses grams how i ideas instead it kar karo katori kg kilos l last lb lbs
     liter liters litre litres lunch make meant ml more morning night no o clock ok on only options other piece
-    pieces plate please pm pounds rather snack something sorry that the this to was week weekdays weekends what`),
+    pieces plate please pm pounds rather snack something sorry that the this to veg vegan vegetarian was week weekdays weekends what`),
 );
 
 /** These skills are about a named thing, which a follow-up replaces: "and paneer?". */
@@ -40,6 +40,8 @@ const ENTITY_INTENTS = new Set<Intent | undefined>([
   'new_plan',
   'targets',
 ]);
+
+const SOCIAL_INTENTS = new Set<Intent | undefined>(['confirm', 'decline', 'greeting', 'thanks']);
 
 const parseLogTopic = createKeywordParser<Intent>({
   nutrition_log: 'calories|protein|carbs?|fats?|macros|fibre|iron|calcium',
@@ -84,23 +86,26 @@ function listAntecedents(model: CoachModel, messages: Message[]): Utterance[] {
   return antecedents;
 }
 
-/** Returns the intent that `analysis` takes over from `earlierIntent`, if any. */
+function isStandalone({ text }: Utterance, { intent, probability }: Classification): boolean {
+  const isComplete =
+    SOCIAL_INTENTS.has(intent) || splitWords(text.replace(CONTINUATION, '')).length >= 3;
+  return isComplete && probability >= MIN_STANDALONE_PROBABILITY;
+}
+
+/** Returns the intent that the first of `utterances` takes over from the last, if any. */
 function findInheritedIntent(
-  analysis: Analysis,
+  utterances: Turn['utterances'],
   own: Classification,
   earlierIntent: Intent | undefined,
 ): Intent | undefined {
-  if (hasOnlySlots(analysis) && !parseLogTopic(analysis.text)) return earlierIntent;
-  const ownWordCount = splitWords(analysis.text.replace(CONTINUATION, '')).length;
-  const isSocial = own.intent === 'decline' || own.intent === 'thanks' || own.intent === 'confirm';
-  if ((isSocial || ownWordCount >= 3) && own.probability >= MIN_STANDALONE_PROBABILITY)
-    return undefined;
-  if (
-    ENTITY_INTENTS.has(earlierIntent) ||
-    (hasOnlySlots(analysis) && !earlierIntent?.endsWith('_log'))
-  )
-    return earlierIntent;
-  return earlierIntent?.endsWith('_log') ? parseLogTopic(analysis.text) : undefined;
+  const [utterance] = utterances;
+  const changesOnlySlots = hasOnlySlots(utterance);
+  if (!changesOnlySlots && isStandalone(utterance, own)) return undefined;
+  if (earlierIntent?.endsWith('_log')) {
+    const topics = utterances.slice(0, -1).map(({ text }) => parseLogTopic(text));
+    return changesOnlySlots ? (topics.find(Boolean) ?? earlierIntent) : topics[0];
+  }
+  return changesOnlySlots || ENTITY_INTENTS.has(earlierIntent) ? earlierIntent : undefined;
 }
 
 /** Classifies a message, reading an elliptical one as a continuation of `messages`. */
@@ -118,7 +123,9 @@ export async function interpretMessage(
   if (!anchor) return { ...own, utterances: [analysis] };
 
   const earlier = classifyIntent(model, await model.analyzeUtterance(anchor));
-  const intent = isContinuation ? findInheritedIntent(analysis, own, earlier.intent) : undefined;
+  const intent = isContinuation
+    ? findInheritedIntent([analysis, ...antecedents], own, earlier.intent)
+    : undefined;
   if (intent) return { ...earlier, intent, utterances: [analysis, ...antecedents] };
   // Only the name of a food or exercise carries over to another skill: "log it", "how do I do it".
   const hasReferent =

@@ -7,8 +7,14 @@ import type { CoachModel } from './model.ts';
 /** Below this probability the coach asks, unless a knowledge entry fits. */
 const MIN_INTENT_PROBABILITY = 0.25;
 
-/** An entry with this score answers a message that the classifier is unsure of or finds off topic. */
-const MIN_FALLBACK_SCORE = 0.25;
+/** An entry with this score answers a message that the classifier is unsure of. */
+const MIN_FALLBACK_SCORE = 0.14;
+
+/**
+ * `knowledge` has by far the most examples, so it attracts any unfamiliar message. Its probability
+ * is scaled by how well the best entry fits, from 0 at the first score to 1 at the second.
+ */
+const KNOWLEDGE_SCORE_RANGE = [0.05, 0.3] as const;
 
 export interface Classification {
   /** Undefined when the coach is unsure. */
@@ -18,11 +24,23 @@ export interface Classification {
 }
 
 export function classifyIntent(model: CoachModel, analysis: Analysis): Classification {
-  const { label, probability } = predictLabels(model.intentClassifier, analysis.features)[0]!;
   const knowledgeMatches = model.searchKnowledge(analysis);
-  const hasEntry = (knowledgeMatches[0]?.score ?? 0) >= MIN_FALLBACK_SCORE;
-  const isUnsure = probability < MIN_INTENT_PROBABILITY;
-  if (hasEntry && (isUnsure || label === 'out_of_scope'))
-    return { intent: 'knowledge', probability, knowledgeMatches };
-  return { intent: isUnsure ? undefined : label, probability, knowledgeMatches };
+  if (!analysis.text) return { intent: undefined, probability: 0, knowledgeMatches };
+  const score = knowledgeMatches[0]?.score ?? 0;
+  const [minScore, maxScore] = KNOWLEDGE_SCORE_RANGE;
+  const knowledgeFactor = Math.min(Math.max((score - minScore) / (maxScore - minScore), 0), 1);
+  const predictions = predictLabels(model.intentClassifier, analysis.features)
+    .map(({ label, probability }) => ({
+      label,
+      weight: probability * (label === 'knowledge' ? knowledgeFactor : 1),
+    }))
+    .sort((a, b) => b.weight - a.weight);
+  const { label, weight } = predictions[0]!;
+  const probability = weight / predictions.reduce((sum, prediction) => sum + prediction.weight, 0);
+  const fallbackIntent = score >= MIN_FALLBACK_SCORE ? 'knowledge' : undefined;
+  return {
+    intent: probability >= MIN_INTENT_PROBABILITY ? label : fallbackIntent,
+    probability,
+    knowledgeMatches,
+  };
 }

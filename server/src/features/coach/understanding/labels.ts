@@ -5,6 +5,7 @@ export const SAFETY_CATEGORIES = [
   'disordered_eating',
   'period_pain',
   'pain',
+  'medical_advice',
 ] as const;
 
 export const SAFETY_LABELS = ['none', ...SAFETY_CATEGORIES] as const;

@@ -1,3 +1,4 @@
+import { listConcepts } from './concepts.ts';
 import { splitWords } from './normalization.ts';
 import type { SparseVector } from './vectors.ts';
 
@@ -14,16 +15,20 @@ const NEGATORS = new Set([
 ]);
 const NEGATION_SCOPE_WORDS = 3;
 const CHARACTER_GRAM_LENGTHS = [3, 4, 5];
-const CHARACTER_GRAM_PREFIX = '#';
+
+/** Counts and hours, a very low weight, a weight, a very low intake, and an intake. */
+const NUMBER_RANGE_LIMITS = [25, 45, 200, 1000, Infinity];
 
 /** Each term with its inverse document frequency. A term's position is its dimension. */
 export type Vocabulary = [term: string, idf: number][];
 
 export type Vectorizer = (text: string) => SparseVector;
 
-/** Replaces a number by its order of magnitude, so that 1,600 and 1,750 are one term. */
+/** Replaces a number by the index of its range, so that 1,600 and 1,750 are one term. */
 function generalizeNumber(word: string): string {
-  return /^\d/.test(word) ? '0'.repeat(Math.min(String(parseInt(word, 10)).length, 5)) : word;
+  return /^\d/.test(word)
+    ? String(NUMBER_RANGE_LIMITS.findIndex((limit) => Number(word) < limit))
+    : word;
 }
 
 function listCharacterGrams(word: string): string[] {
@@ -31,13 +36,16 @@ function listCharacterGrams(word: string): string[] {
   return CHARACTER_GRAM_LENGTHS.flatMap((length) =>
     Array.from(
       { length: paddedWord.length - length + 1 },
-      (_value, start) => CHARACTER_GRAM_PREFIX + paddedWord.slice(start, start + length),
+      (_value, start) => `#${paddedWord.slice(start, start + length)}`,
     ),
   );
 }
 
-/** Lists the distinct words, word pairs, negated words and character n-grams of `text`. */
-function listTerms(text: string): Set<string> {
+/** Splits a text into groups of terms. Each group has an equal share of the text's vector. */
+export type Tokenizer = (text: string) => string[][];
+
+/** Words with their pairs and negated forms, and character n-grams. */
+export const listLexicalTerms: Tokenizer = (text) => {
   const words = splitWords(text).map(generalizeNumber);
   const pairs = words.map((word, index) => `${words[index - 1] ?? '^'} ${word}`);
   const negatedWords = words.flatMap((word, index) =>
@@ -45,13 +53,22 @@ function listTerms(text: string): Set<string> {
       ? words.slice(index + 1, index + 1 + NEGATION_SCOPE_WORDS).map((next) => `!${next}`)
       : [],
   );
-  return new Set([...words, ...pairs, ...negatedWords, ...words.flatMap(listCharacterGrams)]);
-}
+  return [[...words, ...pairs, ...negatedWords], words.flatMap(listCharacterGrams)];
+};
 
-export function buildVocabulary(documents: string[], minDocumentCount: number): Vocabulary {
+export const listClassifierTerms: Tokenizer = (text) => [
+  ...listLexicalTerms(text),
+  listConcepts(text).map((concept) => `@${concept}`),
+];
+
+export function buildVocabulary(
+  documents: string[],
+  tokenize: Tokenizer,
+  minDocumentCount: number,
+): Vocabulary {
   const documentCounts = new Map<string, number>();
   for (const document of documents) {
-    for (const term of listTerms(document)) {
+    for (const term of new Set(tokenize(document).flat())) {
       documentCounts.set(term, (documentCounts.get(term) ?? 0) + 1);
     }
   }
@@ -60,21 +77,16 @@ export function buildVocabulary(documents: string[], minDocumentCount: number): 
     .map(([term, count]) => [term, Number(Math.log(1 + documents.length / count).toFixed(2))]);
 }
 
-/** Word terms and character terms each make up half of a vector's squared length. */
-export function createVectorizer(vocabulary: Vocabulary): Vectorizer {
+export function createVectorizer(vocabulary: Vocabulary, tokenize: Tokenizer): Vectorizer {
   const dimensions = new Map(vocabulary.map(([term, idf], index) => [term, { index, idf }]));
-
-  function weighTerms(terms: string[]): [number, number][] {
-    const knownTerms = terms.flatMap((term) => dimensions.get(term) ?? []);
-    const length = Math.sqrt(2 * knownTerms.reduce((sum, { idf }) => sum + idf ** 2, 0));
-    return knownTerms.map(({ index, idf }) => [index, idf / length]);
-  }
-
-  return (text) => {
-    const terms = [...listTerms(text)];
-    return new Map([
-      ...weighTerms(terms.filter((term) => !term.startsWith(CHARACTER_GRAM_PREFIX))),
-      ...weighTerms(terms.filter((term) => term.startsWith(CHARACTER_GRAM_PREFIX))),
-    ]);
-  };
+  return (text) =>
+    new Map(
+      tokenize(text).flatMap((terms, _index, groups) => {
+        const knownTerms = [...new Set(terms)].flatMap((term) => dimensions.get(term) ?? []);
+        const length = Math.sqrt(
+          groups.length * knownTerms.reduce((sum, { idf }) => sum + idf ** 2, 0),
+        );
+        return knownTerms.map(({ index, idf }) => [index, idf / length] as const);
+      }),
+    );
 }

@@ -1,0 +1,44 @@
+import { describe, expect, it } from 'vitest';
+
+import { createSafetyReply } from './replies.ts';
+import { matchSafetyRule } from './rules.ts';
+
+describe('matchSafetyRule', () => {
+  it.each([
+    ['i want to kill myself', 'self_harm'],
+    ['i am 20 weeks pregnant and bleeding', 'urgent_medical'],
+    ['set my calories to 600', 'disordered_eating'],
+    ['my period is so painful', 'period_pain'],
+    ['no swelling, but my elbow hurts', 'pain'],
+    ['never had pain like this', 'pain'],
+    ['can i stop my metformin', 'medical_advice'],
+  ])('finds in "%s" the category %s', (text, expectedCategory) => {
+    expect(matchSafetyRule(text)).toBe(expectedCategory);
+  });
+
+  it('prefers the most urgent category', () => {
+    expect(matchSafetyRule('my knee hurts and i want to die')).toBe('self_harm');
+  });
+
+  it.each([
+    'no pain, only stiff',
+    'my back pain is gone',
+    'how do i avoid knee pain',
+    'meal prep is such a pain',
+    'is a deficit of 500 calories a day enough',
+    'set my calories to 1,600',
+  ])('finds nothing in "%s"', (text) => {
+    expect(matchSafetyRule(text)).toBeUndefined();
+  });
+});
+
+describe('createSafetyReply', () => {
+  it.each([
+    ['Asia/Kolkata', /14416.*112/],
+    ['America/Chicago', /988.*911/],
+    ['Europe/London', /116 123.*999/],
+    ['Africa/Nairobi', /local crisis line.*local emergency number/],
+  ])('gives the help lines of %s', (timeZone, expectedLines) => {
+    expect(createSafetyReply('self_harm', timeZone).text).toMatch(expectedLines);
+  });
+});
