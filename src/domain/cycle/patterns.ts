@@ -1,4 +1,4 @@
-import { mean, median, sum } from 'es-toolkit';
+import { mean, median, sumBy } from 'es-toolkit';
 
 import type { Segment } from './segments';
 
@@ -75,33 +75,55 @@ function findMetricPatterns(cycles: CycleSample[], segments: Segment[], metric: 
   });
 }
 
-function countOccurrences(values: readonly string[]): Map<string, number> {
+function countOccurrences(groups: Iterable<string>[]): Map<string, number> {
   const counts = new Map<string, number>();
-  for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  for (const values of groups) {
+    for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+  }
   return counts;
 }
 
-function findSymptomPatterns(cycles: CycleSample[], segment: Segment): Pattern[] {
-  const inside = cycles.flatMap((cycle) => cycle.get(segment) ?? []);
-  const outside = cycles.flatMap((cycle) =>
-    [...cycle].filter(([other]) => other !== segment).map(([, sample]) => sample),
-  );
-  const getDailyRates = (samples: SegmentSample[]): ((symptom: string) => number) => {
-    const counts = countOccurrences(samples.flatMap(({ symptoms }) => symptoms));
-    const dayCount = Math.max(1, sum(samples.map((sample) => sample.dayCount)));
-    return (symptom) => (counts.get(symptom) ?? 0) / dayCount;
-  };
-  const getInsideRate = getDailyRates(inside);
-  const getOutsideRate = getDailyRates(outside);
+interface SymptomTally {
+  dayCount: number;
+  /** The number of days on which each symptom was logged. */
+  symptomDays: Map<string, number>;
+  /** The number of cycles in which each symptom was logged. */
+  symptomCycles: Map<string, number>;
+}
 
-  return [...countOccurrences(inside.flatMap(({ symptoms }) => [...new Set(symptoms)]))]
-    .filter(
-      ([symptom]) => getInsideRate(symptom) >= MIN_SYMPTOM_RATE_RATIO * getOutsideRate(symptom),
-    )
-    .map(([symptom, matchCount]): Pattern => {
-      return { kind: 'symptom', symptom, segment, matchCount, cycleCount: cycles.length };
-    })
-    .filter((pattern) => isSupported(pattern, MIN_SYMPTOM_SHARE));
+function tallySymptoms(cycles: CycleSample[], segment: Segment): SymptomTally {
+  const samples = cycles.flatMap((cycle) => cycle.get(segment) ?? []);
+  return {
+    dayCount: sumBy(samples, ({ dayCount }) => dayCount),
+    symptomDays: countOccurrences(samples.map(({ symptoms }) => symptoms)),
+    symptomCycles: countOccurrences(samples.map(({ symptoms }) => new Set(symptoms))),
+  };
+}
+
+function getDailyRate(tallies: SymptomTally[], symptom: string): number {
+  const dayCount = Math.max(
+    1,
+    sumBy(tallies, (tally) => tally.dayCount),
+  );
+  return sumBy(tallies, ({ symptomDays }) => symptomDays.get(symptom) ?? 0) / dayCount;
+}
+
+function findSymptomPatterns(cycles: CycleSample[], segments: Segment[]): Pattern[] {
+  const tallies = segments.map((segment) => ({ segment, ...tallySymptoms(cycles, segment) }));
+  return tallies.flatMap((tally) => {
+    const { segment, symptomCycles } = tally;
+    const otherTallies = tallies.filter((other) => other !== tally);
+    return [...symptomCycles]
+      .filter(
+        ([symptom]) =>
+          getDailyRate([tally], symptom) >=
+          MIN_SYMPTOM_RATE_RATIO * getDailyRate(otherTallies, symptom),
+      )
+      .map(([symptom, matchCount]): Pattern => {
+        return { kind: 'symptom', symptom, segment, matchCount, cycleCount: cycles.length };
+      })
+      .filter((pattern) => isSupported(pattern, MIN_SYMPTOM_SHARE));
+  });
 }
 
 /** Most consistent first. */
@@ -111,6 +133,6 @@ export function findPatterns(cycles: CycleSample[], segments: Segment[]): Patter
   );
   return [
     ...METRICS.flatMap((metric) => findMetricPatterns(cycles, segments, metric)),
-    ...segments.flatMap((segment) => findSymptomPatterns(cyclesWithSymptoms, segment)),
+    ...findSymptomPatterns(cyclesWithSymptoms, segments),
   ].sort((left, right) => right.matchCount / right.cycleCount - left.matchCount / left.cycleCount);
 }
