@@ -2,8 +2,8 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { LocalDate } from '@/domain/dates';
+import type { MealTarget } from '@/domain/food/types';
 import type { OnboardingStep } from '@/domain/onboarding/draft';
-import type { Schemas } from '@/domain/records';
 
 export type TabParamList = {
   Today: undefined;
@@ -13,12 +13,6 @@ export type TabParamList = {
   Cycle: undefined;
   Coach: undefined;
 };
-
-/** The meal to which a logging screen adds food. */
-export interface MealParams {
-  date: LocalDate;
-  meal: Schemas['Meal'];
-}
 
 export type StackParamList = {
   Welcome: undefined;
@@ -38,12 +32,12 @@ export type StackParamList = {
   WorkoutSession: { sessionId: string; date: LocalDate; isNew?: boolean };
   SessionEditor: { sessionId: string; date: LocalDate };
 
-  FoodSearch: MealParams;
-  PhotoLog: MealParams;
-  BarcodeScanner: MealParams;
+  FoodSearch: MealTarget;
+  PhotoLog: MealTarget;
+  BarcodeScanner: MealTarget;
   MyFoods: undefined;
   /** With `target`, saving a new food continues to its portion. */
-  CustomFood: { foodId?: string; name?: string; barcode?: string; target?: MealParams };
+  CustomFood: { foodId?: string; name?: string; barcode?: string; target?: MealTarget };
   Recipe: { foodId?: string };
   SavedMeal: { mealId?: string };
 
