@@ -4,7 +4,11 @@ import { createElement } from 'react';
 
 import { App } from '@/App';
 import { createDeviceServices } from '@/core/services/createDeviceServices';
+import { createDeviceSpeech } from '@/core/services/speech';
 
-const services = createDeviceServices(Constants.expoConfig?.extra?.apiUrl);
+const services = {
+  ...createDeviceServices(Constants.expoConfig?.extra?.apiUrl),
+  speech: createDeviceSpeech(),
+};
 
 registerRootComponent(() => createElement(App, { services }));

@@ -7,6 +7,7 @@ import {
   getChromiumPath,
   getDatabaseUrl,
   SMTP_PORT,
+  TIME_ZONE,
 } from './e2e/support/environment';
 
 export default defineConfig({
@@ -20,7 +21,7 @@ export default defineConfig({
     baseURL: `http://localhost:${APP_PORT}`,
     viewport: { width: 390, height: 844 },
     locale: 'en-IN',
-    timezoneId: 'Asia/Kolkata',
+    timezoneId: TIME_ZONE,
     actionTimeout: 30_000,
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: { executablePath: getChromiumPath() },
@@ -35,6 +36,7 @@ export default defineConfig({
       url: `${API_URL}/health`,
       env: {
         PORT: String(API_PORT),
+        TZ: TIME_ZONE,
         DATABASE_URL: getDatabaseUrl(),
         SMTP_URL: `smtp://127.0.0.1:${SMTP_PORT}`,
       },

@@ -6,6 +6,7 @@ import type { Services } from '@/core/services/services';
 
 import { createFakeBilling } from '../test/fakes/fakeBilling';
 import { createFakeIdentityProviders } from './fakeIdentityProviders';
+import { createFakeSpeech } from './fakeSpeech';
 import { createPreviewServices } from './preview/createPreviewServices';
 
 const SERVER_PORT = 3000;
@@ -19,13 +20,15 @@ function getApiUrl(): string {
 
 export function createDevelopmentServices(): Services {
   const apiUrl = getApiUrl();
-  const accountFakes = {
+  // Neither Expo Go nor the browser has a store, the app's own sign-in ids or speech recognition.
+  const fakes = {
+    speech: createFakeSpeech(['How was my week?']),
     billing: createFakeBilling(),
     identityProviders: createFakeIdentityProviders(),
   };
-  if (Platform.OS === 'web') return { ...createPreviewServices(apiUrl), ...accountFakes };
+  if (Platform.OS === 'web') return { ...createPreviewServices(apiUrl), ...fakes };
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- only a phone may load these native modules
   const deviceServices: typeof DeviceServices = require('@/core/services/createDeviceServices');
-  return { ...deviceServices.createDeviceServices(apiUrl), ...accountFakes };
+  return { ...deviceServices.createDeviceServices(apiUrl), ...fakes };
 }

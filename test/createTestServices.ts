@@ -3,6 +3,7 @@ import type { Services } from '@/core/services/services';
 import { createFakeDeviceLock } from '../dev/fakeDeviceLock';
 import { createFakeIdentityProviders } from '../dev/fakeIdentityProviders';
 import { createFakeNotifier } from '../dev/fakeNotifier';
+import { createFakeSpeech } from '../dev/fakeSpeech';
 import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakeCamera } from './fakes/fakeCamera';
 import { createFakeNetwork } from './fakes/fakeNetwork';
@@ -55,6 +56,7 @@ export function createTestServices(server: FakeServer) {
     fileSharer: createFakeFileSharer(),
     notifier: createFakeNotifier(),
     billing: createFakeBilling(),
+    speech: createFakeSpeech(),
     identityProviders: createFakeIdentityProviders(),
     deviceLock: createFakeDeviceLock(),
     TimePicker: ({ children }) => children,

@@ -14,7 +14,7 @@ import { BrowserTimePicker } from './BrowserTimePicker';
 /** The browser's replacements for what only a phone has. */
 export function createPreviewServices(
   apiUrl: string,
-): Omit<Services, 'billing' | 'identityProviders'> {
+): Omit<Services, 'billing' | 'speech' | 'identityProviders'> {
   return {
     apiUrl,
     clock: { now: () => new Date() },

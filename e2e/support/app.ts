@@ -6,7 +6,7 @@ import { chunk } from 'es-toolkit';
 import type { Profile, RecordChange } from '@/domain/records';
 
 import { createProfileRecord } from '../../test/createProfile';
-import { API_URL } from './environment';
+import { API_URL, TIME_ZONE } from './environment';
 
 const TEST_LOGIN_CODE = '000000';
 
@@ -43,7 +43,7 @@ export const test = baseTest.extend({
 
 /** The date in the browser's time zone. */
 export function getToday() {
-  return new Date().toLocaleDateString('sv', { timeZone: 'Asia/Kolkata' });
+  return new Date().toLocaleDateString('sv', { timeZone: TIME_ZONE });
 }
 
 interface MemberOptions {

@@ -4,6 +4,7 @@ export const API_PORT = 3900;
 export const APP_PORT = 8900;
 export const SMTP_PORT = 2900;
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
+export const TIME_ZONE = 'Asia/Kolkata';
 
 const DEFAULT_DATABASE_URL = 'postgres://ritu:ritu@127.0.0.1:5432/ritu';
 

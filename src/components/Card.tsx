@@ -1,5 +1,6 @@
+import { mapValues } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { RADIUS, SPACING, type SpacingName, type Tone, TONES } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
@@ -17,14 +18,17 @@ interface Props extends ViewProps {
 export function Card({ tone, gap = 'md', onPress, style, ...props }: Props): ReactNode {
   const { colors } = useTheme();
   const backgroundColor = tone ? colors[TONES[tone].container] : colors.surface;
-  const cardStyle: ViewStyle = {
-    gap: SPACING[gap],
-    padding: SPACING.lg,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: tone ? backgroundColor : colors.outline,
-    backgroundColor,
-  };
+  const cardStyle = [
+    styles.card,
+    gapStyles[gap],
+    { borderColor: tone ? backgroundColor : colors.outline, backgroundColor },
+  ];
   if (onPress) return <Touchable onPress={onPress} style={[cardStyle, style]} {...props} />;
   return <View style={[cardStyle, style]} {...props} />;
 }
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.lg, borderRadius: RADIUS.card, borderWidth: 1 },
+});
+
+const gapStyles = StyleSheet.create(mapValues(SPACING, (gap) => ({ gap })));

@@ -107,6 +107,7 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: 50,
+    maxHeight: 140,
     paddingVertical: SPACING.md,
     paddingHorizontal: 0,
     outlineWidth: 0,

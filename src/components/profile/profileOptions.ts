@@ -1,3 +1,4 @@
+import { LIFE_STAGE_LABELS } from '@/domain/cycle/labels';
 import type { Profile } from '@/domain/records';
 
 import type { Option } from '../OptionList';
@@ -145,17 +146,27 @@ export const DIET_OPTIONS: Option<Profile['diet']>[] = [
 ];
 
 export const LIFE_STAGE_OPTIONS: Option<Profile['lifeStage']>[] = [
-  { value: 'natural', label: 'Natural cycle', icon: 'moon', tone: 'period' },
+  { value: 'natural', label: LIFE_STAGE_LABELS.natural, icon: 'moon', tone: 'period' },
   {
     value: 'hormonal_contraception',
-    label: 'Hormonal contraception',
+    label: LIFE_STAGE_LABELS.hormonal_contraception,
     icon: 'medical',
     tone: 'water',
   },
-  { value: 'pregnant', label: 'Pregnant', icon: 'heart', tone: 'primary' },
-  { value: 'postpartum', label: 'Postpartum or breastfeeding', icon: 'flower', tone: 'fertile' },
-  { value: 'perimenopause', label: 'Perimenopause', icon: 'partly-sunny', tone: 'luteal' },
-  { value: 'no_periods', label: 'No periods', icon: 'remove-circle', tone: 'neutral' },
+  { value: 'pregnant', label: LIFE_STAGE_LABELS.pregnant, icon: 'heart', tone: 'primary' },
+  { value: 'postpartum', label: LIFE_STAGE_LABELS.postpartum, icon: 'flower', tone: 'fertile' },
+  {
+    value: 'perimenopause',
+    label: LIFE_STAGE_LABELS.perimenopause,
+    icon: 'partly-sunny',
+    tone: 'luteal',
+  },
+  {
+    value: 'no_periods',
+    label: LIFE_STAGE_LABELS.no_periods,
+    icon: 'remove-circle',
+    tone: 'neutral',
+  },
 ];
 
 export const UNIT_SYSTEM_OPTIONS: Option<Profile['units']>[] = [

@@ -1,6 +1,6 @@
 import { groupBy } from 'es-toolkit';
 
-import { type DateRange, isInRange } from '@/domain/dates';
+import { type DateRange, isInRange, type LocalMonth } from '@/domain/dates';
 import {
   createDeletion,
   type RecordChange,
@@ -72,6 +72,11 @@ export class RecordStore {
       this.listPartitionNames(type, range).map((name) => this.partitions.load(name)),
     );
     return this.getSnapshot(type, range) ?? this.list(type, range);
+  }
+
+  /** The months in which a dated `type` has ever had records, oldest first. */
+  listMonths(type: RecordType): LocalMonth[] {
+    return this.listPartitionNames(type).map((name) => name.slice(getTypePrefix(type).length));
   }
 
   /** Every record and tombstone, one partition at a time. */

@@ -13,7 +13,8 @@ import { createDeviceSecureStore } from './secureStore';
 import type { Services } from './services';
 import { DeviceTimePicker } from './TimePicker';
 
-export function createDeviceServices(apiUrl: string): Services {
+/** The entry adds `speech`, because merely importing its native module fails in Expo Go. */
+export function createDeviceServices(apiUrl: string): Omit<Services, 'speech'> {
   return {
     apiUrl,
     clock: { now: () => new Date() },

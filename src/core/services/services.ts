@@ -12,6 +12,7 @@ import type { KeyValueStore } from './keyValueStore';
 import type { Network } from './network';
 import type { Notifier } from './notifier';
 import type { SecureStore } from './secureStore';
+import type { Speech } from './speech';
 import type { TimePickerProps } from './TimePicker';
 
 /** Everything that differs between a phone, the browser preview and a test. */
@@ -27,6 +28,7 @@ export interface Services {
   fileSharer: FileSharer;
   notifier: Notifier;
   billing: Billing;
+  speech: Speech;
   identityProviders: IdentityProviders;
   deviceLock: DeviceLock;
   TimePicker: ComponentType<TimePickerProps>;

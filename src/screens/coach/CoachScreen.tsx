@@ -1,7 +1,101 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
+import { CoachNotice } from '@/components/coach/CoachNotice';
+import { MessageComposer } from '@/components/coach/MessageComposer';
+import { MessageThread } from '@/components/coach/MessageThread';
+import { SharedDataSheet } from '@/components/coach/SharedDataSheet';
+import { VoicePanel } from '@/components/coach/VoicePanel';
+import { EmptyState } from '@/components/EmptyState';
+import { IconButton } from '@/components/IconButton';
+import { Skeleton } from '@/components/Skeleton';
 import { TabScreen } from '@/components/TabScreen';
+import { Text } from '@/components/Text';
+import { useMember } from '@/core/auth/MemberProvider';
+import { listQuickPrompts } from '@/domain/coach/quickPrompts';
+import { formatCount } from '@/domain/numbers';
+import { useChatHistory } from '@/hooks/coach/useChatHistory';
+import { useCoachContext } from '@/hooks/coach/useCoachContext';
+import { useComposer } from '@/hooks/coach/useComposer';
+import { useVoiceMode } from '@/hooks/coach/useVoiceMode';
+import { useAccount } from '@/hooks/useAccount';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { useClockValue, useToday } from '@/hooks/useToday';
+
+function describeRemainingCount(count: number | null | undefined): string | undefined {
+  if (count === undefined) return undefined;
+  return count === null ? 'Premium · unlimited' : `${formatCount(count, 'message')} left today`;
+}
 
 export function CoachScreen(): ReactNode {
-  return <TabScreen title="Coach">{null}</TabScreen>;
+  const today = useToday();
+  const hour = useClockValue((now) => now.getHours());
+  const remainingCount = useAccount().data?.coachMessagesRemaining;
+  const [includesNotes, setIncludesNotes] = useStoredValue<boolean>(
+    useMember().storage,
+    'coachIncludesNotes',
+  );
+  const { messages, loadEarlierMonth } = useChatHistory();
+  const context = useCoachContext(messages, includesNotes === true);
+  const composer = useComposer(context);
+  const voiceMode = useVoiceMode(composer.sendMessage);
+  const [isSharedDataOpen, setIsSharedDataOpen] = useState(false);
+  const hasThread =
+    !!messages && (messages.length > 0 || !!loadEarlierMonth || !!composer.pendingText);
+
+  const footer = context && (
+    <>
+      <CoachNotice failure={composer.failure} voiceState={voiceMode.state} />
+      {voiceMode.state.phase === 'off' ? (
+        <MessageComposer
+          composer={composer}
+          quickPrompts={listQuickPrompts(context, today, hour)}
+          onStartVoice={voiceMode.startListening}
+        />
+      ) : (
+        <VoicePanel {...voiceMode} />
+      )}
+    </>
+  );
+
+  return (
+    <TabScreen
+      overline={describeRemainingCount(remainingCount)}
+      title="Coach"
+      actions={
+        <IconButton
+          icon="shield-checkmark-outline"
+          label="What your coach sees"
+          onPress={() => setIsSharedDataOpen(true)}
+        />
+      }
+      isScrollable={!hasThread}
+      footer={footer}
+    >
+      <Text variant="caption" color="textSecondary" align="center">
+        For information only, not medical advice
+      </Text>
+      {!messages && <Skeleton height={72} count={3} />}
+      {hasThread && (
+        <MessageThread
+          messages={messages}
+          pendingText={composer.pendingText}
+          onLoadEarlier={loadEarlierMonth}
+        />
+      )}
+      {messages && !hasThread && (
+        <EmptyState
+          icon="sparkles"
+          title="Ask me anything about your day"
+          message="I answer from your own logs, and can log a meal or change your plan when you say so."
+        />
+      )}
+      {isSharedDataOpen && context && (
+        <SharedDataSheet
+          context={context}
+          onIncludeNotes={setIncludesNotes}
+          onClose={() => setIsSharedDataOpen(false)}
+        />
+      )}
+    </TabScreen>
+  );
 }

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { IconButton } from '@/components/IconButton';
 import { RecoveryCard } from '@/components/recovery/RecoveryCard';
 import { TabScreen } from '@/components/TabScreen';
+import { CoachTipCard } from '@/components/today/CoachTipCard';
 import { HabitsCard } from '@/components/today/HabitsCard';
 import { NutritionCard } from '@/components/today/NutritionCard';
 import { StatusChips } from '@/components/today/StatusChips';
@@ -44,6 +45,7 @@ export function TodayScreen(): ReactNode {
       <WaterCard />
       <RecoveryCard />
       <HabitsCard />
+      <CoachTipCard />
     </TabScreen>
   );
 }

@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+
+import { SPACING } from '@/constants/theme';
+import type { ChatMessage } from '@/domain/coach/messages';
+import { formatRelativeDate } from '@/domain/dateFormats';
+import { useToday } from '@/hooks/useToday';
+
+import { Button } from '../Button';
+import { Column, Row } from '../Layout';
+import { Text } from '../Text';
+import { MessageBubble } from './MessageBubble';
+import { ProposalCard } from './ProposalCard';
+
+interface Props {
+  /** Oldest first. */
+  messages: ChatMessage[];
+  pendingText: string | undefined;
+  onLoadEarlier: (() => void) | undefined;
+}
+
+function MessageRow({
+  message,
+  isFirstOfDay,
+}: {
+  message: ChatMessage;
+  isFirstOfDay: boolean;
+}): ReactNode {
+  const navigation = useNavigation();
+  const today = useToday();
+  const { role, text, actionProposal, kind } = message.data;
+  return (
+    <Column gap="md" style={styles.row}>
+      {isFirstOfDay && (
+        <Text variant="overline" align="center">
+          {formatRelativeDate(message.date, today)}
+        </Text>
+      )}
+      <MessageBubble author={role} text={text} />
+      {actionProposal && <ProposalCard reply={message} proposal={actionProposal} />}
+      {kind === 'safety' && (
+        <Row>
+          <Button
+            isCompact
+            variant="secondary"
+            icon="call"
+            label="Help lines"
+            onPress={() => navigation.navigate('HelpLines')}
+          />
+        </Row>
+      )}
+    </Column>
+  );
+}
+
+/** The list is inverted, so it opens at the newest message and stays there as more arrive. */
+export function MessageThread({ messages, pendingText, onLoadEarlier }: Props): ReactNode {
+  const newestFirst = [...messages].reverse();
+  const pendingExchange = pendingText !== undefined && (
+    <Column gap="md" style={styles.row}>
+      <MessageBubble author="user" text={pendingText} />
+      <Row gap="sm" aria-live="polite">
+        <ActivityIndicator aria-hidden size={16} />
+        <Text variant="caption" color="textSecondary">
+          Thinking…
+        </Text>
+      </Row>
+    </Column>
+  );
+  return (
+    <FlatList
+      inverted
+      data={newestFirst}
+      keyExtractor={(message) => message.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={pendingExchange || null}
+      ListFooterComponent={
+        onLoadEarlier && (
+          <Button variant="link" label="Show earlier messages" onPress={onLoadEarlier} />
+        )
+      }
+      renderItem={({ item, index }) => (
+        <MessageRow message={item} isFirstOfDay={item.date !== newestFirst[index + 1]?.date} />
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingHorizontal: SPACING.lg },
+  row: { paddingTop: SPACING.md },
+});

@@ -1,0 +1,92 @@
+import { getLocales } from 'expo-localization';
+import * as TextToSpeech from 'expo-speech';
+import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
+import { Platform } from 'react-native';
+
+export type SpeechPermission = 'granted' | 'denied' | 'unavailable';
+
+export interface Speech {
+  requestPermission(): Promise<SpeechPermission>;
+  /** Resolves to what she said once she pauses, which is empty after silence or an abort. */
+  listen(onTranscript: (text: string) => void, signal: AbortSignal): Promise<string>;
+  /** Resolves when the speech has ended or is aborted. */
+  speak(text: string, signal: AbortSignal): Promise<void>;
+}
+
+const ENGLISH_REGIONS = ['IN', 'GB', 'US', 'AU', 'CA', 'NZ', 'IE', 'SG', 'ZA'];
+const SILENT_ERRORS = ['aborted', 'no-speech', 'speech-timeout'];
+
+function getLanguageTag(): string {
+  const regionCode = getLocales()[0]?.regionCode ?? '';
+  return ENGLISH_REGIONS.includes(regionCode) ? `en-${regionCode}` : 'en-US';
+}
+
+/** Android needs the language's model installed too, and fails without it. */
+async function canRecognizeOnDevice(languageTag: string): Promise<boolean> {
+  if (!recognizer.supportsOnDeviceRecognition()) return false;
+  if (Platform.OS === 'ios') return true;
+  return recognizer.getSupportedLocales({}).then(
+    ({ installedLocales }) => installedLocales.includes(languageTag),
+    () => false,
+  );
+}
+
+async function listen(onTranscript: (text: string) => void, signal: AbortSignal): Promise<string> {
+  const lang = getLanguageTag();
+  const requiresOnDeviceRecognition = await canRecognizeOnDevice(lang);
+  if (signal.aborted) return '';
+
+  return new Promise((resolve, reject) => {
+    let transcript = '';
+    const abortRecognition = (): void => recognizer.abort();
+    const subscriptions = [
+      recognizer.addListener('result', ({ results }) => {
+        transcript = results[0]?.transcript || transcript;
+        onTranscript(transcript);
+      }),
+      recognizer.addListener('error', ({ error }) => {
+        if (!SILENT_ERRORS.includes(error))
+          reject(new Error(`Speech recognition failed: ${error}`));
+      }),
+      // `end` is the last event of every run, also after an error.
+      recognizer.addListener('end', () => {
+        subscriptions.forEach((subscription) => subscription.remove());
+        signal.removeEventListener('abort', abortRecognition);
+        resolve(signal.aborted ? '' : transcript);
+      }),
+    ];
+    signal.addEventListener('abort', abortRecognition);
+    recognizer.start({
+      lang,
+      interimResults: true,
+      requiresOnDeviceRecognition,
+      // The library's default mode, `measurement`, leaves the spoken reply very quiet.
+      iosCategory: {
+        category: 'playAndRecord',
+        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
+        mode: 'default',
+      },
+    });
+  });
+}
+
+export function createDeviceSpeech(): Speech {
+  return {
+    async requestPermission() {
+      if (!recognizer.isRecognitionAvailable()) return 'unavailable';
+      return (await recognizer.requestPermissionsAsync()).granted ? 'granted' : 'denied';
+    },
+    listen,
+    speak: (text, signal) =>
+      new Promise((resolve) => {
+        const onEnd = (): void => resolve();
+        signal.addEventListener('abort', () => void TextToSpeech.stop());
+        TextToSpeech.speak(text, {
+          language: getLanguageTag(),
+          onDone: onEnd,
+          onStopped: onEnd,
+          onError: onEnd,
+        });
+      }),
+  };
+}

@@ -1,0 +1,88 @@
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+
+import { toLocalDate } from '../dates';
+import { createFoodLogChanges } from '../food/foodLogs';
+import { validateHabit } from '../habits/habits';
+import type { Validation } from '../numbers';
+import { validateWeight } from '../profile/measurements';
+import {
+  createProfileChange,
+  validateKcalTarget,
+  validateWaterTarget,
+} from '../profile/profileChanges';
+import { createWeightChanges } from '../progress/weight';
+import type { Profile, RecordChange, Schemas, StoredRecord } from '../records';
+import { validateReminder } from '../reminders/reminders';
+import { UNITS, validateQuantity } from '../units';
+import { createWaterLog } from '../water';
+
+export type Proposal = NonNullable<Schemas['CoachReply']['actionProposal']>;
+
+export interface ProposalInput {
+  /** New records take their ids from it, so that applying on two phones creates them once. */
+  replyId: string;
+  now: Date;
+  profile: Profile;
+  weights: readonly StoredRecord<'weightEntry'>[];
+  habits: readonly StoredRecord<'habit'>[];
+  reminders: readonly StoredRecord<'reminder'>[];
+  buildPlanChanges: (change: Schemas['PlanChange'], replyId: string) => Validation<RecordChange[]>;
+}
+
+function mapValue<T>(
+  validation: Validation<T>,
+  createChanges: (value: T) => RecordChange[],
+): Validation<RecordChange[]> {
+  return validation.error === undefined ? { value: createChanges(validation.value) } : validation;
+}
+
+/** The records that apply `proposal`, through the same validators as the forms. */
+export function buildProposalChanges(
+  proposal: Proposal,
+  input: ProposalInput,
+): Validation<RecordChange[]> {
+  const { replyId, now, profile } = input;
+  const today = toLocalDate(now);
+  const { volume, weight } = UNITS.metric;
+  const changeProfile = (changes: Partial<Profile>): RecordChange[] => [
+    createProfileChange(profile, changes, today),
+  ];
+  if ('date' in proposal && proposal.date > today) return { error: 'That day hasn’t come yet.' };
+
+  switch (proposal.type) {
+    case 'set_water_goal':
+      return mapValue(validateWaterTarget(profile, String(proposal.ml), volume), changeProfile);
+    case 'set_kcal_target':
+      return mapValue(validateKcalTarget(profile, String(proposal.kcal)), changeProfile);
+    case 'log_water':
+      return mapValue(
+        validateQuantity(String(proposal.ml), FIELD_LIMITS.WaterLog.ml, volume),
+        (ml) => [createWaterLog(replyId, ml, now, proposal.date)],
+      );
+    case 'log_weight':
+      return mapValue(validateWeight(String(proposal.kg), weight), (kg) =>
+        createWeightChanges({ date: proposal.date, kg }, input.weights, profile, today),
+      );
+    case 'log_food': {
+      const { items, date, meal } = proposal;
+      let index = 0;
+      const createId = (): string => `${replyId}:${index++}`;
+      return {
+        value: createFoodLogChanges(items, { date, meal, method: 'search' }, { now, createId }),
+      };
+    }
+    case 'add_habit':
+      return mapValue(validateHabit(replyId, proposal.name, input.habits, now), (change) => [
+        change,
+      ]);
+    case 'set_reminder': {
+      const { kind, time, days } = proposal;
+      return mapValue(
+        validateReminder(replyId, { kind, time, days, enabled: true }, input.reminders),
+        (change) => [change],
+      );
+    }
+    case 'change_plan':
+      return input.buildPlanChanges(proposal.change, replyId);
+  }
+}

@@ -1,0 +1,48 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { useMember } from '@/core/auth/MemberProvider';
+import { useServices } from '@/core/services/ServicesProvider';
+import { type ChatMessage, setActionStatus } from '@/domain/coach/messages';
+import { buildProposalChanges, type Proposal } from '@/domain/coach/proposals';
+
+import { useNotificationPermission } from '../reminders/useNotificationPermission';
+import { useProfile } from '../useProfile';
+import { useSaveRecords } from '../useSaveRecords';
+import { usePlanChange } from '../workouts/usePlanChange';
+
+/** The mutation's data is the reason for a refusal, or null. */
+export function useApplyProposal(
+  reply: ChatMessage,
+  proposal: Proposal,
+): UseMutationResult<string | null, Error, void> {
+  const { records } = useMember();
+  const { clock } = useServices();
+  const profile = useProfile();
+  const buildPlanChanges = usePlanChange();
+  const saveRecords = useSaveRecords();
+  const { requestPermission } = useNotificationPermission();
+
+  return useMutation({
+    async mutationFn() {
+      const [weights, habits, reminders] = await Promise.all([
+        records.list('weightEntry'),
+        records.list('habit'),
+        records.list('reminder'),
+      ]);
+      const input = {
+        replyId: reply.id,
+        now: clock.now(),
+        profile,
+        weights,
+        habits,
+        reminders,
+        buildPlanChanges,
+      };
+      const result = buildProposalChanges(proposal, input);
+      if (result.error !== undefined) return result.error;
+      if (proposal.type === 'set_reminder') void requestPermission();
+      await saveRecords([...result.value, setActionStatus(reply, 'applied')], 'Applied');
+      return null;
+    },
+  });
+}

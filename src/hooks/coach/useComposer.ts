@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { getCalendars } from 'expo-localization';
+
+import { hasStatus, isConnectionError } from '@/core/api/ApiError';
+import { useMember } from '@/core/auth/MemberProvider';
+import { useServices } from '@/core/services/ServicesProvider';
+import type { CoachContext } from '@/domain/coach/context';
+import { type CoachReply, createExchange, MAX_MESSAGE_LENGTH } from '@/domain/coach/messages';
+
+import { ACCOUNT_QUERY_KEY } from '../useAccount';
+import { useDraft } from '../useStoredValue';
+
+/** A self-hosted language model may take most of this. */
+const REPLY_TIMEOUT_MS = 45_000;
+
+interface Draft {
+  text: string;
+  /** Set by the first attempt to send `text`, and reused so that a retry counts once. */
+  id?: string;
+}
+
+export interface Composer {
+  text: string;
+  /** The message that awaits its reply. */
+  pendingText: string | undefined;
+  failure: 'connection' | 'other' | undefined;
+  setText(text: string): void;
+  /** Resolves to the reply, or to null when the text stays as the draft. */
+  sendMessage(text: string): Promise<CoachReply | null>;
+}
+
+export function useComposer(context: CoachContext | undefined): Composer {
+  const navigation = useNavigation();
+  const { api, records, queryClient } = useMember();
+  const { clock, cryptography } = useServices();
+  const [draft, setDraft] = useDraft<Draft>('coachMessage');
+
+  const { mutateAsync, reset, error, isPending, variables } = useMutation({
+    async mutationFn({ id, text }: Required<Draft>) {
+      const timeZone = getCalendars()[0]?.timeZone ?? 'UTC';
+      const { reply } = await api.request('post', '/coach/messages', {
+        body: { id, text, timeZone, context },
+        timeoutMs: REPLY_TIMEOUT_MS,
+      });
+      await records.save(createExchange(id, text, reply, clock.now()));
+      void setDraft(null);
+      return reply;
+    },
+    onError(sendError) {
+      if (hasStatus(sendError, 402)) navigation.navigate('Paywall', { reason: 'coach' });
+    },
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
+  });
+
+  function getFailure(): Composer['failure'] {
+    if (!error || hasStatus(error, 402)) return undefined;
+    return isConnectionError(error) ? 'connection' : 'other';
+  }
+
+  return {
+    text: isPending ? '' : (draft?.text ?? ''),
+    pendingText: isPending ? variables.text : undefined,
+    failure: getFailure(),
+    setText(text) {
+      if (isPending) return;
+      reset();
+      void setDraft({ text });
+    },
+    async sendMessage(typedText) {
+      const text = typedText.trim();
+      if (isPending || text === '' || text.length > MAX_MESSAGE_LENGTH) return null;
+      const id = (draft?.text === text && draft.id) || cryptography.createUuid();
+      void setDraft({ id, text });
+      return mutateAsync({ id, text }).catch(() => null);
+    },
+  };
+}

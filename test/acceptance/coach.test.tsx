@@ -1,0 +1,143 @@
+import { screen } from '@testing-library/react-native';
+
+import type { CoachReply } from '@/domain/coach/messages';
+
+import { FakeProblem } from '../fakes/FakeServer';
+import { openTab, press, renderMemberApp, restartApp, typeText } from '../renderApp';
+import { createSampleRecord } from '../sampleRecords';
+
+const ANSWER: CoachReply = {
+  kind: 'answer',
+  text: 'You drank **1,400 ml** a day.',
+  actionProposal: null,
+};
+const WATER_GOAL: CoachReply = { ...ANSWER, actionProposal: { type: 'set_water_goal', ml: 3000 } };
+
+async function openCoach(reply = ANSWER, options?: Parameters<typeof renderMemberApp>[0]) {
+  const app = await renderMemberApp(options);
+  const requests: { id: string; context: object }[] = [];
+  const answer = jest.fn(() => ({ reply, remainingCount: 9 }));
+  app.server.setHandler('POST /coach/messages', ({ body }) => {
+    requests.push(body);
+    return answer();
+  });
+  await openTab('Coach');
+  const failNextRequest = (status: number) =>
+    answer.mockImplementationOnce(() => {
+      throw new FakeProblem(status, 'refused');
+    });
+  return { ...app, requests, failNextRequest };
+}
+
+async function sendMessage(text: string) {
+  await typeText('Message', text);
+  await press('Send');
+}
+
+test('acceptance check 8: the eleventh message opens the paywall and stays as a draft', async () => {
+  const { failNextRequest } = await openCoach();
+  failNextRequest(402);
+
+  await sendMessage('One more question');
+
+  expect(await screen.findByText(/used today’s 10 coach messages/)).toBeOnTheScreen();
+  await press('Close');
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more question');
+});
+
+describe('a proposed water goal', () => {
+  test.each([
+    ['Apply', 3000, 'applied'],
+    ['Dismiss', 2500, 'dismissed'],
+  ])(
+    'acceptance check 9: %s leaves the target at %i and the status %s',
+    async (button, ml, status) => {
+      const { server } = await openCoach(WATER_GOAL);
+      await sendMessage('Set my water goal to 3 litres');
+      await screen.findByText('Set water goal 3,000 ml');
+
+      await press(button);
+
+      expect(server.listRecords('profile')[0].data.waterTargetMl).toBe(ml);
+      expect(server.listRecords('chatMessage')[1].data.actionStatus).toBe(status);
+    },
+  );
+});
+
+test('a retry after a failure reuses the request id and adds one exchange', async () => {
+  const { server, requests, failNextRequest } = await openCoach();
+  failNextRequest(503);
+  await sendMessage('How was my week?');
+  await screen.findByText(/Needs connection/);
+
+  await press('Send');
+
+  expect(requests[1].id).toBe(requests[0].id);
+  expect(server.listRecords('chatMessage')).toHaveLength(2);
+});
+
+test('the draft survives a restart', async () => {
+  const app = await openCoach();
+  await typeText('Message', 'Half a thought');
+
+  await restartApp(app);
+  await openTab('Coach');
+
+  expect(await screen.findByLabelText('Message')).toHaveDisplayValue('Half a thought');
+});
+
+test('text over 2,000 characters is refused at the field', async () => {
+  await openCoach();
+
+  await typeText('Message', 'a'.repeat(2001));
+
+  expect(screen.getByRole('alert')).toHaveTextContent('That’s 2,001 characters. Keep it to 2,000.');
+});
+
+test('her notes are sent only after she includes them', async () => {
+  const { requests } = await openCoach(ANSWER, {
+    records: [createSampleRecord('cycleDay', '2027-05-03', 7)],
+  });
+  await sendMessage('First');
+  await press('What your coach sees');
+  await press('Include my notes', 'switch');
+  await press('Close');
+
+  await sendMessage('Second');
+
+  expect(requests.map(({ context }) => JSON.stringify(context).includes('नोट 7'))).toEqual([
+    false,
+    true,
+  ]);
+});
+
+describe('voice mode', () => {
+  test('it reads the reply aloud and listens again', async () => {
+    const { services } = await openCoach();
+    services.speech.utterances = ['How much water do I drink?'];
+
+    await press('Talk to your coach');
+
+    await screen.findByText('Listening…');
+    expect(services.speech.spokenTexts).toEqual(['You drank 1,400 ml a day.']);
+  });
+
+  test('a reply can be interrupted', async () => {
+    const { services } = await openCoach();
+    Object.assign(services.speech, { utterances: ['Hello'], isSpeechInstant: false });
+    await press('Talk to your coach');
+
+    await press('Interrupt');
+
+    expect(screen.getByText('Listening…')).toBeOnTheScreen();
+  });
+
+  test('with permission denied the chat stays text-only', async () => {
+    const { services } = await openCoach();
+    services.speech.permission = 'denied';
+
+    await press('Talk to your coach');
+
+    expect(screen.getByText(/You can still type/)).toBeOnTheScreen();
+  });
+});
