@@ -1,10 +1,14 @@
 import { xor } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { RADIUS } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
 import { WEEKDAY_NAMES } from '@/domain/reminders/reminders';
 
-import { Chip } from './Chip';
-import { ChipGroup } from './ChipGroup';
+import { Row } from './Layout';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface Props {
   /** ISO weekdays. */
@@ -13,17 +17,42 @@ interface Props {
 }
 
 export function WeekdayPicker({ value, onChange }: Props): ReactNode {
+  const { colors } = useTheme();
   return (
-    <ChipGroup>
-      {WEEKDAY_NAMES.map((name, index) => (
-        <Chip
-          key={name}
-          label={name.slice(0, 3)}
-          aria-label={name}
-          isSelected={value.includes(index + 1)}
-          onPress={() => onChange(xor(value, [index + 1]))}
-        />
-      ))}
-    </ChipGroup>
+    <Row gap="xs">
+      {WEEKDAY_NAMES.map((name, index) => {
+        const isSelected = value.includes(index + 1);
+        const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
+        return (
+          <Touchable
+            key={name}
+            role="checkbox"
+            aria-label={name}
+            aria-checked={isSelected}
+            onPress={() => onChange(xor(value, [index + 1]))}
+            style={[styles.day, { backgroundColor }]}
+          >
+            <Text
+              variant="label"
+              maxScale={1.15}
+              color={isSelected ? 'onPrimary' : 'textSecondary'}
+            >
+              {name.slice(0, 3)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  // Seven targets of 44 pt do not fit in 320 pt.
+  day: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+  },
+});

@@ -7,7 +7,9 @@ import { useTheme } from '@/core/preferences/ThemeProvider';
 import { useServices } from '@/core/services/ServicesProvider';
 import type { Exercise } from '@/domain/exercises/catalogue';
 
-import { IconTile } from '../IconTile';
+import { Icon } from '../Icon';
+
+const MAX_ICON_SIZE = 72;
 
 interface Props {
   exercise: Exercise | undefined;
@@ -20,8 +22,6 @@ export function ExercisePoster({ exercise, size = 56 }: Props): ReactNode {
   const { apiUrl } = useServices();
   const [failedUrl, setFailedUrl] = useState<string>();
   const posterUrl = exercise?.posterUrl;
-  if (posterUrl === undefined || posterUrl === failedUrl)
-    return <IconTile icon="barbell-outline" size={size} />;
   return (
     <View
       aria-hidden
@@ -30,16 +30,25 @@ export function ExercisePoster({ exercise, size = 56 }: Props): ReactNode {
         { width: size, height: size, backgroundColor: colors.figureBackground },
       ]}
     >
-      <Image
-        source={{ uri: apiUrl + posterUrl }}
-        recyclingKey={posterUrl}
-        onError={() => setFailedUrl(posterUrl)}
-        style={StyleSheet.absoluteFill}
-      />
+      {posterUrl === undefined || posterUrl === failedUrl ? (
+        <Icon name="barbell" size={Math.min(size / 2, MAX_ICON_SIZE)} color="primary" />
+      ) : (
+        <Image
+          source={{ uri: apiUrl + posterUrl }}
+          recyclingKey={posterUrl}
+          onError={() => setFailedUrl(posterUrl)}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: RADIUS.control, overflow: 'hidden' },
+  frame: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.control,
+    overflow: 'hidden',
+  },
 });

@@ -31,7 +31,7 @@ interface PendingCardProps {
 }
 
 function PendingCard({ adaptedDay, catalogue, onPress }: PendingCardProps): ReactNode {
-  const { isReady, startDay } = useStartWorkout();
+  const { startDay } = useStartWorkout();
   const items = listItems(adaptedDay);
   useClipPrefetch(listExercises(items, catalogue));
   return (
@@ -47,7 +47,6 @@ function PendingCard({ adaptedDay, catalogue, onPress }: PendingCardProps): Reac
         icon="play"
         label="Start"
         aria-label="Start today’s workout"
-        disabled={!isReady}
         onPress={() => startDay(adaptedDay)}
       />
     </WorkoutTeaser>

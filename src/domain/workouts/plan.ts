@@ -2,6 +2,7 @@ import { clamp, maxBy } from 'es-toolkit';
 
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../dates';
 import type { StoredRecord } from '../records';
+import { PROGRAMME_LABELS } from './programmes';
 
 export type Plan = Omit<StoredRecord<'workoutPlan'>, 'updatedAt'>;
 
@@ -25,8 +26,15 @@ export function getPlanRange({ data }: Plan): DateRange {
   return { start: data.startDate, end: addDays(data.startDate, 7 * (data.weeks + 1) - 1) };
 }
 
-export function getWeekNumber({ data }: Plan, date: LocalDate): number {
-  return clamp(Math.floor(countDaysBetween(data.startDate, date) / 7) + 1, 1, data.weeks);
+/** `Toning · week 2 of 4`. */
+export function describePlanWeek({ data }: Plan, date: LocalDate): string {
+  const weekNumber = clamp(
+    Math.floor(countDaysBetween(data.startDate, date) / 7) + 1,
+    1,
+    data.weeks,
+  );
+  const name = data.isGentle ? 'Gentle plan' : PROGRAMME_LABELS[data.programme];
+  return `${name} · week ${weekNumber} of ${data.weeks}`;
 }
 
 export function listUpcomingDays(days: readonly PlanDay[], fromDate: LocalDate): PlanDay[] {

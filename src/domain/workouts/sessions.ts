@@ -67,6 +67,14 @@ export function formatSet({ reps, seconds, kg }: LoggedSet, unit: Unit): string 
   return load ? `${reps}${load}` : `${reps} ${reps === 1 ? 'rep' : 'reps'}`;
 }
 
+/** `3 sets of 10 × 12 kg` if the sets are equal, else each set in turn. */
+export function formatSets(sets: readonly LoggedSet[], unit: Unit): string {
+  const texts = sets.map((set) => formatSet(set, unit));
+  return sets.length > 1 && new Set(texts).size === 1
+    ? `${sets.length} sets of ${texts[0]}`
+    : texts.join(', ');
+}
+
 /** `32 min · 180 kcal · effort 6`. */
 export function describeSession(data: SessionData): string {
   return `${getSessionMinutes(data)} min · ${formatNumber(data.kcalEstimate)} kcal · effort ${data.effort}`;

@@ -47,8 +47,8 @@ export function getSetOffset(
 
 /** The reason that is shown for a non-zero `offset`. */
 export function describeSetOffset(offset: number): string {
-  if (offset === 1) return 'One more set: your recent workouts felt easy';
-  if (offset === -1) return 'One set fewer: your recent workouts felt very hard';
+  if (offset === 1) return 'One more set: recent workouts felt easy';
+  if (offset === -1) return 'One set fewer: recent workouts felt very hard';
   return offset > 0
     ? `${offset} more sets: your workouts keep feeling easy`
     : `${-offset} sets fewer: your workouts keep feeling very hard`;

@@ -8,13 +8,12 @@ import type { PlanDay } from '@/domain/workouts/plan';
 import { createWorkout } from '@/domain/workouts/player/activeWorkout';
 import { advanceWorkout, resumeWorkout } from '@/domain/workouts/player/transitions';
 
+import { useCatalogue } from '../exercises/useCatalogue';
 import { useToday } from '../useToday';
 import { useActiveWorkout } from './useActiveWorkout';
-import { usePrefillContext } from './usePrefillContext';
+import { usePrefillLoader } from './usePrefillLoader';
 
 interface WorkoutStarter {
-  /** False while the loads to prefill are being read. */
-  isReady: boolean;
   startDay: (adaptedDay: AdaptedDay) => void;
   startItems: (title: string, items: PlanItem[]) => void;
   resume: () => void;
@@ -25,7 +24,8 @@ export function useStartWorkout(): WorkoutStarter {
   const { clock, cryptography } = useServices();
   const showSnackbar = useSnackbar();
   const today = useToday();
-  const context = usePrefillContext();
+  const { catalogue } = useCatalogue();
+  const loadPrefill = usePrefillLoader();
   const { workout, setWorkout, updateWorkout } = useActiveWorkout();
 
   function resume(): void {
@@ -34,7 +34,7 @@ export function useStartWorkout(): WorkoutStarter {
     navigation.navigate('WorkoutPlayer');
   }
 
-  function startWorkout(title: string, sections: Sections, day?: PlanDay): void {
+  async function startWorkout(title: string, sections: Sections, day?: PlanDay): Promise<void> {
     if (workout) {
       showSnackbar({
         text: `Finish “${workout.title}” first.`,
@@ -42,7 +42,8 @@ export function useStartWorkout(): WorkoutStarter {
       });
       return;
     }
-    if (!context) return;
+    if (workout === undefined || !catalogue) return;
+    const context = await loadPrefill();
     const details = {
       id: cryptography.createUuid(),
       title,
@@ -52,13 +53,17 @@ export function useStartWorkout(): WorkoutStarter {
     const suggestsLoad = context.suggestsLoad && !day?.data.isLight;
     showSnackbar(null);
     setWorkout(
-      createWorkout(details, sections, { ...context, suggestsLoad }, clock.now().getTime()),
+      createWorkout(
+        details,
+        sections,
+        { ...context, catalogue, suggestsLoad },
+        clock.now().getTime(),
+      ),
     );
     navigation.navigate('WorkoutPlayer');
   }
 
   return {
-    isReady: context !== undefined && workout !== undefined,
     startDay: (adaptedDay) => startWorkout(adaptedDay.day.data.title, adaptedDay, adaptedDay.day),
     startItems: (title, items) => startWorkout(title, { warmUp: [], items, coolDown: [] }),
     resume,

@@ -26,14 +26,15 @@ import { useToday } from '@/hooks/useToday';
 import { useExerciseHistory } from '@/hooks/workouts/useExerciseHistory';
 
 const ALTERNATIVE_COUNT = 4;
-const MAX_CLIP_HEIGHT = 320;
+const MAX_CLIP_HEIGHT_FRACTION = 0.43;
 
 export function ExerciseDetailScreen({
   navigation,
   route,
 }: ScreenProps<'ExerciseDetail'>): ReactNode {
   const { exerciseId } = route.params;
-  const { width } = useWindowDimensions();
+  const { width, height } = useWindowDimensions();
+  const clipHeight = Math.min(width - 2 * SPACING.lg, height * MAX_CLIP_HEIGHT_FRACTION);
   const { weight } = useUnits();
   const stage = getGentleStage(useProfile(), useToday());
   const lastPerformance = useExerciseHistory()?.get(exerciseId)?.at(-1);
@@ -56,10 +57,7 @@ export function ExerciseDetailScreen({
     );
     return (
       <>
-        <ExerciseClip
-          exercise={exercise}
-          height={Math.min(width - 2 * SPACING.lg, MAX_CLIP_HEIGHT)}
-        />
+        <ExerciseClip exercise={exercise} height={clipHeight} />
         <Column gap="xs">
           <Text variant="overline" color="primaryText">
             {[

@@ -57,7 +57,7 @@ export function WorkoutSessionScreen({
       <Card>
         <Row>
           <Statistic value={formatNumber(getSessionMinutes(data))} label="Minutes" />
-          <Statistic value={formatNumber(data.kcalEstimate)} label="kcal, estimated" />
+          <Statistic value={formatNumber(data.kcalEstimate)} label="Est. kcal" />
           <Statistic value={`${data.effort}/10`} label="Effort" />
         </Row>
       </Card>

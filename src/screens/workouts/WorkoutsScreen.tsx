@@ -12,8 +12,7 @@ import { TabScreen } from '@/components/TabScreen';
 import { HistoryView } from '@/components/workouts/history/HistoryView';
 import { PlanView } from '@/components/workouts/plan/PlanView';
 import { SPACING } from '@/constants/theme';
-import { getWeekNumber } from '@/domain/workouts/plan';
-import { PROGRAMME_LABELS } from '@/domain/workouts/programmes';
+import { describePlanWeek } from '@/domain/workouts/plan';
 import { useActiveWorkout } from '@/hooks/workouts/useActiveWorkout';
 import { usePlanSelection } from '@/hooks/workouts/usePlanSelection';
 import { useStartWorkout } from '@/hooks/workouts/useStartWorkout';
@@ -29,18 +28,14 @@ export function WorkoutsScreen(): ReactNode {
   const [view, setView] = useState<(typeof VIEWS)[number]['value']>('plan');
   const selection = usePlanSelection();
   const { workout } = useActiveWorkout();
-  const { isReady, startDay } = useStartWorkout();
+  const { startDay } = useStartWorkout();
   const { activePlan, adaptedDay, selectedDate } = selection;
   const plan = activePlan?.plan;
   const canStart = view === 'plan' && !workout && adaptedDay?.day.data.status === 'pending';
 
   return (
     <TabScreen
-      overline={
-        plan
-          ? `${PROGRAMME_LABELS[plan.data.programme]} · week ${getWeekNumber(plan, selectedDate)} of ${plan.data.weeks}`
-          : 'Your training'
-      }
+      overline={plan ? describePlanWeek(plan, selectedDate) : 'Your training'}
       title="Workouts"
       actions={
         <IconButton
@@ -52,12 +47,7 @@ export function WorkoutsScreen(): ReactNode {
       isScrollable={view !== 'exercises'}
       footer={
         canStart && (
-          <Button
-            icon="play"
-            label="Start workout"
-            disabled={!isReady}
-            onPress={() => startDay(adaptedDay)}
-          />
+          <Button icon="play" label="Start workout" onPress={() => startDay(adaptedDay)} />
         )
       }
     >

@@ -73,7 +73,7 @@ export function HistoryView(): ReactNode {
               />
               <Statistic
                 value={formatNumber(sumBy(sessions, ({ data }) => data.kcalEstimate))}
-                label="kcal, estimated"
+                label="Est. kcal"
               />
             </Row>
           </Card>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { listPersonalBests } from '@/domain/workouts/exerciseHistory';
-import { formatSet, type Session } from '@/domain/workouts/sessions';
+import { formatSet, formatSets, type Session } from '@/domain/workouts/sessions';
 import { useCatalogue } from '@/hooks/exercises/useCatalogue';
 import { useUnits } from '@/hooks/useProfile';
 import { useExerciseHistory } from '@/hooks/workouts/useExerciseHistory';
@@ -50,7 +50,7 @@ export function SessionExercises({ session }: { session: Session }): ReactNode {
             <ListRow
               key={index}
               title={name}
-              subtitle={sets.map((set) => formatSet(set, weight)).join(', ')}
+              subtitle={formatSets(sets, weight)}
               leading={<ExercisePoster exercise={catalogue?.byId.get(exerciseId)} />}
               onPress={() => navigation.navigate('ExerciseProgress', { exerciseId })}
             />

@@ -1,8 +1,8 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Divider } from 'react-native-paper';
 
-import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
 import { formatCount } from '@/domain/numbers';
 import { estimateMinutes } from '@/domain/workouts/items';
 
@@ -16,6 +16,7 @@ export function CollapsibleItems({
   title,
   ...props
 }: ComponentProps<typeof ItemRows> & { title: string }): ReactNode {
+  const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const { items, catalogue } = props;
   if (items.length === 0) return null;
@@ -25,15 +26,15 @@ export function CollapsibleItems({
         aria-label={title}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={styles.header}
+        style={[styles.header, { backgroundColor: colors.surfaceVariant }]}
       >
-        <Text variant="overline" style={styles.title}>
-          {title} · {formatCount(items.length, 'move')} · {estimateMinutes(items, catalogue)} min
+        <Text variant="label">{title}</Text>
+        <Text variant="caption" color="textSecondary" style={styles.summary}>
+          {formatCount(items.length, 'move')} · {estimateMinutes(items, catalogue)} min
         </Text>
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
       </Touchable>
       {isExpanded && <ItemRows {...props} />}
-      {isExpanded && <Divider />}
     </>
   );
 }
@@ -43,7 +44,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
-    paddingRight: (MIN_TARGET_SIZE - 18) / 2,
+    marginVertical: SPACING.xs,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.control,
   },
-  title: { flex: 1 },
+  summary: { flex: 1 },
 });

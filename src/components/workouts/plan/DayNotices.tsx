@@ -42,7 +42,7 @@ export function DayNotices({ adaptedDay, onSetLight }: Props): ReactNode {
           tone="primary"
           text={`With Premium, ${describeSetOffset(lockedSetOffset).toLowerCase()}`}
           action={{
-            label: 'See Premium',
+            label: 'Unlock',
             onPress: () => navigation.navigate('Paywall', { reason: 'adaptation' }),
           }}
         />

@@ -17,7 +17,7 @@ import { ActivitySheet } from '../history/ActivitySheet';
 export function OwnWorkouts({ catalogue }: { catalogue: Catalogue }): ReactNode {
   const navigation = useNavigation();
   const routines = useRecords('workoutRoutine') ?? [];
-  const { isReady, startItems } = useStartWorkout();
+  const { startItems } = useStartWorkout();
   const [isLoggingActivity, setIsLoggingActivity] = useState(false);
   return (
     <Section title="Your own way">
@@ -34,7 +34,6 @@ export function OwnWorkouts({ catalogue }: { catalogue: Catalogue }): ReactNode 
                 icon="play"
                 tone="primary"
                 label={`Start ${data.name}`}
-                disabled={!isReady}
                 onPress={() => startItems(data.name, data.items)}
               />
             }
@@ -50,7 +49,6 @@ export function OwnWorkouts({ catalogue }: { catalogue: Catalogue }): ReactNode 
         <ListRow
           icon="flash-outline"
           title="Start an empty workout"
-          disabled={!isReady}
           onPress={() => startItems('My workout', [])}
         />
         <ListRow

@@ -54,7 +54,7 @@ export function PlanDayCard({ activePlan, adaptedDay, catalogue, onMoved }: Prop
             icon="ellipsis-horizontal"
             color="textSecondary"
             label="Workout options"
-            style={styles.bleed}
+            style={styles.menuButton}
             onPress={() => setIsMenuOpen(true)}
           />
         )}
@@ -67,7 +67,7 @@ export function PlanDayCard({ activePlan, adaptedDay, catalogue, onMoved }: Prop
           action={{ label: 'Put it back', onPress: actions.restoreDay }}
         />
       )}
-      <Column style={styles.bleed}>
+      <Column>
         <CollapsibleItems title={SECTION_LABELS.warmUp} items={adaptedDay.warmUp} {...rowProps} />
         <ItemRows items={adaptedDay.items} {...rowProps} />
         <CollapsibleItems
@@ -101,6 +101,6 @@ export function PlanDayCard({ activePlan, adaptedDay, catalogue, onMoved }: Prop
 }
 
 const styles = StyleSheet.create({
-  card: { paddingBottom: SPACING.xs },
-  bleed: { marginRight: -SPACING.sm },
+  card: { paddingBottom: SPACING.md },
+  menuButton: { marginRight: -SPACING.sm },
 });

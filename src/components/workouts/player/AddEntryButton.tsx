@@ -6,7 +6,7 @@ import { createItem } from '@/domain/workouts/items';
 import { type ActiveWorkout, createEntry } from '@/domain/workouts/player/activeWorkout';
 import { insertEntry, replaceEntries } from '@/domain/workouts/player/entryEdits';
 import type { Transition } from '@/domain/workouts/player/transitions';
-import { usePrefillContext } from '@/hooks/workouts/usePrefillContext';
+import { usePrefillLoader } from '@/hooks/workouts/usePrefillLoader';
 
 import { AddExerciseButton } from '../../exercises/AddExerciseButton';
 
@@ -17,19 +17,18 @@ interface Props {
 }
 
 export function AddEntryButton({ workout, variant, dispatch }: Props): ReactNode {
-  const context = usePrefillContext();
+  const loadPrefill = usePrefillLoader();
   const mainEntryCount = workout.entries.filter(({ section }) => section === 'items').length;
 
-  function addEntry(exercise: Exercise): void {
-    if (!context) return;
-    const entry = createEntry(createItem(exercise), 'items', exercise, context);
+  async function addEntry(exercise: Exercise): Promise<void> {
+    const entry = createEntry(createItem(exercise), 'items', exercise, await loadPrefill());
     dispatch((current, now) => replaceEntries(current, insertEntry(current.entries, entry), now));
   }
 
   return (
     <AddExerciseButton
       variant={variant}
-      disabled={!context || mainEntryCount >= FIELD_LIMITS.PlanDay.items.max}
+      disabled={mainEntryCount >= FIELD_LIMITS.PlanDay.items.max}
       onAdd={addEntry}
     />
   );

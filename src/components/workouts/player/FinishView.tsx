@@ -1,4 +1,5 @@
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { formatNumber } from '@/domain/numbers';
 import {
@@ -14,11 +15,15 @@ import { useFinishWorkout } from '@/hooks/workouts/useFinishWorkout';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { EmptyState } from '../../EmptyState';
-import { Row } from '../../Layout';
+import { IconTile } from '../../IconTile';
+import { Column, Row } from '../../Layout';
 import { StackScreen } from '../../StackScreen';
 import { Statistic } from '../../Statistic';
+import { Text } from '../../Text';
 import { EffortPicker } from '../EffortPicker';
 import { AddEntryButton } from './AddEntryButton';
+
+const SMALL_SCREEN_HEIGHT = 700;
 
 interface Props {
   workout: ActiveWorkout;
@@ -31,6 +36,7 @@ interface Props {
 
 /** Asks for the effort and saves. With no set done it offers to add an exercise. */
 export function FinishView({ workout, now, dispatch, onContinue, onClose }: Props): ReactNode {
+  const { height } = useWindowDimensions();
   const { weightKg } = useProfile();
   const { isSaving, saveWorkout } = useFinishWorkout(workout);
   const [effort, setEffort] = useState<number | null>(null);
@@ -70,18 +76,17 @@ export function FinishView({ workout, now, dispatch, onContinue, onClose }: Prop
   );
   return (
     <StackScreen isModal gap="lg" title={workout.title} onBack={onClose} footer={footer}>
-      <EmptyState
-        icon="trophy"
-        title="Well done"
-        message="Every set counts. Your effort shapes the weeks ahead."
-      />
+      <Column gap="sm" align="center" justify="center" style={{ flexGrow: 1 }}>
+        <IconTile icon="trophy" size={height > SMALL_SCREEN_HEIGHT ? 96 : 48} />
+        <Text variant="title">Well done</Text>
+      </Column>
       <Card>
         <Row>
           <Statistic value={formatClock(getElapsedSeconds(workout, now))} label="Time" />
           <Statistic value={formatNumber(doneCount)} label={doneCount === 1 ? 'Set' : 'Sets'} />
           <Statistic
             value={formatNumber(estimateWorkoutKcal(workout, weightKg, now))}
-            label="kcal, estimated"
+            label="Est. kcal"
           />
         </Row>
       </Card>

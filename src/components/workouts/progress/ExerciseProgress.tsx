@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { formatRelativeDate } from '@/domain/dateFormats';
 import { findBestSet, type Performance } from '@/domain/workouts/exerciseHistory';
 import { createProgressSeries } from '@/domain/workouts/loadProgress';
-import { formatSet } from '@/domain/workouts/sessions';
+import { formatSet, formatSets } from '@/domain/workouts/sessions';
 import { useUnits } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
 
@@ -58,7 +58,7 @@ export function ExerciseProgress({
               <ListRow
                 key={index}
                 title={formatRelativeDate(date, today)}
-                subtitle={sets.map((set) => formatSet(set, weight)).join(', ')}
+                subtitle={formatSets(sets, weight)}
                 onPress={() => navigation.navigate('WorkoutSession', { sessionId, date })}
               />
             ))}

@@ -44,7 +44,6 @@ export interface ActiveWorkout {
 }
 
 export interface PrefillContext {
-  catalogue: Catalogue;
   history: ExerciseHistory;
   units: Units;
   suggestsLoad: boolean;
@@ -85,7 +84,7 @@ export function createEntry(
 export function createWorkout(
   details: Pick<ActiveWorkout, 'id' | 'title' | 'date' | 'planDay'>,
   sections: Sections,
-  context: PrefillContext,
+  context: PrefillContext & { catalogue: Catalogue },
   now: number,
 ): ActiveWorkout {
   const entries = SECTIONS.flatMap((section) =>

@@ -1,0 +1,231 @@
+import { expect, type Page } from '@playwright/test';
+
+import { addDays } from '@/domain/dates';
+import { EMPTY_CYCLE_DAY } from '@/domain/cycle/cycleDay';
+
+import { createPlan } from '../../test/fixtures/workouts';
+import { getToday, openMemberApp, openTab, tap, test, typeText } from '../support/app';
+import { captureScreen, captureTallScreen } from '../support/captureScreen';
+import { createTrainingRecords, TRAINED_PROFILE } from '../support/workouts';
+
+const NARROW_VIEWPORT = { width: 320, height: 640 };
+
+async function captureBothWidths(page: Page, name: string) {
+  await captureScreen(page, name);
+  const viewport = page.viewportSize()!;
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await captureScreen(page, `${name}-narrow`);
+  await page.setViewportSize(viewport);
+}
+
+async function openTrainedMember(
+  page: Page,
+  options: Parameters<typeof createTrainingRecords>[0] = {},
+) {
+  await openMemberApp(page, {
+    isPremium: true,
+    profile: TRAINED_PROFILE,
+    records: createTrainingRecords(options),
+  });
+}
+
+test('the plan and its editors', async ({ page }) => {
+  await openTrainedMember(page, { weekCount: 1, effort: 3 });
+  await expect(page.getByText('Today’s workout')).toBeVisible();
+  await captureBothWidths(page, 'workouts-today');
+  await openTab(page, 'Workouts');
+  await captureBothWidths(page, 'workouts-plan');
+  await tap(page, 'Warm-up');
+  await captureTallScreen(page, 'workouts-plan-whole');
+  await tap(page, 'Warm-up');
+
+  await page
+    .getByRole('button', { name: /^Swap / })
+    .first()
+    .click();
+  await captureScreen(page, 'workouts-swap');
+  await tap(page, 'Close');
+  await tap(page, 'Workout options');
+  await captureScreen(page, 'workouts-options');
+  await tap(page, 'Move to another day');
+  await captureScreen(page, 'workouts-move');
+  await tap(page, 'Close');
+
+  await tap(page, 'Workout options');
+  await tap(page, 'Edit exercises and sets');
+  await captureBothWidths(page, 'workouts-day-editor');
+  await page
+    .getByRole('button', { name: /, \d × / })
+    .first()
+    .click();
+  await captureScreen(page, 'workouts-item-editor');
+  await tap(page, 'Increase sets');
+  await tap(page, 'Done');
+  await tap(page, 'Save changes');
+
+  await tap(page, 'Workout options');
+  await tap(page, 'Skip this workout');
+  await captureScreen(page, 'workouts-skipped');
+  await tap(page, 'Previous week');
+  await captureScreen(page, 'workouts-done-day');
+
+  await tap(page, 'Create a routine');
+  await captureScreen(page, 'workouts-routine-empty');
+  await tap(page, 'Add an exercise');
+  await typeText(page, 'Search exercises', 'glute bridge');
+  await captureScreen(page, 'workouts-exercise-picker');
+  await tap(page, /^Glute bridge, /);
+  await tap(page, 'Save routine');
+  await page.getByRole('button', { name: 'Log an activity' }).scrollIntoViewIfNeeded();
+  await captureScreen(page, 'workouts-routines');
+
+  await tap(page, 'New plan');
+  await captureTallScreen(page, 'workouts-new-plan', 1350);
+  await captureBothWidths(page, 'workouts-new-plan-top');
+  await tap(page, 'Yoga and flexibility', 'checkbox');
+  await tap(page, 'Start this plan');
+  await expect(page.getByText(/Yoga and flexibility · week 1/)).toBeVisible();
+});
+
+test('the player', async ({ page }) => {
+  await openTrainedMember(page);
+  await tap(page, 'Start today’s workout');
+  await captureScreen(page, 'player-ready');
+  await tap(page, 'Start now');
+  await captureBothWidths(page, 'player-timer');
+  await tap(page, 'All exercises');
+  await captureBothWidths(page, 'player-overview');
+  await page
+    .getByRole('button', { name: /, 0 of 3 sets done$/ })
+    .first()
+    .click();
+  await tap(page, 'Start now');
+  await captureBothWidths(page, 'player-reps');
+  await tap(page, /^Try /);
+  await tap(page, /^Done, rest/);
+  await captureScreen(page, 'player-rest');
+  await tap(page, 'Leave workout');
+  await captureScreen(page, 'player-leave');
+  await tap(page, 'Continue later');
+  await captureScreen(page, 'workouts-today-resume');
+
+  await tap(page, 'Resume workout');
+  await tap(page, 'Leave workout');
+  await tap(page, 'Finish and save');
+  await tap(page, 'Effort 7', 'radio');
+  await captureBothWidths(page, 'player-finish');
+  await tap(page, 'Save workout');
+  await expect(page.getByText('Personal bests')).toBeVisible();
+  await captureScreen(page, 'workouts-saved');
+  await tap(page, 'Done');
+  await captureScreen(page, 'workouts-today-done');
+
+  await openTab(page, 'Workouts');
+  await tap(page, 'Start an empty workout');
+  await captureScreen(page, 'player-empty');
+});
+
+test('the library', async ({ page, context }) => {
+  await openTrainedMember(page);
+  await openTab(page, 'Workouts');
+  await tap(page, 'Exercises', 'radio');
+  await captureBothWidths(page, 'exercises-library');
+  await tap(page, 'Equipment: any');
+  await captureScreen(page, 'exercises-filter');
+  await tap(page, 'Dumbbells', 'checkbox');
+  await typeText(page, 'Search exercises', 'xylophone');
+  await captureScreen(page, 'exercises-no-results');
+  await typeText(page, 'Search exercises', 'goblit sqaut');
+  await captureScreen(page, 'exercises-search');
+  await tap(page, /^Goblet squat, /);
+  await captureTallScreen(page, 'exercises-detail', 1650);
+
+  await tap(page, 'Back');
+  await tap(page, 'Equipment: Dumbbells');
+  await tap(page, 'Any', 'checkbox');
+  await typeText(page, 'Search exercises', 'jumping jack');
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await tap(page, /^Jumping jack, /);
+  await expect(page.getByText('Animation needs a connection')).toBeVisible();
+  await captureBothWidths(page, 'exercises-detail-offline');
+});
+
+test('history and progress after a finished plan', async ({ page }) => {
+  await openTrainedMember(page, { weekCount: 4 });
+  await openTab(page, 'Workouts');
+  await expect(page.getByText('Your plan is complete').last()).toBeVisible();
+  await captureScreen(page, 'workouts-plan-complete');
+  await tap(page, 'History', 'radio');
+  await tap(page, 'Log an activity');
+  await captureBothWidths(page, 'workouts-activity');
+  await tap(page, 'Save activity');
+  await captureTallScreen(page, 'workouts-history', 1200);
+
+  await page
+    .getByRole('button', { name: /, Up \d+ kg/ })
+    .first()
+    .click();
+  await captureBothWidths(page, 'workouts-exercise-progress');
+  await page
+    .getByRole('button', { name: / sets of \d+ × \d+ kg/ })
+    .first()
+    .click();
+  await captureScreen(page, 'workouts-session');
+  await tap(page, 'Correct this workout');
+  await captureBothWidths(page, 'workouts-session-editor');
+  for (let count = 0; count < 3; count += 1) await tap(page, 'Back');
+  await tap(page, /^See all/);
+  await captureScreen(page, 'workouts-all-progress');
+});
+
+test('the offers on a hard day', async ({ page }) => {
+  const date = getToday();
+  await openMemberApp(page, {
+    profile: { ...TRAINED_PROFILE, swapsExercisesDuringPeriod: true },
+    records: [
+      ...createTrainingRecords({ weekCount: 1, effort: 3, programme: 'hiit' }),
+      { type: 'cycleDay', id: date, date, data: { ...EMPTY_CYCLE_DAY, flow: 'heavy', energy: 1 } },
+      { type: 'recoveryCheckIn', id: date, date, data: { sleepHours: 4, soreness: 5 } },
+    ],
+  });
+  await openTab(page, 'Workouts');
+  await expect(page.getByText('Gentler moves swapped in for your period')).toBeVisible();
+  await captureBothWidths(page, 'workouts-offers');
+});
+
+test('the first plan in pregnancy', async ({ page }) => {
+  await openMemberApp(page, { profile: { lifeStage: 'pregnant' } });
+  await openTab(page, 'Workouts');
+  await expect(page.getByText(/Ask your clinician/)).toBeVisible();
+  await captureScreen(page, 'workouts-pregnancy');
+  await page
+    .getByRole('radio', { name: /rest day$/ })
+    .first()
+    .click();
+  await captureScreen(page, 'workouts-rest-day');
+  await tap(page, 'History', 'radio');
+  await captureScreen(page, 'workouts-history-empty');
+});
+
+test('without the catalogue, and without a plan', async ({ page, context }) => {
+  let failDownload = () => {};
+  const failure = new Promise<void>((resolve) => (failDownload = resolve));
+  await page.route('**/exercises', (route) => failure.then(() => route.abort()));
+  await openMemberApp(page, {
+    records: [createPlan({ status: 'archived', startDate: addDays(getToday(), -60) })],
+  });
+  await openTab(page, 'Workouts');
+  await captureScreen(page, 'workouts-loading');
+  failDownload();
+  await expect(page.getByText('The exercises didn’t download')).toBeVisible();
+  await captureScreen(page, 'workouts-error');
+  await context.setOffline(true);
+  await expect(page.getByText(/^Go online once to download the exercises. After/)).toBeVisible();
+  await captureScreen(page, 'workouts-offline');
+
+  await page.unroute('**/exercises');
+  await context.setOffline(false);
+  await expect(page.getByText('No plan yet')).toBeVisible();
+  await captureScreen(page, 'workouts-no-plan');
+});

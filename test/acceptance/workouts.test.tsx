@@ -1,0 +1,104 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  createPlan,
+  createPlanDay,
+  createSessionRecord,
+  createSquatSession,
+  createTimedItem,
+  EXERCISES,
+  SQUAT_ITEM,
+} from '../fixtures/workouts';
+import { openTab, press, renderMemberApp, restartApp, setOnline, typeText } from '../renderApp';
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
+
+const TODAY = '2027-05-04';
+
+function renderWorkoutsApp(options: Parameters<typeof renderMemberApp>[0]) {
+  return renderMemberApp({
+    ...options,
+    prepare: ({ server }) => server.setHandler('GET /exercises', () => ({ exercises: EXERCISES })),
+  });
+}
+
+describe('set adaptation', () => {
+  const records = [
+    createPlan(),
+    createPlanDay('2027-05-10', { items: [SQUAT_ITEM, createTimedItem('side-plank', 3)] }),
+    ...['2027-05-03', '2027-05-05', '2027-05-07'].map((date) =>
+      createSessionRecord(date, { effort: 3 }),
+    ),
+  ];
+
+  async function openNextWeek(isPremium: boolean) {
+    await renderWorkoutsApp({ records, isPremium, now: '2027-05-07T18:00:00' });
+    await openTab('Workouts');
+    await press('Next week');
+  }
+
+  test('acceptance check 10: after three sessions with effort 3, each item of next week has one more set', async () => {
+    await openNextWeek(true);
+
+    expect(await screen.findByText('3 × 10')).toBeOnTheScreen();
+    expect(screen.getByText('4 × 30 s each side')).toBeOnTheScreen();
+    expect(screen.getByText('One more set: recent workouts felt easy')).toBeOnTheScreen();
+  });
+
+  test('a free member sees what Premium would change', async () => {
+    await openNextWeek(false);
+
+    expect(await screen.findByText('2 × 10')).toBeOnTheScreen();
+    expect(screen.getByText(/With Premium, one more set/)).toBeOnTheScreen();
+  });
+});
+
+describe('the player', () => {
+  const records = [createPlan(), createPlanDay(TODAY), createSquatSession('2027-05-01', 10)];
+
+  async function completeFirstSet() {
+    await press('Start today’s workout');
+    await press('Start now');
+    await press('Done, rest 60 s');
+  }
+
+  test('a killed app resumes offline, with the rest still counting down', async () => {
+    const app = await renderWorkoutsApp({ records });
+    await completeFirstSet();
+    await setOnline(app, false);
+
+    app.services.clock.set(`${TODAY}T09:00:45`);
+    await restartApp(app);
+    await press('Resume workout');
+
+    expect(await screen.findByText('0:15')).toBeOnTheScreen();
+  });
+
+  test('the end of a rest starts the next set and announces it', async () => {
+    const app = await renderWorkoutsApp({ records });
+    await completeFirstSet();
+    const { speak } = jest.requireMock('expo-speech');
+    speak.mockClear();
+
+    app.services.clock.set(`${TODAY}T09:01:00`);
+    await act(async () => jest.advanceTimersByTime(250));
+
+    expect(speak).toHaveBeenCalledWith('Go. 10 reps.', expect.anything());
+  });
+
+  test('finishing saves the sets that she did and completes the day', async () => {
+    const { server } = await renderWorkoutsApp({ records });
+    await completeFirstSet();
+    await press('Skip rest');
+    await typeText('Load', '12,5');
+    await press('Finish');
+    await press('Effort 7', 'radio');
+    await press('Save workout');
+
+    await waitFor(() => expect(server.listRecords('planDay')[0]!.data.status).toBe('done'));
+    expect(server.listRecords('workoutSession').at(-1)!.data).toMatchObject({
+      effort: 7,
+      exercises: [{ sets: [{ kg: 10 }, { kg: 12.5 }] }],
+    });
+  });
+});
