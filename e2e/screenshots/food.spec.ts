@@ -101,6 +101,18 @@ test('food diary', async ({ page }) => {
   await captureScreen(page, 'food-diary-empty');
 });
 
+test('food at 160% text size', async ({ page }) => {
+  await openDiary(page);
+  await page.evaluate(() => localStorage.setItem('ritu.appearance', '{"textScale":1.6}'));
+  await page.reload();
+  await openTab(page, 'Food');
+  await captureTallScreen(page, 'food-diary-large-text', 1900);
+  await tap(page, 'Add dinner');
+  await captureScreen(page, 'food-search-large-text');
+  await tap(page, /^Rajma, 1.5 katori ·/);
+  await captureScreen(page, 'food-portion-large-text');
+});
+
 test('food search', async ({ page, context }) => {
   await openDiary(page, []);
   await tap(page, 'Add lunch');
@@ -161,9 +173,10 @@ test('her foods, recipes and meals', async ({ page }) => {
     await tap(page, `Add ${name}`);
   }
   await typeText(page, 'Teaspoons of oil', '3');
-  await captureScreen(page, 'food-recipe');
+  await captureTallScreen(page, 'food-recipe', 1000);
   await captureNarrowScreen(page, 'food-recipe');
   await tap(page, 'Save recipe');
+  await expect(page.getByText('2 ingredients · 288 kcal per serving')).toBeVisible();
 
   await tap(page, 'Meals', 'radio');
   await tap(page, 'New meal');
@@ -263,8 +276,15 @@ test('photo logging', async ({ page, context }) => {
   await tap(page, 'Try again');
   await captureScreen(page, 'food-photo-busy');
 
-  await setScanResponse(402, { code: 'quota_exceeded' });
+  await setScanResponse(422, { code: 'unreadable_image' });
   await tap(page, 'Try again');
+  await captureScreen(page, 'food-photo-unreadable');
+  await tap(page, 'Close');
+  await tap(page, 'Photo');
+  await captureScreen(page, 'food-photo-waiting');
+
+  await setScanResponse(402, { code: 'quota_exceeded' });
+  await tap(page, 'Scan photo');
   await expect(page.getByText('Ritu Premium')).toBeVisible();
   await tap(page, 'Close');
   await captureScreen(page, 'food-photo-over-quota');

@@ -1,3 +1,5 @@
+import { runInThisContext } from 'node:vm';
+
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { RecordChange } from '@/domain/records';
@@ -125,6 +127,17 @@ describe('diary', () => {
     expect(await findButton('Dal tadka, 1 blue bowl, 240 kcal')).toBeVisible();
   });
 
+  test('the list keeps its order while she adds several foods', async () => {
+    await openDiary([
+      createFoodLog('2027-05-03', 'lunch', DAL),
+      createFoodLog('2027-05-02', 'lunch', RAJMA),
+    ]);
+    await press('Add lunch');
+    await press('Add Rajma');
+    const [firstButton] = screen.getAllByRole('button', { name: /^Add (Rajma|Dal tadka)$/ });
+    expect(firstButton).toHaveAccessibleName('Add Dal tadka');
+  });
+
   test('a saved meal logs all of its foods', async () => {
     await openDiary([DAL, RAJMA].map((food) => createFoodLog(TODAY, 'lunch', food)));
     await press('Lunch options');
@@ -135,6 +148,32 @@ describe('diary', () => {
     await press('Meals', 'radio');
     await press('Add Usual');
     expect(await screen.findByText('2 foods · 390 kcal')).toBeVisible();
+  });
+});
+
+describe('time zones', () => {
+  // Jest's `process.env` is a copy; only the real one changes the time zone of `Date`.
+  const { env } = runInThisContext('process');
+  const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  afterEach(() => {
+    env.TZ = originalTimeZone;
+  });
+
+  test.each([
+    ['Europe/Berlin', '2027-06-12T00:30:00+02:00'],
+    ['America/Los_Angeles', '2027-06-12T23:30:00-07:00'],
+    ['Asia/Kolkata', '2027-06-12T01:00:00+05:30'],
+    ['Asia/Singapore', '2027-06-12T00:10:00+08:00'],
+    ['Asia/Singapore', '2027-06-12T23:50:00+08:00'],
+  ])('lunch that is logged in %s at %s syncs as 12 June', async (timeZone, now) => {
+    env.TZ = timeZone;
+    const { server } = await openDiary([createFoodLog('2027-06-11', 'lunch', DAL)], now);
+    await press(/^Same as yesterday, lunch/);
+    expect((await listSyncedLogs(server)).map((log) => log.date)).toEqual([
+      '2027-06-11',
+      '2027-06-12',
+    ]);
   });
 });
 

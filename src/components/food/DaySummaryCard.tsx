@@ -42,8 +42,10 @@ export function DaySummaryCard({ eaten }: { eaten: Nutrients }): ReactNode {
             aria-label={`${label}, ${formatNumber(eaten[macro])} of ${profile[targetField]} g`}
           >
             <Row wrap justify="space-between">
-              <Text variant="label">{label}</Text>
-              <Text variant="caption" color="textSecondary">
+              <Text variant="label" maxScale={1.2}>
+                {label}
+              </Text>
+              <Text variant="caption" color="textSecondary" maxScale={1.2}>
                 {formatNumber(eaten[macro])} g
               </Text>
             </Row>

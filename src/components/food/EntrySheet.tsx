@@ -1,19 +1,14 @@
 import { type ReactNode, useState } from 'react';
 
 import { useServices } from '@/core/services/ServicesProvider';
-import { formatRelativeDate } from '@/domain/dateFormats';
-import { addDays } from '@/domain/dates';
 import { createEditChanges, toPortion } from '@/domain/food/foodLogs';
 import { restoreChoice } from '@/domain/food/portions';
 import type { FoodLog, FoodPortion } from '@/domain/food/types';
 import { createDeletion } from '@/domain/records';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
-import { useToday } from '@/hooks/useToday';
 
 import { Button } from '../Button';
-import { IconButton } from '../IconButton';
-import { Row } from '../Layout';
-import { Text } from '../Text';
+import { DayStepper } from '../DayStepper';
 import { MealControl } from './MealControl';
 import { PortionSheet } from './PortionSheet';
 import { QuickAddSheet } from './QuickAddSheet';
@@ -22,7 +17,6 @@ import { QuickAddSheet } from './QuickAddSheet';
 export function EntrySheet({ log, onClose }: { log: FoodLog; onClose: () => void }): ReactNode {
   const { cryptography } = useServices();
   const saveRecords = useSaveRecords();
-  const today = useToday();
   const [meal, setMeal] = useState(log.data.meal);
   const [date, setDate] = useState(log.date);
   const choice = restoreChoice(log.data);
@@ -50,22 +44,7 @@ export function EntrySheet({ log, onClose }: { log: FoodLog; onClose: () => void
   const targetFields = (
     <>
       <MealControl value={meal} onChange={setMeal} />
-      <Row justify="space-between">
-        <IconButton
-          icon="chevron-back"
-          label="Move a day earlier"
-          onPress={() => setDate(addDays(date, -1))}
-        />
-        <Text variant="bodyStrong" aria-live="polite">
-          {formatRelativeDate(date, today)}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label="Move a day later"
-          disabled={date >= today}
-          onPress={() => setDate(addDays(date, 1))}
-        />
-      </Row>
+      <DayStepper date={date} onChange={setDate} />
     </>
   );
   return choice ? (

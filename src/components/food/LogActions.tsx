@@ -77,8 +77,7 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
-    minHeight: 68,
-    padding: SPACING.xs,
+    padding: 0,
+    paddingVertical: SPACING.md,
   },
 });

@@ -7,7 +7,7 @@ import { RECIPE_LIMITS, type RecipeForm, validateDish } from '@/domain/food/reci
 import type { Form } from '@/hooks/food/useForm';
 
 import { FieldError } from '../FieldError';
-import { Column, Row } from '../Layout';
+import { Column } from '../Layout';
 import { NumberField } from '../NumberField';
 import { Section } from '../Section';
 import { Stepper } from '../Stepper';
@@ -42,29 +42,25 @@ export function RecipeFields({ form, onAddIngredient }: Props): ReactNode {
         onChange={(portions) => setField('ingredients', portions)}
         onAdd={onAddIngredient}
       />
-      <Column gap="xs">
-        <Row gap="md" align="stretch">
-          <Stepper
-            fill
-            label="Teaspoons of oil"
-            caption="tsp oil"
-            step={1}
-            limits={RECIPE_LIMITS.oilTeaspoons}
-            value={values.oilTeaspoons}
-            onChange={(text) => setField('oilTeaspoons', text)}
-          />
-          <Stepper
-            fill
-            label="Servings"
-            caption="Serves"
-            step={1}
-            limits={RECIPE_LIMITS.servingCount}
-            value={values.servingCount}
-            onChange={(text) => setField('servingCount', text)}
-          />
-        </Row>
-        <FieldError message={errors.oilTeaspoons && `Oil: ${errors.oilTeaspoons}`} />
-        <FieldError message={errors.servingCount && `Servings: ${errors.servingCount}`} />
+      <Column gap="sm">
+        <Stepper
+          label="Teaspoons of oil"
+          caption="Teaspoons of oil"
+          step={1}
+          limits={RECIPE_LIMITS.oilTeaspoons}
+          value={values.oilTeaspoons}
+          onChange={(text) => setField('oilTeaspoons', text)}
+        />
+        <FieldError message={errors.oilTeaspoons} />
+        <Stepper
+          label="Servings"
+          caption="Servings"
+          step={1}
+          limits={RECIPE_LIMITS.servingCount}
+          value={values.servingCount}
+          onChange={(text) => setField('servingCount', text)}
+        />
+        <FieldError message={errors.servingCount} />
       </Column>
       <NumberField
         variant="body"

@@ -18,15 +18,12 @@ import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import type { ScreenProps } from '@/core/routes';
 import type { FoodChoice } from '@/domain/food/types';
-import { useFoodLibrary } from '@/hooks/food/useFoodLibrary';
-import { useLogFood } from '@/hooks/food/useLogFood';
+import { useMealSearch } from '@/hooks/food/useMealSearch';
 
 /** Stays open after each addition, so that a whole meal is logged in one visit. */
 export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'>): ReactNode {
   const target = route.params;
-  const library = useFoodLibrary(target.meal);
-  const logFood = useLogFood();
-  const [text, setText] = useState('');
+  const { text, setText, library, addPortions } = useMealSearch(target);
   const [filter, setFilter] = useState<SearchFilter>('all');
   const [choice, setChoice] = useState<FoodChoice | null>(null);
 
@@ -37,6 +34,11 @@ export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'
 
   function startNextSearch(): void {
     setChoice(null);
+    setText('');
+  }
+
+  function createFood(): void {
+    navigation.navigate('CustomFood', { name: text.trim(), target });
     setText('');
   }
 
@@ -75,18 +77,13 @@ export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'
             library={library}
             query={text.trim().toLowerCase()}
             onSelect={openPortion}
-            onAdd={(portions) => logFood(portions, target, 'search')}
+            onAdd={addPortions}
           />
         ) : (
           <Skeleton height={52} count={5} />
         )}
         {filter !== 'meals' && (
-          <Button
-            variant="link"
-            icon="add"
-            label="Create a food"
-            onPress={() => navigation.navigate('CustomFood', { name: text.trim(), target })}
-          />
+          <Button variant="link" icon="add" label="Create a food" onPress={createFood} />
         )}
       </SearchLayout>
       {choice && (
