@@ -54,6 +54,7 @@ export function MessageComposer({ composer, quickPrompts, onStartVoice }: Props)
           <TextField
             isLabelHidden
             multiline
+            numberOfLines={isEmpty ? 1 : undefined}
             label="Message"
             placeholder="Ask your coach"
             value={text}
