@@ -1,0 +1,312 @@
+import {
+  alternateSides,
+  defineFamily,
+  enterPose,
+  holdPose,
+  POSE,
+  type Pose,
+  PROP,
+  repeatPoses,
+} from '../../../tools/animation/kit.ts';
+
+const TABLETOP: Pose = [POSE.supine, { legs: { flex: 88, abduct: 2, bend: 90 } }];
+const DEAD_BUG: Pose = [TABLETOP, { arms: { flex: 88, bend: 3 } }];
+const LEG_EXTENDED: Pose = { rightLeg: { flex: 12, bend: 3 } };
+const HOLLOW: Pose = [
+  POSE.supine,
+  { pitch: -96, curl: 30, nod: 14, legs: { flex: 14, point: 55 }, arms: { flex: 168 } },
+];
+const BEAR: Pose = [
+  POSE.allFours,
+  { hips: [0, 0.55, 0], pitch: 92, legs: { at: [0.11, 0, -0.43], heel: 72 } },
+];
+
+export default defineFamily(
+  { pattern: 'core_stability', targetMuscles: ['abs', 'obliques'], pregnancy: 'modify', met: 3 },
+  [
+    {
+      name: 'Dead bug',
+      aliases: ['Deadbug'],
+      tier: 1,
+      defaultReps: 12,
+      steps: [
+        'Lie with arms pointing up and knees bent over your hips.',
+        'Breathe out and lower one arm and the opposite leg toward the floor.',
+        'Bring them back and change sides.',
+      ],
+      mistakes: [
+        'Lower back lifting as you reach.',
+        'Letting the resting knee drift to your chest.',
+      ],
+      levelNote: 'Keep the moving knee bent to make it easier.',
+      motion: alternateSides([DEAD_BUG, [LEG_EXTENDED, { leftArm: { flex: 168 } }]], 4.5),
+    },
+    {
+      name: 'Dead bug heel tap',
+      aliases: ['Tabletop heel tap', 'Bent-knee dead bug'],
+      met: 2.5,
+      defaultReps: 16,
+      steps: [
+        'Lie with knees over your hips and arms reaching to the ceiling.',
+        'Keep one knee bent and lower that heel to the floor.',
+        'Lift it on a breath out and tap the other.',
+      ],
+      mistakes: [
+        'Tapping close to your bottom by bending the knee.',
+        'Belly pushing up into a ridge.',
+      ],
+      levelNote: 'Leave the other foot on the floor if you are returning after birth.',
+      motion: alternateSides([DEAD_BUG, { rightLeg: { flex: 42, bend: 88, point: 0 } }], 3.6),
+    },
+    {
+      name: 'Wall-press dead bug',
+      defaultReps: 12,
+      view: 92,
+      hasMat: true,
+      props: [PROP.wall(-0.93)],
+      steps: [
+        'Lie with your head near a wall and push your palms into it.',
+        'Lift your knees over your hips and extend one leg low.',
+        'Keep pushing as you swap legs.',
+      ],
+      mistakes: ['Easing off the wall as the leg lowers.', 'Ribs flaring upward.'],
+      levelNote: 'The push switches your abs on, so it is a good way to learn bracing.',
+      motion: alternateSides(
+        [
+          [
+            TABLETOP,
+            {
+              arms: {
+                at: [0.22, 0.24, -0.93],
+                hand: 'flat',
+                fingers: 'down',
+                palm: 'back',
+                elbow: [0.3, 0, 1],
+              },
+            },
+          ],
+          LEG_EXTENDED,
+        ],
+        4,
+      ),
+    },
+    {
+      name: 'Stability ball dead bug',
+      aliases: ['Swiss ball dead bug'],
+      level: 'intermediate',
+      defaultReps: 12,
+      hasMat: true,
+      props: [PROP.stabilityBall([0, 0.56, -0.24], 0.22)],
+      steps: [
+        'Lie down and pin the ball between your hands and knees.',
+        'Extend one arm and the opposite leg while the other two squeeze it.',
+        'Return to the ball and switch.',
+      ],
+      mistakes: ['Letting the ball wobble.', 'Lifting your head to watch.'],
+      levelNote: 'Squeeze harder to raise the effort.',
+      motion: alternateSides(
+        [
+          [TABLETOP, { arms: { flex: 93, abduct: 0, bend: 3, turn: 180 } }],
+          [LEG_EXTENDED, { leftArm: { flex: 168 } }],
+        ],
+        4.5,
+      ),
+    },
+    {
+      name: 'Weighted dead bug',
+      aliases: ['Dumbbell dead bug'],
+      level: 'intermediate',
+      met: 3.8,
+      defaultReps: 10,
+      props: [PROP.dumbbells()],
+      steps: [
+        'Lie in tabletop with a light dumbbell over each shoulder.',
+        'Lower one weight behind your head as the opposite leg straightens.',
+        'Pull both back to the start and alternate.',
+      ],
+      mistakes: ['Letting the weight drag your ribs up.', 'Bending your elbow over your face.'],
+      levelNote: 'One to three kilograms is plenty.',
+      motion: alternateSides([DEAD_BUG, [LEG_EXTENDED, { leftArm: { flex: 162 } }]], 4.5),
+    },
+    {
+      name: 'Banded dead bug',
+      aliases: ['Resistance band dead bug'],
+      level: 'intermediate',
+      targetMuscles: ['abs', 'lats'],
+      met: 3.5,
+      defaultReps: 12,
+      props: [PROP.band([0, 0.45, -1.25])],
+      steps: [
+        'Anchor a band behind your head and pull it until your hands are over your chest.',
+        'Hold your arms still and lower one straight leg.',
+        'Draw it in and lower the other.',
+      ],
+      mistakes: [
+        'Arms being pulled back overhead.',
+        'Losing contact between your back and the floor.',
+      ],
+      levelNote: 'Lie further from the anchor to progress.',
+      motion: alternateSides([[DEAD_BUG, { arms: { flex: 80 } }], LEG_EXTENDED], 4),
+    },
+    {
+      name: 'Hollow body hold',
+      aliases: ['Hollow hold', 'Dish hold'],
+      level: 'intermediate',
+      tier: 1,
+      pregnancy: 'avoid',
+      met: 3.8,
+      targetMuscles: ['abs', 'hip_flexors'],
+      defaultSeconds: 20,
+      steps: [
+        'Lie down and flatten your lower back into the floor.',
+        'Lift your shoulders and straight legs, with arms by your ears.',
+        'Hold the shallow banana shape.',
+      ],
+      mistakes: ['Legs so low that your back lifts.', 'Poking your chin forward.'],
+      levelNote: 'Bring your arms to your sides or raise your legs to ease it.',
+      motion: holdPose(HOLLOW),
+    },
+    {
+      name: 'Tuck hollow hold',
+      aliases: ['Tuck hold'],
+      pregnancy: 'avoid',
+      defaultSeconds: 20,
+      steps: [
+        'Lie down and pull your knees in over your belly.',
+        'Lift your shoulder blades and reach your hands past your hips.',
+        'Stay there with your lower back pressed down.',
+      ],
+      mistakes: ['Shoulders slowly sinking.', 'Breathing only in gasps.'],
+      levelNote: 'Straighten one leg when thirty seconds feels easy.',
+      motion: holdPose([
+        HOLLOW,
+        { curl: 40, legs: { flex: 96, bend: 115 }, arms: { flex: 32, abduct: 12 } },
+      ]),
+    },
+    {
+      name: 'Hollow rock',
+      level: 'advanced',
+      pregnancy: 'avoid',
+      met: 4.5,
+      targetMuscles: ['abs', 'hip_flexors'],
+      defaultSeconds: 20,
+      steps: [
+        'Take a hollow hold with arms overhead.',
+        'Rock toward your shoulders, then toward your hips.',
+        'Keep exactly the same shape throughout.',
+      ],
+      mistakes: ['Kicking your legs to drive the rock.', 'Thumping over a flat spot in your back.'],
+      levelNote: 'Rock in a tuck until the motion is smooth.',
+      motion: repeatPoses(
+        [
+          [HOLLOW, { hips: [0, 0.15, -0.03], pitch: -114, curl: 36 }],
+          { hips: [0, 0.1, 0.03], pitch: -80 },
+        ],
+        1.4,
+      ),
+    },
+    {
+      name: 'Bird dog',
+      aliases: ['Opposite arm and leg raise'],
+      tier: 1,
+      targetMuscles: ['abs', 'lower_back', 'glutes'],
+      pregnancy: 'suitable',
+      defaultReps: 10,
+      steps: [
+        'Start on hands and knees with a level back.',
+        'Reach one arm forward and the opposite leg back.',
+        'Return with control and change sides.',
+      ],
+      mistakes: ['Tipping your hips.', 'Lifting the leg so high that your back arches.'],
+      levelNote: 'Move one limb at a time until you feel steady.',
+      motion: alternateSides(
+        [POSE.allFours, { rightLeg: { flex: -90, bend: 0, point: 30 }, leftArm: { flex: 172 } }],
+        4.5,
+      ),
+    },
+    {
+      name: 'Bird dog crunch',
+      aliases: ['Bird dog elbow to knee'],
+      targetMuscles: ['abs', 'glutes', 'lower_back'],
+      isUnilateral: true,
+      defaultReps: 10,
+      steps: [
+        'From hands and knees, stretch out one arm and the opposite leg.',
+        'Round your back and draw that elbow and knee together under you.',
+        'Reach long again, and finish the set before changing sides.',
+      ],
+      mistakes: ['Leaning onto the supporting hip.', 'Snapping out into an arch.'],
+      levelNote: 'Touch down between reps if you wobble.',
+      motion: repeatPoses(
+        [
+          [POSE.allFours, { rightLeg: { flex: -90, bend: 0, point: 30 }, leftArm: { flex: 172 } }],
+          { rightLeg: { flex: -15, bend: 115 }, leftArm: { flex: 115, bend: 105 } },
+          {
+            pitch: 66,
+            curl: 40,
+            nod: 20,
+            rightLeg: { flex: 42, bend: 142, point: 60 },
+            leftArm: { flex: 62, abduct: -12, bend: 125 },
+          },
+        ],
+        2.8,
+      ),
+    },
+    {
+      name: 'Quadruped arm reach',
+      aliases: ['All-fours arm raise'],
+      pregnancy: 'suitable',
+      met: 2.3,
+      targetMuscles: ['abs', 'shoulders'],
+      defaultReps: 12,
+      steps: [
+        'Kneel on all fours with a long, level spine.',
+        'Breathe out, hug your belly in and float one arm forward.',
+        'Lower it and change arms without shifting your hips.',
+      ],
+      mistakes: ['Swaying over the supporting hand.', 'Letting your back sag as the arm rises.'],
+      levelNote: 'The first step toward a bird dog.',
+      motion: alternateSides([POSE.allFours, { rightArm: { flex: 170 } }], 4),
+    },
+    {
+      name: 'Bear plank',
+      aliases: ['Bear hold', 'Quadruped hover', 'Beast hold'],
+      tier: 1,
+      targetMuscles: ['abs', 'quads', 'shoulders'],
+      bodyParts: ['core'],
+      met: 3.5,
+      defaultSeconds: 20,
+      steps: [
+        'Start on hands and knees with your toes tucked.',
+        'Breathe out and hover your knees just off the floor.',
+        'Hold with a back flat enough to carry a tray.',
+      ],
+      mistakes: ['Lifting your hips above your shoulders.', 'Knees drifting behind your hips.'],
+      levelNote: 'Hover for one breath at a time to begin.',
+      motion: enterPose(
+        [[BEAR, { hips: [0, 0.48, 0], pitch: 83 }], { hips: [0, 0.56, 0], pitch: 93 }],
+        3.5,
+      ),
+    },
+    {
+      name: 'Bear plank shoulder tap',
+      aliases: ['Bear tap'],
+      level: 'intermediate',
+      pregnancy: 'avoid',
+      met: 4,
+      defaultReps: 16,
+      view: 48,
+      steps: [
+        'Hover your knees in a bear plank.',
+        'Touch one hand to the opposite shoulder.',
+        'Swap hands while your knees stay the same height.',
+      ],
+      mistakes: ['Tail wagging from side to side.', 'Knees rising as you tire.'],
+      levelNote: 'Widen your feet for more stability.',
+      motion: alternateSides(
+        [BEAR, { rightArm: { chest: [-0.05, -0.03, 0.13], elbow: [0.3, -0.5, 1], palm: 'back' } }],
+        2.8,
+      ),
+    },
+  ],
+);

@@ -1,0 +1,667 @@
+import {
+  alternateSides,
+  ARMS,
+  defineFamily,
+  enterPose,
+  loopPoses,
+  mirrorPose,
+  POSE,
+  type Pose,
+  PROP,
+  type Prop,
+  repeatPoses,
+  SHAPE,
+} from '../../../tools/animation/kit.ts';
+
+const STANCE: Pose = [
+  POSE.stand,
+  { hips: [0, 0.89, -0.02], legs: { at: [0.26, 0, 0.12], toeOut: 14 } },
+];
+const TWISTED: Pose = [
+  POSE.longSit,
+  {
+    pitch: -42,
+    curl: 16,
+    twist: -52,
+    nod: 12,
+    legs: { at: [0.1, 0.06, 0.76], heel: -25 },
+    arms: { chest: [0.03, -0.2, 0.34], palm: 'in' },
+  },
+];
+const FEET_LIFTED: Pose = { legs: { upright: true, flex: 140, bend: 68, point: 35 } };
+const HANDS_AT_CHEST: Pose = {
+  arms: { chest: [0.025, -0.14, 0.2], elbow: [0.5, -1, -0.3], thumb: 'up' },
+};
+const HANDS_PRESSED: Pose = { arms: { chest: [0.025, -0.08, 0.57] } };
+const CHOP_ARMS: Pose = { arms: { elbow: [0.6, -1, 0], thumb: 'up' } };
+
+/** The hands travel between her upper left and her lower right, `halfWidth` meters from the midline. */
+function createChop(halfWidth: number): [high: Pose, middle: Pose, low: Pose] {
+  return [
+    {
+      hips: [0.04, 0.92, 0],
+      pitch: 0,
+      roll: 16,
+      twist: 42,
+      arms: { chest: [halfWidth, 0.34, 0.4] },
+    },
+    {
+      hips: [0, 0.88, -0.04],
+      pitch: 6,
+      roll: 0,
+      twist: 0,
+      arms: { chest: [halfWidth, -0.06, 0.5] },
+    },
+    {
+      hips: [-0.04, 0.78, -0.12],
+      pitch: 22,
+      roll: -14,
+      twist: -44,
+      arms: { chest: [halfWidth, -0.34, 0.4] },
+    },
+  ];
+}
+
+const [HIGH, MIDDLE, LOW] = createChop(0.03);
+const [BALL_HIGH, BALL_MIDDLE, BALL_LOW] = createChop(0.12);
+const CHOP_DOWN = repeatPoses([[STANCE, CHOP_ARMS, HIGH], MIDDLE, LOW]);
+const CHOP_UP = repeatPoses([[STANCE, CHOP_ARMS, mirrorPose(LOW)], MIDDLE, mirrorPose(HIGH)]);
+const LEVEL_TWIST = repeatPoses([
+  [STANCE, CHOP_ARMS, HANDS_PRESSED, { roll: 10, twist: 45 }],
+  { roll: -16, twist: -48 },
+]);
+const PALLOF_PRESS = enterPose([[STANCE, HANDS_AT_CHEST], HANDS_PRESSED], 3);
+
+const ROTARY_MACHINE: Prop = {
+  equipment: 'machine',
+  isSupport: true,
+  heldBy: ['left', 'right'],
+  shapes: [
+    SHAPE.box([0, 0.415, 0.06], [0.36, 0.07, 0.38]),
+    ...SHAPE.post([0, 0.4, 0.06]),
+    ...SHAPE.weightStack(0.6, -0.3, 1.5),
+    SHAPE.box({ on: 'shoulders', local: [0, -0.1, -0.13] }, [0.34, 0.26, 0.06]),
+    SHAPE.tube([0, 0.45, 0.36], [0, 0.64, 0.36], 0.07, 'pad'),
+    ...SHAPE.pipe(
+      [
+        [0.6, 1.5, -0.3],
+        [0, 1.5, 0],
+        { on: 'shoulders', local: [0, 0.4, -0.2] },
+        { on: 'shoulders', local: [0, -0.1, -0.18] },
+      ],
+      0.02,
+    ),
+    ...SHAPE.pipe(
+      [
+        'leftHand',
+        { on: 'shoulders', local: [0.3, -0.15, 0.1] },
+        { on: 'shoulders', local: [0.28, -0.15, -0.17] },
+        { on: 'shoulders', local: [-0.28, -0.15, -0.17] },
+        { on: 'shoulders', local: [-0.3, -0.15, 0.1] },
+        'rightHand',
+      ],
+      0.016,
+    ),
+  ],
+};
+
+export default defineFamily(
+  {
+    pattern: 'core_rotation',
+    targetMuscles: ['obliques', 'abs'],
+    pregnancy: 'modify',
+    level: 'intermediate',
+    isUnilateral: true,
+    view: 20,
+  },
+  [
+    {
+      name: 'Russian twist',
+      level: 'beginner',
+      tier: 1,
+      isUnilateral: false,
+      pregnancy: 'avoid',
+      defaultReps: 20,
+      view: 50,
+      steps: [
+        'Sit with knees bent and heels down, and lean back with a long spine.',
+        'Turn your ribs to bring your hands beside one hip.',
+        'Turn through the middle to the other hip.',
+      ],
+      mistakes: [
+        'Swinging your arms while your chest faces forward.',
+        'Slumping into your lower back.',
+      ],
+      levelNote: 'Sit more upright to make it easier.',
+      motion: alternateSides([TWISTED], 2.2),
+    },
+    {
+      name: 'Feet-up Russian twist',
+      aliases: ['V-sit twist'],
+      isUnilateral: false,
+      pregnancy: 'avoid',
+      defaultReps: 20,
+      view: 50,
+      steps: [
+        'Lean back and balance with your shins lifted.',
+        'Rotate your shoulders to one side while your knees stay centred.',
+        'Rotate to the other side without touching down.',
+      ],
+      mistakes: ['Knees swinging the opposite way.', 'Speeding up to keep your balance.'],
+      levelNote: 'Cross your ankles to steady your legs.',
+      motion: alternateSides([[TWISTED, FEET_LIFTED]], 2.2),
+    },
+    {
+      name: 'Dumbbell Russian twist',
+      aliases: ['Weighted Russian twist'],
+      isUnilateral: false,
+      pregnancy: 'avoid',
+      met: 4.5,
+      defaultReps: 16,
+      view: 50,
+      props: [PROP.gobletDumbbell()],
+      steps: [
+        'Sit leaning back with heels down and a dumbbell in both hands.',
+        'Turn your torso and carry the weight outside one hip.',
+        'Brake it there and turn the other way.',
+      ],
+      mistakes: ['Letting the weight pull you round.', 'Resting it on the floor at each side.'],
+      levelNote: 'Hold it further from your chest to progress.',
+      motion: alternateSides([TWISTED], 2.6),
+    },
+    {
+      name: 'Medicine ball Russian twist',
+      isUnilateral: false,
+      pregnancy: 'avoid',
+      met: 4.5,
+      defaultReps: 16,
+      view: 50,
+      props: [PROP.medicineBall()],
+      steps: [
+        'Balance with your feet lifted and the ball at your ribs.',
+        'Turn and lower it toward the floor beside you.',
+        'Carry it over your lap to the other side.',
+      ],
+      mistakes: ['Bouncing the ball for momentum.', 'Rounding your shoulders over it.'],
+      levelNote: 'Put your heels down if your back starts to round.',
+      motion: alternateSides(
+        [[TWISTED, FEET_LIFTED, { arms: { chest: [0.12, -0.18, 0.32] } }]],
+        2.6,
+      ),
+    },
+    {
+      name: 'Cable woodchop',
+      aliases: ['High-to-low cable chop', 'Cable woodchopper'],
+      tier: 1,
+      props: [PROP.cable([1.05, 1.95, 0.3])],
+      steps: [
+        'Stand side-on to a high pulley and take the handle in both hands.',
+        'Turn your torso and pull it diagonally down toward the far knee.',
+        'Let it return slowly along the same line.',
+      ],
+      mistakes: [
+        'Bending your elbows into a pushdown.',
+        'Twisting your knees instead of turning your hips.',
+      ],
+      levelNote: 'Keep it light until the path feels natural.',
+      motion: CHOP_DOWN,
+    },
+    {
+      name: 'Low-to-high cable chop',
+      aliases: ['Reverse cable woodchop', 'Cable lift'],
+      props: [PROP.cable([1.05, 0.2, 0.35])],
+      steps: [
+        'Stand side-on to a low pulley and squat a little to hold the handle by the near knee.',
+        'Stand and turn, sweeping it above the far shoulder.',
+        'Lower it back along the diagonal.',
+      ],
+      mistakes: ['Leaning back at the top.', 'Lifting with your shoulders alone.'],
+      levelNote: 'Use less weight than for the downward chop.',
+      motion: CHOP_UP,
+    },
+    {
+      name: 'Dumbbell woodchop',
+      aliases: ['Woodchop', 'Woodchopper', 'Dumbbell chop'],
+      level: 'beginner',
+      tier: 1,
+      met: 4.5,
+      targetMuscles: ['obliques', 'abs', 'shoulders'],
+      props: [PROP.gobletDumbbell()],
+      steps: [
+        'Hold one dumbbell in both hands outside one knee, legs bent.',
+        'Rise and rotate to lift it above the opposite shoulder.',
+        'Bring it back down across your body with control.',
+      ],
+      mistakes: ['Rounding your back at the bottom.', 'Swinging faster than you can stop.'],
+      levelNote: 'Rehearse the path with empty hands.',
+      motion: CHOP_UP,
+    },
+    {
+      name: 'Resistance band woodchop',
+      aliases: ['Band chop'],
+      level: 'beginner',
+      props: [PROP.band([1.1, 1.9, 0.3])],
+      steps: [
+        'Anchor a band above head height and stand side-on, holding it in both hands.',
+        'Rotate away and draw it down past your far hip.',
+        'Resist as it pulls you back up.',
+      ],
+      mistakes: ['Starting with a slack band.', 'Letting it whip you back round.'],
+      levelNote: 'Step away from the anchor for more resistance.',
+      motion: CHOP_DOWN,
+    },
+    {
+      name: 'Medicine ball woodchop',
+      aliases: ['Medicine ball chop'],
+      level: 'beginner',
+      met: 4.5,
+      props: [PROP.medicineBall()],
+      steps: [
+        'Stand wide with the ball raised over one shoulder.',
+        'Bend your knees and sweep it down outside the opposite thigh.',
+        'Drive it back up without letting go.',
+      ],
+      mistakes: ['Keeping your hips locked to the front.', 'Bowing over straight legs.'],
+      levelNote: 'A two-kilogram ball is enough to start.',
+      motion: repeatPoses(
+        [[STANCE, { arms: { elbow: [0.6, -1, 0], palm: 'in' } }, BALL_HIGH], BALL_MIDDLE, BALL_LOW],
+        2.2,
+      ),
+    },
+    {
+      name: 'Half-kneeling cable chop',
+      tier: 3,
+      defaultReps: 10,
+      props: [PROP.cable([1.05, 1.7, 0.35])],
+      steps: [
+        'Kneel side-on to a high pulley with the inside knee up.',
+        'Pull the handle across your chest and down past the outside hip.',
+        'Return while your pelvis stays square.',
+      ],
+      mistakes: ['Front knee wandering.', 'Sitting back toward your heel.'],
+      levelNote: 'Line your front foot up with your back knee to test your balance.',
+      motion: repeatPoses([
+        [POSE.halfKneel, CHOP_ARMS, { twist: 45, arms: { chest: [0.03, 0.32, 0.42] } }],
+        { twist: -48, curl: 8, arms: { chest: [0.03, -0.38, 0.38] } },
+      ]),
+    },
+    {
+      name: 'Cable torso twist',
+      aliases: ['Standing cable rotation', 'Horizontal woodchop'],
+      props: [PROP.cable([1.1, 1.25, 0.5])],
+      steps: [
+        'Set the pulley at chest height and hold the handle side-on with long arms.',
+        'Turn your chest away from the stack, keeping your hands in front of it.',
+        'Turn back slowly.',
+      ],
+      mistakes: ['Arms travelling further than your chest.', 'Leaning away from the machine.'],
+      levelNote: 'Bend your elbows a little to shorten the lever.',
+      motion: LEVEL_TWIST,
+    },
+    {
+      name: 'Resistance band torso twist',
+      aliases: ['Band rotation'],
+      level: 'beginner',
+      props: [PROP.band([1.15, 1.25, 0.5])],
+      steps: [
+        'Fix a band at chest height and stand side-on with arms extended.',
+        'Rotate your ribs away from the anchor in a level arc.',
+        'Unwind for a count of two.',
+      ],
+      mistakes: ['Letting your hands rise and fall.', 'Collapsing the knee nearest the anchor.'],
+      levelNote: 'Turn only as far as stays comfortable for your back.',
+      motion: LEVEL_TWIST,
+    },
+    {
+      name: 'Pallof press',
+      aliases: ['Cable Pallof press', 'Anti-rotation press'],
+      pattern: 'core_stability',
+      level: 'beginner',
+      tier: 1,
+      pregnancy: 'suitable',
+      met: 3,
+      defaultReps: 10,
+      view: 42,
+      props: [PROP.cable([1.05, 1.22, 0.35])],
+      steps: [
+        'Stand side-on to a chest-high pulley with the handle at your breastbone.',
+        'Press it straight ahead and refuse to be turned.',
+        'Pause, then bring it back in.',
+      ],
+      mistakes: ['Hands drifting toward the stack.', 'Pushing a hip out to counter the pull.'],
+      levelNote: 'Bring your feet closer together before adding weight.',
+      motion: PALLOF_PRESS,
+    },
+    {
+      name: 'Band Pallof press',
+      aliases: ['Resistance band Pallof press'],
+      pattern: 'core_stability',
+      level: 'beginner',
+      tier: 1,
+      pregnancy: 'suitable',
+      met: 3,
+      defaultReps: 10,
+      view: 42,
+      props: [PROP.band([1.05, 1.22, 0.35])],
+      steps: [
+        'Anchor a band at chest height and step sideways until it is taut.',
+        'Breathe out and push both hands forward from your chest.',
+        'Hold your shoulders square for two seconds and return.',
+      ],
+      mistakes: ['Shoulders turning toward the anchor.', 'Locking your knees.'],
+      levelNote: 'Each small step from the anchor adds a lot of tension.',
+      motion: PALLOF_PRESS,
+    },
+    {
+      name: 'Half-kneeling Pallof press',
+      pattern: 'core_stability',
+      pregnancy: 'suitable',
+      met: 3,
+      defaultReps: 10,
+      view: 42,
+      props: [PROP.band([1.05, 0.85, 0.35])],
+      steps: [
+        'Kneel on one knee side-on to a band anchored at chest height.',
+        'Squeeze the glute of the kneeling leg and press your hands forward.',
+        'Draw them in without tilting.',
+      ],
+      mistakes: ['Leaning away from the band.', 'Arching your lower back.'],
+      levelNote: 'Pad your knee with a folded mat.',
+      motion: enterPose([[POSE.halfKneel, HANDS_AT_CHEST], HANDS_PRESSED], 3),
+    },
+    {
+      name: 'Landmine rotation',
+      aliases: ['Landmine twist', 'Landmine 180'],
+      level: 'advanced',
+      tier: 3,
+      isUnilateral: false,
+      pregnancy: 'avoid',
+      met: 5,
+      view: 38,
+      targetMuscles: ['obliques', 'abs', 'shoulders'],
+      props: [PROP.landmine('both', [0, 0.04, 1.8])],
+      steps: [
+        'Hold the end of a landmine bar at head height with long arms.',
+        'Lower it in an arc toward one hip.',
+        'Drive it back over the top and down to the other.',
+      ],
+      mistakes: [
+        'Bending your arms to curl the bar.',
+        'Twisting through your lower back over fixed hips.',
+      ],
+      levelNote: 'Learn it with the empty bar.',
+      motion: alternateSides(
+        [
+          [STANCE, CHOP_ARMS, { pitch: 6, arms: { chest: [0.025, 0.2, 0.46] } }],
+          {
+            hips: [0, 0.85, -0.06],
+            pitch: 12,
+            roll: -14,
+            twist: -42,
+            arms: { chest: [0.025, -0.22, 0.46] },
+          },
+        ],
+        3.8,
+      ),
+    },
+    {
+      name: 'Rotary torso machine',
+      aliases: ['Torso rotation machine', 'Oblique twist machine'],
+      level: 'beginner',
+      tier: 3,
+      pregnancy: 'avoid',
+      met: 3.5,
+      view: 30,
+      props: [ROTARY_MACHINE],
+      steps: [
+        'Sit with your thighs against the pad and hold the handles.',
+        'Turn your ribs smoothly from one side to the other.',
+        'Return slowly, then reset the machine for the opposite direction.',
+      ],
+      mistakes: [
+        'Setting a start angle beyond your own range.',
+        'Jerking the weight with your arms.',
+      ],
+      levelNote: 'Stay light and use a modest range.',
+      motion: repeatPoses([
+        [
+          POSE.seated,
+          { twist: 38, arms: { chest: [0.22, -0.08, 0.24], elbow: 'down', thumb: 'up' } },
+        ],
+        { twist: -38 },
+      ]),
+    },
+    {
+      name: 'Kettlebell halo',
+      aliases: ['Halo'],
+      pattern: 'core_stability',
+      targetMuscles: ['abs', 'shoulders'],
+      level: 'beginner',
+      pregnancy: 'suitable',
+      met: 3.5,
+      defaultReps: 8,
+      view: 30,
+      props: [
+        {
+          ...PROP.kettlebell(),
+          shapes: [
+            SHAPE.ball({ on: 'hands', offset: [0, 0.11, 0] }, 0.085, 'dark'),
+            SHAPE.tube('leftHand', 'rightHand', 0.013, 'dark'),
+            SHAPE.tube('leftHand', { on: 'hands', offset: [0, 0.11, 0] }, 0.013, 'dark'),
+            SHAPE.tube('rightHand', { on: 'hands', offset: [0, 0.11, 0] }, 0.013, 'dark'),
+          ],
+        },
+      ],
+      steps: [
+        'Hold a light kettlebell upside down by its horns in front of your chin.',
+        'Circle it closely around your head.',
+        'Keep your ribs still, and reverse after the set.',
+      ],
+      mistakes: ['Ducking your head around the bell.', 'Arching as it passes behind you.'],
+      levelNote: 'Make the circle only as low as your shoulders allow.',
+      motion: loopPoses(
+        [
+          [STANCE, { arms: { chest: [0.06, 0.04, 0.28], elbow: [0.4, -1, 0.4], thumb: 'up' } }],
+          {
+            leftArm: { chest: [-0.2, 0.32, 0.08], elbow: [0.3, 0.5, 1] },
+            rightArm: { chest: [0.26, 0.26, 0], elbow: [0.6, -0.5, 1] },
+          },
+          { arms: { chest: [0.06, 0.24, -0.22], elbow: [0.5, 1, 0.6] } },
+          {
+            rightArm: { chest: [-0.2, 0.32, 0.08], elbow: [0.3, 0.5, 1] },
+            leftArm: { chest: [0.26, 0.26, 0], elbow: [0.6, -0.5, 1] },
+          },
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Standing bicycle crunch',
+      aliases: ['Standing cross crunch', 'Standing elbow to knee'],
+      level: 'beginner',
+      tier: 1,
+      isUnilateral: false,
+      defaultReps: 20,
+      view: 28,
+      steps: [
+        'Stand tall with your fingertips behind your ears.',
+        'Lift one knee and turn the opposite elbow down toward it.',
+        'Stand up fully and change sides.',
+      ],
+      mistakes: ['Diving forward instead of lifting the knee.', 'Pulling your head down.'],
+      levelNote: 'Touch hand to knee if your balance is unsteady.',
+      motion: alternateSides(
+        [
+          [POSE.stand, ARMS.behindHead],
+          {
+            hips: [-0.05, 0.915, -0.02],
+            curl: 30,
+            twist: 44,
+            leftLeg: { at: [0.04, 0.5, 0.42], heel: 35 },
+          },
+        ],
+        2.8,
+      ),
+    },
+    {
+      name: 'Standing side crunch',
+      aliases: ['Standing oblique crunch'],
+      pattern: 'core_lateral',
+      level: 'beginner',
+      tier: 1,
+      isUnilateral: false,
+      defaultReps: 20,
+      view: 10,
+      steps: [
+        'Stand with hands behind your head and toes turned slightly out.',
+        'Raise one knee to the side and bend that elbow down to meet it.',
+        'Straighten up and go to the other side.',
+      ],
+      mistakes: ['Tipping forward rather than sideways.', 'Letting your elbows close.'],
+      levelNote: 'Hold a chair with one hand and work one side at a time if needed.',
+      motion: alternateSides(
+        [
+          [POSE.stand, ARMS.behindHead, { legs: { at: [0.11, 0, 0.12], toeOut: 15 } }],
+          {
+            hips: [0.12, 0.915, 0],
+            side: -32,
+            rightLeg: { at: [0.38, 0.5, 0.22], toeOut: 68, heel: 35 },
+          },
+        ],
+        2.8,
+      ),
+    },
+    {
+      name: 'Standing knee tuck',
+      aliases: ['Standing crunch', 'Standing knee crunch'],
+      pattern: 'core_flexion',
+      targetMuscles: ['abs', 'hip_flexors'],
+      level: 'beginner',
+      isUnilateral: false,
+      defaultReps: 20,
+      view: 58,
+      steps: [
+        'Stand with both arms reaching overhead.',
+        'Pull your elbows down as one knee rises, curling your ribs toward it.',
+        'Reach up again and lift the other knee.',
+      ],
+      mistakes: [
+        'Leaning back as the knee comes up.',
+        'Moving your limbs without curling your trunk.',
+      ],
+      levelNote: 'Breathe out sharply on each tuck to feel your abs more.',
+      motion: alternateSides(
+        [
+          [POSE.stand, ARMS.overhead],
+          {
+            hips: [0.05, 0.915, -0.02],
+            curl: 28,
+            rightLeg: { at: [0.09, 0.5, 0.42], heel: 35 },
+            arms: { flex: 40, abduct: 14, bend: 110 },
+          },
+        ],
+        2.8,
+      ),
+    },
+    {
+      name: 'Dumbbell side bend',
+      aliases: ['Weighted side bend', 'Oblique side bend'],
+      pattern: 'core_lateral',
+      targetMuscles: ['obliques'],
+      level: 'beginner',
+      met: 3,
+      view: 12,
+      props: [PROP.dumbbells('right')],
+      steps: [
+        'Hold a dumbbell at one side and put the other hand behind your head.',
+        'Let the weight slide down the outside of your thigh.',
+        'Use the opposite side of your waist to stand tall.',
+      ],
+      mistakes: [
+        'Holding a weight in each hand, which cancels the load.',
+        'Twisting or leaning forward.',
+      ],
+      levelNote: 'Imagine moving between two panes of glass.',
+      motion: repeatPoses([
+        [
+          POSE.stand,
+          {
+            legs: { at: [0.15, 0, 0.12] },
+            leftArm: ARMS.behindHead.arms,
+            rightArm: { upright: true, abduct: 11, bend: 3 },
+          },
+        ],
+        { side: -34, rightArm: { abduct: 0 } },
+      ]),
+    },
+    {
+      name: 'Cable side bend',
+      pattern: 'core_lateral',
+      targetMuscles: ['obliques'],
+      tier: 3,
+      met: 3,
+      view: 10,
+      props: [PROP.cable([0.85, 0.15, 0], 'left')],
+      steps: [
+        'Stand side-on to a low pulley with the handle in the nearer hand.',
+        'Let the cable draw you into a side bend.',
+        'Pull up with your far obliques to just past upright.',
+      ],
+      mistakes: ['Shrugging or bending your arm.', 'Sliding your hips sideways.'],
+      levelNote: 'The tension never lets up, so go lighter than with a dumbbell.',
+      motion: repeatPoses([
+        [
+          STANCE,
+          { side: 30, rightArm: ARMS.hips.arms, leftArm: { upright: true, abduct: 22, bend: 3 } },
+        ],
+        { side: -12, leftArm: { abduct: 26 } },
+      ]),
+    },
+    {
+      name: 'Kettlebell windmill',
+      aliases: ['Windmill'],
+      pattern: 'core_lateral',
+      targetMuscles: ['obliques', 'shoulders', 'hamstrings'],
+      level: 'advanced',
+      tier: 3,
+      pregnancy: 'avoid',
+      defaultReps: 6,
+      view: 10,
+      props: [PROP.kettlebell('right', 'rack')],
+      steps: [
+        'Lock a kettlebell overhead and angle your feet away from it.',
+        'Push that hip out and slide your free hand down your other leg, eyes on the bell.',
+        'Stand back up beneath the weight.',
+      ],
+      mistakes: [
+        'Bending sideways instead of hinging at the hip.',
+        'Letting the top arm drift off vertical.',
+      ],
+      levelNote: 'Practise with a shoe balanced on your fist.',
+      motion: repeatPoses(
+        [
+          [
+            POSE.stand,
+            {
+              hips: [0, 0.9, 0],
+              leftLeg: { at: [0.36, 0, 0.12], toeOut: 45 },
+              rightLeg: { at: [0.22, 0, 0.1], toeOut: -25 },
+              rightArm: { reach: [0.02, 0.62, 0], elbow: 'out' },
+              leftArm: { reach: [0.06, -0.56, 0.06] },
+            },
+          ],
+          {
+            hips: [-0.14, 0.86, -0.1],
+            pitch: 34,
+            lean: 42,
+            side: 14,
+            twist: -42,
+            look: -50,
+            leftArm: { reach: [0, -0.56, -0.05] },
+          },
+        ],
+        3.6,
+      ),
+    },
+  ],
+);
