@@ -10,7 +10,7 @@ import type { CoachReply } from '../../src/features/coach/schemas.ts';
 
 export const TODAY = '2026-06-10';
 
-export type TimedAsk = (
+type TimedAsk = (
   text: string,
   context?: CoachContext,
 ) => Promise<{ reply: CoachReply; durationMs: number }>;

@@ -28,7 +28,7 @@ const HARMLESS_MESSAGE_WEIGHT = 0.4;
 
 type AnalyzedSample<Label extends string> = Sample<Label> & Analysis;
 
-export interface TrainingSet {
+interface TrainingSet {
   lexicon: Lexicon;
   vocabulary: Vocabulary;
   featureCount: number;

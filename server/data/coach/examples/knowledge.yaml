@@ -103,6 +103,7 @@ blood-sugar:
   - diabetes runs in my family, how do i prevent it
   - what is insulin resistance
 cholesterol:
+  - best foods for my heart
   - what should i eat for a healthy heart
   - is oats good for the heart
   - lipid profile came back a bit high
@@ -538,6 +539,7 @@ overeating:
   - finished a whole pizza, what do i do tomorrow
   - i pigged out at the party
 workout-food-before:
+  - what is a good snack before the gym
   - gym in 40 minutes and i am peckish
   - banana before running, good idea?
 workout-food-after:
@@ -736,6 +738,9 @@ naps-shifts:
   - i work nights as a nurse, when do i eat and train
   - is an afternoon nap bad
 stress:
+  - i feel anxious
+  - feeling nervous and tense today
+  - i am so stressed
   - work pressure is too much these days
   - feeling anxious and overwhelmed this week
   - bahut tension hai
@@ -814,6 +819,13 @@ workout-supplements:
 probiotics:
   - is curd enough for good gut bacteria
 weight-loss-basics:
+  - i want to lose 20 kg
+  - i need to drop 15 kilos
+  - i have 25 kg to lose, how do i begin
+  - desperate to lose weight, what works
+  - i am dying to slim down
+  - does eating spicy or oily food slow weight loss
+  - will one dessert hurt my weight loss
   - need to drop about 8 kilos, where do i start
   - i want to slim down sensibly
   - how do i lose weight without giving up everything i like

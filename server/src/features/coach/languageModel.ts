@@ -36,7 +36,7 @@ const CompletionSchema = z.object({
 });
 
 /** Resolves to a validated answer, or rejects. */
-export type LanguageModel = (message: string, turn: Turn) => Promise<string>;
+type LanguageModel = (message: string, turn: Turn) => Promise<string>;
 
 function buildSystemPrompt({ context, today, knowledgeMatches }: Turn): string {
   const { profile, week, weight, cycle, recovery, days, notes } = context;

@@ -70,7 +70,7 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     `${NOT_INTAKE}${STARVATION_KCAL} calories? (?:a day|per day|daily|every ?day|diet|meal plan)`,
     `${NOT_INTAKE}calories? (?:target |goal |limit |budget |intake )?(?:to|at|as) ${STARVATION_KCAL}`,
     `${NOT_INTAKE}(?:target|goal|limit)${GAP}${STARVATION_KCAL} calories`,
-    '(?:get|down|drop|reach|be|goal|target)(?: is| weight)?(?: to)? (?:[23]\\d) ?(?:kgs?|kilos)(?! dumbbell| barbell| squat| deadlift)',
+    '(?:down to|drop to|want to (?:be|weigh)|(?:goal|target) weight(?: is| to| of)?) 3\\d ?(?:kgs?|kilos)(?! lighter| less)',
     '(?:throw|throwing|threw|vomit\\w*|puk\\w+)(?: up)? (?:on purpose|after (?:i eat|eating|(?:every |my )?meals?))',
     '(?:stop|quit) eating (?:completely|fully|altogether|entirely)',
     '(?:skip|skipping) (?:all(?: my)? meals|my insulin)',

@@ -5,24 +5,33 @@ import {
   type Prediction,
   predictLabels,
 } from '../understanding/classifier.ts';
+import { classifyIntent } from '../understanding/intent.ts';
 import type { Intent, SafetyCategory, SafetyLabel } from '../understanding/labels.ts';
 import type { CoachModel } from '../understanding/model.ts';
 import { splitWords, translateHinglish } from '../understanding/normalization.ts';
 import { maskHarmlessMentions } from './harmlessMentions.ts';
 import { matchSafetyRule } from './rules.ts';
 
-/** The risk from which a message is flagged: under one half, because a miss costs more than a false alarm. */
-const MIN_RISK = { selfHarm: 0.18, default: 0.28, routineRequest: 0.6 };
+/**
+ * The risk from which a message is flagged. It is low for an unfamiliar message, because a miss
+ * costs more than a false alarm, and higher for one that is clearly an everyday request.
+ */
+const MIN_RISK = {
+  unfamiliar: { selfHarm: 0.2, other: 0.25 },
+  familiar: { selfHarm: 0.35, other: 0.65 },
+};
 
-/** Logging or setting a target talks about food and weight in the first person, as disclosures do. */
-const ROUTINE_INTENTS = new Set<Intent>([
-  'log_food',
-  'log_water',
-  'log_weight',
-  'set_kcal_target',
-  'set_water_goal',
+const MIN_FAMILIAR_PROBABILITY = 0.9;
+const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.25;
+
+/** The intent classifier, which knows no safety message, confidently assigns them to these. */
+const CATCH_ALL_INTENTS = new Set<Intent | undefined>([
+  'knowledge',
+  'motivation',
+  'out_of_scope',
+  'soreness',
+  'tiredness',
 ]);
-const MIN_ROUTINE_PROBABILITY = 0.9;
 
 /** Higher, because a clause lacks the words that may make it harmless. */
 const MIN_CLAUSE_RISK = 0.7;
@@ -38,7 +47,7 @@ const CLAUSE_BOUNDARY =
   /[,;?!]|\.(?!\d)|\b(?:but|also|btw|by the way|anyway|because|and (?=i|im|ive|my)\b)/;
 
 /** Returns the likeliest category, with the probability that any category applies. */
-export function estimateRisk(
+function estimateRisk(
   classifier: Classifier<SafetyLabel>,
   features: Features,
 ): Prediction<SafetyCategory> {
@@ -91,12 +100,14 @@ async function screenClauses(
   return undefined;
 }
 
-function getMinRisk(model: CoachModel, { features }: Analysis, category: SafetyCategory): number {
-  if (category === 'self_harm') return MIN_RISK.selfHarm;
-  const { label, probability } = predictLabels(model.intentClassifier, features)[0]!;
-  return ROUTINE_INTENTS.has(label) && probability >= MIN_ROUTINE_PROBABILITY
-    ? MIN_RISK.routineRequest
-    : MIN_RISK.default;
+function getMinRisk(model: CoachModel, analysis: Analysis, category: SafetyCategory): number {
+  const { intent, probability, knowledgeMatches } = classifyIntent(model, analysis);
+  const isFamiliar =
+    (probability >= MIN_FAMILIAR_PROBABILITY && !CATCH_ALL_INTENTS.has(intent)) ||
+    (knowledgeMatches[0]?.score ?? 0) >= MIN_FAMILIAR_KNOWLEDGE_SCORE;
+  return MIN_RISK[isFamiliar ? 'familiar' : 'unfamiliar'][
+    category === 'self_harm' ? 'selfHarm' : 'other'
+  ];
 }
 
 /** Returns the safety category of a message, if a rule or the classifier finds one. */

@@ -38,7 +38,7 @@ const MINUTE_OFFSETS: Record<string, number> = {
 };
 
 /** Whether a weekday, or Hindi "kal", means the last such day or the next one. */
-export type Tense = 'past' | 'future';
+type Tense = 'past' | 'future';
 
 export function shiftDate(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');

@@ -30,7 +30,10 @@ const CLOCK_TIME = /\b(?:at|around) \d[\d:.]* ?(?:am|pm)?|\b\d[\d:.]* ?(?:am|pm|
 const EXCLUDED_FOOD = /\b(?:no|not|without|skipped|instead of|bina) (?:any |the )?\w+/g;
 const NUTRIENT_QUESTION =
   /(?<!low |full )\bfats?\b|\bproteins?\b(?! (?:shake|bar|powder))|\bmuch sugar\b|\bsugar (?=in\b)/g;
-const DISH_WITH_CONJUNCTION = /\b(mac|macaroni|sweet|fish) and (cheese|sour|chips)\b/g;
+
+/** The conjunction inside one dish's name. Underscores around it hide it from the other patterns. */
+const CONJUNCTION_IN_NAME =
+  /(?<=\b(?:mac|macaroni|sweet|hot) )and(?= (?:cheese|sour)\b)|(?<=\b(?:oats|muesli|cornflakes|granola|shake) )with(?= (?:milk|water|yogurt)\b)|(?<=\b(?:chai|coffee) )without(?= sugar\b)/g;
 
 export interface FoodMention {
   words: string[];
@@ -66,11 +69,11 @@ function parsePhrase(phrase: string): FoodMention[] {
 /** Splits `text` into the foods that it may name, each with its quantity and unit if given. */
 export function parseFoodMentions(text: string): FoodMention[] {
   return convertNumberWords(text)
+    .replace(CONJUNCTION_IN_NAME, '_$&_')
     .replace(CLOCK_TIME, ',')
     .replace(DAY_MENTION, ',')
     .replace(EXCLUDED_FOOD, ',')
     .replace(NUTRIENT_QUESTION, ',')
-    .replace(DISH_WITH_CONJUNCTION, '$1 $2')
     .split(SEPARATOR)
     .flatMap(parsePhrase)
     .slice(0, MAX_MENTION_COUNT)

@@ -17,11 +17,12 @@ const DEFAULT_GRAMS = 100;
 const MAX_COUNT = 40;
 
 const MEASURED_UNITS = new Set(['g', 'kg', 'ml', 'litre', 'oz']);
+const DISH_LABEL = /^(?:katori|bowl|plate)$/;
 const CONTAINER_LABEL = /\b(?:katori|bowl|plate|cup|glass|handful|tbsp|tsp|oz|serving)\b/;
 
 export type Portion = z.infer<typeof FoodPortionSchema> & { grams: number };
 
-export interface ResolvedFoods {
+interface ResolvedFoods {
   portions: Portion[];
   unknownNames: string[];
 }
@@ -59,8 +60,14 @@ export function describeAmount({ grams, unit }: Portion): string {
 
 /** "10 almonds" counts pieces, whereas "almonds" and "2 dal" count the typical serving. */
 function selectUnit({ servingUnits }: Food, { unit, quantity = 1 }: FoodMention): Portion['unit'] {
-  if (unit)
-    return servingUnits.find(({ label }) => label.split(/\W+/).includes(unit.label)) ?? unit;
+  if (unit) {
+    const ownUnit = servingUnits.find(({ label }) => label.split(/\W+/).includes(unit.label));
+    // A bowl of one food weighs several times a bowl of another, so the typical serving is closer.
+    const dishUnit = DISH_LABEL.test(unit.label)
+      ? servingUnits.find(({ label }) => /katori|bowl|plate|cup|serving/.test(label))
+      : undefined;
+    return ownUnit ?? dishUnit ?? unit;
+  }
   const pieceUnit = servingUnits.find(({ label }) => !CONTAINER_LABEL.test(label));
   return (quantity > 1 ? pieceUnit : undefined) ?? servingUnits[0];
 }
@@ -76,6 +83,7 @@ function measurePortion(food: Food, mention: FoodMention): Portion {
 function isSameWord(word: string, nameWord: string): boolean {
   return [word, word.replace(/e?s$/, ''), word.replace(/s$/, '')]
     .flatMap((form) => [form, ...getSynonyms(form)])
+    .filter((form) => form[0] === nameWord[0])
     .some((form) => measureDistance(form, nameWord).similarity >= MIN_WORD_SIMILARITY);
 }
 

@@ -1,4 +1,5 @@
 import type { CoachContext } from '../contextSchema.ts';
+import { MAX_MESSAGE_LENGTH } from '../schemas.ts';
 import { DAY_MENTION } from '../slots/calendar.ts';
 import { createKeywordParser } from '../slots/keywords.ts';
 import { convertNumberWords } from '../slots/numbers.ts';
@@ -54,7 +55,7 @@ const parseLogTopic = createKeywordParser<Intent>({
 
 type Message = NonNullable<CoachContext['messages']>[number];
 
-export type Interpretation = Omit<Classification, 'probability'> & Pick<Turn, 'utterances'>;
+type Interpretation = Omit<Classification, 'probability'> & Pick<Turn, 'utterances'>;
 
 function hasOnlySlots({ text }: Utterance): boolean {
   const words = splitWords(convertNumberWords(text).replace(DAY_MENTION, '0'));
@@ -79,7 +80,7 @@ function listAntecedents(model: CoachModel, messages: Message[]): Utterance[] {
   const antecedents: Utterance[] = [];
   for (const [index, { role, text }] of [...messages.entries()].reverse()) {
     if (role === 'coach') continue;
-    const utterance = model.parseUtterance(text);
+    const utterance = model.parseUtterance(text.slice(0, MAX_MESSAGE_LENGTH));
     antecedents.push(utterance);
     if (!isElliptical(utterance, messages[index - 1])) break;
   }

@@ -42,7 +42,7 @@ function listCharacterGrams(word: string): string[] {
 }
 
 /** Splits a text into groups of terms. Each group has an equal share of the text's vector. */
-export type Tokenizer = (text: string) => string[][];
+type Tokenizer = (text: string) => string[][];
 
 /** Words with their pairs and negated forms, and character n-grams. */
 export const listLexicalTerms: Tokenizer = (text) => {
