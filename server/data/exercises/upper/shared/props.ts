@@ -1,4 +1,9 @@
 import { PROP, type Prop, SHAPE } from '../../../../tools/animation/kit.ts';
+import { SIDE_SIGNS, SIDES } from '../../../../tools/animation/figure/rig.ts';
+import type { Coordinates } from '../../../../tools/animation/motion/pose.ts';
+import { createSeat } from '../../../../tools/animation/props/furniture.ts';
+import { createMachine } from '../../../../tools/animation/props/machines.ts';
+import type { Point, Shape } from '../../../../tools/animation/props/shapes.ts';
 import { getBarPoint } from '../../../../tools/animation/props/freeWeights.ts';
 
 export const SHOULDER_BALL = PROP.stabilityBall([0, 0.28, -0.45], 0.28);
@@ -56,3 +61,27 @@ export function createCablePair(height: number, z: number, isCrossed = false): P
     PROP.cable([-1.05, height, z], isCrossed ? 'left' : 'right'),
   ];
 }
+
+/** A seat and a weight stack at `stackZ`, with a handle in each hand on a lever from `pivot`. */
+export function createLeverMachine(stackZ: number, [x, y, z]: Coordinates, pads: Shape[]): Prop {
+  const levers = SIDES.flatMap((side) => {
+    const sign = SIDE_SIGNS[side];
+    const handlePoints = [0.07, -0.07].map((distance): Point => ({
+      on: `${side}Hand`,
+      local: [distance * sign, 0, 0],
+    }));
+    return [
+      ...SHAPE.pipe([[0, y, stackZ], [x * sign, y, z], handlePoints[0]!], 0.018),
+      SHAPE.tube(handlePoints[0]!, handlePoints[1]!, 0.016, 'dark'),
+    ];
+  });
+  return createMachine(
+    [...createSeat(), ...pads, ...SHAPE.weightStack(0, stackZ, Math.max(y, 1.2)), ...levers],
+    [...SIDES],
+  );
+}
+
+export const CHEST_PAD: Shape[] = [
+  SHAPE.box({ on: 'chest', keyframe: 0, offset: [0, -0.06, 0.17] }, [0.22, 0.3, 0.06]),
+  ...SHAPE.post({ on: 'chest', keyframe: 0, offset: [0, -0.06, 0.22] }, 0.1),
+];
