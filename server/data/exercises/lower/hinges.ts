@@ -1,8 +1,628 @@
-import { defineFamily, POSE, PROP, repeatPoses } from '../../../tools/animation/kit.ts';
+import {
+  ARMS,
+  defineFamily,
+  POSE,
+  type Pose,
+  PROP,
+  type Prop,
+  repeatPoses,
+} from '../../../tools/animation/kit.ts';
+import { HEAVY_LOAD_CAUTION } from './shared/cautions.ts';
+import {
+  ARMS_AT_SIDES,
+  ARMS_CENTERED,
+  LEFT_LEG_STANCE,
+  LOADED_HINGE,
+  SQUAT_STANCE,
+} from './shared/poses.ts';
+import { createAnchoredBand, createDumbbellAlong } from './shared/props.ts';
+
+const BAR_AT_THIGHS: Pose = [POSE.stand, ARMS.barHang, { arms: { reach: [0.07, -0.62, 0.135] } }];
+const DUMBBELLS_AT_THIGHS: Pose = [BAR_AT_THIGHS, { arms: { reach: [0.07, -0.62, 0.17] } }];
+const STIFF_LEG_HINGE: Pose = {
+  hips: [0, 0.925, -0.16],
+  pitch: 92,
+  curl: -2,
+  nod: -14,
+  arms: { reach: [0.07, -0.62, -0.1] },
+};
+const GOOD_MORNING: Pose = [POSE.hinge, { hips: [0, 0.86, -0.23], pitch: 72 }];
+const ONE_LEG_TOP: Pose = [
+  LEFT_LEG_STANCE,
+  { rightLeg: { upright: true, flex: -4, bend: 38, point: 5 } },
+];
+const ONE_LEG_HINGE: Pose = {
+  hips: [0.06, 0.9, -0.1],
+  pitch: 78,
+  nod: -12,
+  rightLeg: { flex: -76, bend: 5 },
+};
+const PULL_THROUGH_BOTTOM: Pose = [
+  SQUAT_STANCE,
+  POSE.hinge,
+  { hips: [0, 0.82, -0.22], pitch: 68, arms: { reach: [-0.11, -0.48, -0.4], thumb: 'forward' } },
+];
+const PULL_THROUGH_TOP: Pose = {
+  hips: [0, 0.925, 0.03],
+  pitch: 3,
+  curl: 0,
+  nod: 0,
+  arms: { reach: [-0.11, -0.62, 0.1] },
+};
+const SWING_BOTTOM: Pose = [
+  SQUAT_STANCE,
+  POSE.bentOver,
+  {
+    pitch: 72,
+    legs: { at: [0.27, 0, 0.12] },
+    arms: { upright: true, flex: -42, abduct: -11, thumb: 'in' },
+  },
+];
+const SWING_TOP: Pose = { hips: [0, 0.925, 0], pitch: -2, nod: 0, arms: { flex: 85 } };
+const KNEELING_HINGE: Pose = [
+  POSE.kneel,
+  ARMS.hips,
+  { pitch: 36, nod: -14, legs: { upright: true, abduct: 4, flex: 58, bend: 148 } },
+];
+const TALL_KNEEL: Pose = { pitch: 0, nod: 0, legs: { flex: 0, bend: 90 } };
+/** The handle extends the line of the forearms. */
+const SWUNG_DUMBBELL: Prop = {
+  ...createDumbbellAlong((distance) => ({
+    on: 'hands',
+    toward: 'elbows',
+    distance: distance - 0.1,
+  })),
+  heldBy: ['left', 'right'],
+};
 
 export default defineFamily(
-  { pattern: 'hinge', targetMuscles: ['glutes', 'hamstrings'], pregnancy: 'modify' },
+  {
+    pattern: 'hinge',
+    targetMuscles: ['hamstrings', 'glutes'],
+    pregnancy: 'modify',
+    defaultReps: 10,
+    view: 66,
+  },
   [
+    {
+      name: 'Hip hinge',
+      aliases: ['Bodyweight Romanian deadlift'],
+      tier: 1,
+      pregnancy: 'suitable',
+      met: 3,
+      defaultReps: 12,
+      steps: [
+        'Stand hip-width apart with soft knees and your hands on your thighs.',
+        'Push your hips back and let your hands slide past your knees.',
+        'Squeeze your glutes to stand.',
+      ],
+      mistakes: [
+        'Bending your knees into a squat.',
+        'Curling your spine instead of folding at the hips.',
+      ],
+      levelNote: 'Learn this before any deadlift or swing.',
+      motion: repeatPoses(
+        [
+          [POSE.stand, { arms: { reach: [-0.02, -0.62, 0.12], turn: 180 } }],
+          [LOADED_HINGE, { pitch: 66, arms: { reach: [-0.02, -0.62, -0.1] } }],
+        ],
+        2.8,
+      ),
+    },
+    {
+      name: 'Wall hip hinge',
+      aliases: ['Wall tap hinge'],
+      pregnancy: 'suitable',
+      met: 2.8,
+      defaultReps: 12,
+      view: 80,
+      props: [PROP.wall(-0.36)],
+      steps: [
+        "Stand about a foot's length in front of a wall, facing away.",
+        'Reach your hips back until they tap it, keeping your shins upright.',
+        'Push your hips forward to stand.',
+      ],
+      mistakes: [
+        'Leaning your weight on the wall.',
+        'Dropping your hips instead of moving them back.',
+      ],
+      levelNote: 'Step a little further away each time that it feels easy.',
+      motion: repeatPoses(
+        [
+          [POSE.stand, ARMS.crossed],
+          [GOOD_MORNING, { pitch: 58 }],
+        ],
+        2.8,
+      ),
+    },
+    {
+      name: 'Bodyweight good morning',
+      aliases: ['Good morning'],
+      tier: 1,
+      pregnancy: 'suitable',
+      met: 3.5,
+      defaultReps: 12,
+      targetMuscles: ['hamstrings', 'glutes', 'lower_back'],
+      steps: [
+        'Put your hands behind your head and unlock your knees.',
+        'Bow from the hips until your hamstrings feel stretched.',
+        'Rise with your back long and elbows wide.',
+      ],
+      mistakes: ['Pulling your head down.', 'Locking your knees.'],
+      levelNote: 'Cross your arms on your chest to make it easier.',
+      motion: repeatPoses([[POSE.stand, ARMS.behindHead], GOOD_MORNING], 2.8),
+    },
+    {
+      name: 'Barbell good morning',
+      level: 'advanced',
+      pregnancy: 'avoid',
+      defaultReps: 8,
+      met: 5,
+      view: 50,
+      phaseCaution: HEAVY_LOAD_CAUTION,
+      targetMuscles: ['hamstrings', 'lower_back', 'glutes'],
+      props: [PROP.barbell()],
+      steps: [
+        'Pull the bar firmly into your upper back and brace.',
+        'Send your hips back until your torso is a little above level.',
+        'Drive your hips forward to stand.',
+      ],
+      mistakes: ['Letting the bar roll onto your neck.', 'Going lower than your hamstrings allow.'],
+      levelNote: 'Use a small fraction of your squat weight.',
+      motion: repeatPoses([[POSE.stand, ARMS.backRack], GOOD_MORNING], 3),
+    },
+    {
+      name: 'Dumbbell good morning',
+      met: 4.5,
+      targetMuscles: ['hamstrings', 'glutes', 'lower_back'],
+      props: [PROP.dumbbellAt('hands')],
+      steps: [
+        'Hug a dumbbell across the top of your chest.',
+        'Fold forward from the hips with your knees slightly bent.',
+        'Come up by tightening your glutes and hamstrings.',
+      ],
+      mistakes: ['Letting the weight pull your shoulders round.', 'Shifting onto your toes.'],
+      levelNote: 'Kinder to the neck than a bar on your back.',
+      motion: repeatPoses(
+        [
+          [
+            POSE.stand,
+            {
+              arms: { chest: [0.1, -0.07, 0.18], elbow: [0.3, -1, 0], hand: 'grip', thumb: 'out' },
+            },
+          ],
+          GOOD_MORNING,
+        ],
+        2.8,
+      ),
+    },
+    {
+      name: 'Resistance band good morning',
+      aliases: ['Banded good morning'],
+      defaultReps: 15,
+      targetMuscles: ['hamstrings', 'glutes', 'lower_back'],
+      props: [PROP.band()],
+      steps: [
+        'Stand on a long band and hold its ends at your shoulders.',
+        'Hinge forward as the tension eases.',
+        'Stand up against it, hips first.',
+      ],
+      mistakes: ['Letting the band snap you down.', 'Hunching under the pull.'],
+      levelNote: 'A good warm-up before deadlifts.',
+      motion: repeatPoses(
+        [[POSE.stand, ARMS.shoulderRack, { legs: { at: [0.16, 0, 0.125] } }], GOOD_MORNING],
+        2.8,
+      ),
+    },
+    {
+      name: 'Seated good morning',
+      tier: 3,
+      level: 'intermediate',
+      pregnancy: 'avoid',
+      view: 48,
+      targetMuscles: ['lower_back', 'glutes', 'adductors'],
+      props: [PROP.bench(-0.4), PROP.barbell(0.11)],
+      steps: [
+        'Sit on the end of a bench with your feet wide and a light bar on your back.',
+        'Tip forward from your hips between your thighs.',
+        'Press your feet down to sit tall.',
+      ],
+      mistakes: ['Rounding your lower back for more range.', 'Tucking your feet under the bench.'],
+      levelNote: 'Learn it with a broomstick.',
+      motion: repeatPoses(
+        [
+          [POSE.seated, ARMS.backRack, { legs: { at: [0.36, 0, 0.48], toeOut: 25 } }],
+          { pitch: 52, curl: -5, nod: -14 },
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Dumbbell Romanian deadlift',
+      aliases: ['Dumbbell RDL'],
+      tier: 1,
+      met: 5,
+      props: [PROP.dumbbells()],
+      steps: [
+        'Hold two dumbbells in front of your thighs with your knees soft.',
+        'Push your hips back and slide the weights down to mid-shin.',
+        'Stand by driving your hips forward.',
+      ],
+      mistakes: [
+        'Letting the dumbbells drift away from your legs.',
+        'Reaching lower by rounding your back.',
+      ],
+      levelNote: 'Stop when your hips cannot travel further back, even if that is at the knee.',
+      motion: repeatPoses(
+        [DUMBBELLS_AT_THIGHS, [LOADED_HINGE, { arms: { reach: [0.07, -0.62, -0.08] } }]],
+        3,
+      ),
+    },
+    {
+      name: 'Barbell Romanian deadlift',
+      aliases: ['Romanian deadlift', 'RDL', 'Barbell RDL'],
+      tier: 1,
+      level: 'intermediate',
+      defaultReps: 8,
+      met: 5.5,
+      view: 50,
+      phaseCaution: HEAVY_LOAD_CAUTION,
+      props: [PROP.barbell()],
+      steps: [
+        'Start standing with the bar against your thighs.',
+        'Keep a slight knee bend and hinge until the bar is below your knees.',
+        'Pull your hips through without touching the floor.',
+      ],
+      mistakes: [
+        'Bending your knees more as you descend.',
+        'Relaxing your upper back so that the bar swings out.',
+      ],
+      levelNote: 'Take the bar from a rack at thigh height.',
+      motion: repeatPoses([BAR_AT_THIGHS, LOADED_HINGE], 3),
+    },
+    {
+      name: 'Kettlebell Romanian deadlift',
+      aliases: ['Kettlebell RDL'],
+      met: 4.5,
+      props: [PROP.kettlebell()],
+      steps: [
+        'Hold one kettlebell in both hands with your arms long.',
+        'Hinge so that it travels down between your shins.',
+        'Stand before it reaches the floor.',
+      ],
+      mistakes: ['Squatting to lower the bell.', 'Letting it hang out beyond your toes.'],
+      levelNote: 'A good step between the deadlift and the swing.',
+      motion: repeatPoses(
+        [
+          [
+            POSE.stand,
+            ARMS_CENTERED,
+            { legs: { at: [0.17, 0, 0.125] }, arms: { reach: [-0.115, -0.62, 0.19] } },
+          ],
+          [LOADED_HINGE, { arms: { reach: [-0.115, -0.62, -0.08] } }],
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Resistance band Romanian deadlift',
+      aliases: ['Banded RDL'],
+      pregnancy: 'suitable',
+      defaultReps: 15,
+      props: [PROP.band()],
+      steps: [
+        'Stand on a band and hold it taut at your thighs.',
+        'Move your hips back with your legs almost straight.',
+        'Stretch the band again by standing tall.',
+      ],
+      mistakes: ['Pulling with your arms.', 'Losing all tension at the bottom.'],
+      levelNote: 'Wrap the band round your hands to shorten it.',
+      motion: repeatPoses([BAR_AT_THIGHS, [LOADED_HINGE, { pitch: 68 }]], 2.8),
+    },
+    {
+      name: 'Cable Romanian deadlift',
+      aliases: ['Cable RDL'],
+      defaultReps: 12,
+      met: 4.5,
+      props: [PROP.cable([0, 0.15, 1.05], 'bar')],
+      steps: [
+        'Face a low pulley, take the bar and step back.',
+        'Let the cable draw your hands forward as your hips go back.',
+        'Stand tall and bring the bar to your thighs.',
+      ],
+      mistakes: ['Rowing the bar in.', 'Leaning backward at the finish.'],
+      levelNote: 'The forward pull makes it easy to feel your hips move back.',
+      motion: repeatPoses(
+        [
+          [
+            BAR_AT_THIGHS,
+            POSE.hinge,
+            { hips: [0, 0.85, -0.26], pitch: 68, arms: { reach: [0.05, -0.5, 0.36] } },
+          ],
+          {
+            hips: [0, 0.925, -0.02],
+            pitch: 0,
+            curl: 0,
+            nod: 0,
+            arms: { reach: [0.05, -0.62, 0.14] },
+          },
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Smith machine Romanian deadlift',
+      aliases: ['Smith machine RDL'],
+      met: 5,
+      view: 48,
+      props: [PROP.smith()],
+      steps: [
+        'Unhook the bar at thigh height and stand close to it.',
+        'Slide it down the rails by pushing your hips back.',
+        'Reverse just below your knees.',
+      ],
+      mistakes: [
+        'Standing so far away that you reach for the bar.',
+        'Letting your shoulders sag at the bottom.',
+      ],
+      levelNote: 'Set the stops at the depth that you can control.',
+      motion: repeatPoses(
+        [BAR_AT_THIGHS, [LOADED_HINGE, { pitch: 70, arms: { reach: [0.07, -0.62, -0.07] } }]],
+        3,
+      ),
+    },
+    {
+      name: 'Landmine Romanian deadlift',
+      aliases: ['Landmine RDL'],
+      met: 5,
+      view: 74,
+      props: [PROP.landmine('both', [0, 0.04, 1.85])],
+      steps: [
+        'Face the pivot and cup the end of the bar in front of your hips.',
+        'Sit your hips back as the bar arcs down.',
+        'Push them forward to lift it again.',
+      ],
+      mistakes: ['Bending your elbows.', 'Letting the bar pull you onto your toes.'],
+      levelNote: 'Use small plates so that they clear the floor.',
+      motion: repeatPoses(
+        [
+          [SQUAT_STANCE, ARMS_CENTERED, { arms: { reach: [-0.115, -0.62, 0.2] } }],
+          [LOADED_HINGE, { arms: { reach: [-0.115, -0.62, -0.1] } }],
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'B-stance Romanian deadlift',
+      aliases: ['B-stance RDL', 'Kickstand deadlift', 'Staggered-stance Romanian deadlift'],
+      level: 'intermediate',
+      isUnilateral: true,
+      met: 5,
+      targetMuscles: ['glutes', 'hamstrings'],
+      props: [PROP.dumbbells()],
+      steps: [
+        'Hold two dumbbells and slide one foot back onto its toes.',
+        'Hinge over the front leg, which carries nearly all your weight.',
+        'Push through the front heel to stand.',
+      ],
+      mistakes: ['Sitting onto the back foot.', 'Opening your hips toward the back leg.'],
+      levelNote: 'It trains one leg at a time without the balancing act.',
+      motion: repeatPoses(
+        [
+          [DUMBBELLS_AT_THIGHS, { rightLeg: { at: [0.13, 0, -0.16], heel: 42 } }],
+          [LOADED_HINGE, { hips: [0.02, 0.86, -0.22], arms: { reach: [0.07, -0.62, -0.06] } }],
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Barbell stiff-leg deadlift',
+      aliases: ['Stiff-leg deadlift', 'Straight-leg deadlift'],
+      level: 'advanced',
+      pregnancy: 'avoid',
+      defaultReps: 8,
+      met: 5.5,
+      view: 50,
+      phaseCaution: HEAVY_LOAD_CAUTION,
+      targetMuscles: ['hamstrings', 'lower_back', 'glutes'],
+      props: [PROP.barbell(0.22)],
+      steps: [
+        'Hold the bar with your knees straight but not locked.',
+        'Fold with high hips until the plates are close to the floor.',
+        'Lift your torso with your back flat.',
+      ],
+      mistakes: ['Rounding your spine to reach the floor.', 'Bouncing out of the stretch.'],
+      levelNote: 'It needs more flexibility than a Romanian deadlift.',
+      motion: repeatPoses([BAR_AT_THIGHS, STIFF_LEG_HINGE], 3),
+    },
+    {
+      name: 'Dumbbell stiff-leg deadlift',
+      aliases: ['Dumbbell straight-leg deadlift'],
+      level: 'intermediate',
+      met: 5,
+      targetMuscles: ['hamstrings', 'lower_back', 'glutes'],
+      props: [PROP.dumbbells()],
+      steps: [
+        'Stand with nearly straight legs and dumbbells at your thighs.',
+        'Keep your hips high and lower the weights toward your toes.',
+        'Use your hamstrings to draw yourself upright.',
+      ],
+      mistakes: ['Jamming your knees backward.', 'Dropping your head to feel lower.'],
+      levelNote: 'Go lighter than for Romanian deadlifts.',
+      motion: repeatPoses([DUMBBELLS_AT_THIGHS, STIFF_LEG_HINGE], 3),
+    },
+    {
+      name: 'Single-leg Romanian deadlift',
+      aliases: ['Single-leg deadlift', 'Single-leg RDL'],
+      tier: 1,
+      level: 'intermediate',
+      isUnilateral: true,
+      view: 74,
+      steps: [
+        'Stand on one leg with the knee slightly bent.',
+        'Tip forward as the other leg reaches back in line with your body.',
+        'Squeeze the standing glute to come upright.',
+      ],
+      mistakes: [
+        'Rolling the lifted hip open.',
+        'Letting your chest drop faster than the leg rises.',
+      ],
+      levelNote: 'Fix your eyes on a spot on the floor to steady yourself.',
+      motion: repeatPoses([[ONE_LEG_TOP, ARMS.hang], ONE_LEG_HINGE], 3.2),
+    },
+    {
+      name: 'Supported single-leg deadlift',
+      aliases: ['Assisted single-leg RDL'],
+      isUnilateral: true,
+      pregnancy: 'suitable',
+      met: 3.5,
+      view: 74,
+      props: [PROP.chair(0.72, 1)],
+      steps: [
+        'Stand on one leg with your hands on the back of a chair.',
+        'Hinge forward and reach the free leg behind you.',
+        'Come back up, pressing as lightly as you can.',
+      ],
+      mistakes: ['Leaning heavily on your arms.', 'Arching your back to lift the leg.'],
+      levelNote: 'Progress to one hand, then to none.',
+      motion: repeatPoses(
+        [
+          [
+            ONE_LEG_TOP,
+            {
+              hips: [0.06, 0.925, 0.05],
+              pitch: 12,
+              arms: { at: [0.15, 0.92, 0.52], hand: 'grip', thumb: 'in' },
+            },
+          ],
+          [ONE_LEG_HINGE, { hips: [0.06, 0.89, -0.17], pitch: 58, rightLeg: { flex: -58 } }],
+        ],
+        3.2,
+      ),
+    },
+    {
+      name: 'Dumbbell single-leg Romanian deadlift',
+      aliases: ['Dumbbell single-leg deadlift', 'Dumbbell single-leg RDL'],
+      level: 'intermediate',
+      isUnilateral: true,
+      defaultReps: 8,
+      met: 5,
+      view: 74,
+      props: [PROP.dumbbells()],
+      steps: [
+        'Balance on one leg with a dumbbell in each hand.',
+        'Lower the weights along the standing shin as your other heel reaches back.',
+        'Stand up with your hips square.',
+      ],
+      mistakes: ['Letting the weights twist your shoulders.', 'Locking the standing knee.'],
+      levelNote: 'Tap the back foot down between repetitions if you need to.',
+      motion: repeatPoses(
+        [
+          [ONE_LEG_TOP, ARMS_AT_SIDES],
+          [ONE_LEG_HINGE, { arms: { flex: -8, abduct: 6 } }],
+        ],
+        3.2,
+      ),
+    },
+    {
+      name: 'Kettlebell single-leg deadlift',
+      aliases: ['Kettlebell single-leg RDL'],
+      level: 'intermediate',
+      isUnilateral: true,
+      defaultReps: 8,
+      met: 5,
+      view: 70,
+      props: [PROP.kettlebell('right')],
+      steps: [
+        'Hold a kettlebell on the side of the leg that will lift.',
+        'Hinge until the bell hangs just inside your standing foot.',
+        'Drive the floor away to stand.',
+      ],
+      mistakes: [
+        'Reaching for the floor with your shoulder.',
+        'Swinging the free leg out to the side.',
+      ],
+      levelNote: 'Hold your other arm out for balance.',
+      motion: repeatPoses(
+        [
+          [ONE_LEG_TOP, ARMS_AT_SIDES, { rightArm: { abduct: 16 }, leftArm: { abduct: 45 } }],
+          [ONE_LEG_HINGE, { rightArm: { flex: -8, abduct: 0 } }],
+        ],
+        3.2,
+      ),
+    },
+    {
+      name: 'Cable pull-through',
+      tier: 1,
+      defaultReps: 12,
+      met: 4.5,
+      targetMuscles: ['glutes', 'hamstrings'],
+      props: [PROP.cable([0, 0.2, -1.05], 'rope')],
+      steps: [
+        'Face away from a low pulley with the rope between your legs.',
+        'Hinge and let it draw your hands back through your thighs.',
+        'Push your hips forward to stand, arms relaxed.',
+      ],
+      mistakes: [
+        'Pulling the rope up with your arms.',
+        'Standing so close that the stack touches down.',
+      ],
+      levelNote: 'It teaches the hinge with little load on your spine.',
+      motion: repeatPoses([PULL_THROUGH_BOTTOM, PULL_THROUGH_TOP], 2.8),
+    },
+    {
+      name: 'Resistance band pull-through',
+      aliases: ['Banded pull-through'],
+      pregnancy: 'suitable',
+      defaultReps: 15,
+      targetMuscles: ['glutes', 'hamstrings'],
+      props: [PROP.band([0, 0.2, -1])],
+      steps: [
+        'Anchor a band low behind you and hold it between your legs.',
+        'Walk out until it is taut, then reach your hips toward the anchor.',
+        'Stand up firmly and squeeze.',
+      ],
+      mistakes: ['Squatting straight down.', 'Overarching at the top.'],
+      levelNote: 'Walk further out to make it harder.',
+      motion: repeatPoses([PULL_THROUGH_BOTTOM, PULL_THROUGH_TOP], 2.6),
+    },
+    {
+      name: 'Kneeling hip hinge',
+      aliases: ['Kneeling squat', 'Kneeling hip thrust'],
+      pregnancy: 'suitable',
+      met: 3,
+      defaultReps: 15,
+      targetMuscles: ['glutes', 'quads'],
+      steps: [
+        'Kneel on a mat and sit back toward your heels, chest tipped forward.',
+        'Squeeze your glutes to bring your hips over your knees.',
+        'Sit back slowly.',
+      ],
+      mistakes: ['Pushing your ribs forward at the top.', 'Collapsing onto your heels.'],
+      levelNote: 'A glute exercise for when lying on your back is uncomfortable.',
+      motion: repeatPoses([KNEELING_HINGE, TALL_KNEEL]),
+    },
+    {
+      name: 'Banded kneeling hip thrust',
+      pregnancy: 'suitable',
+      defaultReps: 15,
+      targetMuscles: ['glutes', 'hamstrings'],
+      props: [
+        createAnchoredBand({ on: 'hips', local: [0.15, 0.03, 0.02] }, [0, 0.45, -1.05]),
+        createAnchoredBand({ on: 'hips', local: [-0.15, 0.03, 0.02] }, [0, 0.45, -1.05]),
+      ],
+      steps: [
+        'Kneel facing away from an anchored band that is looped around your hips.',
+        'Let it draw your hips back toward your heels.',
+        'Thrust forward against it and hold for a second.',
+      ],
+      mistakes: [
+        'Wearing the band on your belly instead of your hip creases.',
+        'Leaning back to finish.',
+      ],
+      levelNote: 'Shuffle further from the anchor for more tension.',
+      motion: repeatPoses([KNEELING_HINGE, TALL_KNEEL]),
+    },
     {
       name: 'Kettlebell swing',
       aliases: ['Russian kettlebell swing'],
@@ -11,6 +631,8 @@ export default defineFamily(
       met: 8,
       defaultReps: 15,
       isDynamic: true,
+      view: 70,
+      targetMuscles: ['glutes', 'hamstrings'],
       props: [PROP.kettlebell('both', 'swing')],
       steps: [
         'Hinge and hike the bell back between your thighs.',
@@ -19,18 +641,82 @@ export default defineFamily(
       ],
       mistakes: ['Squatting instead of hinging.', 'Lifting the bell with your arms.'],
       levelNote: 'Learn the kettlebell deadlift first.',
+      motion: repeatPoses([SWING_BOTTOM, SWING_TOP], 1.6),
+    },
+    {
+      name: 'Single-arm kettlebell swing',
+      aliases: ['One-arm kettlebell swing'],
+      level: 'intermediate',
+      isUnilateral: true,
+      pregnancy: 'avoid',
+      met: 8,
+      isDynamic: true,
+      view: 70,
+      targetMuscles: ['glutes', 'hamstrings', 'obliques'],
+      props: [PROP.kettlebell('right', 'swing')],
+      steps: [
+        'Hike the bell back with one hand, the free arm following behind.',
+        'Snap your hips and float it to chest height with square shoulders.',
+        'Guide it back between your thighs.',
+      ],
+      mistakes: [
+        'Letting the bell pull your shoulder forward.',
+        'Squeezing the handle too tightly.',
+      ],
+      levelNote: 'Drop a bell size from your two-handed swing.',
       motion: repeatPoses(
         [
-          [
-            POSE.stand,
-            POSE.feetApart,
-            POSE.bentOver,
-            { pitch: 68, arms: { upright: true, flex: -28, abduct: -11, thumb: 'in' } },
-          ],
-          { hips: [0, 0.925, 0], pitch: -2, nod: 0, arms: { flex: 85 } },
+          [SWING_BOTTOM, { rightArm: { abduct: -14 }, leftArm: { flex: -60, abduct: 22 } }],
+          [SWING_TOP, { leftArm: { flex: 15 } }],
         ],
         1.6,
       ),
+    },
+    {
+      name: 'American kettlebell swing',
+      aliases: ['Overhead kettlebell swing'],
+      tier: 3,
+      level: 'advanced',
+      pregnancy: 'avoid',
+      met: 9,
+      defaultReps: 12,
+      isDynamic: true,
+      view: 70,
+      phaseCaution: HEAVY_LOAD_CAUTION,
+      targetMuscles: ['glutes', 'hamstrings', 'shoulders'],
+      props: [PROP.kettlebell('both', 'swing')],
+      steps: [
+        'Hike the bell back as for a normal swing.',
+        'Drive your hips hard and guide it all the way overhead.',
+        'Keep your ribs down, and let it arc back into the hinge.',
+      ],
+      mistakes: ['Arching your back to finish overhead.', 'Letting the bell flop over at the top.'],
+      levelNote: 'Only for shoulders that reach overhead freely.',
+      motion: repeatPoses(
+        [SWING_BOTTOM, [SWING_TOP, { arms: { flex: 60 } }], [SWING_TOP, { arms: { flex: 165 } }]],
+        2,
+      ),
+    },
+    {
+      name: 'Dumbbell swing',
+      level: 'intermediate',
+      met: 7,
+      defaultReps: 15,
+      isDynamic: true,
+      view: 70,
+      targetMuscles: ['glutes', 'hamstrings'],
+      props: [SWUNG_DUMBBELL],
+      steps: [
+        'Grip one dumbbell firmly by its top end with both hands.',
+        'Hinge so that it passes back between your legs.',
+        'Thrust your hips to send it up to chest height.',
+      ],
+      mistakes: [
+        'Raising it with your shoulders.',
+        'Using an adjustable dumbbell with loose collars.',
+      ],
+      levelNote: 'A home substitute for the kettlebell swing; keep the space ahead clear.',
+      motion: repeatPoses([SWING_BOTTOM, SWING_TOP], 1.6),
     },
   ],
 );

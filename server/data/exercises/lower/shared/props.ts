@@ -20,3 +20,16 @@ export function createAnchoredBand(point: Point, anchor: Coordinates): Prop {
 
 /** A soft ball between the knees; a cushion serves equally well, so it adds no equipment. */
 export const KNEE_BALL: Prop = { shapes: [SHAPE.ball('knees', 0.085, 'teal')] };
+
+/** `getPoint` maps a signed distance from the middle of the handle, in meters, to a point. */
+export function createDumbbellAlong(getPoint: (distance: number) => Point): Prop {
+  return {
+    equipment: 'dumbbell',
+    shapes: [
+      SHAPE.tube(getPoint(-0.07), getPoint(0.07), 0.014, 'steel'),
+      ...[-1, 1].map((sign) =>
+        SHAPE.tube(getPoint(0.06 * sign), getPoint(0.13 * sign), 0.055, 'iron'),
+      ),
+    ],
+  };
+}
