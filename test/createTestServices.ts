@@ -12,7 +12,7 @@ import { createMemoryStore } from './fakes/memoryStore';
 import { nodeCryptography } from './fakes/nodeCryptography';
 
 /** Local time, so that the date is the same in every time zone. */
-export const DEFAULT_NOW = '2027-05-04T09:00:00';
+const DEFAULT_NOW = '2027-05-04T09:00:00';
 
 function createFakeClock() {
   let time = new Date(DEFAULT_NOW);

@@ -24,7 +24,7 @@ async function listStoredTypes(email: string) {
   const client = new Client(getDatabaseUrl());
   await client.connect();
   const { rows } = await client.query(
-    'select distinct type from records join users on users.id = user_id where email = $1',
+    'select distinct type from records join users using (user_id) where email = $1',
     [email],
   );
   await client.end();

@@ -12,12 +12,7 @@ export async function startMailbox() {
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, _session, acknowledge) {
-      codes.push(
-        /^Subject:.*?(\d{6})|\r\n\r\n[^]*?(\d{6})/m
-          .exec(await text(stream))!
-          .slice(1)
-          .join(''),
-      );
+      codes.push(/^Subject: (\d{6})/m.exec(await text(stream))![1]);
       acknowledge();
     },
   });

@@ -6,7 +6,7 @@ import { useRequiredContext } from '../useRequiredContext';
 const STORAGE_KEY = 'ritu.appearance';
 
 /** Stored per phone, unencrypted, and kept after sign-out. */
-export interface Appearance {
+interface Appearance {
   colorMode: 'system' | 'light' | 'dark';
   /** Multiplies the system's text size. */
   textScale: number;

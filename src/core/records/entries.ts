@@ -6,7 +6,7 @@ export interface Failure {
   detail: string;
 }
 
-export interface PendingState {
+interface PendingState {
   /** Orders the queue. */
   sequence: number;
   /** The `updatedAt` of each earlier version that the server may hold. */

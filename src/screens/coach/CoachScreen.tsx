@@ -10,6 +10,7 @@ import { IconButton } from '@/components/IconButton';
 import { Skeleton } from '@/components/Skeleton';
 import { TabScreen } from '@/components/TabScreen';
 import { Text } from '@/components/Text';
+import { SPACING } from '@/constants/theme';
 import { useMember } from '@/core/auth/MemberProvider';
 import { listQuickPrompts } from '@/domain/coach/quickPrompts';
 import { formatCount } from '@/domain/numbers';
@@ -71,7 +72,12 @@ export function CoachScreen(): ReactNode {
       isScrollable={!hasThread}
       footer={footer}
     >
-      <Text variant="caption" color="textSecondary" align="center">
+      <Text
+        variant="caption"
+        color="textSecondary"
+        align="center"
+        style={{ flexShrink: 0, paddingBottom: SPACING.sm }}
+      >
         For information only, not medical advice
       </Text>
       {!messages && <Skeleton height={72} count={3} />}

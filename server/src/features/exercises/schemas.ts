@@ -75,7 +75,7 @@ export const MuscleSchema = z
   ])
   .meta({ id: 'Muscle' });
 
-export const MovementPatternSchema = z
+const MovementPatternSchema = z
   .enum([
     'squat',
     'lunge',
@@ -122,7 +122,7 @@ export const MovementPatternSchema = z
   ])
   .meta({ id: 'MovementPattern' });
 
-export const ExerciseTypeSchema = z
+const ExerciseTypeSchema = z
   .enum(['strength', 'cardio', 'hiit', 'yoga', 'mobility'])
   .meta({ id: 'ExerciseType' });
 

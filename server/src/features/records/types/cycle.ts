@@ -2,9 +2,7 @@ import { z } from 'zod';
 
 import { createTextSchema } from '../../../http/fields.ts';
 
-export const FlowSchema = z
-  .enum(['none', 'spotting', 'light', 'medium', 'heavy'])
-  .meta({ id: 'Flow' });
+const FlowSchema = z.enum(['none', 'spotting', 'light', 'medium', 'heavy']).meta({ id: 'Flow' });
 
 const NoticeKindSchema = z.enum([
   'missed_log',
