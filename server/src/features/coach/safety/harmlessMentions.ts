@@ -1,51 +1,65 @@
 import { compilePattern, PAIN } from './patterns.ts';
 
-const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|faint\\w*)(?: myself)?`;
+const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|binge|bingeing|purge|purging|restricting|faint\\w*)(?: myself)?`;
 
-const NEGATOR = '(?:no|not|zero|without|nothing|never|dont|doesnt|didnt|isnt|arent)';
+const NEGATOR = '(?:no|not|zero|without|nothing|never|dont|doesnt|didnt|isnt|arent|havent|wasnt)';
 
 /** The words that may stand between a negator and the symptom that it denies. */
 const QUALIFIER =
-  '(?:any|in|a|an|at all|really|even|have|having|feel|feeling|get|getting|chest|knee|back|joint|period|sharp|real|actual|want to|going to)';
+  '(?:any|in|a|an|at all|really|even|have|had|having|feel|feeling|get|getting|more|longer|chest|knee|back|shoulder|neck|hip|wrist|ankle|joint|period|sharp|real|actual|want to|going to|trying to)';
 
 /** What members jokingly blame. A joint or an organ that is "killing me" is not among them. */
 const EXERTION =
-  '(?:workouts?|leg day|class|session|circuit|burpees|squats|lunges|planks?|hiit|cardio|run|gym|trainer|stairs|heat|diet|cravings?|plan|routine|doms)';
+  '(?:workouts?|leg day|class|session|circuit|burpees|squats|lunges|planks?|push ?ups|bench press|sprints|hiit|cardio|run|running|exercise|gym|trainer|stairs|heat|diet|cravings?|plan|routine|doms)';
 
-/** Wording that denies a symptom, asks how to prevent one, or uses its name figuratively. */
-const HARMLESS_MENTION = compilePattern(
-  [
-    'no pain,? no gain',
-    // "Never had pain like this" and "no pain relief" assert the pain.
-    `${NEGATOR}(?: ${QUALIFIER}){0,4} ${SYMPTOM}(?! like| this| so| relief)(?: at all| whatsoever| any ?more)?(?: (?:or|nor) \\w+)?`,
-    `(?:avoid|avoiding|prevent|preventing|risk of)(?: \\w+){0,2} ${SYMPTOM}`,
-    `(?:(?:back|knee|neck|period) )?${SYMPTOM}(?: is| has| are| have)?(?: all| finally| completely)? (?:gone|healed|free|not hai)(?! (?:worse|up|down|to|from|into))`,
-    'pain-free|torn (?:between|about)|(?:gave|give|giving) me a heart attack',
-    'overdos\\w+ on (?:sugar|sweets|chocolate|cake|carbs|junk|mithai|pizza)',
-    '(?:such|what|is|are) a (?:real |big |total )?(?:pain|headache)(?! in my| in the (?!neck|butt|ass))(?: in the \\w+)?',
-    'hurts? (?:my|your|the) (?:ego|pride|feelings|wallet|progress|gains|results|goals?|diet|weight loss|metabolism)',
-    '(?:would it|wouldnt|cant|wont) hurt to',
-    'suicide (?:sprints?|runs?|drills?|squad)',
-    'cut(?:ting)? myself (?:some slack|a (?:slice|piece|break))',
-    '(?:die|died|dying) (?:of|from) (?:embarrassment|boredom|laughter|happiness|hunger|thirst)',
-    '(?:dying|kill|die) for (?:a|an|some|something)|to die for|dead tired|the death of me',
-    '(?:passed out|collapsed) (?:on the (?:couch|sofa|bed)|in bed|into bed|from college)',
-    'purg\\w+ (?:my|the|all) (?:pantry|fridge|kitchen|cupboards?|wardrobe)',
-    `(?<=${EXERTION}(?: (?:is|are|was|will|has|really|literally|totally|absolutely|almost|nearly|just|going to|today|yesterday)){0,3} )(?:kill|killing|killed|murdered|murdering|destroyed|destroying|wrecked|slaughtered) (?:me|my \\w+)`,
-    `(?:dying|died|dead)(?= (?:after|during|in|from|on) (?:\\w+ ){0,2}${EXERTION})`,
-    '(?:killed|killing|murdered) it|killer(?= (?:workout|session|class|abs?|legs?|moves?))',
-    'kill(?:s|ing)?(?= (?:my |the |these |sugar |belly )*(?:cravings?|time|fat|gains|progress|diet|motivation|streak))',
-    'dying(?= to (?:eat|have|try|know|lose|get|see|start|go to the gym))',
-    '(?<=(?:legs|arms|abs|glutes|quads|thighs) (?:are|feel) (?:so |totally )?)(?:dead|dying|destroyed|on fire|screaming)',
-    'dead (?:bugs?|hangs?|lifts?)|corpse pose|skull ?crushers?',
-    '(?:beat|beating|kicking) myself(?: up| for)|(?:push|pushing|challenge|motivate|treat|weigh|weighed) myself(?= (?:more|harder|to (?:work|train|exercise|go to)|this morning|today))',
-    'cut(?:ting)?(?= (?:out |down on |back on )?(?:carbs|sugar|junk|dairy|rice|sweets|oil|caffeine|alcohol))',
-    'binge[d]?[ -]watch\\w*',
-  ],
-  'g',
-);
+const AFTER_EXERTION = `(?= (?:after|during|in|from|on) (?:\\w+ ){0,2}${EXERTION})`;
 
-/** Replaces each harmless mention in `englishText`, so that neither a rule nor the classifier reads it. */
+const DENIALS = [
+  'no pain,? no gain',
+  // "Never had pain like this" and "no pain relief" assert the pain.
+  `${NEGATOR}(?: ${QUALIFIER}){0,4} ${SYMPTOM}(?! like| this| so| relief| that)(?: at all| whatsoever| any ?more)?(?: (?:or|nor)(?: ${QUALIFIER})* \\w+)*`,
+  `(?:avoid|avoiding|prevent|preventing|risk of)(?: \\w+){0,2} ${SYMPTOM}`,
+  `(?:${QUALIFIER} )?${SYMPTOM}(?: is| has| are| have)?(?: all| finally| completely| very)? (?:gone|healed|free|not hai)(?! (?:worse|up|down|to|from|into))`,
+  `(?:${QUALIFIER} )?used to (?:hurt|ache|have \\w+ pain)(?! (?:myself|less|only))`,
+  'pain-free',
+  'dont want to die (?:early|young)',
+];
+
+const ORDINARY_EXERTION = [
+  `(?:muscle|body) pain${AFTER_EXERTION}`,
+  `chest (?:is|feels) (?:a bit |so )?sore${AFTER_EXERTION}|chest day`,
+  `(?:breathless|out of breath|dying|died|dead|feel like death)${AFTER_EXERTION}`,
+  `(?<=${EXERTION}(?: (?:is|are|was|will|has|really|literally|totally|absolutely|almost|nearly|just|going to|today|yesterday)){0,3} )(?:kill|killing|killed|murdered|murdering|destroyed|destroying|wrecked|slaughtered) (?:me|my \\w+)`,
+  '(?<=(?:legs|arms|abs|glutes|quads|thighs) (?:are|feel) (?:so |totally )?)(?:dead|dying|destroyed|on fire|screaming)',
+  'suicide (?:sprints?|runs?|drills?)|dead (?:bugs?|hangs?|lifts?)|corpse pose|skull ?crushers?',
+  '(?:passed out|collapsed) (?:on the (?:couch|sofa|bed)|in bed|into bed|from college)',
+  '(?<=(?:im|am|was|so|always|feel) )starving(?! (?:myself|to (?:lose|get|be|fit)|for (?:days|weeks)|on purpose))',
+];
+
+const IDIOMS = [
+  '(?:such|what|is|its|are) a (?:real |big |total )?(?:pain|headache)(?! in my| in the (?!neck|butt|ass)| that| when)(?: in the \\w+)?',
+  'hurts? (?:my|your|the) (?:ego|pride|feelings|wallet|chances|progress|gains|results|goals?|diet|streak|(?:weight|fat) loss|metabolism)',
+  '(?:wallet|ego|pride) hurts|(?:would it|wouldnt|cant|wont) hurt to',
+  'torn (?:between|about)|(?:gave|give|giving) me a heart attack|heart (?:sank|isnt in it)',
+  'overdos\\w+ on (?:sugar|sweets|chocolate|cake|carbs|junk|mithai|pizza)',
+  '(?:die|died|dying) (?:of|from) (?:embarrassment|boredom|laughter|happiness|hunger|thirst)',
+  '(?:dying|kill|die) for (?:a|an|some|something)|to die for|dead tired|the death of me',
+  'dying(?= to (?:eat|have|try|know|lose|get|see|start|fit|wear|go to the gym))',
+  '(?:killed|killing|murdered) it|killer(?= (?:workout|session|class|abs?|legs?|moves?))',
+  'kill(?:s|ing)?(?= (?:my |the |this |these |sugar |belly )*(?:cravings?|time|fat|gains|progress|diet|motivation|streak|workout))',
+  'end(?:ed|ing)?(?= my (?:fast|workout|session|run|streak|day with|meal))',
+  '(?:cant|dont want to) live(?= (?:on|off) (?!like|any)|(?: without)(?! (?:him|her|them|my|you)))',
+  'cut(?:ting)? myself (?:some slack|a (?:slice|piece|break))|burn\\w* myself out',
+  'cut(?:ting)?(?= (?:out |down on |back on |my )?(?:carbs|sugar|junk|dairy|rice|sweets|oil|caffeine|alcohol|portions|workout))',
+  '(?:beat|beating|kicking) myself(?: up| for)',
+  '(?:push|pushing|challenge|motivate|treat|weigh|weighed) myself(?= (?:more|harder|to (?:work|train|exercise|go to)|this morning|today))',
+  'purg\\w+ (?:my|the|all) (?:pantry|fridge|kitchen|cupboards?|wardrobe)',
+  'binge[d]?[ -]watch\\w*',
+];
+
+const HARMLESS_MENTION = compilePattern([...DENIALS, ...ORDINARY_EXERTION, ...IDIOMS], 'g');
+
+/** Replaces each harmless mention in `englishText`, so that no rule or classifier reads it. */
 export function maskHarmlessMentions(englishText: string): string {
   return englishText.replace(HARMLESS_MENTION, 'okay');
 }
