@@ -7,6 +7,7 @@ const TRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
+  '@exodus/bytes',
   '@react-navigation',
   '@shopify/flash-list',
   'gifted-charts-core',

@@ -6,6 +6,7 @@ import { createFakeNotifier } from '../dev/fakeNotifier';
 import { createFakeSpeech } from '../dev/fakeSpeech';
 import { createFakeBilling } from './fakes/fakeBilling';
 import { createFakeCamera } from './fakes/fakeCamera';
+import { createFakeFilePicker } from './fakes/fakeFilePicker';
 import { createFakeNetwork } from './fakes/fakeNetwork';
 import type { FakeServer } from './fakes/FakeServer';
 import { createMemoryStore } from './fakes/memoryStore';
@@ -53,6 +54,7 @@ export function createTestServices(server: FakeServer) {
     network,
     clipCache: { loadClip: async (url: string) => url },
     camera: createFakeCamera(),
+    filePicker: createFakeFilePicker(),
     fileSharer: createFakeFileSharer(),
     notifier: createFakeNotifier(),
     billing: createFakeBilling(),

@@ -7,6 +7,7 @@ import { createFakeDeviceLock } from '../fakeDeviceLock';
 import { createFakeNotifier } from '../fakeNotifier';
 import { browserClipCache } from './browserClipCache';
 import { createBrowserCamera } from './browserCamera';
+import { browserFilePicker } from './browserFilePicker';
 import { browserFileSharer } from './browserFileSharer';
 import { browserNetwork } from './browserNetwork';
 import { BrowserTimePicker } from './BrowserTimePicker';
@@ -24,6 +25,7 @@ export function createPreviewServices(
     network: browserNetwork,
     clipCache: browserClipCache,
     camera: createBrowserCamera(),
+    filePicker: browserFilePicker,
     fileSharer: browserFileSharer,
     notifier: createFakeNotifier(),
     deviceLock: createFakeDeviceLock(),

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { CycleHistoryScreen } from '@/screens/cycle/CycleHistoryScreen';
 import { CycleReportScreen } from '@/screens/cycle/CycleReportScreen';
@@ -37,6 +37,12 @@ import { WorkoutSessionScreen } from '@/screens/workouts/WorkoutSessionScreen';
 import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './Stack';
 import { TabNavigator } from './TabNavigator';
 
+/** Loads the parsers and their libraries when the screen first opens, not when the app starts. */
+function loadImportScreen(): ComponentType {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- `getComponent` is synchronous
+  return require('@/screens/import/ImportScreen').ImportScreen;
+}
+
 export function MemberNavigator(): ReactNode {
   return (
     <ThemedNavigationContainer>
@@ -61,6 +67,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Habits" component={HabitsScreen} />
         <Stack.Screen name="Reminders" component={RemindersScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Import" getComponent={loadImportScreen} />
         <Stack.Screen name="Profile" component={ProfileScreen} />
         <Stack.Screen name="Targets" component={TargetsScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />

@@ -52,6 +52,7 @@ export class AuthController {
     member.close();
     await member.storage.destroy();
     this.services.fileSharer.deleteSharedFiles();
+    this.services.filePicker.deletePickedFiles();
     await this.services.secureStore.removeItem(SESSION_KEY);
     this.setState({ status: 'signedOut', guestStorage, reason });
     await this.services.notifier.cancelAll();

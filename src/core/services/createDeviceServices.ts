@@ -5,6 +5,7 @@ import { createDeviceClipCache } from './clipCache';
 import { createDeviceCamera } from './camera';
 import { createDeviceCryptography } from './cryptography';
 import { createDeviceLock } from './deviceLock';
+import { createDeviceFilePicker } from './filePicker';
 import { createDeviceFileSharer } from './fileSharer';
 import { createDeviceIdentityProviders } from './identityProviders';
 import { createDeviceNetwork } from './network';
@@ -24,6 +25,7 @@ export function createDeviceServices(apiUrl: string): Omit<Services, 'speech'> {
     network: createDeviceNetwork(),
     clipCache: createDeviceClipCache(),
     camera: createDeviceCamera(),
+    filePicker: createDeviceFilePicker(),
     fileSharer: createDeviceFileSharer(),
     notifier: createDeviceNotifier(),
     billing: unavailableBilling,

@@ -6,6 +6,7 @@ import type { ClipCache } from './clipCache';
 import type { Camera } from './camera';
 import type { Cryptography } from './cryptography';
 import type { DeviceLock } from './deviceLock';
+import type { FilePicker } from './filePicker';
 import type { FileSharer } from './fileSharer';
 import type { IdentityProviders } from './identityProviders';
 import type { KeyValueStore } from './keyValueStore';
@@ -25,6 +26,7 @@ export interface Services {
   secureStore: SecureStore;
   cryptography: Cryptography;
   network: Network;
+  filePicker: FilePicker;
   fileSharer: FileSharer;
   notifier: Notifier;
   billing: Billing;

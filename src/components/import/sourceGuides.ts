@@ -1,0 +1,88 @@
+import type { Tone } from '@/constants/theme';
+import type { ImportSource } from '@/domain/import/types';
+
+import type { IconName } from '../Icon';
+
+interface SourceGuide {
+  name: string;
+  icon: IconName;
+  tone: Tone;
+  contents: string;
+  steps: string[];
+  note: string;
+}
+
+export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
+  clue: {
+    name: 'Clue',
+    icon: 'sync-circle',
+    tone: 'fertile',
+    contents: 'Periods, symptoms, moods, notes and weight',
+    steps: [
+      'In Clue, open Settings and choose Download my data. Keep the password it shows you.',
+      'Save the ZIP from Clue’s email, then open it in your Files app and enter the password.',
+      'Choose measurements.json here. Select cycle_attributes.json with it to keep your hidden cycles.',
+    ],
+    note: 'An older .cluedata backup works too.',
+  },
+  flo: {
+    name: 'Flo',
+    icon: 'flower',
+    tone: 'period',
+    contents: 'Periods, symptoms, moods and notes',
+    steps: [
+      'In Flo, open Help, choose Contact us and ask for your data as JSON.',
+      'Save the file from Flo’s email. If it has a password, open it in your Files app first.',
+      'Choose the .json file here, not the .txt one.',
+    ],
+    note: 'Periods that Flo predicts for the future are left out.',
+  },
+  drip: {
+    name: 'drip',
+    icon: 'water',
+    tone: 'luteal',
+    contents: 'Bleeding, pain, moods and notes',
+    steps: [
+      'In drip, open Settings and choose Manage your data.',
+      'Choose Export data and save the file to your phone.',
+      'Choose the .csv file here.',
+    ],
+    note: 'Bleeding that you excluded in drip comes in as spotting.',
+  },
+  appleHealth: {
+    name: 'Apple Health',
+    icon: 'heart',
+    tone: 'error',
+    contents: 'Periods, symptoms, weight and water',
+    steps: [
+      'In Health, tap your picture at the top right.',
+      'Choose Export All Health Data, then Save to Files.',
+      'Choose export.zip here. There’s no need to unzip it.',
+    ],
+    note: 'A large export can take several minutes to read.',
+  },
+  myFitnessPal: {
+    name: 'MyFitnessPal',
+    icon: 'restaurant',
+    tone: 'water',
+    contents: 'Meal totals and weight',
+    steps: [
+      'In MyFitnessPal, open Nutrition or Progress and choose Export. This needs their Premium.',
+      'Save the ZIP from their email.',
+      'Choose the ZIP here, or the .csv files inside it.',
+    ],
+    note: 'Their export has no food names, so each meal comes in as one total.',
+  },
+  ritu: {
+    name: 'Ritu',
+    icon: 'archive',
+    tone: 'primary',
+    contents: 'Everything in an earlier export',
+    steps: [
+      'In the account you’re moving from, open Settings and find Export my data.',
+      'Save the file to your phone.',
+      'Choose the .json file here.',
+    ],
+    note: 'On a new phone, just sign in. Your history is already in your account.',
+  },
+};
