@@ -1,0 +1,243 @@
+import {
+  ARMS,
+  defineFamily,
+  holdPose,
+  POSE,
+  type Pose,
+  PROP,
+  repeatPoses,
+} from '../../../tools/animation/kit.ts';
+import { LEFT_LEG_STANCE, SEAT_GRIP } from './shared/poses.ts';
+import { createAnchoredBand, KNEE_BALL } from './shared/props.ts';
+
+const RIGHT_LEG_OUT: Pose = [
+  LEFT_LEG_STANCE,
+  ARMS.hips,
+  { rightLeg: { upright: true, flex: 12, abduct: 28, bend: 2, point: 0 } },
+];
+const RIGHT_LEG_ACROSS: Pose = { rightLeg: { flex: 22, abduct: -20 } };
+const COPENHAGEN_PLANK: Pose = [
+  POSE.sidePlank,
+  {
+    hips: [0, 0.46, 0.1],
+    pitch: 91,
+    rightLeg: { abduct: -2 },
+    leftLeg: { abduct: 16 },
+    rightArm: ARMS.hips.arms,
+  },
+];
+
+export default defineFamily(
+  {
+    pattern: 'hip_adduction',
+    targetMuscles: ['adductors'],
+    pregnancy: 'modify',
+    defaultReps: 12,
+    met: 3,
+    isUnilateral: true,
+  },
+  [
+    {
+      name: 'Inner thigh lift',
+      aliases: ['Side-lying hip adduction', 'Inner thigh leg raise'],
+      tier: 1,
+      defaultReps: 15,
+      view: 80,
+      elevation: 18,
+      steps: [
+        'Lie on your side and plant your top foot in front of the bottom thigh.',
+        'Lift the straight bottom leg off the mat.',
+        'Lower it until it hovers.',
+      ],
+      mistakes: ['Rolling onto your back.', 'Turning the lifted toes upward.'],
+      levelNote: 'Rest the top knee on a cushion if the foot will not reach.',
+      motion: repeatPoses([
+        [POSE.sideLying, { rightLeg: { at: [0.36, 0, -0.36], toeOut: 110, knee: [1, 0, 0.6] } }],
+        { leftLeg: { abduct: -24 } },
+      ]),
+    },
+    {
+      name: 'Standing hip adduction',
+      aliases: ['Standing inner thigh sweep'],
+      defaultReps: 15,
+      view: 15,
+      steps: [
+        'Balance on one leg with the other held out to the side.',
+        'Sweep it across in front of the standing leg.',
+        'Pause, then take it out again.',
+      ],
+      mistakes: ['Turning your hips with the leg.', 'Letting it swing loosely.'],
+      levelNote: 'Hold a wall so that you can move slowly.',
+      motion: repeatPoses([RIGHT_LEG_OUT, RIGHT_LEG_ACROSS], 2.4),
+    },
+    {
+      name: 'Resistance band hip adduction',
+      aliases: ['Banded hip adduction'],
+      view: 8,
+      props: [createAnchoredBand('rightAnkle', [-1, 0.14, 0.2])],
+      steps: [
+        'Anchor a band low and loop it around the nearer ankle.',
+        'Step away, then pull that leg in and across the other.',
+        'Resist as it draws you back out.',
+      ],
+      mistakes: ['Bending the working knee.', 'Leaning away from the anchor.'],
+      levelNote: 'Stand closer to the anchor to lighten it.',
+      motion: repeatPoses([RIGHT_LEG_OUT, RIGHT_LEG_ACROSS]),
+    },
+    {
+      name: 'Cable hip adduction',
+      aliases: ['Cable inner thigh pull'],
+      met: 3.5,
+      view: -12,
+      props: [PROP.cable([-0.95, 0.12, 0.2], 'rightAnkle')],
+      steps: [
+        'Stand side-on to a low pulley with the cuff on the nearer ankle.',
+        'Draw that leg past your midline.',
+        'Let it out slowly to a mild stretch.',
+      ],
+      mistakes: ['Letting the stack pull your leg too wide.', 'Twisting your pelvis.'],
+      levelNote: 'Start light, as inner thighs get sore easily.',
+      motion: repeatPoses([RIGHT_LEG_OUT, RIGHT_LEG_ACROSS]),
+    },
+    {
+      name: 'Supine adductor squeeze',
+      aliases: ['Pillow squeeze', 'Inner thigh ball squeeze'],
+      isUnilateral: false,
+      met: 2.5,
+      view: 30,
+      elevation: 26,
+      props: [KNEE_BALL],
+      steps: [
+        'Lie on your back with a cushion or soft ball between your bent knees.',
+        'Breathe out and squeeze it for three seconds.',
+        'Release without letting it fall.',
+      ],
+      mistakes: ['Lifting your hips.', 'Tensing your neck and jaw.'],
+      levelNote: 'Begin at about half your full effort.',
+      motion: repeatPoses(
+        [
+          [POSE.hookLying, { legs: { at: [0.13, 0, 0.56], knee: [0.12, 0, 1] } }],
+          { legs: { knee: [-0.02, 0, 1] } },
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Seated adductor squeeze',
+      aliases: ['Seated ball squeeze'],
+      isUnilateral: false,
+      met: 2.5,
+      view: 26,
+      elevation: 16,
+      props: [PROP.chair(-0.03), KNEE_BALL],
+      steps: [
+        'Sit tall with a soft ball or a rolled towel between your knees.',
+        'Press your knees together and count to three.',
+        'Ease off slowly.',
+      ],
+      mistakes: ['Rolling onto the inner edges of your feet.', 'Holding your breath.'],
+      levelNote: 'Easy to do at a desk; stop if your pubic bone aches.',
+      motion: repeatPoses(
+        [
+          [POSE.seated, SEAT_GRIP, { legs: { at: [0.13, 0, 0.55], knee: [0.14, 0.6, 1] } }],
+          { legs: { knee: [-0.03, 0.6, 1] } },
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Supine leg openers',
+      aliases: ['Lying V leg raise'],
+      isUnilateral: false,
+      pregnancy: 'avoid',
+      defaultReps: 15,
+      view: 150,
+      elevation: 24,
+      targetMuscles: ['adductors', 'abs'],
+      steps: [
+        'Lie on your back with both legs pointing at the ceiling.',
+        'Let them open into a wide V.',
+        'Pull them together with your inner thighs.',
+      ],
+      mistakes: ['Dropping quickly into the stretch.', 'Letting your lower back lift.'],
+      levelNote: 'Bend your knees, or rest your heels on a wall, to make it easier.',
+      motion: repeatPoses(
+        [
+          [POSE.supine, { legs: { flex: 86, abduct: 48, bend: 4, point: 40 } }],
+          { legs: { abduct: 0 } },
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Copenhagen plank',
+      aliases: ['Copenhagen adductor plank'],
+      level: 'advanced',
+      pregnancy: 'avoid',
+      defaultSeconds: 20,
+      met: 4,
+      view: 82,
+      targetMuscles: ['adductors', 'obliques'],
+      props: [PROP.crossBench(-0.76)],
+      steps: [
+        'Lie on one forearm with your top ankle on a bench.',
+        'Press it down to lift your hips and the bottom leg.',
+        'Hold a straight line from your head to the top foot.',
+      ],
+      mistakes: ['Letting your hips sag or fold.', 'Holding on through pain at the inner knee.'],
+      levelNote: 'Earn it with the short-lever version first.',
+      motion: holdPose([COPENHAGEN_PLANK, { leftLeg: { abduct: 12 } }]),
+    },
+    {
+      name: 'Short-lever Copenhagen plank',
+      aliases: ['Bent-knee Copenhagen plank'],
+      level: 'intermediate',
+      pregnancy: 'avoid',
+      defaultSeconds: 20,
+      met: 3.5,
+      view: 74,
+      targetMuscles: ['adductors', 'obliques'],
+      props: [PROP.crossBench(-0.42)],
+      steps: [
+        'Lie on one forearm with your top knee and shin on a bench.',
+        'Push that knee down until your hips rise level with your shoulders.',
+        'Hold with the bottom knee tucked off the floor.',
+      ],
+      mistakes: ['Rolling your chest toward the floor.', 'Slumping into the supporting shoulder.'],
+      levelNote: 'Leave the bottom knee on the floor to share the load.',
+      motion: holdPose([
+        COPENHAGEN_PLANK,
+        { rightLeg: { bend: 85 }, leftLeg: { abduct: 24, flex: 20, bend: 90 } },
+      ]),
+    },
+    {
+      name: 'Hip adduction machine',
+      aliases: ['Adductor machine', 'Inner thigh machine', 'Seated hip adduction'],
+      tier: 1,
+      isUnilateral: false,
+      defaultReps: 15,
+      met: 3.5,
+      view: 28,
+      props: [PROP.hipMachine('inside')],
+      steps: [
+        'Sit with the pads inside your knees, set to a comfortable width.',
+        'Squeeze your legs together until the pads meet.',
+        'Let them open slowly.',
+      ],
+      mistakes: ['Starting wider than you can control.', 'Clanging the pads together.'],
+      levelNote: 'Widen the start by one notch at a time.',
+      motion: repeatPoses([
+        [
+          POSE.seated,
+          SEAT_GRIP,
+          {
+            hips: [0, 0.62, 0],
+            pitch: -12,
+            legs: { upright: true, flex: 90, abduct: 40, bend: 85, point: 0 },
+          },
+        ],
+        { legs: { abduct: 3 } },
+      ]),
+    },
+  ],
+);
