@@ -1,0 +1,483 @@
+import {
+  alternateSides,
+  ARMS,
+  defineFamily,
+  loopPoses,
+  POSE,
+  type Pose,
+  PROP,
+  repeatPoses,
+} from '../../../tools/animation/kit.ts';
+
+const STANCE: Pose = [
+  POSE.stand,
+  ARMS.guard,
+  {
+    hips: [0, 0.87, 0],
+    pitch: 4,
+    roll: -18,
+    look: 18,
+    nod: 6,
+    leftLeg: { at: [0.12, 0, 0.36], toeOut: -12 },
+    rightLeg: { at: [0.22, 0, -0.16], heel: 18, toeOut: 35 },
+  },
+];
+const SQUARE: Pose = [
+  POSE.stand,
+  ARMS.guard,
+  { hips: [0, 0.87, -0.03], pitch: 4, legs: { at: [0.25, 0, 0.12], toeOut: 14 } },
+];
+const NARROW: Pose = [POSE.stand, ARMS.guard, { hips: [0, 0.9, 0] }];
+const JAB: Pose = {
+  hips: [0, 0.87, 0.04],
+  twist: -22,
+  look: 38,
+  leftArm: { chest: [0.53, 0.1, 0.45], elbow: [0.8, -1, 0], turn: 170 },
+};
+const CROSS: Pose = {
+  hips: [0.02, 0.86, 0.06],
+  roll: 12,
+  twist: 26,
+  look: -36,
+  rightLeg: { heel: 48, toeOut: 0 },
+  rightArm: { chest: [0.51, 0.1, 0.47], elbow: [0.8, -1, 0], turn: 170 },
+};
+const SQUARE_PUNCH: Pose = {
+  roll: 12,
+  twist: 30,
+  look: -30,
+  rightLeg: { heel: 28, toeOut: -10 },
+  rightArm: { chest: [0.34, 0.04, 0.56], turn: 170 },
+};
+const CHAMBER: Pose = { hips: [0.07, 0.91, 0], pitch: -4, rightLeg: { flex: 95, bend: 115 } };
+const FRONT_KICK: Pose = {
+  hips: [0.07, 0.91, 0.03],
+  pitch: -14,
+  curl: 10,
+  rightLeg: { flex: 76, bend: 6, point: 10 },
+};
+
+export default defineFamily(
+  {
+    type: 'cardio',
+    pattern: 'conditioning',
+    targetMuscles: ['shoulders', 'obliques', 'triceps'],
+    bodyParts: ['full_body'],
+    pregnancy: 'suitable',
+    met: 5.5,
+    view: 62,
+  },
+  [
+    {
+      name: 'Jab',
+      aliases: ['Lead punch'],
+      isUnilateral: true,
+      steps: [
+        'Stand with one foot forward and fists by your cheeks.',
+        'Snap the front hand straight out, turning the palm down.',
+        'Pull it back to your cheek just as fast.',
+      ],
+      mistakes: ['Locking your elbow at full reach.', 'Dropping the other hand.'],
+      levelNote: 'Aim for speed and a loose shoulder rather than force.',
+      motion: loopPoses([STANCE, JAB, {}], 1),
+    },
+    {
+      name: 'Cross punch',
+      aliases: ['Boxing cross', 'Rear straight punch'],
+      isUnilateral: true,
+      steps: [
+        'Take a boxing stance with your guard up.',
+        'Pivot on the back foot and turn that hip as the rear hand shoots forward.',
+        'Unwind straight back to your guard.',
+      ],
+      mistakes: ['Leaving the back heel planted.', 'Lunging past your front knee.'],
+      levelNote: 'The power comes from your hip, so learn the pivot slowly.',
+      motion: loopPoses([STANCE, CROSS, {}], 1.2),
+    },
+    {
+      name: 'Jab-cross',
+      aliases: ['One-two punch', 'Shadow boxing', 'Shadowboxing'],
+      tier: 1,
+      met: 6,
+      defaultSeconds: 45,
+      steps: [
+        'From your stance, throw a quick punch with the front hand.',
+        'As it returns, turn your hips and throw the rear hand.',
+        'Reset, and swap your front foot halfway through.',
+      ],
+      mistakes: ['Leaving the jab hanging out.', 'Holding your breath through the pair.'],
+      levelNote: 'Breathe out on each punch and build the speed gradually.',
+      motion: loopPoses([STANCE, JAB, CROSS, {}], 1.4),
+    },
+    {
+      name: 'Hook punch',
+      aliases: ['Boxing hooks', 'Alternating hooks'],
+      view: 25,
+      targetMuscles: ['obliques', 'shoulders', 'chest'],
+      steps: [
+        'Stand with soft knees and fists up.',
+        'Lift one bent elbow to shoulder height and turn your body to sweep the fist across.',
+        'Stop in front of your nose, guard, and hook with the other arm.',
+      ],
+      mistakes: ['Winding the arm back first.', 'Twisting over a fixed knee.'],
+      levelNote: 'Keep the turn small if your back or pelvis is sensitive.',
+      motion: alternateSides(
+        [
+          SQUARE,
+          {
+            twist: -14,
+            rightArm: { chest: [0.44, 0.02, 0.24], elbow: [1, -0.1, -0.6], turn: 150 },
+          },
+          [SQUARE_PUNCH, { rightArm: { chest: [0.16, 0.05, 0.42], elbow: [1, 0.1, 0] } }],
+        ],
+        2,
+      ),
+    },
+    {
+      name: 'Uppercut',
+      aliases: ['Alternating uppercuts'],
+      view: 45,
+      targetMuscles: ['obliques', 'shoulders', 'biceps'],
+      steps: [
+        'Dip your knees and lower one fist to your ribs.',
+        'Push up through your legs and drive it to chin height, palm toward you.',
+        'Guard again and dip to the other side.',
+      ],
+      mistakes: ['Curling the arm without using your legs.', 'Punching far above your head.'],
+      levelNote: 'A deeper dip turns it into more of a leg workout.',
+      motion: alternateSides(
+        [
+          [
+            SQUARE,
+            {
+              hips: [-0.03, 0.8, -0.08],
+              pitch: 14,
+              twist: -20,
+              rightArm: { chest: [0.2, -0.26, 0.26], elbow: [0.2, -1, -0.5], turn: 10 },
+            },
+          ],
+          {
+            hips: [0.02, 0.9, 0],
+            pitch: 0,
+            roll: 10,
+            twist: 26,
+            look: -26,
+            rightLeg: { heel: 28 },
+            rightArm: { chest: [0.16, 0.2, 0.38], elbow: [0.1, -1, 0.4] },
+          },
+        ],
+        1.7,
+      ),
+    },
+    {
+      name: 'Speed bag',
+      aliases: ['Speed bag arms'],
+      met: 4.5,
+      view: 42,
+      targetMuscles: ['shoulders', 'forearms'],
+      steps: [
+        'Raise your elbows to shoulder height with fists in front of your face.',
+        'Roll your fists around each other in small, fast circles.',
+        'Keep your knees soft and reverse the roll halfway.',
+      ],
+      mistakes: ['Elbows sinking.', 'Shoulders bunching up.'],
+      levelNote: 'Add a side step or a march to lift your pulse.',
+      motion: alternateSides(
+        [
+          [
+            SQUARE,
+            {
+              arms: { elbow: [1, -0.1, 0.2], turn: 170 },
+              rightArm: { chest: [0, 0.24, 0.32] },
+              leftArm: { chest: [0, 0.08, 0.32] },
+            },
+          ],
+          {
+            hips: [0, 0.85, -0.03],
+            rightArm: { chest: [0, 0.16, 0.4] },
+            leftArm: { chest: [0, 0.16, 0.24] },
+          },
+        ],
+        0.6,
+      ),
+    },
+    {
+      name: 'Dumbbell punch',
+      aliases: ['Weighted punches', 'Dumbbell shadow boxing'],
+      met: 6,
+      view: 48,
+      props: [PROP.dumbbells()],
+      steps: [
+        'Hold very light dumbbells by your chin, feet wide.',
+        'Turn your torso and push one across your body at shoulder height.',
+        'Draw it back as the other goes out.',
+      ],
+      mistakes: ['Snapping the weight out at full speed.', 'Letting the punches droop.'],
+      levelNote: 'Half a kilogram to one kilogram is the right range.',
+      motion: alternateSides(
+        [[SQUARE, { arms: { chest: [0.15, 0.03, 0.24] } }], SQUARE_PUNCH],
+        1.8,
+      ),
+    },
+    {
+      name: 'Seated punch',
+      aliases: ['Chair boxing'],
+      met: 3,
+      view: 50,
+      props: [PROP.chair(-0.06)],
+      steps: [
+        'Sit tall away from the backrest with feet planted wide.',
+        'Punch one fist forward, letting your ribs turn a little.',
+        'Alternate hands in a steady rhythm.',
+      ],
+      mistakes: ['Slumping as you go.', 'Jarring your elbows straight.'],
+      levelNote: 'Try twenty fast seconds, then twenty slow.',
+      motion: alternateSides(
+        [
+          [POSE.seated, ARMS.guard, { legs: { at: [0.22, 0, 0.54] } }],
+          { twist: 24, look: -22, rightArm: { chest: [0.32, 0.04, 0.56], turn: 170 } },
+        ],
+        1.4,
+      ),
+    },
+    {
+      name: 'Bob and weave',
+      aliases: ['Boxing roll', 'Duck and weave'],
+      pregnancy: 'modify',
+      met: 6,
+      view: 18,
+      targetMuscles: ['quads', 'glutes', 'obliques'],
+      steps: [
+        'Stand wide with your guard up and weight on one leg.',
+        'Bend your knees and sweep your head in a U, as if ducking under a rope.',
+        'Rise over the other leg and weave back.',
+      ],
+      mistakes: ['Bowing from the waist.', 'Looking at the floor.'],
+      levelNote: 'Make the U shallower to spare your thighs.',
+      motion: alternateSides(
+        [
+          [SQUARE, { hips: [0.15, 0.87, -0.02], twist: 14, legs: { at: [0.32, 0, 0.12] } }],
+          { hips: [0.12, 0.68, -0.15], pitch: 28, nod: -20 },
+          { hips: [0, 0.6, -0.18], pitch: 34, twist: 0, nod: -25 },
+          { hips: [-0.12, 0.68, -0.15], pitch: 28, twist: -14, nod: -20 },
+        ],
+        2.4,
+      ),
+    },
+    {
+      name: 'Boxer shuffle',
+      aliases: ['Boxer bounce'],
+      impact: 'moderate',
+      pregnancy: 'modify',
+      view: 20,
+      targetMuscles: ['calves', 'quads'],
+      steps: [
+        'Stand on the balls of your feet with fists up.',
+        'Bounce your weight onto one foot while the other just touches.',
+        'Bounce to the other foot and stay loose.',
+      ],
+      mistakes: ['Jumping high.', 'Settling onto your heels.'],
+      levelNote: 'Use it as active rest between harder moves.',
+      motion: alternateSides(
+        [
+          [
+            SQUARE,
+            {
+              hips: [0.11, 0.88, 0],
+              leftLeg: { at: [0.17, 0, 0.12], heel: 10 },
+              rightLeg: { at: [0.14, 0.01, 0.16], heel: 40 },
+            },
+          ],
+          { hips: [0, 0.99, 0.02], legs: { at: [0.15, 0.04, 0.13], heel: 34 } },
+        ],
+        0.9,
+      ),
+    },
+    {
+      name: 'Front kick',
+      aliases: ['Push kick', 'Alternating front kicks'],
+      tier: 1,
+      pregnancy: 'modify',
+      met: 6,
+      targetMuscles: ['quads', 'hip_flexors', 'abs'],
+      steps: [
+        'With your guard up, lift one knee.',
+        'Push the sole of that foot forward.',
+        'Bend the knee again, step down and kick with the other leg.',
+      ],
+      mistakes: ['Swinging a straight leg up.', 'Snapping the knee locked.'],
+      levelNote: 'Kick at shin height until your balance is sure.',
+      motion: alternateSides([NARROW, CHAMBER, FRONT_KICK, CHAMBER], 3),
+    },
+    {
+      name: 'Side kick',
+      aliases: ['Kickboxing side kick'],
+      level: 'intermediate',
+      pregnancy: 'avoid',
+      isUnilateral: true,
+      met: 6.5,
+      view: 8,
+      targetMuscles: ['abductors', 'glutes', 'obliques'],
+      steps: [
+        'Turn your standing foot out and draw the other knee across your body.',
+        'Lean away and drive that heel out to the side.',
+        'Recoil the knee before you step down.',
+      ],
+      mistakes: ['Toes pointing at the ceiling.', 'Standing knee locked and twisted.'],
+      levelNote: 'Keep it at knee height and hold a chair while you learn.',
+      motion: repeatPoses(
+        [
+          [NARROW, { leftLeg: { toeOut: 45 } }],
+          {
+            hips: [0.08, 0.9, 0],
+            lean: 14,
+            look: -45,
+            rightLeg: { flex: 85, abduct: 10, rotate: -35, bend: 115 },
+          },
+          {
+            hips: [0.04, 0.9, 0],
+            lean: 38,
+            side: -12,
+            look: -60,
+            rightLeg: { flex: 12, abduct: 50, bend: 4, point: 0 },
+          },
+        ],
+        1.7,
+      ),
+    },
+    {
+      name: 'Roundhouse kick',
+      aliases: ['Round kick'],
+      level: 'intermediate',
+      pregnancy: 'avoid',
+      isUnilateral: true,
+      met: 7,
+      view: 305,
+      targetMuscles: ['abductors', 'obliques', 'quads'],
+      steps: [
+        'From your stance, lift the rear knee out to the side.',
+        'Pivot on the front foot, roll your hip over and whip the shin across.',
+        'Fold the leg and turn back to your stance.',
+      ],
+      mistakes: ['Not pivoting, which wrenches the standing knee.', 'Dropping both hands.'],
+      levelNote: 'Practise the knee lift and pivot alone before you extend.',
+      motion: repeatPoses(
+        [
+          STANCE,
+          {
+            hips: [0.08, 0.92, 0.22],
+            roll: 42,
+            lean: 20,
+            twist: -15,
+            look: -25,
+            leftLeg: { heel: 16, toeOut: 55 },
+            rightLeg: { flex: 50, abduct: 45, rotate: -25, bend: 115, point: 55 },
+          },
+          {
+            hips: [0.06, 0.93, 0.32],
+            roll: 80,
+            lean: 38,
+            side: -14,
+            twist: -25,
+            look: -50,
+            leftLeg: { heel: 16, toeOut: 100 },
+            rightLeg: { flex: 14, abduct: 54, bend: 6, point: 65 },
+          },
+        ],
+        1.9,
+      ),
+    },
+    {
+      name: 'Back kick',
+      aliases: ['Kickboxing back kick'],
+      level: 'intermediate',
+      pregnancy: 'avoid',
+      met: 6.5,
+      view: 78,
+      targetMuscles: ['glutes', 'hamstrings'],
+      steps: [
+        'Lift one knee in front of you.',
+        'Tip forward and thrust that heel straight behind, glancing over your shoulder.',
+        'Pull the knee back in, stand and change legs.',
+      ],
+      mistakes: [
+        'Staying upright and arching your back.',
+        'Kicking without checking the space behind you.',
+      ],
+      levelNote: 'A low kick with a small lean works the same muscles.',
+      motion: alternateSides(
+        [
+          NARROW,
+          [CHAMBER, { pitch: 18, rightLeg: { flex: 88 } }],
+          {
+            hips: [0.07, 0.88, -0.08],
+            pitch: 62,
+            twist: -15,
+            look: -50,
+            rightLeg: { flex: -20, bend: 4, point: 0 },
+          },
+          [CHAMBER, { pitch: 18, rightLeg: { flex: 88 } }],
+        ],
+        3.4,
+      ),
+    },
+    {
+      name: 'Knee strike',
+      aliases: ['Kickboxing knee'],
+      pregnancy: 'modify',
+      isUnilateral: true,
+      met: 6,
+      targetMuscles: ['hip_flexors', 'abs', 'glutes'],
+      steps: [
+        'From a staggered stance, reach both hands forward at head height.',
+        'Pull them down as you drive the rear knee up and forward.',
+        'Push your hips through, then step back.',
+      ],
+      mistakes: ['Lifting the knee with no hip drive.', 'Crumpling forward over it.'],
+      levelNote: 'Rise onto your standing toes once you are balanced.',
+      motion: repeatPoses(
+        [
+          [STANCE, { roll: 0, look: 0, arms: { chest: [0.08, 0.2, 0.48] } }],
+          {
+            hips: [0.07, 0.94, 0.27],
+            pitch: -14,
+            curl: 22,
+            leftLeg: { heel: 18 },
+            rightLeg: { at: [0.06, 0.6, 0.52], heel: 75, toeOut: 0 },
+            arms: { chest: [0.18, -0.24, 0.28] },
+          },
+        ],
+        1.3,
+      ),
+    },
+    {
+      name: 'Squat to front kick',
+      aliases: ['Squat kick'],
+      type: 'hiit',
+      tier: 1,
+      pregnancy: 'modify',
+      met: 6.5,
+      targetMuscles: ['quads', 'glutes', 'abs'],
+      steps: [
+        'Squat with your fists by your chin.',
+        'As you stand, lift one knee and kick forward.',
+        'Land into the next squat and kick with the other leg.',
+      ],
+      mistakes: ['Cutting the squat short to reach the kick.', 'Throwing your shoulders back.'],
+      levelNote: 'A knee lift can stand in for the kick.',
+      motion: alternateSides(
+        [
+          [
+            NARROW,
+            POSE.squat,
+            { hips: [0, 0.54, -0.2], legs: { at: [0.19, 0, 0.12], toeOut: 15 } },
+          ],
+          [CHAMBER, { hips: [0.12, 0.89, 0], curl: 0, nod: 0 }],
+          [FRONT_KICK, { hips: [0.13, 0.91, 0.03], nod: 0 }],
+          [CHAMBER, { hips: [0.12, 0.89, 0], curl: 0, nod: 0 }],
+        ],
+        4,
+      ),
+    },
+  ],
+);
