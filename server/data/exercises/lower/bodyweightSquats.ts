@@ -179,6 +179,51 @@ export default defineFamily(
       ),
     },
     {
+      name: 'Sumo squat pulse',
+      aliases: ['Plié squat pulse'],
+      defaultReps: 20,
+      met: 4.5,
+      view: 24,
+      targetMuscles: ['glutes', 'adductors', 'quads'],
+      steps: [
+        'Settle at the bottom of a wide squat with your toes turned out.',
+        'Bob up and down a few centimetres.',
+        'Keep pressing your knees back over your toes.',
+      ],
+      mistakes: ['Letting your knees creep inward.', 'Leaning forward as your thighs tire.'],
+      levelNote: 'Pulse in a shallower squat to last longer.',
+      motion: repeatPoses(
+        [[SUMO_STANCE, ARMS.prayer, SUMO_SQUAT, { hips: [0, 0.64, -0.1] }], SUMO_SQUAT],
+        1,
+      ),
+    },
+    {
+      name: 'Squat with kickback',
+      aliases: ['Squat to glute kickback'],
+      met: 4.5,
+      view: 68,
+      targetMuscles: ['glutes', 'quads'],
+      steps: [
+        'Squat with your hands together at your chest.',
+        'Stand and lift one straight leg behind you.',
+        'Return it to the floor, squat again and lift the other.',
+      ],
+      mistakes: ['Arching your back to kick higher.', 'Cutting the squat short.'],
+      levelNote: 'Tap your toes behind you if you wobble.',
+      motion: alternateSides(
+        [
+          [POSE.stand, ARMS.prayer, POSE.squat, { legs: { at: [0.17, 0, 0.12], toeOut: 10 } }],
+          {
+            hips: [0.11, 0.925, 0],
+            pitch: 15,
+            nod: -6,
+            rightLeg: { at: [0.08, 0.13, -0.46], heel: 42 },
+          },
+        ],
+        4.4,
+      ),
+    },
+    {
       name: 'Squat hold',
       aliases: ['Isometric squat'],
       defaultSeconds: 30,

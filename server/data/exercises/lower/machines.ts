@@ -1,13 +1,5 @@
-import {
-  ARMS,
-  defineFamily,
-  POSE,
-  type Pose,
-  PROP,
-  repeatPoses,
-} from '../../../tools/animation/kit.ts';
-
-const SEAT_GRIP: Pose = { arms: { hips: [0.25, -0.04, 0.06], hand: 'grip' } };
+import { ARMS, defineFamily, POSE, PROP, repeatPoses } from '../../../tools/animation/kit.ts';
+import { SEAT_GRIP } from './shared/poses.ts';
 
 export default defineFamily({ pregnancy: 'modify', tier: 1 }, [
   {
@@ -35,7 +27,7 @@ export default defineFamily({ pregnancy: 'modify', tier: 1 }, [
   },
   {
     name: 'Leg extension',
-    aliases: ['Machine leg extension'],
+    aliases: ['Machine leg extension', 'Quad extension'],
     pattern: 'knee_extension',
     targetMuscles: ['quads'],
     props: [PROP.legExtension()],
@@ -57,7 +49,7 @@ export default defineFamily({ pregnancy: 'modify', tier: 1 }, [
   },
   {
     name: 'Lying leg curl',
-    aliases: ['Prone leg curl'],
+    aliases: ['Prone leg curl', 'Leg curl', 'Lying hamstring curl'],
     pattern: 'knee_flexion',
     targetMuscles: ['hamstrings'],
     pregnancy: 'avoid',
@@ -85,7 +77,7 @@ export default defineFamily({ pregnancy: 'modify', tier: 1 }, [
   },
   {
     name: 'Hip abduction machine',
-    aliases: ['Abductor machine'],
+    aliases: ['Abductor machine', 'Outer thigh machine', 'Seated hip abduction'],
     pattern: 'hip_abduction',
     targetMuscles: ['abductors', 'glutes'],
     defaultReps: 15,

@@ -6,6 +6,8 @@ import {
   PROP,
   repeatPoses,
 } from '../../../tools/animation/kit.ts';
+import { HEAVY_LOAD_CAUTION } from './shared/cautions.ts';
+import { WALL_SIT } from './shared/poses.ts';
 
 export default defineFamily(
   { pattern: 'squat', targetMuscles: ['quads', 'glutes'], pregnancy: 'suitable' },
@@ -26,11 +28,12 @@ export default defineFamily(
     },
     {
       name: 'Barbell back squat',
-      aliases: ['Back squat', 'Barbell squat'],
+      aliases: ['Back squat', 'Barbell squat', 'High-bar squat'],
       tier: 1,
       level: 'intermediate',
       pregnancy: 'modify',
       met: 5,
+      phaseCaution: HEAVY_LOAD_CAUTION,
       defaultReps: 8,
       view: 42,
       props: [PROP.barbell()],
@@ -56,11 +59,7 @@ export default defineFamily(
       ],
       mistakes: ['Pushing on your thighs with your hands.', 'Feet too close to the wall.'],
       levelNote: 'Sit higher to make it easier.',
-      motion: holdPose([
-        POSE.stand,
-        ARMS.crossed,
-        { hips: [0, 0.5, -0.32], legs: { at: [0.13, 0, 0.23] } },
-      ]),
+      motion: holdPose([WALL_SIT, ARMS.crossed]),
     },
   ],
 );
