@@ -1,4 +1,4 @@
-import { createContext, type ReactNode, useContext, useState } from 'react';
+import { createContext, type ReactNode, useContext, useReducer } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
 
@@ -16,11 +16,16 @@ const MessageContext = createContext<KeyedMessage | null>(null);
 const ShowContext = createContext<ShowSnackbar | null>(null);
 ShowContext.displayName = 'Snackbar';
 
+function replaceMessage(
+  current: KeyedMessage | null,
+  next: SnackbarMessage | null,
+): KeyedMessage | null {
+  return next && { ...next, key: (current?.key ?? 0) + 1 };
+}
+
 /** Holds the current message. The focused screen or the open sheet draws it, above its footer. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
-  const [message, setMessage] = useState<KeyedMessage | null>(null);
-  const showSnackbar: ShowSnackbar = (newMessage) =>
-    setMessage((current) => newMessage && { ...newMessage, key: (current?.key ?? 0) + 1 });
+  const [message, showSnackbar] = useReducer(replaceMessage, null);
   return (
     <ShowContext value={showSnackbar}>
       <MessageContext value={message}>{children}</MessageContext>

@@ -33,7 +33,7 @@ function unwrapAngle(value: number, reference: number): number {
 }
 
 /** Monotone cubic. Equal start and end values give a constant, so floor contacts stay fixed. */
-export function interpolateNumber<Value>(
+function interpolateNumber<Value>(
   { values, phases, fraction }: Segment<Value>,
   select: (value: Value) => number,
 ): number {

@@ -5,7 +5,7 @@ import type { PROP_COLORS } from '../materials/palette.ts';
 import type { Landmark } from '../motion/landmarks.ts';
 import type { Coordinates } from '../motion/pose.ts';
 
-export type Equipment = Exercise['equipment'][number];
+type Equipment = Exercise['equipment'][number];
 type PropColor = keyof typeof PROP_COLORS;
 
 /** The adjustments apply in the order in which they are declared. */
