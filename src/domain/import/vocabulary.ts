@@ -12,7 +12,10 @@ export interface Observation {
 
 /** Removes letter case, spaces and punctuation, so that `Tender_Breasts` is `tenderbreasts`. */
 export function toKey(text: string): string {
-  return text.toLowerCase().replace(/[^a-z0-9]/g, '');
+  return text
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/[^a-z0-9]/g, '');
 }
 
 const SYMPTOM_SYNONYMS = {

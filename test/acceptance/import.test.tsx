@@ -1,0 +1,31 @@
+import { screen } from '@testing-library/react-native';
+
+import { createMemoryFile } from '../fakes/fakeFilePicker';
+import { createPatchedZip, WEIGHTS_CSV } from '../fixtures/imports';
+import { press, renderMemberApp } from '../renderApp';
+
+async function chooseFile(content: string | Uint8Array) {
+  const app = await renderMemberApp();
+  app.services.filePicker.selection = [createMemoryFile(content)];
+  await press('Settings');
+  await press(/^Import/);
+  await press('Choose file');
+  return app;
+}
+
+test('she answers the unit question, sees the preview and imports', async () => {
+  const { services } = await chooseFile(WEIGHTS_CSV);
+  await press('Pounds, 149 lb', 'radio');
+  await press('Continue');
+  expect(await screen.findByText('2 weights')).toBeOnTheScreen();
+  expect(services.filePicker.copies).toEqual([]);
+
+  await press('Add to Ritu');
+  expect(await screen.findByText('Your history is in')).toBeOnTheScreen();
+});
+
+test('a refusal names its cause and deletes the copy of the file', async () => {
+  const { services } = await chooseFile(createPatchedZip('[]', 'flags', 1));
+  expect(await screen.findByText('This ZIP has a password')).toBeOnTheScreen();
+  expect(services.filePicker.copies).toEqual([]);
+});
