@@ -96,7 +96,7 @@ export default defineFamily(
     },
     {
       name: 'Jab-cross',
-      aliases: ['One-two punch', 'Shadow boxing', 'Shadowboxing'],
+      aliases: ['One-two punch'],
       tier: 1,
       met: 6,
       defaultSeconds: 45,
@@ -108,6 +108,36 @@ export default defineFamily(
       mistakes: ['Leaving the jab hanging out.', 'Holding your breath through the pair.'],
       levelNote: 'Breathe out on each punch and build the speed gradually.',
       motion: loopPoses([STANCE, JAB, CROSS, {}], 1.4),
+    },
+    {
+      name: 'Shadow boxing',
+      aliases: ['Shadowboxing', 'Cardio boxing'],
+      met: 6.5,
+      pregnancy: 'modify',
+      defaultSeconds: 120,
+      steps: [
+        'Take your stance and picture an opponent at arm’s length.',
+        'Throw short combinations, such as jab, cross and hook.',
+        'Duck or step after each one, and keep moving until the round ends.',
+      ],
+      mistakes: ['Standing still between combinations.', 'Guard sinking as your shoulders tire.'],
+      levelNote: 'Start with one-minute rounds of straight punches.',
+      motion: loopPoses(
+        [
+          STANCE,
+          JAB,
+          CROSS,
+          {
+            roll: -24,
+            twist: -24,
+            look: 40,
+            leftArm: { chest: [0.22, 0.06, 0.42], elbow: [1, 0.1, 0], turn: 150 },
+          },
+          {},
+          { hips: [0, 0.66, -0.1], pitch: 28, nod: -18 },
+        ],
+        2.4,
+      ),
     },
     {
       name: 'Hook punch',

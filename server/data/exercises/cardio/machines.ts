@@ -159,7 +159,7 @@ export default defineFamily(
     },
     {
       name: 'Stationary bike',
-      aliases: ['Exercise bike', 'Upright bike', 'Indoor cycling', 'Spin bike', 'Cycling'],
+      aliases: ['Exercise bike', 'Upright bike', 'Indoor cycling', 'Spin bike'],
       met: 6.8,
       props: [PROP.bike()],
       steps: [

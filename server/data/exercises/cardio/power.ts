@@ -522,7 +522,7 @@ export default defineFamily(
     },
     {
       name: 'Sumo deadlift high pull',
-      aliases: ['Kettlebell high pull'],
+      aliases: ['Kettlebell sumo high pull'],
       met: 7,
       defaultReps: 12,
       view: 30,
