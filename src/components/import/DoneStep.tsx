@@ -34,12 +34,12 @@ export function DoneStep({ plan, onRestart }: Props): ReactNode {
   return (
     <StackScreen title="Import" footer={footer}>
       <EmptyState
-        icon="checkmark"
+        icon="checkmark-circle"
         tone="success"
         title="Your history is in"
         message={
           hasPeriods
-            ? 'Your estimates now come from your own cycles.'
+            ? 'Your calendar now shows these periods.'
             : 'It’s saved on this phone and syncs to your account.'
         }
       />

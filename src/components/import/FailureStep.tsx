@@ -21,13 +21,13 @@ const CONTENT: Record<ImportFailure, ComponentProps<typeof EmptyState>> = {
     icon: 'lock-closed',
     title: 'This ZIP has a password',
     message:
-      'Open it in your Files app and enter the password, then choose the files inside. From Clue, that’s measurements.json.',
+      'Unzip it with the password in Files or an unzip app, then choose the files inside. From Clue, that’s measurements.json.',
   },
   unsupported_compression: {
     icon: 'archive',
     title: 'Ritu can’t unpack this ZIP',
     message:
-      'It uses an unusual kind of compression. Open it in your Files app, then choose the files inside.',
+      'It uses an unusual kind of compression. Unzip it in Files or an unzip app, then choose the files inside.',
   },
   unknown_format: {
     icon: 'help',

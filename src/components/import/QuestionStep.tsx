@@ -10,7 +10,7 @@ import { type Option, OptionList } from '../OptionList';
 import { PageIntro } from '../PageIntro';
 import { StackScreen } from '../StackScreen';
 
-const DATE_PATTERN = 'd MMMM yyyy';
+const DATE_PATTERN = 'd\u00a0MMMM yyyy';
 
 type Answer = NonNullable<ImportAnswers[keyof ImportAnswers]>;
 

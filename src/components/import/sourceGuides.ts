@@ -17,10 +17,10 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     name: 'Clue',
     icon: 'sync-circle',
     tone: 'fertile',
-    contents: 'Periods, symptoms, moods, notes and weight',
+    contents: 'Periods, symptoms, notes and weight',
     steps: [
       'In Clue, open Settings and choose Download my data. Keep the password it shows you.',
-      'Save the ZIP from Clue’s email, then open it in your Files app and enter the password.',
+      'Save the ZIP from Clue’s email, then unzip it with that password.',
       'Choose measurements.json here. Select cycle_attributes.json with it to keep your hidden cycles.',
     ],
     note: 'An older .cluedata backup works too.',
@@ -32,7 +32,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: 'Periods, symptoms, moods and notes',
     steps: [
       'In Flo, open Help, choose Contact us and ask for your data as JSON.',
-      'Save the file from Flo’s email. If it has a password, open it in your Files app first.',
+      'Save the file from Flo’s email. If it has a password, unzip it first.',
       'Choose the .json file here, not the .txt one.',
     ],
     note: 'Periods that Flo predicts for the future are left out.',

@@ -22,11 +22,11 @@ function listUneditedFirstPlan(
   profile?: Profile,
 ): SyncRecord[] {
   if (plan.data.createdAt !== profile?.disclaimerAcceptedAt) return [];
-  const records = stored.filter(
-    ({ type, id }) =>
-      (type === 'workoutPlan' && id === plan.id) ||
-      (type === 'planDay' && id.startsWith(`${plan.id}:`)),
-  );
+  // The plan comes first, so that an interrupted deletion cannot leave it active without its days.
+  const records = [
+    ...stored.filter(({ type, id }) => type === 'workoutPlan' && id === plan.id),
+    ...stored.filter(({ type, id }) => type === 'planDay' && id.startsWith(`${plan.id}:`)),
+  ];
   return records.every(({ updatedAt }) => Date.parse(updatedAt) === 0) ? records : [];
 }
 
