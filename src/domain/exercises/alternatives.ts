@@ -1,4 +1,4 @@
-import { type Catalogue, type Exercise, hasLoad, type Pattern } from './catalogue';
+import { type Catalogue, type Exercise, hasLoad, isContinuous, type Pattern } from './catalogue';
 
 /** The patterns of one group can stand in for each other. */
 const PATTERN_GROUPS: Pattern[][] = [
@@ -23,6 +23,7 @@ function scoreSimilarity(original: Exercise, candidate: Exercise): number {
     6 * Number(candidate.pattern === original.pattern) +
     4 * Number(candidate.targetMuscles[0] === original.targetMuscles[0]) +
     4 * Number(candidate.type === original.type) +
+    6 * Number(isContinuous(candidate) === isContinuous(original)) +
     2 * Number(hasLoad(candidate) === hasLoad(original)) +
     Math.min(sharedMuscles.length, 2) -
     2 * candidate.tier

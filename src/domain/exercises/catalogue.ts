@@ -20,6 +20,8 @@ export const LEVEL_RANKS: Record<Exercise['level'], number> = {
   advanced: 2,
 };
 
+const MIN_CONTINUOUS_SECONDS = 120;
+
 const LOAD_EQUIPMENT: Equipment[] = [
   'dumbbell',
   'kettlebell',
@@ -43,7 +45,12 @@ export function createCatalogue(unsortedExercises: readonly Exercise[]): Catalog
   };
 }
 
-/** True if the exercise is done with a weight that the member logs. */
-export function hasLoad(exercise: Exercise): boolean {
-  return exercise.equipment.some((item) => LOAD_EQUIPMENT.includes(item));
+/** True if the member logs a weight, and more of it is harder, unlike on an assisted machine. */
+export function hasLoad({ equipment, name }: Exercise): boolean {
+  return equipment.some((item) => LOAD_EQUIPMENT.includes(item)) && !/assisted/i.test(name);
+}
+
+/** True for an exercise that lasts minutes, such as a walk or a ride. */
+export function isContinuous({ defaultSeconds }: Exercise): boolean {
+  return defaultSeconds !== null && defaultSeconds >= MIN_CONTINUOUS_SECONDS;
 }

@@ -49,10 +49,10 @@ export function isSafeForStage(exercise: Exercise, stage: GentleStage | null): b
     exercise.type !== 'hiit' &&
     exercise.level !== 'advanced' &&
     !STRENUOUS_PATTERNS.includes(exercise.pattern);
-  if (stage === 'postpartum') return isLowIntensity && pregnancy !== 'avoid';
-  return (
-    isLowIntensity && pregnancy === 'suitable' && position !== 'supine' && position !== 'prone'
-  );
+  if (!isLowIntensity) return false;
+  // Lying on the back is a caution of pregnancy only.
+  if (position === 'supine') return stage === 'postpartum' && pregnancy !== 'avoid';
+  return pregnancy === 'suitable' && (stage === 'postpartum' || position !== 'prone');
 }
 
 export function isAllowed(exercise: Exercise, constraints: Constraints): boolean {

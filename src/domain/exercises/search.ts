@@ -7,6 +7,7 @@ import type { Exercise } from './catalogue';
 type Scores = Map<number, number>;
 
 export interface SearchIndex {
+  /** In the order that breaks ties: staples first, then the shorter name. */
   exercises: readonly Exercise[];
   scoresByWord: Map<string, Scores>;
   /** Keyed by a whole name or alias with its words joined. */
@@ -32,7 +33,10 @@ function keepHigherScore(scores: Scores, index: number, score: number): void {
   if (score > (scores.get(index) ?? 0)) scores.set(index, score);
 }
 
-export function createSearchIndex(exercises: readonly Exercise[]): SearchIndex {
+export function createSearchIndex(allExercises: readonly Exercise[]): SearchIndex {
+  const exercises = [...allExercises].sort(
+    (first, second) => first.tier - second.tier || first.name.length - second.name.length,
+  );
   const scoresByWord = new Map<string, Scores>();
   const indexByPhrase = new Map<string, number>();
 
@@ -112,13 +116,7 @@ export function searchExercises(searchIndex: SearchIndex, query: string): readon
   const phraseIndex = indexByPhrase.get(allWords.join(''));
   if (phraseIndex !== undefined) scores.set(phraseIndex, WHOLE_PHRASE_SCORE);
 
-  const compareLengths = (first: Exercise, second: Exercise): number =>
-    first.tier - second.tier || first.name.length - second.name.length;
-  return [...scores.keys()]
-    .sort(
-      (first, second) =>
-        scores.get(second)! - scores.get(first)! ||
-        compareLengths(exercises[first]!, exercises[second]!),
-    )
-    .map((index) => exercises[index]!);
+  return [...scores]
+    .sort((first, second) => second[1] - first[1] || first[0] - second[0])
+    .map((entry) => exercises[entry[0]]!);
 }

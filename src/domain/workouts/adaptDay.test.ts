@@ -1,4 +1,5 @@
 import { createProfile } from '../../../test/createProfile';
+import { loadExercises } from '../../../test/fixtures/exercises';
 import {
   CATALOGUE,
   createPlan,
@@ -7,7 +8,10 @@ import {
   createTimedItem,
   SQUAT_ITEM,
 } from '../../../test/fixtures/workouts';
+import { createCatalogue } from '../exercises/catalogue';
 import { type AdaptationContext, adaptDay } from './adaptDay';
+import { generatePlan } from './generation/generatePlan';
+import { listExercises } from './items';
 import type { PlanDay } from './plan';
 
 const FIRST_WEEK = ['2027-05-03', '2027-05-05', '2027-05-07'];
@@ -135,6 +139,25 @@ describe('substitutes', () => {
       adapt(jumpDay, { profile: createProfile({ lifeStage: 'postpartum', lifeStageSince }) })
         .items[0]!.exerciseId,
     ).toBe(expectedId);
+  });
+
+  test('on the real catalogue, the period swap replaces every cautioned exercise of a HIIT plan', () => {
+    const catalogue = createCatalogue(loadExercises());
+    const profile = createProfile({ fitnessLevel: 'advanced', swapsExercisesDuringPeriod: true });
+    const { days } = generatePlan(
+      { ...createPlan().data, id: 'plan', programme: 'hiit' },
+      profile,
+      catalogue,
+    );
+
+    const cautionsByDay = days.map((day) =>
+      listExercises(
+        adapt(day, { catalogue, profile, isMenstrual: () => true }).items,
+        catalogue,
+      ).map(({ phaseCaution }) => phaseCaution),
+    );
+
+    expect(cautionsByDay).toEqual(days.map(({ data }) => data.items.map(() => null)));
   });
 
   test('a lighter day has one set fewer and no jumps', () => {

@@ -2,7 +2,7 @@ import { clamp, sumBy, uniq } from 'es-toolkit';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
-import type { Catalogue, Exercise } from '../exercises/catalogue';
+import { type Catalogue, type Exercise, isContinuous } from '../exercises/catalogue';
 import { formatEquipment } from '../exercises/labels';
 import { formatNumber } from '../numbers';
 import type { RecordData, Schemas } from '../records';
@@ -28,7 +28,7 @@ const SECONDS_PER_REP = 3.5;
 const DEFAULT_SET_COUNT = 3;
 const DEFAULT_REST_SECONDS = 60;
 const DEFAULT_REPS = 10;
-const MIN_SINGLE_SET_SECONDS = 120;
+const MAX_INTERVAL_SECONDS = 120;
 
 export function listItems({ warmUp, items, coolDown }: Sections): PlanItem[] {
   return [...warmUp, ...items, ...coolDown];
@@ -50,9 +50,9 @@ export function mapSections(
 }
 
 /** The catalogue's default prescription. */
-export function createItem({ id, type, defaultReps, defaultSeconds }: Exercise): PlanItem {
-  const isSingleSet =
-    type === 'yoga' || type === 'mobility' || (defaultSeconds ?? 0) >= MIN_SINGLE_SET_SECONDS;
+export function createItem(exercise: Exercise): PlanItem {
+  const { id, type, defaultReps, defaultSeconds } = exercise;
+  const isSingleSet = type === 'yoga' || type === 'mobility' || isContinuous(exercise);
   return {
     exerciseId: id,
     sets: isSingleSet ? 1 : DEFAULT_SET_COUNT,
@@ -65,7 +65,10 @@ export function createItem({ id, type, defaultReps, defaultSeconds }: Exercise):
 /** Keeps the sets and rest, and also the reps or time if `replacement` is measured that way. */
 export function replaceExercise(item: PlanItem, replacement: Exercise): PlanItem {
   const { exerciseId, reps, seconds } = createItem(replacement);
-  const keepsAmount = item.seconds === null ? seconds === null : replacement.type !== 'strength';
+  const suitsDuration =
+    replacement.type !== 'strength' &&
+    (isContinuous(replacement) || (item.seconds ?? 0) <= MAX_INTERVAL_SECONDS);
+  const keepsAmount = item.seconds === null ? seconds === null : suitsDuration;
   return keepsAmount ? { ...item, exerciseId } : { ...item, exerciseId, reps, seconds };
 }
 

@@ -9,11 +9,13 @@ interface ExerciseSearch {
   query: string;
   filters: ExerciseFilters;
   results: Exercise[];
+  /** Builds the search index ahead of the first keystroke. */
+  prepareSearch: () => void;
   setQuery: (query: string) => void;
   setFilters: (filters: ExerciseFilters) => void;
 }
 
-/** Built at the first keystroke, once for each version of the catalogue. */
+/** Built once for each version of the catalogue. */
 const getSearchIndex = memoize((catalogue: Catalogue) => createSearchIndex(catalogue.exercises));
 
 export function useExerciseSearch(catalogue: Catalogue): ExerciseSearch {
@@ -21,5 +23,12 @@ export function useExerciseSearch(catalogue: Catalogue): ExerciseSearch {
   const [filters, setFilters] = useState<ExerciseFilters>({});
   const matches =
     query === '' ? catalogue.exercises : searchExercises(getSearchIndex(catalogue), query);
-  return { query, filters, results: filterExercises(matches, filters), setQuery, setFilters };
+  return {
+    query,
+    filters,
+    results: filterExercises(matches, filters),
+    prepareSearch: () => void getSearchIndex(catalogue),
+    setQuery,
+    setFilters,
+  };
 }

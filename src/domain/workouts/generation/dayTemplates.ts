@@ -11,8 +11,9 @@ export interface DayTemplate {
 }
 
 const SQUAT = createSlot('lift', 'squat');
-const LUNGE = createSlot('lift', 'lunge', 'squat');
+const LUNGE: Slot = { ...createSlot('lift', 'lunge', 'squat'), muscles: ['quads'] };
 const HINGE = createSlot('lift', 'hinge', 'bridge', 'hip_extension');
+const HAMSTRING_HINGE: Slot = { ...HINGE, muscles: ['hamstrings'] };
 const BRIDGE = createSlot('lift', 'bridge', 'hip_extension');
 const PUSH = createSlot('lift', 'horizontal_push');
 const PRESS = createSlot('lift', 'vertical_push', 'horizontal_push');
@@ -40,6 +41,7 @@ const ROTATION = createSlot('core', 'core_rotation', 'core_stability');
 const JUMP = createSlot('interval', 'jump', 'conditioning');
 const PELVIC_FLOOR = createSlot('pelvicFloor', 'pelvic_floor');
 const CARDIO = createSlot('cardio', 'steady_cardio', 'conditioning');
+const CARDIO_MOVE = createSlot('cardio', 'conditioning');
 const STANDING_POSE = createSlot('pose', 'standing_pose');
 const BALANCE = createSlot('pose', 'balance', 'standing_pose');
 const FOLD = createSlot('pose', 'forward_fold', 'hip_opener');
@@ -48,6 +50,10 @@ const TWIST = createSlot('pose', 'twist', 'hip_opener');
 const HIP_OPENER = createSlot('pose', 'hip_opener');
 const INVERSION = createSlot('pose', 'inversion', 'forward_fold');
 const FLOW = createSlot('pose', 'flow', 'standing_pose');
+const FLOOR_POSES = [HIP_OPENER, FOLD, HIP_OPENER, TWIST].map((slot) => ({
+  ...slot,
+  prefersFloor: true,
+}));
 const RESTORATIVE = createSlot('pose', 'restorative', 'hip_opener');
 
 export const INTERVAL = createSlot('interval', 'conditioning', 'jump');
@@ -56,9 +62,9 @@ const PULSE_RAISER = createSlot('warmUp', 'steady_cardio', 'conditioning');
 const HIP_MUSCLES = ['hip_flexors', 'glutes', 'abductors', 'adductors', 'hamstrings'] as const;
 const HIP_WARM_UP = createMobilitySlot('warmUp', ...HIP_MUSCLES);
 const SHOULDER_WARM_UP = createMobilitySlot('warmUp', 'shoulders', 'chest');
-const SPINE_WARM_UP = createMobilitySlot('warmUp', 'lower_back', 'upper_back', 'obliques');
+const SPINE_WARM_UP = createMobilitySlot('warmUp', 'lower_back', 'obliques');
 const HIP_DRILL = createMobilitySlot('drill', ...HIP_MUSCLES);
-const SPINE_DRILL = createMobilitySlot('drill', 'lower_back', 'upper_back', 'obliques');
+const SPINE_DRILL = createMobilitySlot('drill', 'lower_back', 'obliques');
 const SHOULDER_DRILL = createMobilitySlot('drill', 'shoulders', 'chest');
 const BREATHING = createSlot('relaxation', 'breathing', 'restorative');
 const RELAXATION = createSlot('relaxation', 'restorative', 'breathing');
@@ -135,7 +141,7 @@ export const DAY_TEMPLATES = {
   fullBodyC: {
     ...FULL_BODY_FRAME,
     title: 'Full body C',
-    items: [SQUAT, ROW, HINGE, PUSH, KICKBACK, CURL, CRUNCH],
+    items: [SQUAT, ROW, HAMSTRING_HINGE, PUSH, KICKBACK, CURL, CRUNCH],
   },
   fullBody: {
     ...FULL_BODY_FRAME,
@@ -145,12 +151,12 @@ export const DAY_TEMPLATES = {
   lowerA: {
     ...LOWER_FRAME,
     title: 'Glutes and legs',
-    items: [SQUAT, HINGE, LUNGE, BRIDGE, ABDUCTION, CALF_RAISE, PLANK],
+    items: [SQUAT, HAMSTRING_HINGE, LUNGE, BRIDGE, ABDUCTION, CALF_RAISE, PLANK],
   },
   lowerB: {
     ...LOWER_FRAME,
     title: 'Glutes and hamstrings',
-    items: [BRIDGE, HINGE, LUNGE, LEG_CURL, ADDUCTION, CALF_RAISE, SIDE_CORE],
+    items: [HINGE, BRIDGE, LUNGE, LEG_CURL, ADDUCTION, CALF_RAISE, SIDE_CORE],
   },
   lowerC: {
     ...LOWER_FRAME,
@@ -165,7 +171,7 @@ export const DAY_TEMPLATES = {
   upperB: {
     ...UPPER_FRAME,
     title: 'Back, shoulders and arms',
-    items: [PULL_DOWN, PRESS, ROW, REAR_SHOULDER, TRICEPS, RAISE, ROTATION],
+    items: [ROW, PRESS, PULL_DOWN, REAR_SHOULDER, CURL, TRICEPS, RAISE, ROTATION],
   },
   intervalsA: {
     ...INTERVAL_FRAME,
@@ -185,7 +191,7 @@ export const DAY_TEMPLATES = {
   cardio: {
     ...EASY_FRAME,
     title: 'Cardio and core',
-    items: [CARDIO, CARDIO, CARDIO, PLANK, ROTATION],
+    items: [CARDIO, CARDIO_MOVE, CARDIO_MOVE, PLANK, ROTATION],
   },
   mobility: {
     ...EASY_FRAME,
@@ -200,7 +206,7 @@ export const DAY_TEMPLATES = {
   yogaHips: {
     ...YOGA_FRAME,
     title: 'Hips and hamstrings',
-    items: [STANDING_POSE, STANDING_POSE, FOLD, HIP_OPENER, HIP_OPENER, FOLD, HIP_OPENER, TWIST],
+    items: [STANDING_POSE, STANDING_POSE, FOLD, HIP_OPENER, ...FLOOR_POSES],
   },
   yogaBalance: {
     ...YOGA_FRAME,
@@ -215,7 +221,7 @@ export const DAY_TEMPLATES = {
   yogaRest: {
     ...YOGA_FRAME,
     title: 'Slow and restorative',
-    items: [HIP_OPENER, FOLD, HIP_OPENER, TWIST, RESTORATIVE, RESTORATIVE],
+    items: [...FLOOR_POSES, RESTORATIVE, RESTORATIVE],
   },
   gentleA: {
     ...FULL_BODY_FRAME,
@@ -230,7 +236,7 @@ export const DAY_TEMPLATES = {
   gentleCardio: {
     ...EASY_FRAME,
     title: 'Easy cardio',
-    items: [CARDIO, CARDIO, HIP_DRILL, SPINE_DRILL, PELVIC_FLOOR],
+    items: [CARDIO, CARDIO_MOVE, HIP_DRILL, SPINE_DRILL, PELVIC_FLOOR],
   },
   gentleMobility: {
     ...EASY_FRAME,

@@ -2,11 +2,14 @@ import { type Exercise, LEVEL_RANKS } from '../../exercises/catalogue';
 import type { PlanItem, Sections } from '../items';
 import { type DayTemplate, INTERVAL } from './dayTemplates';
 import { prescribeItem, type Style } from './prescription';
-import { selectExercise, type SelectionContext } from './selection';
+import type { Selector } from './selection';
 import type { Role, Slot } from './slots';
 
-export interface DayContext extends SelectionContext {
+interface DayContext {
+  level: Exercise['level'];
   style: Style;
+  selectExercise: Selector;
+  useCounts: Map<string, number>;
   /** Counts the lifts apart from the rest, so that they are the same in every week. */
   liftUseCounts: Map<string, number>;
 }
@@ -39,12 +42,16 @@ function listMainSlots({ items }: DayTemplate, { style }: DayContext): Slot[] {
   return hasFinisher ? [...items, INTERVAL] : items;
 }
 
+/** A flow or steady cardio opens its section, and core work or relaxation closes it. */
+function getOrderRank({ exercise, role }: Selection): number {
+  if (exercise.pattern === 'flow' || role === 'cardio') return -1;
+  const isClosing =
+    ['core', 'pelvicFloor', 'relaxation'].includes(role) || exercise.pattern === 'restorative';
+  return isClosing ? POSITION_ORDER.length : POSITION_ORDER.indexOf(exercise.position);
+}
+
 function sortByPosition(selections: Selection[]): Selection[] {
-  const getRank = ({ exercise, role }: Selection): number =>
-    role === 'relaxation' || role === 'pelvicFloor'
-      ? POSITION_ORDER.length
-      : POSITION_ORDER.indexOf(exercise.position);
-  return [...selections].sort((first, second) => getRank(first) - getRank(second));
+  return [...selections].sort((first, second) => getOrderRank(first) - getOrderRank(second));
 }
 
 /** Fills the slots of `template`. A slot that no available exercise fits is left out. */
@@ -56,7 +63,7 @@ export function generateDay(template: DayTemplate, context: DayContext): Section
   function fillSlot(slot: Slot): Selection[] {
     if (isStrengthSlot(slot) && remainingStrengthCount === 0) return [];
     const useCounts = slot.role === 'lift' ? context.liftUseCounts : context.useCounts;
-    const exercise = selectExercise(slot, selectedIds, { ...context, useCounts });
+    const exercise = context.selectExercise(slot, selectedIds, useCounts);
     if (!exercise) return [];
     if (isStrengthSlot(slot)) remainingStrengthCount -= 1;
     selectedIds.add(exercise.id);

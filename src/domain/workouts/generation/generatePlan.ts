@@ -6,7 +6,7 @@ import type { Plan, PlanDay } from '../plan';
 import { getFixedPlace } from '../programmes';
 import { DAY_TEMPLATES } from './dayTemplates';
 import { generateDay } from './generateDay';
-import { createCandidateLister } from './selection';
+import { createSelector, type Selector } from './selection';
 import { followsTrainingDay, orderWeekdays } from './weekdays';
 import { getWeekTemplate } from './weekTemplates';
 
@@ -24,7 +24,7 @@ export interface GeneratedPlan {
 
 type DayContent = Pick<PlanDay['data'], 'title' | 'place' | 'warmUp' | 'items' | 'coolDown'>;
 
-export const PLAN_WEEK_COUNT = 4;
+const PLAN_WEEK_COUNT = 4;
 
 /** Two weeks that alternate, each in training order. Their lifts are the same. */
 function generateWeeks(plan: Plan['data'], profile: Profile, catalogue: Catalogue): DayContent[][] {
@@ -33,32 +33,24 @@ function generateWeeks(plan: Plan['data'], profile: Profile, catalogue: Catalogu
   const isSpaced = !weekdays.some((weekday) => followsTrainingDay(weekday, weekdays));
   const dayNames = (isSpaced ? spacedDays : splitDays).slice(0, weekdays.length);
   const level = programme === 'beginners' || isGentle ? 'beginner' : profile.fitnessLevel;
-  const candidateListers = {
-    home: createCandidateLister(catalogue, {
-      ...createConstraints(profile, 'home', startDate),
-      level,
-    }),
-    gym: createCandidateLister(catalogue, {
-      ...createConstraints(profile, 'gym', startDate),
-      level,
-    }),
-  };
+  const createPlaceSelector = (place: DayContent['place']): Selector =>
+    createSelector(
+      catalogue,
+      { ...createConstraints(profile, place, startDate), level },
+      toDayNumber(startDate),
+    );
+  const selectors = { home: createPlaceSelector('home'), gym: createPlaceSelector('gym') };
   const gymDayCount = { home: 0, both: Math.ceil(weekdays.length / 2), gym: weekdays.length }[
     plan.place
   ];
-  const sharedContext = {
-    level,
-    style,
-    seed: toDayNumber(startDate),
-    useCounts: new Map<string, number>(),
-  };
+  const useCounts = new Map<string, number>();
 
   function generateWeek(): DayContent[] {
     const liftUseCounts = new Map<string, number>();
     return dayNames.map((name, index) => {
       const template = DAY_TEMPLATES[name];
       const place = index < gymDayCount ? 'gym' : 'home';
-      const context = { ...sharedContext, liftUseCounts, listCandidates: candidateListers[place] };
+      const context = { level, style, useCounts, liftUseCounts, selectExercise: selectors[place] };
       return { title: template.title, place, ...generateDay(template, context) };
     });
   }

@@ -1,102 +1,119 @@
-import { type Exercise, hasLoad, LEVEL_RANKS } from '../../exercises/catalogue';
+import { clamp } from 'es-toolkit';
+
+import { type Exercise, hasLoad, isContinuous, LEVEL_RANKS } from '../../exercises/catalogue';
 import { createItem, type PlanItem } from '../items';
 import type { Role } from './slots';
 
 export type Style = 'heavy' | 'moderate' | 'circuit' | 'gentle';
 
 type Level = Exercise['level'];
+type ByLevel = Record<Level, number>;
+type Prescription = Partial<PlanItem>;
 
-interface LiftScheme {
-  /** By level rank. */
-  sets: [number, number, number];
-  reps: [number, number, number];
-  restSec: number;
+function byLevel(beginner: number, intermediate: number, advanced: number): ByLevel {
+  return { beginner, intermediate, advanced };
 }
 
-const LIFT_SCHEMES: Record<Style, LiftScheme> = {
-  heavy: { sets: [3, 3, 4], reps: [8, 6, 6], restSec: 120 },
-  moderate: { sets: [2, 3, 4], reps: [10, 10, 10], restSec: 75 },
-  circuit: { sets: [2, 3, 3], reps: [12, 12, 15], restSec: 45 },
-  gentle: { sets: [2, 2, 2], reps: [10, 10, 12], restSec: 60 },
+const LIFT_SCHEMES: Record<Style, { sets: ByLevel; reps: ByLevel; restSec: number }> = {
+  heavy: { sets: byLevel(3, 3, 4), reps: byLevel(8, 6, 6), restSec: 120 },
+  moderate: { sets: byLevel(2, 3, 4), reps: byLevel(10, 10, 10), restSec: 75 },
+  circuit: { sets: byLevel(2, 3, 3), reps: byLevel(12, 12, 15), restSec: 45 },
+  gentle: { sets: byLevel(2, 2, 2), reps: byLevel(10, 10, 10), restSec: 60 },
 };
 
-const MAX_BODYWEIGHT_REST_SECONDS = 60;
-const MAX_HOLD_SECONDS = 60;
-const MIN_UNILATERAL_REPS = 8;
-const MAX_UNILATERAL_REPS = 10;
+const ACCESSORY_SETS = byLevel(2, 3, 3);
+const INTERVAL_SETS = byLevel(3, 3, 4);
+const INTERVAL_SECONDS = byLevel(25, 35, 40);
+const INTERVAL_REST_SECONDS = byLevel(35, 25, 20);
+const CONTINUOUS_CARDIO_SECONDS = byLevel(300, 420, 540);
+const CARDIO_SECONDS = byLevel(45, 60, 75);
+const POSE_SECONDS = byLevel(30, 40, 45);
 
-function prescribeLift(exercise: Exercise, rank: number, style: Style): Partial<PlanItem> {
-  const scheme = LIFT_SCHEMES[style];
-  const sets = scheme.sets[rank]!;
-  // Without an adjustable load, the catalogue's reps suit the exercise better than the scheme's.
-  if (!hasLoad(exercise) || exercise.defaultReps === null) {
-    return { sets, restSec: Math.min(scheme.restSec, MAX_BODYWEIGHT_REST_SECONDS) };
+/** A default above this counts both sides of an alternating move, or belongs to a swing. */
+const MAX_SCHEME_REPS = 15;
+const MIN_REPS_WITHOUT_BARBELL = 8;
+const MAX_UNILATERAL_REPS = 10;
+const AMOUNT_GAIN_PER_LEVEL = 0.25;
+
+/** Without a load, an exercise below her level gets more reps or a longer hold. */
+function scaleAmount(exercise: Exercise, level: Level): Prescription {
+  const { defaultReps, defaultSeconds } = exercise;
+  const levelGap = LEVEL_RANKS[level] - LEVEL_RANKS[exercise.level];
+  if (levelGap === 0 || hasLoad(exercise)) return {};
+  const scale = (amount: number, step: number): number =>
+    step * Math.round((amount * (1 + AMOUNT_GAIN_PER_LEVEL * levelGap)) / step);
+  return defaultSeconds === null
+    ? { reps: defaultReps && scale(defaultReps, 2) }
+    : { seconds: scale(defaultSeconds, 5) };
+}
+
+function prescribeLift(exercise: Exercise, level: Level, style: Style): Prescription {
+  const { defaultReps, equipment, isUnilateral } = exercise;
+  const { restSec } = LIFT_SCHEMES[style];
+  const sets = LIFT_SCHEMES[style].sets[level];
+  const reps = LIFT_SCHEMES[style].reps[level];
+  if (!hasLoad(exercise) || defaultReps === null || defaultReps > MAX_SCHEME_REPS) {
+    return { sets, restSec: Math.min(restSec, 60), ...scaleAmount(exercise, level) };
   }
-  const reps = scheme.reps[rank]!;
-  const isHeavyLift = exercise.equipment.includes('barbell');
-  if (isHeavyLift)
-    return {
-      sets,
-      reps: Math.min(reps, exercise.defaultReps + 2),
-      restSec: Math.max(scheme.restSec, 90),
-    };
-  const maxReps = exercise.isUnilateral ? MAX_UNILATERAL_REPS : reps;
+  if (equipment.includes('barbell'))
+    return { sets, reps: Math.min(reps, defaultReps + 2), restSec: Math.max(restSec, 90) };
+  const maxReps = isUnilateral ? MAX_UNILATERAL_REPS : MAX_SCHEME_REPS;
   return {
     sets,
-    reps: Math.max(MIN_UNILATERAL_REPS, Math.min(reps, maxReps)),
-    restSec: Math.min(scheme.restSec, 90),
+    reps: clamp(reps, MIN_REPS_WITHOUT_BARBELL, maxReps),
+    restSec: Math.min(restSec, 90),
   };
 }
 
-function prescribeTime(sets: number, seconds: number, restSec: number): Partial<PlanItem> {
+function prescribeTime(sets: number, seconds: number, restSec = 0): Prescription {
   return { sets, reps: null, seconds, restSec };
 }
 
-function prescribeRole(
-  exercise: Exercise,
-  role: Role,
-  rank: number,
-  style: Style,
-): Partial<PlanItem> {
-  const { defaultSeconds, isUnilateral, equipment, pattern } = exercise;
-  const accessorySets = rank === 0 || style === 'gentle' ? 2 : 3;
+function prescribePose(exercise: Exercise, level: Level): Prescription {
+  const { pattern, isUnilateral, defaultSeconds } = exercise;
+  if (pattern === 'restorative') return prescribeTime(1, isUnilateral ? 60 : 120, 10);
+  if (pattern === 'flow') return prescribeTime(2, Math.max(defaultSeconds ?? 0, 60), 10);
+  // A pose at her own level keeps the catalogue's hold, which is short for a demanding pose.
+  const seconds = exercise.level === level && level !== 'beginner' ? defaultSeconds : null;
+  return prescribeTime(2, Math.min(seconds ?? Infinity, POSE_SECONDS[level]), 10);
+}
+
+function prescribeWarmUp({ equipment, isUnilateral, pattern }: Exercise): Prescription {
+  if (equipment.includes('cardio_machine')) return prescribeTime(1, 240);
+  if (isUnilateral) return prescribeTime(1, 25);
+  return prescribeTime(1, pattern === 'dynamic_mobility' ? 40 : 120);
+}
+
+function prescribeRole(exercise: Exercise, role: Role, level: Level, style: Style): Prescription {
+  const { isUnilateral, pattern } = exercise;
   switch (role) {
     case 'lift':
-      return prescribeLift(exercise, rank, style);
+      return prescribeLift(exercise, level, style);
     case 'accessory':
-      return { sets: accessorySets, restSec: 45 };
+      return { sets: ACCESSORY_SETS[level], restSec: 45 };
     case 'core':
-      return { sets: accessorySets, restSec: 30 };
+      return { sets: ACCESSORY_SETS[level], restSec: 30, ...scaleAmount(exercise, level) };
     case 'interval':
       return prescribeTime(
-        [3, 3, 4][rank]!,
-        isUnilateral ? 20 : [25, 35, 40][rank]!,
-        [35, 25, 20][rank]!,
+        INTERVAL_SETS[level],
+        isUnilateral ? 20 : INTERVAL_SECONDS[level],
+        INTERVAL_REST_SECONDS[level],
       );
     case 'cardio':
-      return equipment.includes('cardio_machine')
-        ? prescribeTime(2, [150, 180, 240][rank]!, 30)
-        : prescribeTime(3, isUnilateral ? 30 : [45, 60, 75][rank]!, 20);
+      if (isContinuous(exercise)) return prescribeTime(2, CONTINUOUS_CARDIO_SECONDS[level], 30);
+      return prescribeTime(3, isUnilateral ? 30 : CARDIO_SECONDS[level], 20);
     case 'pose':
-      if (pattern === 'restorative') return prescribeTime(1, isUnilateral ? 60 : 120, 10);
-      return prescribeTime(
-        2,
-        pattern === 'flow'
-          ? Math.max(defaultSeconds ?? 0, 60)
-          : Math.min(defaultSeconds ?? 30, [30, 40, MAX_HOLD_SECONDS][rank]!),
-        10,
-      );
+      return prescribePose(exercise, level);
     case 'drill':
       return prescribeTime(2, isUnilateral ? 30 : 45, 10);
     case 'pelvicFloor':
       return { sets: 2, restSec: 30 };
     case 'warmUp':
-      if (equipment.includes('cardio_machine')) return prescribeTime(1, 240, 0);
-      return prescribeTime(1, isUnilateral ? 25 : pattern === 'dynamic_mobility' ? 40 : 90, 0);
+      return prescribeWarmUp(exercise);
     case 'stretch':
-      return prescribeTime(1, isUnilateral ? 30 : 40, 0);
+      return prescribeTime(1, isUnilateral ? 30 : 40);
     case 'relaxation':
-      return prescribeTime(1, pattern === 'restorative' && !isUnilateral ? 180 : 60, 0);
+      return prescribeTime(1, pattern === 'restorative' && !isUnilateral ? 180 : 60);
   }
 }
 
@@ -106,5 +123,5 @@ export function prescribeItem(
   level: Level,
   style: Style,
 ): PlanItem {
-  return { ...createItem(exercise), ...prescribeRole(exercise, role, LEVEL_RANKS[level], style) };
+  return { ...createItem(exercise), ...prescribeRole(exercise, role, level, style) };
 }

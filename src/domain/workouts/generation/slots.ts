@@ -21,6 +21,8 @@ export interface Slot {
   patterns: Pattern[];
   /** Exercises whose primary muscle is one of these are preferred. */
   muscles?: Exercise['targetMuscles'];
+  /** Exercises that start on the floor are preferred. */
+  prefersFloor?: boolean;
 }
 
 export function createSlot(role: Role, ...patterns: Pattern[]): Slot {
@@ -32,5 +34,5 @@ export function createStretchSlot(...muscles: Exercise['targetMuscles']): Slot {
 }
 
 export function createMobilitySlot(role: Role, ...muscles: Exercise['targetMuscles']): Slot {
-  return { ...createSlot(role, 'dynamic_mobility'), muscles };
+  return { ...createSlot(role, 'dynamic_mobility'), muscles, prefersFloor: role === 'drill' };
 }

@@ -77,7 +77,7 @@ export const extendRest: Transition = (workout) =>
     ? workout
     : { ...workout, phaseEndsAt: workout.phaseEndsAt + REST_EXTENSION_SECONDS * 1000 };
 
-export function replaceSets(
+function replaceSets(
   workout: ActiveWorkout,
   entry: WorkoutEntry,
   sets: WorkoutSet[],
