@@ -1,6 +1,5 @@
 import {
   alternateSides,
-  ARMS,
   defineFamily,
   loopPoses,
   POSE,
@@ -10,7 +9,7 @@ import {
 } from '../../../tools/animation/kit.ts';
 import { HEAVY_LIFT_CAUTION } from './shared/cautions.ts';
 import { createCablePair } from './shared/props.ts';
-import { BACK_SUPPORTED, SHOULDER_WIDTH, STAGGERED } from './shared/stances.ts';
+import { BACK_SUPPORTED, FREE_HAND_ON_HIP, SHOULDER_WIDTH, STAGGERED } from './shared/stances.ts';
 
 const GOALPOST = {
   arms: { reach: [0.22, 0.17, 0.08], thumb: 'in', elbow: [1, -1, 0.3] },
@@ -35,7 +34,6 @@ const BAR_PAST_FACE: Pose = {
 };
 const BAR_LOCKOUT: Pose = { nod: 0, arms: { reach: [0.12, 0.6, 0], elbow: [1, -0.3, 0.5] } };
 const DIP: Pose = { hips: [0, 0.79, -0.05], pitch: 3 };
-const FREE_HAND_ON_HIP: Pose = { leftArm: ARMS.hips.arms };
 const ARNOLD_START: Pose = { arms: { flex: 40, abduct: 0, rotate: 0, bend: 130, turn: 0 } };
 const ARNOLD_PATH: Pose[] = [
   { arms: { flex: 85, abduct: 60, bend: 95, turn: 90 } },

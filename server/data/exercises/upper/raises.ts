@@ -1,6 +1,5 @@
 import {
   alternateSides,
-  ARMS,
   defineFamily,
   holdPose,
   loopPoses,
@@ -11,7 +10,7 @@ import {
   SHAPE,
 } from '../../../tools/animation/kit.ts';
 import { SHORT_BARBELL } from './shared/props.ts';
-import { SHOULDER_WIDTH } from './shared/stances.ts';
+import { FREE_HAND_ON_HIP, SHOULDER_WIDTH } from './shared/stances.ts';
 
 const SIDE_START = {
   arms: { flex: 8, abduct: 12, bend: 14, rotate: -15, turn: 75 },
@@ -24,7 +23,6 @@ const UPRIGHT_ROW_START: Pose = {
   arms: { reach: [0.04, -0.6, 0.14], fingers: [0, -1, 0.25], palm: 'back', elbow: [1, 0.2, -0.4] },
 };
 const UPRIGHT_ROW_END: Pose = { arms: { reach: [0.04, -0.16, 0.19], elbow: [1, 0.7, -0.1] } };
-const FREE_HAND_ON_HIP: Pose = { leftArm: ARMS.hips.arms };
 
 export default defineFamily(
   {

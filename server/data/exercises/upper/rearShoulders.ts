@@ -196,6 +196,7 @@ export default defineFamily(
       levelNote: 'Stop above your head if your shoulders feel tight.',
       motion: repeatPoses([
         [POSE.stand, { arms: { reach: [0.12, 0.6, -0.06], thumb: 'in', elbow: [1, -0.4, 0] } }],
+        { arms: { reach: [0.43, 0.43, -0.12] } },
         { arms: { reach: [0.58, 0.1, -0.15] } },
       ]),
     },

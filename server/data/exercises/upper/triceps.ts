@@ -1,5 +1,4 @@
 import {
-  ARMS,
   defineFamily,
   POSE,
   type Pose,
@@ -8,7 +7,13 @@ import {
   SHAPE,
 } from '../../../tools/animation/kit.ts';
 import { EZ_BAR } from './shared/props.ts';
-import { BENT_OVER, leanForward, SHOULDER_WIDTH, STAGGERED } from './shared/stances.ts';
+import {
+  BENT_OVER,
+  FREE_HAND_ON_HIP,
+  leanForward,
+  SHOULDER_WIDTH,
+  STAGGERED,
+} from './shared/stances.ts';
 
 const OVERHEAD_BENT: Pose = {
   nod: 8,
@@ -30,7 +35,6 @@ const KICKBACK_START = {
 const AT_TOWER: Pose = [POSE.stand, { hips: [0, 0.91, -0.04], pitch: 10 }];
 const PUSHDOWN_START = { arms: { flex: 14, abduct: 2, bend: 108, turn: 180 } } satisfies Pose;
 const PUSHDOWN_END = { arms: { flex: 22, bend: 5 } } satisfies Pose;
-const FREE_HAND_ON_HIP: Pose = { leftArm: ARMS.hips.arms };
 
 export default defineFamily(
   {

@@ -1,4 +1,4 @@
-import { POSE, type Pose } from '../../../../tools/animation/kit.ts';
+import { ARMS, POSE, type Pose } from '../../../../tools/animation/kit.ts';
 
 export const STAGGERED: Pose = [
   POSE.stand,
@@ -43,3 +43,5 @@ export function leanBack(degrees: number): Pose {
 export function leanForward(degrees: number): Pose {
   return { pin: ['ankles', [0, 0.133, 0.066]], pitch: degrees, legs: { heel: 35 } };
 }
+
+export const FREE_HAND_ON_HIP: Pose = { leftArm: ARMS.hips.arms };
