@@ -1,0 +1,352 @@
+import {
+  ARMS,
+  defineFamily,
+  loopPoses,
+  POSE,
+  type Pose,
+  PROP,
+  repeatPoses,
+} from '../../../tools/animation/kit.ts';
+
+const SIDE_CHAIR = PROP.chair(0.42, 1, 0.58);
+const FRONT_CHAIR = PROP.chair(0.72, 1);
+const FIRST_POSITION: Pose = [POSE.stand, { legs: { at: [0.15, 0, 0.08], toeOut: 48 } }];
+const HAND_ON_CHAIR: Pose = {
+  leftArm: { at: [0.41, 0.91, 0.22], hand: 'grip', elbow: 'back' },
+  rightArm: { flex: 15, abduct: 72, bend: 22, turn: 40 },
+};
+const HANDS_ON_CHAIR: Pose = { arms: { at: [0.15, 0.91, 0.52], hand: 'grip', thumb: 'in' } };
+const ROUNDED_ARMS: Pose = {
+  arms: { chest: [0.11, -0.2, 0.38], elbow: [1, -0.1, 0], palm: 'back' },
+};
+
+export default defineFamily(
+  { type: 'mobility', pregnancy: 'suitable', met: 3.3, isBarefoot: true },
+  [
+    {
+      id: 'barre-demi-plie',
+      name: 'Barre demi-plié',
+      aliases: ['First position plié', 'Demi-plié'],
+      targetMuscles: ['quads', 'adductors', 'glutes'],
+      pattern: 'squat',
+      defaultReps: 15,
+      view: 25,
+      steps: [
+        'Stand with your heels together and toes turned out.',
+        'Bend your knees over your toes with your heels down.',
+        'Draw your inner thighs together to rise.',
+      ],
+      mistakes: ['Forcing the turnout from your feet.', 'Sticking your seat out.'],
+      levelNote: 'Turn out only as far as your knees can follow.',
+      motion: repeatPoses(
+        [
+          [FIRST_POSITION, { arms: { chest: [0.12, -0.48, 0.16], elbow: 'out', palm: 'up' } }],
+          [ROUNDED_ARMS, { hips: [0, 0.77, 0] }],
+        ],
+        3,
+      ),
+    },
+    {
+      id: 'barre-grand-plie',
+      name: 'Barre grand plié',
+      aliases: ['Second position plié', 'Grand plié in second'],
+      targetMuscles: ['quads', 'adductors', 'glutes'],
+      pattern: 'squat',
+      defaultReps: 12,
+      view: 18,
+      steps: [
+        'Stand wide and turned out with your arms open.',
+        'Lower straight down until your thighs are nearly level, sweeping your arms in.',
+        'Press up and open your arms again.',
+      ],
+      mistakes: ['Tipping your chest forward.', 'Sitting at the bottom.'],
+      levelNote: 'Go halfway down until your knees track well.',
+      motion: repeatPoses(
+        [
+          [
+            POSE.stand,
+            {
+              hips: [0, 0.86, 0],
+              legs: { at: [0.46, 0, 0.08], toeOut: 52 },
+              arms: { chest: [0.64, -0.1, 0.12], elbow: 'back', palm: 'forward' },
+            },
+          ],
+          [ROUNDED_ARMS, { hips: [0, 0.56, -0.03] }],
+        ],
+        3.5,
+      ),
+    },
+    {
+      id: 'barre-releve',
+      name: 'Barre relevé',
+      aliases: ['Relevé', 'First position heel raise'],
+      targetMuscles: ['calves', 'adductors'],
+      pattern: 'calf_raise',
+      defaultReps: 15,
+      view: 30,
+      props: [SIDE_CHAIR],
+      steps: [
+        'Stand in first position with a hand on a chair back.',
+        'Rise onto the balls of your feet with straight knees.',
+        'Lower your heels quietly.',
+      ],
+      mistakes: ['Rolling out onto your little toes.', 'Leaning on the chair.'],
+      levelNote: 'Let go of the chair to test your balance.',
+      motion: repeatPoses(
+        [[FIRST_POSITION, HAND_ON_CHAIR], { hips: [0, 1.02, 0.03], legs: { heel: 44 } }],
+        2.2,
+      ),
+    },
+    {
+      id: 'barre-releve-plie-pulse',
+      name: 'Barre relevé plié pulse',
+      aliases: ['Narrow V pulse', 'Diamond pulse'],
+      targetMuscles: ['quads', 'calves', 'adductors'],
+      level: 'intermediate',
+      pattern: 'squat',
+      defaultSeconds: 30,
+      met: 4,
+      view: 30,
+      props: [SIDE_CHAIR],
+      steps: [
+        'Lift your heels and press them together, holding a chair back.',
+        'Bend your knees into a diamond.',
+        'Pulse an inch down and up without standing.',
+      ],
+      mistakes: ['Letting your heels drop or part.', 'Leaning forward.'],
+      levelNote: 'Stay higher if your knees ache; shaking thighs are normal.',
+      motion: repeatPoses(
+        [
+          [
+            FIRST_POSITION,
+            HAND_ON_CHAIR,
+            {
+              hips: [0, 0.86, 0.02],
+              legs: { at: [0.12, 0, 0.08], heel: 38 },
+              rightArm: ARMS.hips.arms,
+            },
+          ],
+          { hips: [0, 0.79, 0.02] },
+        ],
+        0.9,
+      ),
+    },
+    {
+      name: 'Barre tendu',
+      aliases: ['Tendu', 'Battement tendu'],
+      targetMuscles: ['quads', 'calves', 'abductors'],
+      isUnilateral: true,
+      pattern: 'hip_abduction',
+      defaultReps: 8,
+      met: 2.8,
+      view: 28,
+      canSlide: true,
+      props: [SIDE_CHAIR],
+      steps: [
+        'From first position, brush one foot forward until only its toes touch.',
+        'Slide it back in.',
+        'Brush it to the side and close again.',
+      ],
+      mistakes: ['Putting weight on the pointed foot.', 'Bending either knee.'],
+      levelNote: 'Take it slowly and feel the floor through your whole foot.',
+      motion: loopPoses(
+        [
+          [FIRST_POSITION, HAND_ON_CHAIR, { hips: [0.03, 0.925, 0] }],
+          { rightLeg: { at: [0.14, 0.02, 0.5], heel: 48, toeOut: 25 } },
+          {},
+          { rightLeg: { at: [0.54, 0.02, 0.08], heel: 48, toeOut: 75 } },
+        ],
+        4,
+      ),
+    },
+    {
+      name: 'Barre rond de jambe',
+      aliases: ['Rond de jambe'],
+      targetMuscles: ['abductors', 'hip_flexors', 'glutes'],
+      isUnilateral: true,
+      pattern: 'hip_abduction',
+      defaultReps: 8,
+      met: 2.8,
+      view: 35,
+      elevation: 18,
+      canSlide: true,
+      props: [SIDE_CHAIR],
+      steps: [
+        'Point one foot to the front, holding a chair back.',
+        'Trace a half circle on the floor through the side to the back.',
+        'Brush through first position and begin again.',
+      ],
+      mistakes: ['Letting your hips follow the leg.', 'Cutting the back of the circle short.'],
+      levelNote: 'Make a smaller arc until your pelvis stays still.',
+      motion: loopPoses(
+        [
+          [
+            FIRST_POSITION,
+            HAND_ON_CHAIR,
+            { hips: [0.03, 0.925, 0], rightLeg: { at: [0.14, 0.02, 0.5], heel: 48, toeOut: 25 } },
+          ],
+          { rightLeg: { at: [0.42, 0.02, 0.36], toeOut: 50 } },
+          { rightLeg: { at: [0.54, 0.02, 0.03], toeOut: 80 } },
+          { rightLeg: { at: [0.38, 0.02, -0.32], toeOut: 90 } },
+          { rightLeg: { at: [0.18, 0.02, -0.42], toeOut: 80 } },
+          { rightLeg: { at: [0.15, 0, 0.08], heel: 0, toeOut: 48 } },
+        ],
+        3.6,
+      ),
+    },
+    {
+      id: 'barre-passe',
+      name: 'Barre passé',
+      aliases: ['Passé', 'Retiré'],
+      targetMuscles: ['hip_flexors', 'abductors', 'calves'],
+      isUnilateral: true,
+      pregnancy: 'modify',
+      pattern: 'balance',
+      defaultReps: 10,
+      view: 18,
+      props: [SIDE_CHAIR],
+      steps: [
+        'Stand in first position beside a chair.',
+        'Draw one pointed foot up to the side of your knee as your arm lifts.',
+        'Slide it down and close.',
+      ],
+      mistakes: ['Hitching your hip.', 'Resting your foot on the knee.'],
+      levelNote: 'Lift to your ankle or calf at first.',
+      motion: repeatPoses(
+        [
+          [FIRST_POSITION, HAND_ON_CHAIR],
+          {
+            hips: [0.05, 0.925, 0],
+            rightLeg: { hips: [0.06, -0.34, 0.08], knee: [1, 0, 0.45], point: 65 },
+            rightArm: { abduct: 155, bend: 45, turn: 0 },
+          },
+        ],
+        3,
+      ),
+    },
+    {
+      name: 'Barre grand battement',
+      aliases: ['Grand battement'],
+      targetMuscles: ['hip_flexors', 'quads', 'hamstrings'],
+      isUnilateral: true,
+      level: 'intermediate',
+      pregnancy: 'modify',
+      pattern: 'dynamic_mobility',
+      defaultReps: 8,
+      met: 4,
+      view: 58,
+      canSlide: true,
+      props: [SIDE_CHAIR],
+      steps: [
+        'Stand tall with one hand on a chair back.',
+        'Brush one straight leg forward and throw it to hip height.',
+        'Lower it more slowly than it went up.',
+      ],
+      mistakes: ['Tucking your pelvis to kick higher.', 'Bending the standing knee.'],
+      levelNote: 'Kick to knee height while you warm up.',
+      motion: repeatPoses(
+        [
+          [FIRST_POSITION, HAND_ON_CHAIR, { hips: [0.04, 0.925, 0] }],
+          { rightLeg: { flex: 32, rotate: 35, point: 62 } },
+          { rightLeg: { flex: 92, rotate: 35, point: 68 } },
+        ],
+        2,
+      ),
+    },
+    {
+      name: 'Barre arabesque lift',
+      aliases: ['Arabesque leg lift', 'Arabesque'],
+      targetMuscles: ['glutes', 'hamstrings', 'lower_back'],
+      isUnilateral: true,
+      pattern: 'hip_extension',
+      defaultReps: 15,
+      view: 85,
+      props: [FRONT_CHAIR],
+      steps: [
+        'Face a chair back and point one straight leg behind you.',
+        'Tip slightly forward and lift the leg from your seat.',
+        'Lower until your toes nearly touch.',
+      ],
+      mistakes: ['Crunching your lower back.', 'Bending the lifted knee.'],
+      levelNote: 'A low lift with a long leg is enough.',
+      motion: repeatPoses(
+        [
+          [
+            FIRST_POSITION,
+            HANDS_ON_CHAIR,
+            {
+              hips: [0.04, 0.92, 0],
+              pitch: 34,
+              curl: -12,
+              rightLeg: { upright: true, flex: -32, rotate: 30, point: 62 },
+            },
+          ],
+          { pitch: 48, curl: -24, rightLeg: { flex: -68 } },
+        ],
+        2.2,
+      ),
+    },
+    {
+      name: 'Barre attitude lift',
+      aliases: ['Back attitude', 'Attitude pulse'],
+      targetMuscles: ['glutes', 'abductors'],
+      isUnilateral: true,
+      pattern: 'hip_extension',
+      defaultReps: 15,
+      view: 115,
+      props: [FRONT_CHAIR],
+      steps: [
+        'Hold a chair back and lift one leg behind you, bent and turned out.',
+        'Raise the knee a few inches.',
+        'Lower it slightly and keep the same bend.',
+      ],
+      mistakes: ['Letting the knee hang below the foot’s line.', 'Twisting your shoulders.'],
+      levelNote: 'Soften your standing knee to ease your back.',
+      motion: repeatPoses(
+        [
+          [
+            FIRST_POSITION,
+            HANDS_ON_CHAIR,
+            {
+              hips: [0.04, 0.92, 0],
+              pitch: 36,
+              curl: -14,
+              rightLeg: { upright: true, flex: -36, abduct: 20, rotate: 55, bend: 80, point: 62 },
+            },
+          ],
+          { pitch: 42, curl: -20, rightLeg: { flex: -60, abduct: 24 } },
+        ],
+        1.6,
+      ),
+    },
+    {
+      name: 'Barre port de bras',
+      aliases: ['Port de bras', 'Ballet arms'],
+      targetMuscles: ['shoulders', 'upper_back'],
+      pattern: 'shoulder_raise',
+      defaultReps: 10,
+      met: 2.5,
+      view: 20,
+      steps: [
+        'Start with your arms rounded low in front of you.',
+        'Lift them to your ribs, then overhead.',
+        'Open them wide and float them down.',
+      ],
+      mistakes: ['Dropping your elbows.', 'Lifting your shoulders with your arms.'],
+      levelNote: 'Slow it down to make your shoulders work.',
+      motion: loopPoses(
+        [
+          [
+            FIRST_POSITION,
+            { arms: { chest: [0.12, -0.48, 0.16], elbow: [1, 0, -0.2], palm: 'up' } },
+          ],
+          ROUNDED_ARMS,
+          { arms: { chest: [0.13, 0.48, 0.12], palm: 'down' } },
+          { arms: { chest: [0.52, 0.34, 0.1], elbow: [0.6, -0.3, -1], palm: 'in' } },
+          { arms: { chest: [0.65, -0.08, 0.1], elbow: [0.3, 0, -1], palm: 'forward' } },
+        ],
+        5,
+      ),
+    },
+  ],
+);
