@@ -34,7 +34,10 @@ export function createDeviceCryptography(): Cryptography {
         async decrypt(ciphertext) {
           // On Android, `fromCombined` accepts bytes but not the base64 that its type allows.
           const sealedData = AESSealedData.fromCombined(toByteArray(ciphertext));
-          return new TextDecoder().decode(await aesDecryptAsync(sealedData, key));
+          const bytes = await aesDecryptAsync(sealedData, key);
+          // Before Android 10, `bytes` ends in as many zeros as the tag is long.
+          const plaintextSize = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+          return new TextDecoder().decode(bytes.subarray(0, plaintextSize));
         },
       };
     },
