@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 import * as TextToSpeech from 'expo-speech';
 import { ExpoSpeechRecognitionModule as recognizer } from 'expo-speech-recognition';
@@ -31,6 +32,19 @@ async function canRecognizeOnDevice(languageTag: string): Promise<boolean> {
   );
 }
 
+/**
+ * The recognizer leaves iOS's audio session active in the recording category, which keeps her
+ * music paused and which expo-video cannot switch to mixing.
+ */
+function releaseAudioSession(): void {
+  recognizer.setCategoryIOS({
+    category: 'playback',
+    categoryOptions: ['mixWithOthers'],
+    mode: 'default',
+  });
+  recognizer.setAudioSessionActiveIOS(false, { notifyOthersOnDeactivation: true });
+}
+
 async function listen(onTranscript: (text: string) => void, signal: AbortSignal): Promise<string> {
   const lang = getLanguageTag();
   const requiresOnDeviceRecognition = await canRecognizeOnDevice(lang);
@@ -52,21 +66,13 @@ async function listen(onTranscript: (text: string) => void, signal: AbortSignal)
       recognizer.addListener('end', () => {
         subscriptions.forEach((subscription) => subscription.remove());
         signal.removeEventListener('abort', abortRecognition);
+        // iOS refuses while other audio of the app runs, which must not lose the transcript.
+        if (Platform.OS === 'ios') attempt(releaseAudioSession);
         resolve(signal.aborted ? '' : transcript);
       }),
     ];
     signal.addEventListener('abort', abortRecognition);
-    recognizer.start({
-      lang,
-      interimResults: true,
-      requiresOnDeviceRecognition,
-      // The library's default mode, `measurement`, leaves the spoken reply very quiet.
-      iosCategory: {
-        category: 'playAndRecord',
-        categoryOptions: ['defaultToSpeaker', 'allowBluetooth'],
-        mode: 'default',
-      },
-    });
+    recognizer.start({ lang, interimResults: true, requiresOnDeviceRecognition });
   });
 }
 
@@ -82,7 +88,9 @@ export function createDeviceSpeech(): Speech {
         const onEnd = (): void => resolve();
         signal.addEventListener('abort', () => void TextToSpeech.stop());
         TextToSpeech.speak(text, {
-          language: getLanguageTag(),
+          // On Android, expo-speech reads a tag with a region as an unknown language.
+          language: Platform.OS === 'android' ? 'en' : getLanguageTag(),
+          useApplicationAudioSession: false,
           onDone: onEnd,
           onStopped: onEnd,
           onError: onEnd,
