@@ -7,7 +7,7 @@ import type { Services } from '@/core/services/services';
 import { createFakeBilling } from '../test/fakes/fakeBilling';
 import { createFakeIdentityProviders } from './fakeIdentityProviders';
 import { createFakeSpeech } from './fakeSpeech';
-import { createPreviewServices } from './preview/createPreviewServices';
+import type * as PreviewServices from './preview/createPreviewServices';
 
 const SERVER_PORT = 3000;
 
@@ -26,7 +26,11 @@ export function createDevelopmentServices(): Services {
     billing: createFakeBilling(),
     identityProviders: createFakeIdentityProviders(),
   };
-  if (Platform.OS === 'web') return { ...createPreviewServices(apiUrl), ...fakes };
+  if (Platform.OS === 'web') {
+    // eslint-disable-next-line @typescript-eslint/no-require-imports -- its barcode decoder needs a browser
+    const previewServices: typeof PreviewServices = require('./preview/createPreviewServices');
+    return { ...previewServices.createPreviewServices(apiUrl), ...fakes };
+  }
 
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- only a phone may load these native modules
   const deviceServices: typeof DeviceServices = require('@/core/services/createDeviceServices');
