@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -12,6 +13,9 @@ import type { Services } from '@/core/services/services';
 import { ServicesProvider } from '@/core/services/ServicesProvider';
 import { SnackbarProvider } from '@/core/SnackbarProvider';
 import { RootNavigator } from '@/navigation/RootNavigator';
+
+// Fonts, the session and the profile load first; the first screen calls `useHideSplashScreen`.
+void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+
 import { Icon } from './Icon';
 import { Row } from './Layout';
 import { Text } from './Text';
 
 export function FieldError({ message }: { message: string | undefined }): ReactNode {
+  useAnnouncement(message);
   if (!message) return null;
   return (
     <Row gap="xs" align="flex-start">

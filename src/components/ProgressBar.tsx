@@ -21,6 +21,7 @@ export function ProgressBar({ progress, label, color = 'primary', height = 6 }: 
   const widthStyle = useAnimatedStyle(() => ({ width: withTiming(`${percent}%` as const) }));
   return (
     <View
+      accessible={Boolean(label)}
       role="progressbar"
       aria-hidden={!label}
       aria-label={label}

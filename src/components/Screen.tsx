@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING, type SpacingName } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
+import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
 
 import { SnackbarHost } from './SnackbarHost';
 
@@ -35,6 +36,7 @@ export function Screen(props: ScreenLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  useHideSplashScreen();
 
   return (
     <View
@@ -47,18 +49,20 @@ export function Screen(props: ScreenLayoutProps): ReactNode {
       {/* Android draws edge to edge and does not resize the window, so both platforms pad. */}
       <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: insets.top }]}>
         {header}
-        {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, { gap: SPACING[gap] }]}
-          >
-            {children}
-          </ScrollView>
-        ) : (
-          <View style={styles.fill}>{children}</View>
-        )}
-        {isFocused && <SnackbarHost />}
+        <View style={styles.fill}>
+          {isScrollable ? (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              refreshControl={refreshControl}
+              contentContainerStyle={[styles.content, { gap: SPACING[gap] }]}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            children
+          )}
+          {isFocused && <SnackbarHost />}
+        </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
     </View>

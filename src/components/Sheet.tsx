@@ -1,12 +1,21 @@
-import { type ReactNode, useContext } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { type ReactNode, useContext, useLayoutEffect } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { SlideInDown } from 'react-native-reanimated';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { AppLockContext } from '@/core/AppLockContext';
 import { useTheme } from '@/core/preferences/ThemeProvider';
+import { useCanPresentSheet } from '@/hooks/useCanPresentSheet';
 
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -14,6 +23,9 @@ import { SnackbarHost } from './SnackbarHost';
 import { Text } from './Text';
 
 const DISMISS_DISTANCE = 60;
+
+/** A transform: `SlideInDown` ends at the initial position even if the keyboard has moved it. */
+const ENTERING_ANIMATION = FadeInDown.duration(220).withInitialValues({ translateY: 160 });
 
 interface Props {
   title: string;
@@ -31,6 +43,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
   const insets = useSafeAreaInsets();
   // A modal is drawn above the lock screen, so it hides while the app is locked.
   const isLocked = useContext(AppLockContext)?.isLocked;
+  const canPresent = useCanPresentSheet();
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(12)
@@ -38,9 +51,14 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
       if (translationY > DISMISS_DISTANCE) onClose();
     });
 
+  // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
+  useLayoutEffect(() => {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+  }, []);
+
   return (
     <Modal
-      visible={!isLocked}
+      visible={canPresent && !isLocked}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -49,15 +67,13 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={onClose}
-            style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}
-          />
-          <SnackbarHost />
+          <View style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}>
+            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+            <SnackbarHost />
+          </View>
           <Animated.View
-            entering={SlideInDown.duration(220)}
+            entering={ENTERING_ANIMATION}
+            onAccessibilityEscape={onClose}
             style={[
               styles.sheet,
               { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md },

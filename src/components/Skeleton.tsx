@@ -10,7 +10,7 @@ import { Column } from './Layout';
 export function Skeleton({ height, count = 1 }: { height: number; count?: number }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Column gap="md" role="progressbar" aria-label="Loading" aria-busy>
+    <Column gap="md" accessible role="progressbar" aria-label="Loading" aria-busy>
       {Array.from({ length: count }, (_, index) => (
         <View
           key={index}

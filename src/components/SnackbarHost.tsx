@@ -1,41 +1,39 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useSnackbar, useSnackbarMessage } from '@/core/SnackbarProvider';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Text } from './Text';
 
 const DURATION_MS = 5_000;
 
-/** Draws the current message just above the position of this element. */
+/** Draws the current message over the bottom edge of the parent view. */
 export function SnackbarHost(): ReactNode {
   const message = useSnackbarMessage();
   const showSnackbar = useSnackbar();
+  useAnnouncement(message?.text);
+  if (!message) return null;
   return (
-    <View style={styles.anchor}>
-      {message && (
-        <Snackbar
-          key={message.key}
-          visible
-          duration={DURATION_MS}
-          action={message.action && { ...message.action, style: styles.action }}
-          onDismiss={() => showSnackbar(null)}
-          wrapperStyle={styles.wrapper}
-          style={styles.snackbar}
-        >
-          <Text variant="label" color="onSurfaceInverse">
-            {message.text}
-          </Text>
-        </Snackbar>
-      )}
-    </View>
+    <Snackbar
+      key={message.key}
+      visible
+      duration={DURATION_MS}
+      action={message.action && { ...message.action, style: styles.action }}
+      onDismiss={() => showSnackbar(null)}
+      wrapperStyle={styles.wrapper}
+      style={styles.snackbar}
+    >
+      <Text variant="label" color="onSurfaceInverse">
+        {message.text}
+      </Text>
+    </Snackbar>
   );
 }
 
 const styles = StyleSheet.create({
-  anchor: { zIndex: 1 },
   wrapper: { paddingBottom: 0, paddingHorizontal: SPACING.sm },
   snackbar: { borderRadius: RADIUS.control },
   action: { paddingVertical: 2 },

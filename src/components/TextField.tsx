@@ -1,5 +1,5 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { type ReactNode, type Ref, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { RADIUS, SPACING, type TextVariant } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
@@ -8,6 +8,10 @@ import { FieldError } from './FieldError';
 import { Icon, type IconName } from './Icon';
 import { Column } from './Layout';
 import { Text, useTextStyle } from './Text';
+
+/** Android opens no keyboard for `autoFocus` in a sheet, whose window gets the focus later. */
+const IS_AUTO_FOCUS_DELAYED = Platform.OS === 'android';
+const AUTO_FOCUS_DELAY_MS = 250;
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   label: string;
@@ -36,6 +40,8 @@ export function TextField(props: TextFieldProps): ReactNode {
     trailing,
     variant,
     fill,
+    autoFocus,
+    ref,
     ...inputProps
   } = props;
   const { colors, isDark } = useTheme();
@@ -43,6 +49,14 @@ export function TextField(props: TextFieldProps): ReactNode {
   const { lineHeight, ...textStyle } = useTextStyle(variant ?? 'body');
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.primary : colors.outline;
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!);
+
+  useEffect(() => {
+    if (!autoFocus || !IS_AUTO_FOCUS_DELAYED) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), AUTO_FOCUS_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
 
   return (
     <Column gap="xs" fill={fill} style={fill && styles.fill}>
@@ -60,7 +74,9 @@ export function TextField(props: TextFieldProps): ReactNode {
       >
         {icon && <Icon name={icon} size={20} color="textSecondary" />}
         <TextInput
+          ref={inputRef}
           aria-label={label}
+          autoFocus={autoFocus && !IS_AUTO_FOCUS_DELAYED}
           placeholderTextColor={colors.textSecondary}
           selectionColor={colors.primary}
           keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppLockContext } from '@/core/AppLockContext';
 import { useAppLockState } from '@/hooks/settings/useAppLockState';
@@ -10,13 +10,20 @@ import { FullScreenState } from '../FullScreenState';
 /** Covers `children` while the app is locked. They stay mounted, so she returns to where she was. */
 export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   const appLock = useAppLockState();
+  const isLocked = appLock?.isLocked;
+
+  // A focused field under the lock screen would keep its keyboard and still receive text.
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
   if (!appLock) return null;
   return (
     <AppLockContext value={appLock}>
-      <View aria-hidden={appLock.isLocked} collapsable={false} style={{ flex: 1 }}>
+      <View aria-hidden={isLocked} collapsable={false} style={{ flex: 1 }}>
         {children}
       </View>
-      {appLock.isLocked && (
+      {isLocked && (
         <View style={StyleSheet.absoluteFill}>
           <FullScreenState
             icon="lock-closed"

@@ -1,0 +1,31 @@
+import { useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+const DISMISSAL_DURATION_MS = 100;
+
+let mountedSheetCount = 0;
+
+/**
+ * False for a moment on iOS when this sheet replaces another. UIKit refuses to present a modal
+ * while the previous one is still presented, and React Native does not retry.
+ */
+export function useCanPresentSheet(): boolean {
+  const [canPresent, setCanPresent] = useState(
+    () => Platform.OS !== 'ios' || mountedSheetCount === 0,
+  );
+
+  useEffect(() => {
+    mountedSheetCount += 1;
+    return () => {
+      mountedSheetCount -= 1;
+    };
+  }, []);
+
+  useEffect(() => {
+    if (canPresent) return;
+    const timer = setTimeout(() => setCanPresent(true), DISMISSAL_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [canPresent]);
+
+  return canPresent;
+}
