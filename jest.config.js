@@ -7,7 +7,6 @@ const TRANSPILED_PACKAGES = [
   '@react-native',
   'expo',
   '@expo',
-  '@exodus/bytes',
   '@react-navigation',
   '@shopify/flash-list',
   'gifted-charts-core',

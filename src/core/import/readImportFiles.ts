@@ -1,4 +1,3 @@
-import { getBOMEncoding, TextDecoder } from '@exodus/bytes/encoding-lite.js';
 import { sumBy } from 'es-toolkit';
 
 import type { LocalDate } from '@/domain/dates';
@@ -17,6 +16,7 @@ import type { ImportAnswers, ParsedImport } from '@/domain/import/types';
 import type { PickedFile } from '../services/filePicker';
 import { type ByteSource, readRange } from './byteSource';
 import type { ProgressReporter } from './progressReporter';
+import { type ChunkDecoder, createChunkDecoder } from './textDecoding';
 import { isZipFile, listZipEntries } from './zipEntries';
 
 /** The number of characters by which a document's format is detected. */
@@ -45,12 +45,11 @@ async function listByteSources(file: PickedFile): Promise<ByteSource[]> {
   return entries.filter(({ name }) => DOCUMENT_NAME.test(name) && !MACOS_METADATA_NAME.test(name));
 }
 
-/** Decodes UTF-8, or UTF-16 with a byte-order mark, which Expo's own TextDecoder lacks. */
 async function* readText(source: ByteSource): AsyncGenerator<{ text: string; byteCount: number }> {
-  let decoder: InstanceType<typeof TextDecoder> | undefined;
+  let decodeChunk: ChunkDecoder | undefined;
   for await (const bytes of source.readChunks()) {
-    decoder ??= new TextDecoder(getBOMEncoding(bytes) ?? 'utf-8');
-    yield { text: decoder.decode(bytes, { stream: true }), byteCount: bytes.length };
+    decodeChunk ??= createChunkDecoder(bytes);
+    yield { text: decodeChunk(bytes), byteCount: bytes.length };
   }
 }
 
