@@ -134,15 +134,23 @@ export default defineFamily({ type: 'yoga', pattern: 'hip_opener', pregnancy: 'm
     ],
     mistakes: ['Rolling onto your outer ankles.', 'Pushing your hips far behind your heels.'],
     levelNote: 'Put your hands on blocks and stay halfway.',
-    motion: enterPose([
-      [WIDE_STANCE, ARMS.hips],
-      {
-        hips: [0, 0.78, -0.07],
-        pitch: 138,
-        curl: 24,
-        arms: { at: [0.2, 0, 0.24], elbow: [0.2, 0, 1] },
-      },
-    ]),
+    motion: enterPose(
+      [
+        [WIDE_STANCE, ARMS.hips],
+        {
+          hips: [0, 0.78, -0.1],
+          pitch: 80,
+          arms: { upright: true, flex: 0, abduct: 5, bend: 10, turn: 170 },
+        },
+        {
+          hips: [0, 0.78, -0.07],
+          pitch: 138,
+          curl: 24,
+          arms: { at: [0.2, 0, 0.24], elbow: [0.2, 0, 1] },
+        },
+      ],
+      5,
+    ),
   },
   {
     name: 'Revolved wide-legged forward fold',
