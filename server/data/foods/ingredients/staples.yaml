@@ -96,19 +96,24 @@
   aliases: [murmura, muri, kurmura, mamra, pori, मुरमुरा]
 
 - name: Ragi flour
-  source: 'Proxy: USDA 20031 millet at a higher moisture. Finger millet differs in minerals, so they are unknown.'
+  source: >-
+    Proxy for macronutrients: USDA 20031 millet at a higher moisture. Calcium is the mean in Anitha et al.
+    2024 (doi:10.3389/fsufs.2024.1324046); iron is the midpoint of 3.6-5.3 mg in Teklu et al. 2024
+    (doi:10.1038/s41598-023-48749-3).
   ingredients: { millet: 92 }
   cookedGrams: 100
-  unknownNutrients: [ironMg, calciumMg]
+  publishedMinerals: { ironMg: 4.5, calciumMg: 331 }
   servings: { tablespoon: 10, katori: 90 }
   popularity: 2
   aliases: [ragi, finger millet, nachni, mandua, रागी]
 
 - name: Bajra flour
-  source: 'Proxy: USDA 20031 millet. Pearl millet differs in minerals, so they are unknown.'
+  source: >-
+    Proxy for macronutrients: USDA 20031 millet. Minerals are the midpoints of 3.4-9.0 mg of iron and
+    8.5-24.9 mg of calcium in Govindaraj et al. 2020 (doi:10.1038/s41598-020-77818-0).
   ingredients: { millet: 97 }
   cookedGrams: 100
-  unknownNutrients: [ironMg, calciumMg]
+  publishedMinerals: { ironMg: 6.2, calciumMg: 17 }
   servings: { tablespoon: 10, katori: 90 }
   popularity: 2
   aliases: [bajra, pearl millet, kambu, बाजरा]
@@ -157,10 +162,10 @@
   aliases: [fox nuts, phool makhana, मखाना]
 
 - name: Methi leaves
-  source: 'Proxy for macronutrients: USDA 11244 lambsquarters, a leafy green. Minerals are unknown.'
+  source: 'Proxy for macronutrients: USDA 11244 lambsquarters, a leafy green. Minerals: UK CoFID 2021, 13-243.'
   ingredients: { lambsquarters: 100 }
   cookedGrams: 100
-  unknownNutrients: [ironMg, calciumMg]
+  publishedMinerals: { ironMg: 8.8, calciumMg: 140 }
   servings: { katori: 40, bunch: 150 }
   popularity: 2
   aliases: [methi, fenugreek leaves, मेथी]
@@ -234,3 +239,106 @@
   servings: { glass: 250 }
   popularity: 2
   aliases: [ganne ka ras, ganne ka juice, गन्ने का रस]
+
+- name: Amla
+  source: 'Proxy: USDA 09107 gooseberries, another species. Minerals are unknown.'
+  ingredients: { gooseberry: 100 }
+  cookedGrams: 100
+  unknownNutrients: [ironMg, calciumMg]
+  servings: { piece: 30 }
+  popularity: 2
+  aliases: [Indian gooseberry, awla, nellikai, आंवला]
+
+- name: Mosambi
+  source: 'Proxy: USDA 09200 orange at 90% of its solids. Minerals are unknown.'
+  ingredients: { orange: 90 }
+  cookedGrams: 100
+  unknownNutrients: [ironMg, calciumMg]
+  servings: { medium: 130 }
+  popularity: 2
+  aliases: [sweet lime, mausambi, sathukudi, मौसंबी]
+
+- name: Dragon fruit
+  source: 'Proxy: USDA 09148 kiwi, close in energy to FNDDS 63116010 dragon fruit. Minerals are unknown.'
+  ingredients: { kiwi: 105 }
+  cookedGrams: 100
+  unknownNutrients: [ironMg, calciumMg]
+  servings: { katori: 110, medium: 200 }
+  popularity: 2
+  aliases: [pitaya, kamalam, ड्रैगन फ्रूट]
+
+- name: Oat milk
+  source: 'USDA oats, oil and sugar in water, close to FNDDS 11360200 oat milk. Fortification varies, so minerals are unknown.'
+  ingredients: { oats: 6, oil: 2, sugar: 1 }
+  cookedGrams: 100
+  unknownNutrients: [ironMg, calciumMg]
+  servings: { glass: 250, cup: 150 }
+  popularity: 2
+  aliases: [oat drink]
+
+- name: Kombucha
+  source: 'USDA tea and sugar, close to FNDDS 92306920 kombucha.'
+  ingredients: { tea: 96, sugar: 4 }
+  cookedGrams: 100
+  servings: { glass: 250, bottle: 330 }
+  popularity: 3
+
+- name: Foxtail millet
+  source: 'Proxy: USDA 20031 millet, uncooked. Foxtail millet differs in minerals, so they are unknown.'
+  ingredients: { millet: 94 }
+  cookedGrams: 100
+  unknownNutrients: [ironMg, calciumMg]
+  servings: { serving: 40, tablespoon: 12 }
+  popularity: 3
+  aliases: [kangni, thinai, korralu, navane]
+
+- name: Sabja seeds
+  source: 'Proxy: USDA 12006 chia seeds, another species. Minerals are unknown.'
+  ingredients: { chia: 100 }
+  cookedGrams: 100
+  unknownNutrients: [ironMg, calciumMg]
+  servings: { teaspoon: 4, tablespoon: 12 }
+  popularity: 3
+  aliases: [basil seeds, tukmaria, सब्जा]
+
+- name: Snake gourd
+  source: 'Proxy: USDA 11220 dishcloth gourd. Fibre and minerals are unknown.'
+  ingredients: { ridge-gourd: 100 }
+  cookedGrams: 100
+  unknownNutrients: [fibre, ironMg, calciumMg]
+  servings: { katori: 100 }
+  popularity: 3
+  aliases: [chichinda, pudalangai, padwal]
+
+- name: 'Rohu, raw'
+  source: 'Proxy: USDA 15008 common carp, which is fatter. Minerals are unknown.'
+  ingredients: { carp: 100 }
+  cookedGrams: 100
+  unknownNutrients: [ironMg, calciumMg]
+  servings: { piece: 80 }
+  popularity: 3
+  aliases: [rohu, rui, रोहू]
+
+- name: 'Chana dal, uncooked'
+  source: 'USDA 16056 whole dry chickpeas, which have more fibre than the split dal.'
+  ingredients: { chana: 100 }
+  cookedGrams: 100
+  servings: { serving: 30, tablespoon: 12 }
+  popularity: 3
+  aliases: [raw chana dal, split Bengal gram]
+
+- name: 'Moong dal, uncooked'
+  source: 'USDA 16080 whole dry mung beans, which have more fibre than the split dal.'
+  ingredients: { moong: 100 }
+  cookedGrams: 100
+  servings: { serving: 30, tablespoon: 12 }
+  popularity: 3
+  aliases: [raw moong dal, split green gram]
+
+- name: Dry dates
+  source: 'USDA 09087 dates, less the water lost in further drying.'
+  ingredients: { dates: 112 }
+  cookedGrams: 100
+  servings: { piece: 6 }
+  popularity: 3
+  aliases: [chuara, kharik, छुहारा]

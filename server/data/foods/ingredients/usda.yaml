@@ -90,6 +90,7 @@ vegan:
   jam: '19297' # Jams and preserves
   jowar-flour: '20648' # Sorghum flour, whole-grain
   ketchup: '11935' # Catsup
+  kiwi: '09148' # Kiwifruit, green, raw
   lambsquarters: '11244' # Lambsquarters, raw
   lemon: '09152' # Lemon juice, raw
   lettuce: '11251' # Lettuce, cos or romaine, raw

@@ -253,3 +253,32 @@
   servings: { glass: 250, cup: 150 }
   popularity: 2
   aliases: [sweet lime juice, मौसमी जूस]
+
+- name: Amla juice
+  ingredients: { amla: 30 }
+  cookedGrams: 100
+  unknownNutrients: [fibre]
+  servings: { glass: 200, shot: 30 }
+  popularity: 3
+  aliases: [आंवला जूस]
+
+- name: Lauki juice
+  ingredients: { bottle-gourd: 150, lemon: 5 }
+  cookedGrams: 250
+  servings: { glass: 250 }
+  popularity: 3
+  aliases: [bottle gourd juice, dudhi juice]
+
+- name: Methi water
+  ingredients: { fenugreek-seed: 1 }
+  cookedGrams: 250
+  servings: { glass: 250 }
+  popularity: 3
+  aliases: [fenugreek water, methi dana pani]
+
+- name: Papaya shake
+  ingredients: { papaya: 100, toned-milk: 150, sugar: 10 }
+  cookedGrams: 260
+  servings: { glass: 260 }
+  popularity: 3
+  aliases: [papaya milkshake]

@@ -275,3 +275,38 @@
   cookedGrams: 30
   servings: { handful: 30 }
   popularity: 3
+
+- name: Digestive biscuit
+  ingredients: { maida: 45, atta: 17, shortening: 20, sugar: 18 }
+  cookedGrams: 96
+  servings: { biscuit: 12 }
+  popularity: 2
+  aliases: [digestives]
+
+- name: Masala corn puffs
+  ingredients: { maize-flour: 28, rice-flour: 32, besan: 6, chilli-powder: 2 }
+  absorbedFat: { oil: 34 }
+  cookedGrams: 97
+  servings: { small packet: 35, handful: 20 }
+  popularity: 2
+  aliases: [kurkure]
+
+- name: Mixed seeds
+  ingredients: { flaxseed: 25, melon-seeds: 25, sesame: 25, chia: 25 }
+  cookedGrams: 100
+  servings: { tablespoon: 10, handful: 25 }
+  popularity: 2
+  aliases: [seed mix]
+
+- name: Mukhwas
+  ingredients: { fennel: 55, sesame: 20, sugar: 25 }
+  cookedGrams: 100
+  servings: { teaspoon: 3 }
+  popularity: 3
+  aliases: [मुखवास]
+
+- name: Besan toast
+  ingredients: { bread: 28, besan: 15, onion: 12, tomato: 8, oil: 4 }
+  cookedGrams: 72
+  servings: { slice: 72 }
+  popularity: 3

@@ -644,3 +644,16 @@
   cookedGrams: 75
   servings: { piece: 75 }
   popularity: 3
+
+- name: Fruit cream
+  ingredients: { cream: 50, banana: 30, apple: 30, grapes: 25, sugar: 12 }
+  cookedGrams: 147
+  servings: { katori: 120 }
+  popularity: 3
+
+- name: Ice gola
+  ingredients: { sugar: 28, lemon: 3 }
+  cookedGrams: 150
+  servings: { piece: 150 }
+  popularity: 3
+  aliases: [baraf ka gola, chuski]

@@ -165,3 +165,19 @@
   servings: { roll: 90 }
   popularity: 3
   aliases: [rice paper roll]
+
+- name: Salmon poke bowl
+  ingredients:
+    {
+      boiled-white-rice: 150,
+      salmon: 90,
+      avocado: 40,
+      cucumber: 40,
+      carrot: 25,
+      soy-sauce: 12,
+      sesame-oil: 4,
+    }
+  cookedGrams: 361
+  servings: { bowl: 360 }
+  popularity: 3
+  aliases: [poke bowl]

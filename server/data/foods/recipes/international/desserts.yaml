@@ -89,3 +89,9 @@
   servings: { bar: 42 }
   popularity: 3
   aliases: [homemade granola bar]
+
+- name: Mango ice cream
+  ingredients: { ice-cream: 85, mango: 15 }
+  cookedGrams: 100
+  servings: { scoop: 66, cup: 100 }
+  popularity: 2

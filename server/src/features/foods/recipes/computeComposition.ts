@@ -1,5 +1,5 @@
 import type { CatalogueFood, DietTag } from '../catalogueFood.ts';
-import type { Recipe } from './recipeSchemas.ts';
+import type { Recipe, Staple } from './recipeSchemas.ts';
 
 type Per100g = CatalogueFood['per100g'];
 
@@ -16,7 +16,7 @@ const DIET_TAG_ORDER: DietTag[] = ['vegan', 'veg', 'egg', 'non_veg'];
  * A micronutrient is null when it is unknown for any ingredient.
  */
 export function computeComposition(
-  recipe: Recipe,
+  recipe: Recipe & Pick<Staple, 'publishedMinerals'>,
   resolveIngredient: (key: string) => Composition,
 ): Composition {
   const ingredients = [
@@ -50,6 +50,7 @@ export function computeComposition(
       fibre: sumMicronutrient('fibre'),
       ironMg: sumMicronutrient('ironMg'),
       calciumMg: sumMicronutrient('calciumMg'),
+      ...recipe.publishedMinerals,
     },
   };
 }

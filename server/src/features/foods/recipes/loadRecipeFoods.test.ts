@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import type { CatalogueFood } from '../catalogueFood.ts';
 import { loadRecipeFoods } from './loadRecipeFoods.ts';
-import { DishSchema } from './recipeSchemas.ts';
+import { DishSchema, StapleSchema } from './recipeSchemas.ts';
 
 function createUsdaFood(ndbNumber, per100g): CatalogueFood {
   return {
@@ -95,6 +95,24 @@ describe('loadRecipeFoods', () => {
 
   it('reports the unknownNutrients of a recipe as unknown', () => {
     expect(loadDish({ unknownNutrients: ['fibre'] }).per100g.fibre).toBeNull();
+  });
+
+  it('uses the publishedMinerals of a staple in a dish made from it', () => {
+    const staple = StapleSchema.parse({
+      ...DISH_DEFAULTS,
+      name: 'Millet',
+      source: 'A publication',
+      publishedMinerals: { calciumMg: 300 },
+    });
+    const dish = DishSchema.parse({ ...DISH_DEFAULTS, ingredients: { millet: 50 } });
+    const data = {
+      usdaIngredients: USDA_INGREDIENTS,
+      bases: [],
+      staples: [staple],
+      dishes: [dish],
+    };
+
+    expect(loadRecipeFoods(USDA_FOODS, data)[1].per100g.calciumMg).toBe(150);
   });
 
   it.each([

@@ -39,7 +39,14 @@ export const DishSchema = RecipeSchema.extend({
 });
 
 /** An ingredient that USDA lacks. `source` states how it is derived from USDA rows. */
-export const StapleSchema = DishSchema.extend({ source: z.string().min(1) });
+export const StapleSchema = DishSchema.extend({
+  source: z.string().min(1),
+  /** Values per 100 g from a publication cited in `source`; they replace the computed values. */
+  publishedMinerals: z
+    .partialRecord(z.enum(['ironMg', 'calciumMg']), z.number().positive())
+    .optional(),
+});
 
 export type Recipe = z.infer<typeof RecipeSchema>;
+export type Staple = z.infer<typeof StapleSchema>;
 export type Dish = z.infer<typeof DishSchema>;
