@@ -18,7 +18,7 @@ import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
 import { NutrientSummary } from './NutrientSummary';
-import { SaveButton } from './SaveButton';
+import { SaveButton } from '../SaveButton';
 
 interface Props {
   target: MealTarget;

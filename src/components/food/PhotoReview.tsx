@@ -21,7 +21,7 @@ import { NutrientSummary } from './NutrientSummary';
 import { PhotoPreview } from './PhotoPreview';
 import { PhotoSuggestions } from './PhotoSuggestions';
 import { PortionList } from './PortionList';
-import { SaveButton } from './SaveButton';
+import { SaveButton } from '../SaveButton';
 
 interface Props {
   photoLog: PhotoLog;

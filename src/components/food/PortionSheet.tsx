@@ -16,7 +16,7 @@ import { Sheet } from '../Sheet';
 import { Stepper } from '../Stepper';
 import { Attribution } from './Attribution';
 import { NutrientSummary } from './NutrientSummary';
-import { SaveButton } from './SaveButton';
+import { SaveButton } from '../SaveButton';
 import { ServingSizeForm } from './ServingSizeForm';
 
 const SERVING_STEP = 0.5;

@@ -9,7 +9,7 @@ import { Row } from '../Layout';
 import { NumberField } from '../NumberField';
 import { Sheet } from '../Sheet';
 import { TextField } from '../TextField';
-import { SaveButton } from './SaveButton';
+import { SaveButton } from '../SaveButton';
 
 interface Props {
   /** The weightless portion to edit; a new one is created without it. */

@@ -9,7 +9,7 @@ import { Button } from '../Button';
 import { Column, Row } from '../Layout';
 import { NumberField } from '../NumberField';
 import { TextField } from '../TextField';
-import { SaveButton } from './SaveButton';
+import { SaveButton } from '../SaveButton';
 
 interface Props {
   initialGrams: number | undefined;

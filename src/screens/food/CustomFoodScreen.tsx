@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { CustomFoodFields } from '@/components/food/CustomFoodFields';
-import { EditorScreen, EditorSkeleton } from '@/components/food/EditorScreen';
+import { EditorScreen, EditorSkeleton } from '@/components/EditorScreen';
 import { LogPortionSheet } from '@/components/food/LogPortionSheet';
 import type { ScreenProps } from '@/core/routes';
 import { createCustomFoodForm, validateCustomFood } from '@/domain/food/customFoods';

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { EditorScreen, EditorSkeleton } from '@/components/food/EditorScreen';
+import { EditorScreen, EditorSkeleton } from '@/components/EditorScreen';
 import { FoodPicker } from '@/components/food/FoodPicker';
 import { RecipeFields } from '@/components/food/RecipeFields';
 import type { ScreenProps } from '@/core/routes';

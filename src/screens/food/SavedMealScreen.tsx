@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { EditorScreen, EditorSkeleton } from '@/components/food/EditorScreen';
+import { EditorScreen, EditorSkeleton } from '@/components/EditorScreen';
 import { FoodPicker } from '@/components/food/FoodPicker';
 import { NutrientSummary } from '@/components/food/NutrientSummary';
 import { PortionList } from '@/components/food/PortionList';

@@ -2,7 +2,7 @@ import { isEqual, pick } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { Text } from '@/components/Text';
-import { EditorScreen } from '@/components/food/EditorScreen';
+import { EditorScreen } from '@/components/EditorScreen';
 import { ItemListEditor } from '@/components/workouts/editor/ItemListEditor';
 import { MissingRecordScreen } from '@/components/workouts/editor/MissingRecordScreen';
 import { NameField } from '@/components/workouts/editor/NameField';

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 
 import { CatalogueGate } from '@/components/exercises/CatalogueGate';
 import { Text } from '@/components/Text';
-import { EditorScreen } from '@/components/food/EditorScreen';
+import { EditorScreen } from '@/components/EditorScreen';
 import { ItemListEditor } from '@/components/workouts/editor/ItemListEditor';
 import { NameField } from '@/components/workouts/editor/NameField';
 import type { ScreenProps } from '@/core/routes';

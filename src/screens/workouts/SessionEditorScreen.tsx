@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AddExerciseButton } from '@/components/exercises/AddExerciseButton';
 import { NumberField } from '@/components/NumberField';
-import { EditorScreen } from '@/components/food/EditorScreen';
+import { EditorScreen } from '@/components/EditorScreen';
 import { LoggedSetsCard } from '@/components/workouts/editor/LoggedSetsCard';
 import { MissingRecordScreen } from '@/components/workouts/editor/MissingRecordScreen';
 import { EffortPicker } from '@/components/workouts/EffortPicker';

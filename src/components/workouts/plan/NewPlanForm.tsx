@@ -22,7 +22,7 @@ import { EquipmentPicker } from '../../profile/EquipmentPicker';
 import { FITNESS_LEVEL_OPTIONS, PLACE_OPTIONS } from '../../profile/profileOptions';
 import { Section } from '../../Section';
 import { SegmentedControl } from '../../SegmentedControl';
-import { EditorScreen } from '../../food/EditorScreen';
+import { EditorScreen } from '../../EditorScreen';
 import { PROGRAMME_DETAILS, PROGRAMMES } from './programmeOptions';
 import { WeekdayPicker } from '../../WeekdayPicker';
 

@@ -1,6 +1,6 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
-import { Button } from '../Button';
+import { Button } from './Button';
 
 interface Props extends Omit<ComponentProps<typeof Button>, 'onPress' | 'isLoading'> {
   onPress: () => Promise<unknown> | void;

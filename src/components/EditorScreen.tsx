@@ -2,10 +2,10 @@ import { type NavigationAction, useNavigation, usePreventRemove } from '@react-n
 import { type ReactNode, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { ConfirmSheet } from '../ConfirmSheet';
-import { IconButton } from '../IconButton';
-import { Skeleton } from '../Skeleton';
-import { StackScreen } from '../StackScreen';
+import { ConfirmSheet } from './ConfirmSheet';
+import { IconButton } from './IconButton';
+import { Skeleton } from './Skeleton';
+import { StackScreen } from './StackScreen';
 import { SaveButton } from './SaveButton';
 
 /** Resolves to whether the screen should close. */
