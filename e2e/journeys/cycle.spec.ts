@@ -20,18 +20,16 @@ test('an exclusion and a period start reach the server', async ({ page }) => {
     });
     return (await response.json()).records;
   };
-  await expect
-    .poll(listRecords)
-    .toEqual(
-      expect.arrayContaining([
-        expect.objectContaining({
-          id: starts[1],
-          data: expect.objectContaining({ excludesCycle: true }),
-        }),
-        expect.objectContaining({
-          id: getToday(),
-          data: expect.objectContaining({ flow: 'medium' }),
-        }),
-      ]),
-    );
+  await expect.poll(listRecords).toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({
+        id: starts[1],
+        data: expect.objectContaining({ excludesCycle: true }),
+      }),
+      expect.objectContaining({
+        id: getToday(),
+        data: expect.objectContaining({ flow: 'medium' }),
+      }),
+    ]),
+  );
 });

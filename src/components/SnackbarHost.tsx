@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useSnackbar, useSnackbarMessage } from '@/core/SnackbarProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -21,7 +21,7 @@ export function SnackbarHost(): ReactNode {
       key={message.key}
       visible
       duration={DURATION_MS}
-      action={message.action && { ...message.action, style: styles.action }}
+      action={message.action && { ...message.action, contentStyle: styles.action }}
       onDismiss={() => showSnackbar(null)}
       wrapperStyle={styles.wrapper}
       style={styles.snackbar}
@@ -36,5 +36,5 @@ export function SnackbarHost(): ReactNode {
 const styles = StyleSheet.create({
   wrapper: { paddingBottom: 0, paddingHorizontal: SPACING.sm },
   snackbar: { borderRadius: RADIUS.control },
-  action: { paddingVertical: 2 },
+  action: { minHeight: MIN_TARGET_SIZE },
 });

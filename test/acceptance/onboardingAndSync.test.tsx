@@ -93,6 +93,18 @@ describe('sign-in', () => {
     expect(screen.getByLabelText('E-mail address')).toHaveDisplayValue('member@example.com');
   });
 
+  test('a new code can be requested after 30 seconds', async () => {
+    const { server, services } = await renderApp();
+    await press('I already have an account');
+    await submitSignInCode('1');
+    services.clock.set(services.clock.now().getTime() + 30_000);
+    await act(() => jest.advanceTimersByTimeAsync(1000));
+
+    await press('Send a new code');
+
+    expect(server.requests.filter((request) => request === 'POST /auth/code')).toHaveLength(2);
+  });
+
   test('a pasted code with spaces is accepted', async () => {
     const { server } = await renderApp();
     server.addRecords([createProfileRecord()]);

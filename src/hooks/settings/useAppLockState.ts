@@ -3,6 +3,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 
 import type { AppLock } from '@/core/AppLockContext';
 import { useMember } from '@/core/auth/MemberProvider';
+import type { DeviceLock } from '@/core/services/deviceLock';
 import { useServices } from '@/core/services/ServicesProvider';
 import { useSnackbar } from '@/core/SnackbarProvider';
 
@@ -10,6 +11,11 @@ import { useStoredValue } from '../useStoredValue';
 
 /** A return within this time needs no prompt, so the camera or the share sheet does not cause one. */
 const GRACE_PERIOD_MS = 30_000;
+
+/** With the phone's own lock removed no prompt could succeed, so none is required. */
+async function canUnlock(deviceLock: DeviceLock): Promise<boolean> {
+  return !(await deviceLock.isAvailable()) || deviceLock.authenticate();
+}
 
 /** The app lock of this phone, or undefined while its setting loads. */
 export function useAppLockState(): AppLock | undefined {
@@ -20,9 +26,10 @@ export function useAppLockState(): AppLock | undefined {
   const backgroundTime = useRef<number | null>(null);
   const isEnabled = setting === true;
 
-  async function unlock(): Promise<void> {
-    // With the phone's own lock removed, no prompt could ever succeed.
-    if (!(await deviceLock.isAvailable()) || (await deviceLock.authenticate())) setIsUnlocked(true);
+  function unlock(): Promise<void> {
+    return canUnlock(deviceLock).then((isAllowed) => {
+      if (isAllowed) setIsUnlocked(true);
+    });
   }
 
   async function setEnabled(shouldEnable: boolean): Promise<void> {

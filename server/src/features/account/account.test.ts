@@ -34,15 +34,13 @@ async function dumpMemberTables() {
 test('a new member is free, with full quotas', async () => {
   const { api, userId, email } = await server.createMember();
 
-  await api
-    .get('/account')
-    .expect(200, {
-      userId,
-      email,
-      premiumUntil: null,
-      coachMessagesRemaining: 10,
-      photoScansRemaining: 3,
-    });
+  await api.get('/account').expect(200, {
+    userId,
+    email,
+    premiumUntil: null,
+    coachMessagesRemaining: 10,
+    photoScansRemaining: 3,
+  });
 });
 
 describe('GET /export', () => {

@@ -67,15 +67,13 @@ async function signIn(provider: 'apple' | 'google', claims: JWTPayload = {}, fie
     nonce,
     ...claims,
   });
-  return server.api
-    .post('/auth/oauth')
-    .send({
-      provider,
-      identityToken,
-      nonce: NONCE,
-      authorizationCode: `code-of-${subject}`,
-      ...fields,
-    });
+  return server.api.post('/auth/oauth').send({
+    provider,
+    identityToken,
+    nonce: NONCE,
+    authorizationCode: `code-of-${subject}`,
+    ...fields,
+  });
 }
 
 test('GET /auth/providers reports the configured providers', async () => {

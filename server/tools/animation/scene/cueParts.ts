@@ -62,12 +62,10 @@ export function createCueParts(
 ): Part[] {
   const viewDirection = rotateVector(cameraRotation, Z_AXIS);
   return cues.flatMap((cue) =>
-    CUES[cue]
-      .createLines(skeleton, viewDirection)
-      .map((points): Part => ({
-        ...sweepTube(points, () => LINE_RADIUS_M),
-        material: 'cue',
-        color: CUES[cue].color,
-      })),
+    CUES[cue].createLines(skeleton, viewDirection).map((points): Part => ({
+      ...sweepTube(points, () => LINE_RADIUS_M),
+      material: 'cue',
+      color: CUES[cue].color,
+    })),
   );
 }
