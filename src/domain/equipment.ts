@@ -29,6 +29,10 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
   yoga_block: 'Yoga block',
   yoga_strap: 'Yoga strap',
   pilates_ring: 'Pilates ring',
+  hula_hoop: 'Hula hoop',
+  bicycle: 'Bicycle',
+  pool: 'Swimming pool',
+  stairs: 'Stairs',
 };
 
 /** The equipment that a member can list as hers at home. */

@@ -31,6 +31,10 @@ export const EquipmentSchema = z
     'yoga_block',
     'yoga_strap',
     'pilates_ring',
+    'hula_hoop',
+    'bicycle',
+    'pool',
+    'stairs',
   ])
   .meta({ id: 'Equipment' });
 

@@ -1,0 +1,2 @@
+ALTER TABLE "exercises" DROP CONSTRAINT "exercises_equipment_check";--> statement-breakpoint
+ALTER TABLE "exercises" ADD CONSTRAINT "exercises_equipment_check" CHECK ("exercises"."equipment" <@ '{dumbbell,kettlebell,barbell,plate,resistance_band,mini_band,cable,machine,cardio_machine,bench,box,chair,wall,pull_up_bar,dip_bars,suspension_trainer,stability_ball,medicine_ball,jump_rope,battle_ropes,sliders,ab_wheel,foam_roller,yoga_block,yoga_strap,pilates_ring,hula_hoop,bicycle,pool,stairs}');
