@@ -197,7 +197,7 @@ test('the offers on a hard day', async ({ page }) => {
 test('the first plan in pregnancy', async ({ page }) => {
   await openMemberApp(page, { profile: { lifeStage: 'pregnant' } });
   await openTab(page, 'Workouts');
-  await expect(page.getByText(/Ask your clinician/)).toBeVisible();
+  await expect(page.getByText(/^Kept low in intensity/)).toBeVisible();
   await captureScreen(page, 'workouts-pregnancy');
   await page
     .getByRole('radio', { name: /rest day$/ })

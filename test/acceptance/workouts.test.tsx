@@ -102,3 +102,28 @@ describe('the player', () => {
     });
   });
 });
+
+describe('the plan', () => {
+  async function openPlan() {
+    await renderWorkoutsApp({ records: [createPlan(), createPlanDay(TODAY)] });
+    await openTab('Workouts');
+  }
+
+  test('a moved day shows on its new date', async () => {
+    await openPlan();
+    await press('Workout options');
+    await press('Move to another day');
+    await press('Thursday 6 May', 'radio');
+
+    expect(await screen.findByLabelText('Thursday 6 May, pending')).toBeChecked();
+    expect(screen.getByLabelText('Tuesday 4 May, rest day')).toBeOnTheScreen();
+  });
+
+  test('a swapped exercise keeps its sets and reps', async () => {
+    await openPlan();
+    await press('Swap Goblet squat');
+    await press(/^Air squat/);
+
+    expect(await screen.findByLabelText('Air squat, 2 × 10')).toBeOnTheScreen();
+  });
+});

@@ -37,6 +37,8 @@ describe('search', () => {
   test.each([
     ['squat', 'Air squat'],
     ['squats goblet', 'Goblet squat'],
+    ['sqaut', 'Air squat'],
+    ['deadlifting', 'Romanian deadlift'],
     ['gobl', 'Goblet squat'],
     ['goblit sqaut', 'Goblet squat'],
     ['dumbell squat', 'Goblet squat'],

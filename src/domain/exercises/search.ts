@@ -23,10 +23,12 @@ const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 const MAX_QUERY_WORD_COUNT = 6;
 const STOP_WORDS = new Set(['exercise', 'workout', 'for', 'with', 'the']);
 
-/** Lower-case words without plural endings. */
+const WORD_ENDING = /(ch|ss)es\b|([a-z][a-rt-z])s\b|([a-z]{5})ing\b/g;
+
+/** Lower-case words without a plural or -ing ending. */
 function splitWords(text: string): string[] {
   const plainText = text.toLowerCase().replace(/['’]/g, '');
-  return plainText.replace(/(ch|ss)es\b|([a-z][a-rt-z])s\b/g, '$1$2').match(/[a-z0-9]+/g) ?? [];
+  return plainText.replace(WORD_ENDING, '$1$2$3').match(/[a-z0-9]+/g) ?? [];
 }
 
 function keepHigherScore(scores: Scores, index: number, score: number): void {
@@ -79,7 +81,7 @@ function isTypoOf(queryWord: string, word: string): boolean {
 }
 
 /** Typos are considered only if no indexed word starts with `queryWord`. */
-function scoreWord({ scoresByWord }: SearchIndex, queryWord: string): Scores {
+function scoreWord({ scoresByWord, indexByPhrase }: SearchIndex, queryWord: string): Scores {
   const scores: Scores = new Map();
   const addMatches = (wordScores: Scores, factor: number): void =>
     wordScores.forEach((weight, index) => keepHigherScore(scores, index, weight * factor));
@@ -89,7 +91,11 @@ function scoreWord({ scoresByWord }: SearchIndex, queryWord: string): Scores {
   });
   if (scores.size > 0 || queryWord.length < MIN_LENGTH_FOR_ONE_TYPO) return scores;
   scoresByWord.forEach((wordScores, word) => {
-    if (isTypoOf(queryWord, word)) addMatches(wordScores, TYPO_FACTOR);
+    if (!isTypoOf(queryWord, word)) return;
+    addMatches(wordScores, TYPO_FACTOR);
+    // The exercise that has the word as its whole name or alias comes first.
+    if (indexByPhrase.has(word))
+      keepHigherScore(scores, indexByPhrase.get(word)!, FIELD_WEIGHTS.name);
   });
   return scores;
 }
