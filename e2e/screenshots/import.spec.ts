@@ -12,7 +12,7 @@ import {
   STEP_SAMPLE,
 } from '../../test/fixtures/imports';
 import { createSampleRecord, RECORD_TYPES } from '../../test/sampleRecords';
-import { openMemberApp, tap, test } from '../support/app';
+import { openMemberApp, openTab, tap, test } from '../support/app';
 import { captureScreen, captureTallScreen } from '../support/captureScreen';
 import { chooseFile, openImport } from '../support/imports';
 
@@ -88,7 +88,11 @@ test('import from Apple Health', async ({ page }) => {
   await chooseFile(page, HEALTH_ZIP);
   await tap(page, 'Add to Ritu');
   await captureState(page, 'Your history is in', 'done');
-  await tap(page, 'Import another file');
+  await tap(page, 'See my cycle');
+  await expect(page.getByLabel('Cycle tab')).toBeVisible();
+  await captureScreen(page, 'import-cycle');
+  await openTab(page, 'Today');
+  await openImport(page);
   await chooseFile(page, HEALTH_ZIP);
   await captureState(page, 'Nothing new to add', 'nothing-new');
 });

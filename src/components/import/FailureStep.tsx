@@ -30,7 +30,7 @@ const CONTENT: Record<ImportFailure, ComponentProps<typeof EmptyState>> = {
       'It uses an unusual kind of compression. Unzip it in Files or an unzip app, then choose the files inside.',
   },
   unknown_format: {
-    icon: 'help',
+    icon: 'help-circle',
     title: 'Ritu doesn’t know this file',
     message:
       'Choose an export from Clue, Flo, drip, Apple Health, MyFitnessPal or Ritu. If it’s now a spreadsheet, save it as CSV first.',
@@ -52,7 +52,7 @@ const CONTENT: Record<ImportFailure, ComponentProps<typeof EmptyState>> = {
       'The download may have been cut short, or the file was edited. Export it again and choose the new one. Nothing was added.',
   },
   empty: {
-    icon: 'document-outline',
+    icon: 'document',
     title: 'This file is empty',
     message:
       'The export or the download may not have finished. Try it again and choose the new file.',
