@@ -43,7 +43,7 @@ export default defineFamily(
   [
     {
       name: 'March in place',
-      aliases: ['Marching on the spot', 'Walk in place', 'Spot marching'],
+      aliases: ['Marching on the spot', 'Walk in place', 'Spot marching', 'Marching in place'],
       tier: 1,
       pattern: 'steady_cardio',
       met: 3.5,

@@ -80,7 +80,7 @@ export default defineFamily(
     },
     {
       name: 'Bicycle crunch',
-      aliases: ['Bicycle kicks'],
+      aliases: ['Bicycle kicks', 'Criss-cross', 'Pilates criss-cross'],
       tier: 1,
       pattern: 'core_rotation',
       targetMuscles: ['abs', 'obliques'],
@@ -184,7 +184,7 @@ export default defineFamily(
     },
     {
       name: 'Toe touch crunch',
-      aliases: ['Lying toe touch', 'Toe reach'],
+      aliases: ['Lying toe touch', 'Toe reach', 'Toe touches'],
       steps: [
         'Lie with both legs and both arms pointing up.',
         'Curl up and reach your fingertips toward your toes.',

@@ -270,7 +270,7 @@ export default defineFamily(
     },
     {
       name: 'Lying windshield wiper',
-      aliases: ['Straight-leg windshield wiper'],
+      aliases: ['Straight-leg windshield wiper', 'Windshield wipers'],
       level: 'advanced',
       pattern: 'core_rotation',
       targetMuscles: ['obliques', 'abs'],

@@ -565,7 +565,7 @@ export default defineFamily(
     },
     {
       name: 'Dumbbell side bend',
-      aliases: ['Weighted side bend', 'Oblique side bend'],
+      aliases: ['Weighted side bend', 'Oblique side bend', 'Side bends'],
       pattern: 'core_lateral',
       targetMuscles: ['obliques'],
       level: 'beginner',

@@ -69,7 +69,7 @@ export default defineFamily(
     },
     {
       name: 'High side plank',
-      aliases: ['Straight-arm side plank'],
+      aliases: ['Straight-arm side plank', 'Vasisthasana'],
       defaultSeconds: 20,
       steps: [
         'From a high plank, roll onto one hand and the edge of that foot.',

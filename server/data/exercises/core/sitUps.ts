@@ -295,7 +295,7 @@ export default defineFamily(
     },
     {
       name: 'Tuck-up',
-      aliases: ['Tuck crunch', 'Suitcase crunch'],
+      aliases: ['Tuck crunch', 'Suitcase crunch', 'Cocoon crunch'],
       met: 4.5,
       steps: [
         'Lie with arms overhead and heels hovering.',

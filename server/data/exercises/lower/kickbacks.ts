@@ -175,7 +175,7 @@ export default defineFamily(
     },
     {
       name: 'Rainbow leg lift',
-      aliases: ['Glute rainbow'],
+      aliases: ['Glute rainbow', 'Rainbow kicks'],
       defaultReps: 10,
       view: 125,
       elevation: 24,

@@ -135,7 +135,7 @@ export default defineFamily({ pregnancy: 'modify', tier: 1 }, [
   },
   {
     name: '45-degree back extension',
-    aliases: ['Hyperextension'],
+    aliases: ['Hyperextension', 'Back extension'],
     tier: 2,
     pattern: 'back_extension',
     targetMuscles: ['lower_back', 'glutes', 'hamstrings'],

@@ -5,7 +5,7 @@ export default defineFamily(
   [
     {
       name: 'Half-kneeling hip flexor stretch',
-      aliases: ['Kneeling hip flexor stretch'],
+      aliases: ['Kneeling hip flexor stretch', 'Hip flexor stretch'],
       targetMuscles: ['hip_flexors', 'quads'],
       isUnilateral: true,
       steps: [

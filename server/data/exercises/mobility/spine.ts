@@ -22,6 +22,7 @@ export default defineFamily(
     },
     {
       name: 'Pilates spine stretch forward',
+      aliases: ['Spine stretch forward'],
       targetMuscles: ['lower_back', 'hamstrings'],
       tier: 2,
       pregnancy: 'modify',

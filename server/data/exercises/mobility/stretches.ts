@@ -514,7 +514,7 @@ export default defineFamily(
     },
     {
       name: 'Single knee-to-chest stretch',
-      aliases: ['Knee to chest', 'Ardha Pavanamuktasana'],
+      aliases: ['Knee to chest', 'Ardha Pavanamuktasana', 'Knee-to-chest stretch'],
       targetMuscles: ['lower_back', 'glutes'],
       tier: 1,
       isUnilateral: true,
@@ -730,7 +730,7 @@ export default defineFamily(
     },
     {
       name: 'Wall chest stretch',
-      aliases: ['Doorway chest stretch', 'Pec stretch'],
+      aliases: ['Doorway chest stretch', 'Pec stretch', 'Doorway stretch'],
       targetMuscles: ['chest', 'shoulders'],
       isUnilateral: true,
       view: 155,
@@ -1011,7 +1011,7 @@ export default defineFamily(
     },
     {
       name: 'Standing side stretch',
-      aliases: ['Side bend stretch', 'Oblique stretch'],
+      aliases: ['Side bend stretch', 'Oblique stretch', 'Side stretch'],
       targetMuscles: ['obliques', 'lats'],
       tier: 1,
       isUnilateral: true,

@@ -56,7 +56,7 @@ export default defineFamily(
     },
     {
       name: 'Connection breath',
-      aliases: ['Core breath', 'Piston breath'],
+      aliases: ['Core breath', 'Piston breath', 'Deep core breathing'],
       tier: 1,
       props: [PROP.chair()],
       steps: [
@@ -184,6 +184,41 @@ export default defineFamily(
           { squeeze: 1, curl: -5 },
         ],
         7,
+      ),
+    },
+    {
+      name: 'Stomach vacuum',
+      aliases: ['Ab vacuum'],
+      targetMuscles: ['abs'],
+      level: 'intermediate',
+      pregnancy: 'avoid',
+      defaultSeconds: 15,
+      view: 70,
+      phaseCaution:
+        'This pulls hard on your belly. Leave it out while you have cramps or a heavy flow.',
+      steps: [
+        'Lean forward with soft knees and your hands on your thighs.',
+        'Breathe all the way out and draw your navel in and up toward your spine.',
+        'Keep it there while you take small sips of air, then release.',
+      ],
+      mistakes: ['Holding your breath until you feel faint.', 'Practising straight after a meal.'],
+      levelNote:
+        'It trains your deep abdominals and does not burn belly fat. Start with five seconds.',
+      motion: loopPoses(
+        [
+          [
+            POSE.stand,
+            {
+              hips: [0, 0.82, -0.16],
+              pitch: 46,
+              breath: 1,
+              arms: { touch: 'thigh', offset: [0.02, 0.03, 0.07], palm: 'back' },
+            },
+          ],
+          { breath: 0, pitch: 36, curl: 18 },
+          { breath: 0, pitch: 36, curl: 18 },
+        ],
+        5,
       ),
     },
   ],

@@ -349,6 +349,34 @@ export default defineFamily(
       ),
     },
     {
+      name: 'Birth ball bounce',
+      aliases: ['Birthing ball bounce'],
+      met: 2,
+      view: 50,
+      targetMuscles: ['pelvic_floor', 'quads'],
+      props: [BIRTH_BALL],
+      steps: [
+        'Sit tall in the middle of a ball with your feet wide and flat.',
+        'Press lightly through your feet to start a small bounce.',
+        'Stay in contact with the ball and let your pelvic floor relax.',
+      ],
+      mistakes: [
+        'Bouncing so high that you leave the ball.',
+        'Using the ball on a slippery floor.',
+      ],
+      levelNote: 'Hold a table until you feel steady, and stop if you feel pain or heaviness.',
+      motion: repeatPoses(
+        [
+          [
+            BALL_SEAT,
+            { hips: [0, 0.59, 0], arms: { touch: 'thigh', offset: [0.01, 0.09, 0], palm: 'down' } },
+          ],
+          { hips: [0, 0.65, 0] },
+        ],
+        0.9,
+      ),
+    },
+    {
       name: 'Birth ball hip circles',
       aliases: ['Stability ball hip circles'],
       defaultSeconds: 45,

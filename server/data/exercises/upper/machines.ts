@@ -3,7 +3,7 @@ import { defineFamily, POSE, PROP, repeatPoses } from '../../../tools/animation/
 export default defineFamily({ pregnancy: 'suitable', tier: 1, view: 45 }, [
   {
     name: 'Machine chest press',
-    aliases: ['Seated chest press'],
+    aliases: ['Seated chest press', 'Chest press machine'],
     pattern: 'horizontal_push',
     targetMuscles: ['chest', 'triceps'],
     props: [PROP.chestPress()],

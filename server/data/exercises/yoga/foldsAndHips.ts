@@ -413,6 +413,31 @@ export default defineFamily({ type: 'yoga', pattern: 'hip_opener', pregnancy: 'm
     ]),
   },
   {
+    name: 'Middle split',
+    aliases: ['Samakonasana', 'Straddle split'],
+    targetMuscles: ['adductors', 'hamstrings'],
+    tier: 3,
+    level: 'advanced',
+    pregnancy: 'avoid',
+    view: 12,
+    elevation: 22,
+    canSlide: true,
+    steps: [
+      'Sit with your legs wide and your hands on the floor in front of you.',
+      'Ease your legs apart toward one straight line, with your kneecaps facing up.',
+      'Sit tall and breathe at the first strong stretch.',
+    ],
+    mistakes: ['Letting your knees roll forward.', 'Having someone push you wider.'],
+    levelNote: 'Hip shape limits this for many people, so stop well short of any pinch.',
+    motion: enterPose([
+      [
+        POSE.longSit,
+        { pitch: 22, legs: { abduct: 52, point: 40 }, arms: { reach: [0, -0.5, 0.16] } },
+      ],
+      [ARMS.prayer, { pitch: 4, legs: { abduct: 82 } }],
+    ]),
+  },
+  {
     name: 'Reclining hand-to-big-toe pose',
     aliases: ['Supta Padangusthasana', 'Strap hamstring stretch'],
     targetMuscles: ['hamstrings', 'calves'],
@@ -578,11 +603,11 @@ export default defineFamily({ type: 'yoga', pattern: 'hip_opener', pregnancy: 'm
   },
   {
     name: 'Happy baby pose',
-    aliases: ['Ananda Balasana'],
+    aliases: ['Ananda Balasana', 'Happy baby'],
     targetMuscles: ['adductors', 'glutes', 'pelvic_floor'],
     tier: 1,
-    view: 55,
-    elevation: 22,
+    view: 78,
+    elevation: 18,
     steps: [
       'Lie on your back and draw your knees toward your armpits.',
       'Hold your shins, ankles or feet with your soles facing up.',
@@ -598,7 +623,7 @@ export default defineFamily({ type: 'yoga', pattern: 'hip_opener', pregnancy: 'm
             pitch: -100,
             curl: 12,
             legs: { flex: 128, abduct: 24, bend: 104, point: 0 },
-            arms: { touch: 'shin', offset: [0.06, -0.03, -0.04], elbow: 'out' },
+            arms: { touch: 'shin', offset: [0.06, -0.03, -0.04], elbow: 'out', hand: 'grip' },
           },
         ],
         {
@@ -727,6 +752,29 @@ export default defineFamily({ type: 'yoga', pattern: 'hip_opener', pregnancy: 'm
     mistakes: ['Slumping into your lower back.', 'Always crossing the same leg in front.'],
     levelNote: 'Sit on a cushion so that your knees are below your hips.',
     motion: enterPose([[POSE.crossLegged, { curl: 10 }], { curl: -3, breath: 0.5 }], 4),
+  },
+  {
+    name: 'Seated mountain pose',
+    aliases: ['Parvatasana'],
+    targetMuscles: ['shoulders', 'lats'],
+    pregnancy: 'suitable',
+    pattern: 'restorative',
+    met: 1.8,
+    view: 22,
+    steps: [
+      'Sit cross-legged with your palms together at your chest.',
+      'Breathe in and stretch your joined hands straight overhead.',
+      'Lengthen both sides of your waist while your hips stay heavy.',
+    ],
+    mistakes: ['Flaring your ribs to get your arms higher.', 'Poking your head forward.'],
+    levelNote: 'Keep your hands shoulder-width apart if your shoulders are stiff.',
+    motion: enterPose(
+      [
+        [POSE.crossLegged, ARMS.prayer],
+        { curl: -4, arms: { chest: [0.02, 0.54, 0.04], elbow: 'out' } },
+      ],
+      4,
+    ),
   },
   {
     name: 'Lotus pose',

@@ -58,7 +58,7 @@ export default defineFamily({ type: 'yoga', pregnancy: 'modify', tier: 1 }, [
   },
   {
     name: 'Tree pose',
-    aliases: ['Vrksasana'],
+    aliases: ['Vrksasana', 'Vrikshasana'],
     pattern: 'balance',
     targetMuscles: ['abductors', 'calves'],
     isUnilateral: true,
@@ -82,7 +82,7 @@ export default defineFamily({ type: 'yoga', pregnancy: 'modify', tier: 1 }, [
   },
   {
     name: 'Cobra pose',
-    aliases: ['Bhujangasana'],
+    aliases: ['Bhujangasana', 'Cobra stretch'],
     pattern: 'backbend',
     targetMuscles: ['lower_back', 'abs'],
     pregnancy: 'avoid',

@@ -42,6 +42,31 @@ export default defineFamily(
       ),
     },
     {
+      name: 'Hare pose',
+      aliases: ['Shashankasana', 'Shashakasana'],
+      targetMuscles: ['lower_back', 'lats'],
+      pregnancy: 'modify',
+      met: 1.8,
+      view: 76,
+      steps: [
+        'Sit on your heels and raise both arms as you breathe in.',
+        'Breathe out and fold forward with your arms beside your ears.',
+        'Rest your hands and forehead down, then rise the same way.',
+      ],
+      mistakes: [
+        'Lifting your hips to reach the floor.',
+        'Letting your arms drop ahead of your torso.',
+      ],
+      levelNote: 'Part your knees to make room for your belly.',
+      motion: enterPose(
+        [
+          [POSE.heelSit, ARMS.overhead],
+          [CHILD, { arms: { flex: 158 } }],
+        ],
+        5,
+      ),
+    },
+    {
       name: 'Wide-knee child’s pose',
       aliases: ['Utthita Balasana', 'Extended child’s pose'],
       targetMuscles: ['lats', 'lower_back', 'adductors'],
@@ -244,7 +269,13 @@ export default defineFamily(
     },
     {
       name: 'Knees-to-chest pose',
-      aliases: ['Apanasana', 'Pavanamuktasana', 'Wind-relieving pose', 'Double knee to chest'],
+      aliases: [
+        'Apanasana',
+        'Pavanamuktasana',
+        'Wind-relieving pose',
+        'Double knee to chest',
+        'Pawanmuktasana',
+      ],
       targetMuscles: ['lower_back', 'glutes'],
       tier: 1,
       pregnancy: 'avoid',

@@ -1,4 +1,5 @@
 import {
+  alternateSides,
   ARMS,
   defineFamily,
   enterPose,
@@ -151,7 +152,7 @@ export default defineFamily({ type: 'yoga', pattern: 'standing_pose', pregnancy:
   },
   {
     name: 'Standing backbend',
-    aliases: ['Anuvittasana'],
+    aliases: ['Anuvittasana', 'Ardha Chakrasana'],
     targetMuscles: ['lower_back', 'chest', 'abs'],
     pregnancy: 'modify',
     pattern: 'backbend',
@@ -179,6 +180,34 @@ export default defineFamily({ type: 'yoga', pattern: 'standing_pose', pregnancy:
         { hips: [0, 0.92, 0.08], pitch: -10, curl: -34, nod: -14 },
       ],
       4,
+    ),
+  },
+  {
+    name: 'Standing spinal twist',
+    aliases: ['Kati Chakrasana'],
+    targetMuscles: ['obliques', 'lower_back'],
+    pattern: 'twist',
+    pregnancy: 'modify',
+    view: 20,
+    steps: [
+      'Stand with your feet apart and your arms forward, palms facing.',
+      'Breathe out and turn from the waist, sweeping both arms to one side.',
+      'Breathe in to the centre and turn the other way.',
+    ],
+    mistakes: ['Letting your feet swivel.', 'Swinging round with a jerk.'],
+    levelNote: 'Turn only your shoulders if your lower back is sensitive.',
+    motion: alternateSides(
+      [
+        [POSE.stand, POSE.feetApart, { arms: { flex: 90, bend: 4, turn: 90 } }],
+        {
+          twist: 62,
+          roll: 10,
+          look: 25,
+          leftArm: { abduct: 18 },
+          rightArm: { abduct: -18, bend: 30 },
+        },
+      ],
+      5,
     ),
   },
   {
@@ -783,7 +812,7 @@ export default defineFamily({ type: 'yoga', pattern: 'standing_pose', pregnancy:
         LEFT_LEG_STANCE,
         {
           rightLeg: { upright: true, flex: -10, bend: 145, point: 50 },
-          rightArm: { touch: 'ankle', offset: [0.04, 0.03, 0.04], elbow: 'back' },
+          rightArm: { touch: 'ankle', offset: [0.04, 0.03, 0.04], elbow: 'back', hand: 'grip' },
           leftArm: { upright: true, flex: 168, turn: 150 },
         },
       ],
@@ -792,7 +821,7 @@ export default defineFamily({ type: 'yoga', pattern: 'standing_pose', pregnancy:
         pitch: 66,
         curl: -42,
         nod: -12,
-        rightLeg: { flex: -96, bend: 108 },
+        rightLeg: { flex: -96, bend: 96 },
         leftArm: { flex: 108 },
       },
     ]),
