@@ -28,7 +28,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
-    { name: 'screenshots', testDir: 'e2e/screenshots' },
+    { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 600_000 },
   ],
   webServer: [
     {

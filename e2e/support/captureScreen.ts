@@ -1,13 +1,16 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
+
+import { findAccessibilityProblems } from './findAccessibilityProblems';
 
 const SETTLE_MS = 350;
 
-/** Writes `screenshots/<name>-light.png` and `-dark.png`. */
+/** Writes `screenshots/<name>-light.png` and `-dark.png`, and checks their accessibility. */
 export async function captureScreen(page: Page, name: string) {
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `screenshots/${name}-${colorScheme}.png` });
+    expect.soft(await findAccessibilityProblems(page), `${name}-${colorScheme}`).toEqual([]);
   }
 }
 
