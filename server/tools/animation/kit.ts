@@ -1,5 +1,6 @@
 // Everything that a catalogue file imports; docs/exercises.md is the manual.
 import { ACCESSORIES } from './props/accessories.ts';
+import { ACTIVITY_PROPS } from './props/activities.ts';
 import { CARDIO_MACHINES } from './props/cardioMachines.ts';
 import { FREE_WEIGHTS } from './props/freeWeights.ts';
 import { FURNITURE } from './props/furniture.ts';
@@ -37,6 +38,7 @@ export const PROP = {
   ...MACHINES,
   ...LEG_MACHINES,
   ...CARDIO_MACHINES,
+  ...ACTIVITY_PROPS,
 };
 
 export const SHAPE = {

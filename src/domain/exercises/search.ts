@@ -27,7 +27,7 @@ const WORD_ENDING = /(ch|ss)es\b|([a-z][a-rt-z])s\b|([a-z]{5})ing\b/g;
 
 /** Lower-case words without a plural or -ing ending. */
 function splitWords(text: string): string[] {
-  const plainText = text.toLowerCase().replace(/['’]/g, '');
+  const plainText = deburr(text).toLowerCase().replace(/['’]/g, '');
   return plainText.replace(WORD_ENDING, '$1$2$3').match(/[a-z0-9]+/g) ?? [];
 }
 
@@ -112,7 +112,7 @@ function intersectScores(first: Scores, second: Scores): Scores {
 export function searchExercises(searchIndex: SearchIndex, query: string): readonly Exercise[] {
   const { exercises, indexByPhrase } = searchIndex;
   if (query.trim() === '') return exercises;
-  const allWords = splitWords(deburr(query));
+  const allWords = splitWords(query);
   const words = allWords.filter((word) => !STOP_WORDS.has(word)).slice(0, MAX_QUERY_WORD_COUNT);
   if (words.length === 0) return allWords.length > 0 ? exercises : [];
 

@@ -5,88 +5,14 @@ import {
   loopPoses,
   POSE,
   type Pose,
-  type Prop,
+  PROP,
   repeatPoses,
-  SHAPE,
 } from '../../../tools/animation/kit.ts';
 
-const WATER_LEVEL_M = 0.72;
-const POOL: Prop = {
-  equipment: 'pool',
-  isSupport: true,
-  // A cutaway of the water behind the swimmer, under a lane rope.
-  shapes: [
-    SHAPE.box([0.8, WATER_LEVEL_M / 2, -0.1], [0.02, WATER_LEVEL_M, 2.5], 'blue'),
-    ...Array.from({ length: 21 }, (_, index) =>
-      SHAPE.ball([0.78, WATER_LEVEL_M, -1.3 + index * 0.12], 0.045, index % 2 ? 'amber' : 'wall'),
-    ),
-  ],
-};
 const FLOATING: Pose = [POSE.prone, { hips: [0, 0.66, 0], pitch: 86, legs: { point: 70 } }];
-
-const BICYCLE: Prop = {
-  equipment: 'bicycle',
-  isSupport: true,
-  heldBy: ['left', 'right'],
-  shapes: [
-    ...[-0.3, 0.8].map((z): Prop['shapes'][number] => ({
-      kind: 'ring',
-      from: [0, 0.02, z],
-      to: [0, 0.68, z],
-      radius: 0.33,
-      thickness: 0.022,
-      across: [0, 0, 1],
-      color: 'dark',
-    })),
-    ...SHAPE.pipe(
-      [
-        [0, 0.78, -0.03],
-        [0, 0.35, -0.3],
-        [0, 0.3, 0.14],
-        [0, 0.88, 0.6],
-        [0, 0.78, -0.03],
-      ],
-      0.018,
-      'teal',
-    ),
-    SHAPE.tube([0, 0.3, 0.14], [0, 0.87, -0.06], 0.018, 'teal'),
-    SHAPE.tube([0, 0.35, 0.8], [0, 1.05, 0.54], 0.018, 'teal'),
-    SHAPE.box([0, 0.88, -0.06], [0.14, 0.04, 0.24], 'dark'),
-    SHAPE.disc([0, 1.05, 0.54], 0.015, 0.56, 'dark'),
-    SHAPE.disc([0, 0.3, 0.14], 0.08, 0.02),
-    SHAPE.tube([0.06, 0.3, 0.14], 'leftFoot', 0.012, 'steel'),
-    SHAPE.tube([-0.06, 0.3, 0.14], 'rightFoot', 0.012, 'steel'),
-  ],
-};
-
-const HULA_HOOP: Prop = {
-  equipment: 'hula_hoop',
-  shapes: [
-    {
-      kind: 'ring',
-      from: { on: 'waist', offset: [-0.45, 0, 0] },
-      to: { on: 'waist', offset: [0.45, 0, 0] },
-      radius: 0.45,
-      thickness: 0.016,
-      across: [0, 0, 1],
-      color: 'pink',
-    },
-  ],
-};
 
 const STAIR_RISE_M = 0.17;
 const STAIR_DEPTH_M = 0.28;
-const STAIRS: Prop = {
-  equipment: 'stairs',
-  isSupport: true,
-  shapes: [1, 2, 3, 4].map((step) =>
-    SHAPE.box(
-      [0, (step * STAIR_RISE_M) / 2, step * STAIR_DEPTH_M],
-      [0.8, step * STAIR_RISE_M, STAIR_DEPTH_M],
-      'wood',
-    ),
-  ),
-};
 
 /** The leading foot is on `step`, and the other foot pushes off from the step below it. */
 function standOnStairs(step: number, leadingLeg: 'leftLeg' | 'rightLeg'): Pose {
@@ -135,7 +61,7 @@ export default defineFamily(
       met: 5.8,
       hasMat: false,
       isBarefoot: true,
-      props: [POOL],
+      props: [PROP.pool()],
       steps: [
         'Float face down and kick from your hips with long legs.',
         'Reach one arm ahead and pull it back under your body to your thigh.',
@@ -178,7 +104,7 @@ export default defineFamily(
       met: 5.3,
       hasMat: false,
       isBarefoot: true,
-      props: [POOL],
+      props: [PROP.pool()],
       steps: [
         'Glide face down with your arms ahead and legs together.',
         'Sweep your hands out and in to your chest as you lift to breathe.',
@@ -212,7 +138,7 @@ export default defineFamily(
       met: 6.8,
       pregnancy: 'avoid',
       hasMat: false,
-      props: [BICYCLE],
+      props: [PROP.bicycle()],
       steps: [
         'Put on a helmet and check your brakes and tyres.',
         'Ride with soft elbows and your eyes well ahead.',
@@ -248,7 +174,7 @@ export default defineFamily(
       defaultSeconds: 120,
       view: 30,
       elevation: 16,
-      props: [HULA_HOOP],
+      props: [PROP.hulaHoop()],
       steps: [
         'Hold the hoop level against your lower back, with your feet apart.',
         'Spin it firmly and lift your arms clear.',
@@ -271,7 +197,7 @@ export default defineFamily(
       aliases: ['Stair walking'],
       met: 6.8,
       defaultSeconds: 180,
-      props: [STAIRS],
+      props: [PROP.stairs(STAIR_RISE_M, STAIR_DEPTH_M)],
       steps: [
         'Place your whole foot on each stair.',
         'Lean slightly forward and push through the upper leg.',

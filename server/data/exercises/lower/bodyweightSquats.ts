@@ -111,7 +111,7 @@ export default defineFamily(
     {
       id: 'plie-squat',
       name: 'Plié squat',
-      aliases: ['Ballet squat', 'Plie squat'],
+      aliases: ['Ballet squat'],
       view: 15,
       targetMuscles: ['adductors', 'quads', 'glutes'],
       steps: [
