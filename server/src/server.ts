@@ -13,7 +13,9 @@ const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 /** Serves `app` until SIGINT or SIGTERM, then finishes the requests in progress. */
 export async function startServer(app: RequestListener, dependencies: Dependencies): Promise<void> {
-  const { config, database, getNow, logger, pool } = dependencies;
+  const { coach, config, database, getNow, logger, pool } = dependencies;
+  // Loading the model blocks the event loop for seconds, so it precedes the first request.
+  await coach.warmUp();
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   await once(server.listen(config.PORT), 'listening');
 

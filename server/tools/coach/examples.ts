@@ -5,8 +5,8 @@ import type { KnowledgeEntry } from '../../src/features/coach/knowledge/entries.
 import {
   type Intent,
   INTENTS,
-  SAFETY_CATEGORIES,
-  type SafetyCategory,
+  SAFETY_LABELS,
+  type SafetyLabel,
 } from '../../src/features/coach/understanding/labels.ts';
 import { normalizeText, splitWords } from '../../src/features/coach/understanding/normalization.ts';
 import type { Lexicon } from '../../src/features/coach/understanding/spelling.ts';
@@ -38,8 +38,8 @@ export function readIntentExamples(): Example<Intent>[] {
   return readExamples('intents', INTENTS);
 }
 
-export function readSafetyExamples(): Example<SafetyCategory>[] {
-  return readExamples('safety', SAFETY_CATEGORIES);
+export function readSafetyExamples(): Example<SafetyLabel>[] {
+  return readExamples('safety', SAFETY_LABELS);
 }
 
 function listWords(texts: string[]): string[] {

@@ -17,10 +17,14 @@ import { createCoachModelLoader } from './understanding/model.ts';
 
 const OPEN_ENDED_INTENTS = new Set<Intent | undefined>(['knowledge', 'motivation']);
 
+const WARM_UP_TEXT = 'I had dal for lunch, and how much protein is left?';
+
 /** Runs `createReply` under the member's quota, or throws. */
 type QuotaGuard = (createReply: () => Promise<CoachReply>) => Promise<CoachReply>;
 
 export interface Coach {
+  /** Loads the model and runs it once, which otherwise delays the first reply by seconds. */
+  warmUp: () => Promise<void>;
   /** A safety reply bypasses `guardQuota`. */
   replyToMessage: (
     request: Omit<CoachRequest, 'id'>,
@@ -28,7 +32,7 @@ export interface Coach {
   ) => Promise<CoachReply>;
 }
 
-/** The model loads with the first message. */
+/** The model loads with `warmUp` or the first message. */
 export function createCoach({
   config,
   database,
@@ -78,6 +82,11 @@ export function createCoach({
   }
 
   return {
+    async warmUp() {
+      const model = await getModel();
+      await screenMessage(model, await model.analyzeUtterance(model.parseUtterance(WARM_UP_TEXT)));
+    },
+
     async replyToMessage(request, guardQuota = (createReply) => createReply()) {
       const model = await getModel();
       const analysis = await model.analyzeUtterance(model.parseUtterance(request.text));
