@@ -1,5 +1,5 @@
 import type { Theme as NavigationTheme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 
 import { type Colors, FONTS } from '@/constants/theme';
 
@@ -7,13 +7,14 @@ const PAPER_FONTS = configureFonts({
   config: { fontFamily: FONTS.medium, fontWeight: 'normal', letterSpacing: 0 },
 });
 
+/** Importing `MD3DarkTheme` would bundle all of Paper, whose Babel plugin has no path for it. */
 export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
-  const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   return {
-    ...baseTheme,
+    ...DefaultTheme,
+    dark: isDark,
     fonts: PAPER_FONTS,
     colors: {
-      ...baseTheme.colors,
+      ...DefaultTheme.colors,
       primary: colors.primary,
       onPrimary: colors.onPrimary,
       primaryContainer: colors.primaryContainer,
