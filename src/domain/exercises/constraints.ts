@@ -1,5 +1,7 @@
+import { difference } from 'es-toolkit';
+
 import { countDaysBetween, type LocalDate } from '../dates';
-import type { Equipment } from '../equipment';
+import { type Equipment, EQUIPMENT_LABELS } from '../equipment';
 import type { Profile, RecordData } from '../records';
 import { type Exercise, LEVEL_RANKS, type Pattern } from './catalogue';
 
@@ -8,13 +10,16 @@ export type GentleStage = 'pregnant' | 'postpartum';
 /** What an exercise must satisfy to be prescribed. */
 export interface Constraints {
   level: Exercise['level'];
-  equipment: readonly Equipment[] | 'all';
+  equipment: readonly Equipment[];
   gentleStage: GentleStage | null;
   /** Excludes every exercise that has a `phaseCaution` or more than low impact. */
   isLowImpact?: boolean;
 }
 
 export const HOUSEHOLD_EQUIPMENT: Equipment[] = ['chair', 'wall'];
+
+const ACTIVITY_EQUIPMENT: Equipment[] = ['pool', 'bicycle', 'hula_hoop', 'stairs'];
+const GYM_EQUIPMENT = difference(Object.keys(EQUIPMENT_LABELS) as Equipment[], ACTIVITY_EQUIPMENT);
 
 const EARLY_POSTPARTUM_DAYS = 182;
 const MAX_GENTLE_MET = 5;
@@ -35,7 +40,7 @@ export function createConstraints(
 ): Constraints {
   return {
     level: profile.fitnessLevel,
-    equipment: place === 'gym' ? 'all' : [...HOUSEHOLD_EQUIPMENT, ...profile.equipment],
+    equipment: place === 'gym' ? GYM_EQUIPMENT : [...HOUSEHOLD_EQUIPMENT, ...profile.equipment],
     gentleStage: getGentleStage(profile, date),
   };
 }
@@ -59,7 +64,7 @@ export function isAllowed(exercise: Exercise, constraints: Constraints): boolean
   const { level, equipment, gentleStage, isLowImpact } = constraints;
   return (
     LEVEL_RANKS[exercise.level] <= LEVEL_RANKS[level] &&
-    (equipment === 'all' || exercise.equipment.every((item) => equipment.includes(item))) &&
+    exercise.equipment.every((item) => equipment.includes(item)) &&
     (!isLowImpact || (exercise.impact === 'low' && exercise.phaseCaution === null)) &&
     isSafeForStage(exercise, gentleStage)
   );
