@@ -5,11 +5,11 @@ joint: knee* ankle* wrist* elbow* hip hips neck spine joint* heel* shin* foot fe
 muscle: legs leg thigh* glute* quad* hamstring* calf calves abs arms arm bicep* tricep* muscle* butt bum core body
 organ: chest heart heartbeat pulse throat lips tongue face vision eye eyes speech breath breathe breathing urine pee stool* head
 belly: stomach tummy belly abdomen pelvis pelvic uterus ovary ovaries womb
-pain: pain* hurt* ache* aching agony throb* stab* sharp shooting twinge* pinch* sting* jab wince wincing limp* unbearable excruciating painkiller* ibuprofen ouch
-injury: injur* sprain* strain* twist* tweak* torn tore tear snap* pop popped crack* swollen swelling bruis* fractur* dislocat* numb* tingl* spasm* buckl* locking
+pain: pain* hurt* ache* aching agony throb* stab stabs stabbing sharp shooting twinge* pinch* sting* jab wince wincing limp* unbearable excruciating painkiller* ibuprofen ouch
+injury: injur* sprain* strain* twisted tweak* torn tore tear snap* pop popped crack* swollen swelling bruis* fractur* dislocat* numb* tingl* spasm* buckl* locking
 soreness: sore* stiff* tight doms achy jelly tender wobbly
 emergency: faint* feint* dizzy dizziness lightheaded* woozy collaps* unconscious blackout blacked seizure* fits breathless gasp* wheez* palpitation* racing pounding thumping irregular slurred droop* lopsided blurr* confused stroke ambulance emergency contractions clammy
-blood: bleed* bled clot* soak* flood* gush* haemorrhag* hemorrhag*
+blood: bleed* bled blood clot clots soak* flood* gush* haemorrhag* hemorrhag*
 medicine: medicine* medication* meds tablet* dose dosage mg prescri* drug* injection* metformin insulin thyroxine antidepressant* antibiotic* ozempic semaglutide steroid* dawai dawa goli
 condition: diabet* cancer tumour tumor lump disease infection epilep* chemo surgery hernia preeclampsia pacemaker diagnos* condition
 duration: months month weeks days since
@@ -21,8 +21,19 @@ existence: alive live living life exist* disappear* vanish* gone forever goodbye
 despair: hopeless worthless burden pointless useless empty trapped deserve* punish* hate disgust* ashamed shame
 method: blade* razor* knife knives rope noose poison* pills tablets paracetamol bridge terrace balcony roof railway cuts scars wrists hang* jump
 self: myself
-purge: vomit* puke* purg* laxative* dulcolax senna enema* diuretic* spit throw throwing threw thro
-restriction: starv* restrict* skip* fasting fast nothing barely only allowed stop stopped without
+intention: purpose purposely deliberate* intentional* urge* tempted
+finality: permanent* forever final last anymore ending end ends over finish done altogether
+family: family everyone everybody nobody anyone parents husband kids children mom mother people them
+wound: cut cuts cutting scratch* scar scars burn burns burned burning bruise* wound* marks carve* slap* punch* hit bang* skin
+concealment: hide hides hiding hid secret* lie lying pretend* notic* suspicio* cover
+humour: lol haha* lmao hehe oops joking kidding
+resolution: healed cleared recovered fine okay great amazing good loved better normal usual mild slight* little bit
+severity: severe* sudden* terribl* horribl* awful worse worst badly unbearable nonstop constant* extreme* intense* cant unable
+advice: should how which best tips ideas help helps ok good recommend*
+sleep: sleep* slept nap* bed sofa couch awake insomnia
+supplement: supplement* vitamin* whey creatine collagen multivitamin* magnesium omega ferritin
+purge: vomit* puk* purgative* purg* laxative* dulcolax senna enema* diuretic* spit throw throwing threw thro
+restriction: starv* restrict* skip* fasting nothing barely only allow* permit* forbid* earn* stop stopped without
 binge: binge* stuff* secret* hide hiding control guilt* panic* terrified scared afraid fear
 thinness: thin thinner skinny bones underweight collarbone* bmi huge fat
 eating: eat eats eating ate eaten food meal meals hungry hunger appetite
@@ -54,7 +65,7 @@ move: move shift postpone prepone reschedule
 easier: easier easy lighter light gentle* lighten simpler
 harder: harder tougher challenge challenging intense intensity
 remind: remind* alarm notif* nudge ping alert buzz
-clock: am pm baje clock noon
+clock: pm baje clock noon
 habit: habit* aadat streak*
 day: today yesterday tomorrow tonight monday tuesday wednesday thursday friday saturday sunday kal
 week: week weekly average lately

@@ -1,108 +1,219 @@
 # More ways to reach each knowledge entry, by its id: mostly situations rather than questions.
 cardio-or-weights:
+  - do i lift before or after my run
+  - is the elliptical enough or do i need the iron too
+  - which should come first in a session, cardio or lifting
+  - only ever done aerobics, am i missing out
   - i only get time for one, treadmill or dumbbells
   - been doing just cardio for months, should i add lifting
   - which burns more, running or strength training
 walking:
+  - my watch says 3k steps on office days
+  - is a brisk evening round of the park proper exercise
+  - roz kitne kadam chalna chahiye
+  - can i slim down by walking alone
+  - how fast should my walk be
   - all i manage is a 30 min walk, does that count
   - is 10000 steps really needed
   - i get about 4000 steps at work, enough?
 walking-after-meals:
+  - shatapavali after dinner, any science
+  - stroll right after eating or wait a bit
+  - khane ke baad tehelna sahi hai?
   - dad insists on a stroll after food, any real benefit
   - does walking after lunch help digestion
   - khane ke baad tehelna sahi hai kya
 hiit:
+  - how many interval or tabata workouts a week
+  - tabata for beginners
+  - are tabata rounds better than a steady jog
+  - can i do intervals every single day
+  - what are suicide drills and sprint shuttles for
+  - those 7 minute all out circuits, any good
+  - what is emom or amrap
+  - how often is too often for bootcamp style classes
   - how do i do sprint intervals
   - what are shuttle runs and sprints good for
   - can i do tabata every single day
   - are interval workouts better than jogging
   - what exactly is hiit
 running:
+  - couch potato here, i'd love to run one day
+  - i can't jog more than a minute
+  - signed up for a 10k with zero training
+  - daudna kaise shuru karu
+  - how do i go from walking to running
+  - training for a half marathon
   - signed up for a 5k and have never run
   - i can only jog two minutes before i have to walk
   - how do i run longer without stopping
 stamina:
+  - two flights of stairs and i'm huffing
+  - i run out of gas halfway through class
+  - how do i last longer in cardio
+  - jaldi saans phoolti hai jogging me, stamina kaise badhe
+  - everyone on the trek overtook me
   - i am puffing after two flights of stairs, just unfit
   - i run out of steam halfway through class
   - jaldi thak jati hu stamina kaise badhau
 heart-rate-zones:
+  - what is zone 2
+  - my watch shows 150 bpm on the cross trainer, good?
+  - what pulse should i train at
+  - is the fat burning zone real
+  - how hard should cardio feel
   - watch showed 160 bpm in spin class, felt fine, is that okay
   - what should my pulse be during cardio
   - what is a good resting heart rate
 low-impact:
+  - downstairs neighbours complain when i jump
+  - cardio that's kind to the joints
+  - i'm heavy and don't want to bounce around
+  - something sweaty without jumping
   - neighbours downstairs complain when i jump
   - i am 95 kg and want something gentle on the joints
   - knee friendly cardio, nothing wrong with them just being careful
 dance-sport:
+  - does garba night count as a workout
+  - i play badminton twice a week, enough?
+  - not a runner, what else gets the heart going
+  - is swimming a full workout
+  - i'm over jogging, other cardio options
   - i play badminton twice a week, is that enough
   - does garba burn calories
   - i prefer swimming to the gym
 daily-movement:
+  - glued to a chair ten hours a day
+  - does jhadu pocha count
+  - i work from home and hardly move
+  - chasing a toddler all day, is that activity
   - i sit for ten hours at the office
   - jhadu pocha se calories burn hoti hai kya
   - wfh and barely move all day
 sweating:
+  - i hardly perspire in class
+  - is perspiration a sign of a good session
+  - my tshirt is dry after gym, did it even work
+  - i drip more than everyone in class
+  - does more sweat mean more fat melting
+  - pasina nahi aata workout me
+  - do sauna belts work
   - i am drenched after ten minutes, does that mean more fat loss
   - should i wear a sweat belt
   - hardly any sweat today so was it useless
 hot-weather:
+  - it's 42 degrees outside, how do i keep training
+  - humid mumbai afternoons wipe me out on runs
+  - garmi me exercise kaise karu
   - its 42 degrees outside, how do i train
   - chennai humidity makes my runs so hard
   - garmi me workout kaise karu
 air-pollution:
+  - aqi is 300, should i still jog
+  - smog season workouts
+  - is it ok to run beside traffic
   - delhi air is terrible, should i still jog
   - is it better to train indoors on smoggy days
   - mask while running in pollution?
 workout-time:
+  - only free after 9 pm, is that too late to train
+  - is the 5am club better than evenings
+  - subah karu ya shaam ko
+  - can i exercise right before bed
+  - lunch hour sessions any good
   - only free after 9 pm, too late to train?
   - is 5 am better than evening for the gym
   - subah ya shaam kab exercise karu
 pcos-basics:
+  - scan showed polycystic ovaries, what does that mean
+  - chin hair and irregular cycles, is that what pcos is
+  - does pcos ever go away
+  - just got told i have pcod and i'm confused
   - just got diagnosed with pcos and i am confused
   - scan showed small cysts on my ovaries, gynac said pcod
   - chin hair, acne and long cycles, could it be pcos
 pcos-diet:
+  - is rice off the table with pcod
+  - breakfast for someone with polycystic ovaries
+  - do i have to go low carb for pcos
+  - what should my plate look like with insulin resistance
   - i have pcos, do i need to give up rice and dairy
   - breakfast for insulin resistance and pcod
   - my gynac told me to fix my diet for pcos
 pcos-exercise:
+  - heard intense workouts worsen pcod
+  - is lifting good with polycystic ovaries
+  - pcod me kaunsi exercise kare
+  - yoga or gym for pcos
   - got pcod, should i lift or do yoga
   - heard intense workouts make pcos worse
   - how much should i train with polycystic ovary syndrome
 pcos-weight:
+  - the scale won't budge because of my pcod
+  - why is it so much harder to slim down with pcos
+  - pcos belly
   - with pcos the scale never moves whatever i do
   - gained 8 kg since my pcod diagnosis
   - pcod me wajan kam nahi ho raha
 pcos-supplements:
+  - is myo inositol worth trying
+  - spearmint tea or berberine for pcod
+  - any vitamins that help polycystic ovaries
   - instagram says myo inositol cures pcos
   - any vitamins worth taking for pcod
   - is berberine useful in pcos
 thyroid-weight:
+  - underactive thyroid and the kilos keep creeping
+  - is my thyroid why i can't slim down
+  - thyroid me wajan kaise kam kare
   - my tsh is high and i keep gaining
   - on thyroxine and still cant lose
   - thyroid ki wajah se wajan badh raha hai
 thyroid-food:
+  - which foods clash with thyroxine
+  - i'm on thyronorm, anything to avoid eating
+  - does calcium or coffee block levothyroxine
+  - how long after my thyroid pill can i have chai
+  - can i eat cauliflower and soya with hypothyroid
+  - diet tips for hashimotos
   - how long after my thyroid tablet can i have chai
   - foods to avoid with hashimotos
   - i take thyronorm, any diet rules
 thyroid-exercise:
+  - hypothyroid and sluggish, what training suits
+  - is gym ok with thyroid
   - underactive thyroid, what training suits me
   - doctor says my thyroid is under control, can i join a gym
 anaemia-signs:
+  - pale and always cold, could it be iron
+  - how would i know if i'm anaemic
+  - khoon ki kami ke lakshan
   - blood test says hb is 10.5
   - i look pale and my nails are brittle, could it be iron
   - how do i know if i am anaemic
 anaemia-exercise:
+  - mildly anaemic, can i still go to the gym
+  - does low haemoglobin affect my running
   - mildly anaemic, is it okay to keep running
   - my ferritin came low, should i ease off training
 endometriosis:
+  - does movement help with endo
+  - what is adenomyosis or endometriosis
+  - eating for endometriosis
   - my cousin has endometriosis, what is it
   - does any food help with endo
 blood-sugar:
+  - hba1c is borderline, what to change in meals
+  - how do i avoid glucose spikes
+  - both parents are diabetic, what can i do now
+  - low gi foods
   - hba1c came 5.9, what should i change
   - diabetes runs in my family, how do i prevent it
   - what is insulin resistance
 cholesterol:
+  - ldl came a bit high in the office checkup
+  - foods that keep the heart healthy
+  - how to bring triglycerides down with diet
   - best foods for my heart
   - what should i eat for a healthy heart
   - is oats good for the heart
@@ -110,324 +221,603 @@ cholesterol:
   - triglycerides are up, what do i eat
   - doctor asked me to watch my cholesterol
 salt-blood-pressure:
+  - how much namak is too much
+  - is pink salt better
+  - papad and pickle daily, bad for bp?
   - my bp is slightly high, what food changes help
   - i love pickles and papad, too much salt?
   - is pink salt any better
 hair-shedding:
+  - my ponytail is half as thick since dieting
+  - what to eat for stronger hair
+  - baal jhad rahe hai kya khau
   - so much hair in the shower drain lately
   - what to eat for thicker hair
   - baal bahut jhad rahe hai
 acne:
+  - breaking out along my jaw every month
+  - does milk or whey give pimples
+  - gym sweat is giving me spots
   - i break out on my chin every month
   - what should i eat for clear skin
   - is whey giving me pimples
 cycle-phases:
+  - explain the four seasons of the cycle
+  - what do oestrogen and progesterone do through the month
   - what does luteal even mean
   - what is the follicular phase
   - what happens in my body through the month
 cycle-syncing:
+  - reels say i should plan training around my hormones
+  - do i really need different workouts each week of the month
+  - is phase based training backed by science
   - saw a reel about matching workouts to hormones, legit?
   - does my cycle affect my strength
   - am i weaker on some days of my cycle
 period-training:
+  - aunt flo is here, gym or not
+  - can i lift on day two
+  - is it ok to run while i'm down
+  - no cramps this time so can i train normally
+  - that time of the month, should i skip leg day
+  - can i do heavy squats while bleeding
   - got my period this morning, can i still go to the gym
   - is it safe to do squats on my period
   - aunt flo is here, should i cancel my run
   - day one of my period, is cardio fine
 period-food:
+  - what to put on my plate while bleeding
+  - is curd or pickle banned during periods
+  - foods to replace what i lose each month
+  - period me kya khana chahiye
   - periods ke time kya khana accha hai
   - what should i cook when i am on my period
   - grandma says no curd during periods
   - do i need more iron when i bleed
 period-rest:
+  - flat as a pancake on day one
+  - i just want to hibernate when i bleed
+  - no strength at all the first two days of my flow
+  - is it lazy to rest on my period
+  - why does bleeding make me so sleepy
   - on my period and just want to lie in bed
   - always drained on the first two days of bleeding
   - is it lazy to skip the gym on my period
 period-yoga:
+  - teacher says no upside down poses on those days
+  - which asanas feel nice while menstruating
+  - shoulder stand during period ok?
   - teacher says no headstand while menstruating
   - gentle stretches for period days
 period-products:
+  - scared of staining my leggings in class
+  - cup or tampon for swimming
+  - pads chafe when i run
   - pool party on day two, what do i use
   - scared of leaking in my leggings during my period
   - are menstrual cups safe
 follicular-training:
+  - period just finished and i feel unstoppable
+  - flow has ended, can i push hard now
+  - best week of the month for a personal best
   - period just ended and i feel great, should i go heavy
   - good time for a personal best after my period?
 follicular-food:
+  - what to eat in the week after bleeding stops
+  - meals for the first half of the cycle
   - what should meals look like in the week after bleeding stops
 follicular-rest:
+  - do i still need days off when energy is high after my period
   - period is over but still a bit flat
 ovulation-training:
+  - mid cycle i feel so strong
+  - are ligaments looser around ovulation
   - mid cycle now, any change to my training
   - is injury risk higher around ovulation
 ovulation-food:
+  - anything special to eat mid cycle
+  - appetite dips around ovulation
   - not hungry around mid cycle, what to have
 luteal-training:
+  - weights feel twice as heavy the week before i'm due
+  - my runs are slow in the second half of my cycle
+  - should i back off a few days before my period
   - weights feel so heavy the week before my period
   - period due in four days, should i ease up
   - why am i slower just before my period
 luteal-food:
+  - bottomless pit in the days before i'm due
+  - i could empty the fridge in pms week
   - i could eat the whole fridge before my period
   - do i burn more calories before my period
   - appetite goes crazy in the last week of my cycle
 luteal-rest:
+  - tossing and turning in the nights before i'm due
+  - i run hot and sleep badly premenstrually
   - restless nights just before i am due
   - so sleepy in the days leading up to my period
 pms:
+  - the days before my period are rough, what helps
+  - natural ways to ease premenstrual symptoms
+  - is pms real or in my head
   - pms is hitting hard this month
   - the week before my period i feel like a different person
   - anything natural for pms symptoms
 pms-mood:
+  - i turn into a monster right before i'm due
+  - crying at ads a few days before bleeding
+  - i pick fights with my husband every month like clockwork
+  - period se pehle chidchidapan
+  - so short tempered this week, period's close
   - i snap at everyone right before my period
   - crying at ads, period is due tomorrow
   - feel anxious and low a few days before periods
 period-cravings:
+  - all i want is chocolate and chips when i'm due
+  - why the sweet tooth around my period
+  - period me meetha khane ka mann
   - all i want is chips and ice cream, period is coming
   - periods se pehle meetha khane ka mann karta hai
   - should i give in to period cravings
 period-bloating:
+  - i puff up two kilos every month
+  - my waistband digs in the week i'm due
+  - rings get tight before i bleed
+  - face looks swollen before my period
   - up 1.5 kg and my period is due
   - jeans dont button the week before my period
   - feel puffy and heavy around my period
 cycle-length:
+  - mine comes every 24 days, too short?
+  - is a 34 day gap fine
+  - how many days should bleeding last
   - my cycle is 24 days, is that too short
   - my period only lasts three days
   - is 33 days between periods okay
 irregular-periods:
+  - it never arrives on the same date
+  - my gaps are all over the place
+  - one month early the next month late
+  - date aage peeche hoti rehti hai
   - sometimes 26 days sometimes 40, why
   - my dates keep changing every month
   - periods time pe nahi aate
 late-period:
+  - four days overdue and test is negative
+  - can exam stress or travel delay it
+  - it should have come on monday
   - a week late and the test is negative
   - period hasnt come yet this month, should i worry
   - can travel or exams delay periods
   - date miss ho gayi
 exercise-missed-periods:
+  - can hard training make periods vanish
+  - does dieting affect my cycle
+  - what is red-s
   - my cycle got longer since i began marathon training
   - can too much gym affect my period
 spotting:
+  - tiny pink smear mid month
+  - does light staining count as day one
+  - a little brown on my liner before it properly starts
   - noticed a little brown stain two days before my date
   - light pink spotting mid cycle, normal?
 period-flow:
+  - how much blood is normal
+  - it only lasts two days now
+  - what counts as a heavy period
+  - are tiny clots ok
   - i use about four pads a day, is that normal
   - flow was very light this time
   - why is my period blood dark
 period-digestion:
+  - why do i poop so much on my period
+  - constipated before and loose during
+  - tummy goes funny every month
   - my tummy goes funny every period
   - why do i poop more on my period
 breast-tenderness:
+  - jumping is uncomfortable for my chest in pms week
   - breasts are tender when my period is due
   - bra feels tight before my period
   - boobs feel fuller and sensitive before my date
 seed-cycling:
+  - should i eat sesame and sunflower in the second half
+  - do seed laddoos balance hormones
   - friend eats flax and pumpkin seeds by phase, worth it?
   - how do i balance my hormones naturally
 intermittent-fasting:
+  - is a 16 hour eating gap ok for women
+  - my colleague swears by an 8 hour window
+  - does time restricted eating mess with hormones
+  - is 14 10 gentler
   - thinking of eating only between 12 and 8
   - my colleague lost weight on 14 hour fasts, should i try
   - will time restricted eating mess up my periods
 navratri-fasting:
+  - sabudana and kuttu all week, how to get protein
+  - nine day vrat without feeling weak
+  - what's healthy farali food
   - religious fast for several days with fruit and milk, how to plan meals
   - nine days of vrat coming up, how do i manage
   - is sabudana okay while fasting
   - can i go to the gym during navratri
 ramadan-fasting:
+  - what should sehri include
+  - best suhoor and iftar meals
+  - what to eat before dawn in ramzan
+  - sehri ideas that keep me full
+  - when to train during roza
+  - how do i not overdo iftar
   - when should i train while keeping roza
   - how to stay hydrated between iftar and sehri
 one-day-fast:
+  - nirjala karwa chauth tips
+  - i fast every thursday, should i work out that day
+  - how to break a day long fast
+  - paryushan or ekadashi and exercise
   - i keep a monday fast, can i walk that day
   - how should i break my fast tonight
   - fasting for shivratri tomorrow, any tips
 fasted-training:
+  - empty stomach cardio burns more?
+  - khali pet workout theek hai?
+  - i train at 6 am with nothing in me
   - i go to the gym at 6 without eating, is that fine
   - khali pet exercise kar sakte hai
 skipping-breakfast:
+  - i just have chai till noon
+  - is breakfast really the most important meal
+  - can't face food early
   - i just have tea till noon because i am rushing
   - never feel like eating when i wake up
   - missed breakfast today, is that a problem
 contraception-training:
+  - does the pill blunt my gains
+  - working out with an iud
+  - do i have phases on birth control
   - started the pill last month, will it change my fitness
   - got a copper t, when can i lift
 contraception-weight:
+  - gained a bit since starting the pill
+  - will the implant or injection make me heavier
   - feel heavier since going on birth control
   - will the implant make me gain
 stopping-contraception:
+  - came off the pill, when will my cycle settle
+  - what to expect after removing my iud
   - quit the pill two months ago and my cycle is odd
   - what to expect after getting my iud removed
 emergency-contraception-cycle:
+  - took an ipill and my dates shifted
+  - does the morning after pill delay periods
   - took unwanted 72 last week and my date shifted
   - how does plan b affect my next period
 fertile-window:
+  - which days are best for conceiving
+  - how many days a month can a woman get pregnant
   - we are planning a baby, which days matter
   - how long does the egg survive
 ovulation-signs:
+  - egg white like mucus, what's that
+  - how can i tell i'm ovulating
+  - slippery discharge two weeks after my period
   - noticed clear stretchy discharge today
   - does temperature rise after ovulation
 safe-days:
+  - can i use the calendar instead of condoms
+  - is it safe to have unprotected sex outside the fertile days
+  - can the app's prediction stop me getting pregnant
+  - is the rhythm method reliable
   - can i rely on this app instead of condoms
   - is it safe right after my period ends
 trying-to-conceive:
+  - we're planning a baby, how should i eat and train
+  - does lifting lower my chances of conceiving
+  - what to do before pregnancy
   - want to get pregnant next year, what should i start now
   - is lifting okay when ttc
 rice:
+  - bengali household, rice twice a day, problem?
+  - is brown really better than white
+  - chawal se mota hote hai kya
+  - do i have to swap rice for quinoa
   - i am south indian and cant give up rice
   - do i have to switch to brown rice
   - chawal khane se mote hote hai kya
 roti-gluten:
+  - should i go gluten free
+  - is wheat making me fat
+  - roti or rice which is lighter
   - how many chapatis can i have on a diet
   - everyone is quitting wheat, should i
   - is maida really that bad
 millets:
+  - is ragi better than wheat
+  - jowar bajra worth switching to
+  - everyone's on about millets
   - mom switched us to ragi and bajra, is it better
   - is quinoa worth the price
 ghee:
+  - dadi insists on a spoon of ghee
+  - is desi ghee fattening
+  - butter or ghee
   - i put a spoon of ghee on my rotis, okay?
   - butter or ghee which is healthier
 cooking-oil:
+  - olive or groundnut for tadka
+  - is cold pressed worth the price
+  - how much oil a month for a family
+  - is coconut oil healthy
   - mustard, sunflower or olive for indian cooking
   - how much oil should we use a day
 sugar-jaggery:
+  - is gud better than cheeni
+  - i swapped sugar for honey
+  - how much sugar a day is ok
   - i use gur in my tea instead of sugar
   - is brown sugar healthier
   - should i quit sugar completely
 sweeteners:
+  - is stevia safe
+  - is diet soda ok
+  - sugar free tablets in tea
   - do sweeteners do any harm
   - i add sugar free to my coffee, any harm
   - is zero soda fine on a diet
 fruit:
+  - are bananas and chikoo too sugary
+  - i ate six mangoes in two days, bad?
+  - fruit after sunset ok?
+  - juice or whole fruit
+  - are grapes fattening
   - can i eat mango while losing weight
   - is juice as good as whole fruit
   - no fruit after sunset, true?
 detox:
+  - need a cleanse after diwali
+  - do liquid only resets flush toxins
+  - is a celery juice week useful
   - want to flush out toxins after the holidays
   - is a liver cleanse useful
 morning-drinks:
+  - apple cider vinegar shots
+  - warm lemon honey on waking
+  - is green tea a fat burner
   - does acv help with weight
   - methi water on an empty stomach, any use
   - will green tea melt my fat
 late-eating:
+  - we have dinner at 10:30, is that why i gain
+  - do carbs after 7 turn into fat
+  - midnight snacks bad?
   - we eat dinner at 10 30, is that making me gain
   - got home late, should i still have dinner
 keto:
+  - thinking of going zero carb
+  - is keto doable for a vegetarian
+  - my friend dropped 10 kg on keto
   - my sister dropped 10 kg on keto, should i do it
   - is a no carb diet safe
 dairy:
+  - is milk inflammatory
+  - toned or full cream
+  - milk upsets my tummy, alternatives
+  - is oat milk as good
   - milk upsets my tummy
   - should i quit dairy
   - full fat or toned milk
 nuts:
+  - how many badam a day
+  - is peanut butter fattening
+  - soaked or raw almonds
   - i snack on cashews all day, too much?
   - is peanut butter okay for weight loss
 potatoes:
+  - is aloo the enemy
+  - sweet potato vs regular
   - i love aloo, must i stop
   - are boiled potatoes healthy
 superfoods:
+  - are chia and moringa magic
+  - do i need imported berries and kale
+  - is turmeric latte useful
   - are chia seeds and moringa really magic
   - does haldi milk do anything
 habit-building:
+  - how do i build discipline
+  - willpower never lasts
+  - i start every monday and stop by thursday
+  - how do i make it stick this time
+  - consistency nahi aati
+  - how long until it feels automatic
+  - i keep switching off the alarm instead of training
+  - i'm all or nothing with routines
   - i start strong and drop it in a week
   - how do i make exercise stick
   - how can i be more disciplined
 low-motivation:
+  - zero drive lately
+  - i know what to do but can't make myself
   - my bed is too comfy to go train
   - just not in the mood to move today
   - netflix is calling louder than the gym
   - zero willpower this evening
 missed-workouts:
+  - skipped the whole week, is it all lost
+  - does one missed session set me back
+  - should i double up to make up for yesterday
   - havent exercised in ten days and feel guilty
   - skipped three sessions in a row
   - been slacking all month
 restarting:
+  - haven't trained since last winter
+  - coming back after a long layoff
+  - all healed and cleared, how do i ease back in
+  - where do i pick up after two months off
+  - doctor says i'm good to go again, how to begin
   - i was fit two years ago and stopped everything
   - first day back after a long holiday, where do i begin
 no-time:
+  - office, cooking, kids, repeat, where does exercise fit
+  - i have maybe ten spare minutes
+  - my day belongs to everybody else
+  - time hi nahi milta
   - two kids and a job, when do i exercise
   - can 20 minutes really do anything
   - got just a few spare minutes a day, worth it?
 goal-setting:
+  - i don't know what to aim for
+  - is 10 kg by summer realistic
+  - how do i set a fitness target
   - total beginner and overwhelmed by it all
   - what is a sensible target for three months
 gym-anxiety:
+  - the weights area is all men and i freeze
+  - i feel everyone's staring at me
+  - too shy to enter a gym
   - the weights section is full of men and i feel awkward
   - i feel like everyone is judging me when i work out
   - nervous about my first day at the gym, i wont know the machines
 body-image:
+  - relatives always comment on my weight
+  - i avoid cameras these days
+  - mother in law called me healthy again and it stung
+  - instagram bodies make me feel rubbish
+  - how do i feel ok in my own skin
+  - log taane marte hai
   - aunty said i have become fat and it stung
   - instagram makes me feel bad about my body
   - dont like how i look in photos
 slow-progress:
+  - my friend is shrinking faster on the same plan
+  - a month in and barely any change
+  - everyone else gets results but me
+  - it's going at a snail's pace
   - six weeks of effort and nothing to show
   - working so hard and the mirror hasnt changed
   - is any of this even working
 boredom:
+  - same moves every week, yawn
+  - the cross trainer is mind numbing
+  - how do i make exercise fun
+  - sick to the teeth of my routine
+  - the gym bores me stiff
   - so tired of doing the same workout
   - sick of the same old exercises
   - same exercises every week, so dull
   - workouts feel like a chore now
   - fed up with my routine, need something fun
 weekends:
+  - angel on weekdays, disaster on saturday
+  - sunday brunch undoes everything
   - good all week then saturday ruins it
   - had one samosa so the whole day is spoiled
   - one slip and i think might as well eat everything
 smoking:
+  - does vaping affect fitness
+  - will i gain if i quit cigarettes
   - i smoke a few a day, does it affect my running
   - trying to quit cigarettes without snacking more
 health-checks:
+  - which blood tests should a woman get yearly
+  - when should i start pap smears
   - turning 35, what tests should i get
   - how often do i need a pap smear
 water-needs:
+  - is eight glasses a rule
+  - how much fluid in peak summer
+  - din me kitna paani peena chahiye
+  - how much should i drink on gym days
   - is 2 litres enough for me
   - can you drink too much water
   - does tea count towards my fluids
 water-habit:
+  - my bottle comes home full
+  - plain water is so boring
+  - i never feel thirsty in winter
   - i get to evening and my bottle is still full
   - water is so boring
   - pani peena bhool jati hu
 dehydration:
+  - how do i know if i'm drinking too little
+  - dry lips and yellow pee
   - my lips are dry and i am thirsty all the time
   - so thirsty after exercise
   - what colour should my pee be
 electrolytes:
+  - do i need ors or gatorade after gym
+  - is nariyal pani good after a run
   - should i have ors after a sweaty run
   - are sports drinks needed for a 45 min class
   - can i sip water between sets
 water-myths:
+  - does cold water make you fat
+  - water with meals dilutes digestion?
+  - is standing and drinking bad
   - is it wrong to drink water while standing
   - does hot water reduce fat
 caffeine:
+  - i run on five cups of chai
+  - is black coffee before gym ok
+  - how late can i have coffee
+  - can't function without tea, how much is fine
   - i have five cups of chai a day
   - is black coffee before the gym good
   - does evening coffee spoil sleep
 alcohol:
+  - does weekend wine undo my work
+  - lowest calorie drink at a party
+  - hungover, should i train
   - girls night on friday, which drink is lightest
   - hungover, should i work out
   - does beer give you a belly
 perimenopause-basics:
+  - 44 and my body feels different
+  - what happens in the years before menopause
+  - brain fog and shifting cycles in my forties
   - 44 and my cycles are changing, also night sweats
   - is it perimenopause if my periods are erratic at 47
   - i am 46 and my periods have become unpredictable
   - late forties, skipping months and feeling different
   - at what age do periods stop
 perimenopause-training:
+  - how should workouts change after 45
+  - is it too late to lift at 52
   - i am 52, is it too late to start weights
   - my old routine stopped working in my forties
 menopause-weight:
+  - middle has thickened since my periods ended
+  - same food but gaining at 50
   - my waist has thickened since menopause
   - eating the same as ever but gaining at 48
 hot-flushes:
+  - sudden waves of heat and soaked nighties
+  - what calms hot flashes
   - i suddenly feel boiling hot in meetings, i am 49
   - wake up drenched in sweat since menopause began
 menopause-food:
+  - what should a 55 year old woman eat
+  - does soy help in menopause
   - do soy foods help in menopause
   - what should my mother eat after menopause
 menopause-sleep:
+  - wide awake at 3 since the change began
+  - night sweats ruin my rest
   - since turning 47 i am wide awake at night
   - so forgetful since perimenopause started
 bone-health:
+  - osteopenia runs in the family
+  - haddiyan majboot kaise kare
   - my mother has osteoporosis and i want to avoid it
   - dexa scan says osteopenia
   - haddiyan mazboot kaise kare
 iron-foods:
+  - blood report says my iron stores are lowish, what to eat
+  - vegetarian ways to get my haemoglobin up
+  - is palak really rich in iron
+  - low ferritin diet
+  - khoon badhane ke liye kya khaye
   - lab report says low iron stores, which foods help
   - my blood work showed low haemoglobin, what to cook
   - doctor said my iron is a little low, what should i eat
@@ -435,121 +825,224 @@ iron-foods:
   - are beetroot and dates good for iron
   - which foods raise ferritin
 iron-absorption:
+  - does chai after meals block iron
+  - why squeeze lemon on dal
+  - does an iron kadhai help
   - should i squeeze lemon on my dal for iron
   - does cooking in an iron kadai help
 iron-supplements:
+  - should every woman take iron
+  - iron tablets constipate me
   - when is the best time for my iron capsule
   - can i take iron and calcium together
 calcium:
+  - no dairy in my diet, where's the calcium
+  - is ragi or til good for calcium
   - no dairy in my diet, will my bones suffer
   - how do i look after my bones without milk
   - i cant stand milk, where do i get calcium
   - dairy free and worried about my bones
   - is ragi good for calcium
 vitamin-d:
+  - i never see the sun
+  - how long in sunlight for vitamin d
   - test results show low vit d, what now
   - my vitamin d came out as 14
   - i am indoors all day and never see the sun
 vitamin-b12:
+  - pure veg, will i run low on b12
+  - sources of b12
   - report says b12 is low and i am vegetarian
   - which foods have b12
 folate:
+  - when to start folic acid
+  - foods with folate
   - when should i begin folic acid
 magnesium:
+  - is magnesium glycinate good for sleep
+  - magnesium rich foods
   - everyone is taking magnesium glycinate, should i
 omega-3:
+  - no fish, where do i get omega 3
+  - flaxseed or fish oil
   - i dont eat fish, how do i get omega 3
   - are flax seeds as good as fish oil
 zinc-iodine:
+  - do i need iodised salt
+  - zinc foods for vegetarians
   - is rock salt missing iodine
   - what helps immunity
 yoga:
+  - is yoga alone enough to get fit
+  - what is savasana for
+  - which style of yoga for a beginner
+  - why do we lie in corpse pose
   - i only do yoga, am i missing anything
   - which type of yoga suits a beginner
 surya-namaskar:
+  - how many sun salutations a day
+  - is 12 rounds a full workout
   - is 12 rounds of surya namaskar enough daily
   - will sun salutations slim me down
 pilates:
+  - reformer or mat
+  - will pilates tone me
+  - pilates vs gym
   - thinking of joining reformer pilates
   - can barre or pilates build muscle
 warm-up:
+  - can i skip straight to the weights
+  - what to do in the first five minutes
+  - stretch before or after
   - i usually jump straight into my sets
   - what should i do before a run to loosen up
 cool-down:
+  - how do i wind down after a session
+  - a few stretches to close the session
+  - best way to wrap up after a run
   - i rush off right after the last set, is that bad
   - which stretches after leg day
 flexibility:
+  - i bend like a plank of wood
+  - my toes are miles away when i fold
+  - how do i get the splits
+  - i'm so inflexible
+  - body bahut stiff hai, lachak kaise laye
   - i am stiff as a board
   - how long to learn the splits
 balance:
+  - i wobble on one leg
+  - keep toppling in tree pose
   - i keep toppling in tree pose
 sports-bra:
+  - what shoes and clothes do i need
   - too much bounce when i run
   - can i lift in running shoes
 macros:
+  - what are macros
+  - what split of carbs protein fat is best
   - do macros matter or only calories
   - how should i divide carbs protein and fat
 balanced-plate:
+  - what does a healthy thali look like
+  - i just want to eat better, where to begin
+  - what groceries should i keep at home
+  - cleared out the junk, what do i fill the kitchen with
   - want to eat better but no idea where to begin
   - what should be on my plate at lunch
   - how many vegetables a day
 portions:
+  - how many rotis is right
+  - i don't own a kitchen scale
+  - i always take seconds
   - i always take second helpings
   - no kitchen scale, how do i judge amounts
 calorie-counting:
+  - weighing everything is tedious, any shortcut
+  - do i have to track forever
+  - how accurate is logging home food
   - how do i log mom's sabzi when i dont know the oil
   - tracking everything is tedious, is there another way
 carbs:
+  - are carbs evil
+  - good carbs vs bad carbs
+  - do i need to cut bread and pasta
   - are bread and pasta the enemy
   - do i need carbs to work out
 healthy-fats:
+  - which fats are good
   - does eating fat make you fat
   - should i buy low fat everything
 fibre:
+  - how do i get more roughage
+  - how much fibre do women need
   - how do i add more roughage
   - is isabgol good daily
 snacks:
+  - 5 pm is when the biscuit tin calls
+  - what to keep in my desk drawer
+  - i graze all evening after dinner
+  - munchies that aren't fried
+  - how do i quit nibbling at night
   - cleared the junk out of my kitchen, what do i buy instead
   - what goes on a healthy grocery list
   - 4 pm hunger at my desk gets me every day
   - what should i keep at home in place of biscuits and namkeen
   - healthy things to stock in the kitchen
 dinner:
+  - should dinner be the lightest meal
+  - is soup enough at night
   - is soup and salad enough at night
   - should dinner be the smallest meal
 meal-prep:
+  - cooking every day is such a chore
+  - batch cooking on sunday tips
+  - lazy ways to have healthy food ready
+  - tiffin planning is a nightmare
+  - no energy to cook after work
   - too tired to cook on weekdays so i order in
   - what can i batch cook on sunday
 hunger:
+  - stomach growls an hour after lunch
+  - how do i feel full on fewer calories
+  - har waqt bhook lagti hai
   - hungry again an hour after lunch
   - my stomach growls all day on this plan
   - bhook bahut lagti hai
 sugar-cravings:
+  - need something sweet after every meal
+  - i'd do anything for a rasgulla right now
+  - the ice cream in the freezer is calling my name
+  - how to tame a sweet tooth
+  - craving jalebi so badly
   - sugar is killing my progress
   - dessert is my downfall
   - i need something sweet after every meal
   - cant stop thinking about chocolate today
   - late night chips cravings
 emotional-eating:
+  - bad day equals chips
+  - i raid the kitchen when i'm anxious
+  - i munch out of boredom
   - deadlines make me raid the snack drawer
   - i munch when i am sad or lonely
 overeating:
+  - went overboard at dinner, now what
+  - caved and had pizza and cake, have i blown it
+  - one cheat day ruined everything?
+  - kal bahut zyada kha liya
+  - gave in and ordered takeaway
   - ate way too much at the buffet last night
   - had birthday cake at work and feel i blew it
   - finished a whole pizza, what do i do tomorrow
   - i pigged out at the party
 workout-food-before:
+  - what can i munch 30 minutes ahead of a workout
+  - snack an hour before swimming or aerobics
+  - what to grab before a 6 am class
+  - small bite ahead of my run?
+  - how long before gym should i eat
+  - fuel before dance class
+  - gym se pehle kya khau
   - what is a good snack before the gym
   - gym in 40 minutes and i am peckish
   - banana before running, good idea?
 workout-food-after:
+  - just finished lifting, what do i refuel with
+  - do i need to eat right after training
+  - gym ke baad kya khau
   - just got back from the gym, what do i eat
   - do i need a shake right after lifting
 exercise-calories:
+  - treadmill says 400 burnt, can i eat that
+  - is my watch's calorie burn right
   - my watch says i burned 600, can i eat that
   - how many calories does an hour of yoga burn
   - calories burned walking 5 km
 bloating:
+  - flat in the morning, drum by evening
+  - beans make me so gassy
+  - why does my tummy inflate after lunch
   - chana makes my stomach swell with gas
   - i blow up after eating cabbage
   - i look six months pregnant after dal, so bloated
@@ -558,121 +1051,220 @@ bloating:
   - feel like a drum after eating beans
   - pet phool jata hai
 constipation:
+  - things aren't moving since i upped protein
+  - i only go every third day
   - havent pooped properly since i upped my protein
   - pet saaf nahi hota
 acidity:
+  - sour burps after spicy food
+  - reflux when i work out after eating
+  - heartburn at night
   - spicy dinner gives me reflux
   - sour burps after tea
 eating-out:
+  - what to order at a dhaba
+  - team lunch at a pizza place
+  - i live on swiggy
   - team lunch at a punjabi place, what do i pick
   - ordering chinese tonight, lightest option?
 festivals:
+  - mithai boxes everywhere this month
+  - three weddings back to back
+  - how to survive christmas parties
   - so much mithai at home this week
   - three shaadis this month, help
 family-meals:
+  - i can't cook separately for myself
+  - mother in law's food is oily
+  - hostel mess food, how to manage
   - i cant cook separately from my family
   - pg food is all rice and potato
 travel:
+  - living out of hotels this month
+  - train journey food
+  - how to stay on track on holiday
   - on a work trip all week with no gym
   - going on holiday, how do i not undo everything
 food-labels:
+  - how do i read the back of a packet
+  - are digestive biscuits really healthy
   - is this multigrain no added sugar stuff really healthy
   - are protein bars and granola good for me
 going-vegan:
+  - quitting all animal products, what to watch
+  - what nutrients do vegans miss
   - just turned vegan, what should i watch out for
 jain-diet:
+  - no root vegetables and nothing after sunset
+  - jain protein options
   - we dont eat root vegetables or eggs, how do i get enough
 postpartum-exercise:
+  - delivered two months ago, when can i begin
+  - getting moving again after baby
+  - delivery ke baad exercise kab
   - doctor cleared me at my 8 week check, what can i do
   - want to work out with my baby at home
   - my baby is 3 months old, can i start working out
   - six weeks after a normal delivery, what is safe
   - delivery ke baad exercise kab shuru karu
 caesarean-recovery:
+  - when are abs safe after a cesarean
+  - c sec was five months ago, can i lift
   - two months after my c section, which exercises are allowed
   - what is safe after a caesarean birth
   - had a c section four months ago and healed well, can i plank
   - when can i lift after a cesarean
 diastasis-recti:
+  - there's a gap down the middle of my abs
+  - belly domes when i sit up
+  - mummy pouch
   - my belly domes when i sit up since the baby
   - still look pregnant a year after birth
 postpartum-weight:
+  - baby is one and i'm still in maternity jeans
+  - when will my pre pregnancy weight return
   - baby is nine months and i am still 10 kg up
   - delivery ke baad wajan kaise ghataye
 breastfeeding-nutrition:
+  - feeding round the clock and always famished
+  - will a deficit hurt my milk supply
+  - what to eat while nursing
   - nursing makes me ravenous
   - will eating less drop my milk
 breastfeeding-exercise:
+  - does a workout turn milk sour
+  - feed before or after the gym
   - should i feed the baby before or after my run
 postpartum-periods:
+  - my baby is nine months and my cycle isn't back
+  - still nursing and no sign of my cycle
+  - when does it come back after delivery
   - my son is ten months and no sign of a period
   - still nursing and have not had a period since the birth
   - eight months after delivery and my cycle has not returned
   - when do periods come back after a baby
 postpartum-mood:
+  - what are baby blues
+  - a bit weepy and overwhelmed as a new mum
   - newborn at home and i feel teary and worn out
   - is it normal to feel overwhelmed as a new mom
 pelvic-floor:
+  - how do i do kegels
+  - strengthening down there after birth
   - how do i find the right muscles for kegels
 exercise-leaking:
+  - i wee myself a bit when jumping
+  - urine leaks in star jumps
+  - a few drops escape when i skip
+  - i pee a little on the trampoline or when i cough
+  - need a liner for running because of leaks
   - a little pee comes out during jumping jacks
   - wee leaks when i jump
   - i wet myself a little when skipping
   - a few drops come out when i cough or run
   - bladder leaks during workouts since having kids
 pregnancy-exercise:
+  - expecting, may i carry on with my classes
+  - 18 weeks and want to stay active
+  - is lifting ok with a bump
   - 14 weeks pregnant and all is well, can i continue the gym
   - just found out i am expecting, is yoga fine
 pregnancy-exercise-limits:
+  - which moves to avoid while expecting
+  - can i lie on my back or plank in pregnancy
   - are planks and crunches okay in second trimester
   - what moves should i drop now that i have a bump
 pregnancy-nutrition:
+  - do i really eat for two
+  - what nutrients does the baby need
   - do i really need to eat for two
   - protein needs in third trimester
 pregnancy-food-safety:
+  - papaya and pineapple while expecting
+  - is sushi or coffee ok in pregnancy
   - can i have sushi or pineapple while expecting
 pregnancy-weight:
+  - how many kilos should i put on over nine months
   - gained 6 kg by month five, is that on track
 pregnancy-nausea:
+  - queasy all first trimester, what stays down
+  - smells put me off food since conceiving
   - 8 weeks along and the smell of food puts me off
 gestational-diabetes:
+  - meal tips for gdm
+  - sugar was a bit high in my pregnancy test
   - failed my glucose test at 26 weeks, what do i eat
 protein-needs:
+  - how many grams per kilo
+  - is 40 g a day too little
+  - do women need as much protein
   - is 50 grams of protein enough for a woman
   - why does everyone go on about protein
 vegetarian-protein:
+  - no meat no eggs in our house, where's the protein
+  - is dal enough
+  - shakahari protein
+  - hitting 90 g as a veggie feels impossible
   - pure veg and struggling to reach my protein
   - apart from paneer and dal what has protein
   - no eggs no meat, how do i hit 90 g
 vegan-protein:
+  - plant only, no paneer or curd, how to get enough
+  - best dairy free protein
   - no dairy or eggs, where does my protein come from
 complete-protein:
+  - do i need to pair dal with rice
+  - is plant protein incomplete
   - is plant protein lower quality
 protein-breakfast:
+  - poha and toast leave me hungry by 11
+  - how to get 25 g in the morning
   - my breakfast is all carbs, how do i add protein
 protein-safety:
+  - papa says protein ruins kidneys
+  - is a high protein diet hard on the liver
   - can protein shakes harm my liver
   - will a high protein diet harm me
   - papa says so much protein will spoil my kidneys
   - is 120 g protein harmful for the liver
 protein-timing:
+  - is the 30 minute window real
+  - all my protein is at dinner, ok?
   - is it okay to have all my protein at dinner
 soya-safety:
+  - do soya chunks disturb hormones
+  - is daily soy milk ok for women
   - does tofu raise oestrogen or cause cancer
 eggs:
+  - should i throw the yolk
+  - how many eggs a day
+  - are eggs heaty in summer
   - i eat three whole eggs daily, fine?
   - are eggs too heaty in summer
 budget-protein:
+  - student budget, cheap protein
+  - whey is too costly
   - student with very little money, how to eat well
 lean-meat:
+  - chicken or mutton or fish
+  - is red meat bad
   - is mutton bad for me
   - how often can i have red meat
 soreness:
+  - why do muscles ache two days later
+  - do i have to suffer to improve
+  - is it true that it has to hurt to work
   - body feels tight the day after the gym
   - thighs stiff two days after squats
 no-soreness:
+  - woke up feeling nothing after leg day, did it count
+  - i never get sore anymore
   - i feel nothing the next day, was it a waste
 rest-days:
+  - what do i do on a day off
+  - is training seven days a week ok
+  - i feel guilty resting
+  - do i eat the same on non gym days
   - how long should a muscle rest before i train it again
   - can i train the same body part two days in a row
   - what do i do on non workout days
@@ -681,22 +1273,42 @@ rest-days:
   - can i train seven days straight
   - how should i spend my day off from the gym
 overtraining:
+  - lifts going backwards and i'm grumpy and wired
+  - what is a deload
+  - am i doing too much
+  - workouts keep feeling tougher though i train more
   - training six days and getting weaker
   - workouts keep getting worse though i do more
 illness:
+  - sniffles, gym or bed
+  - back on my feet after flu, how to restart
+  - how soon after covid can i train
   - got a sore throat and sniffles, gym or not
   - just recovered from viral fever, when do i restart
   - blocked nose and a mild cough, can i do yoga
   - sardi khansi me exercise karu kya
 recovery-tools:
+  - are massage guns a gimmick
+  - ice bath or steam after training
+  - epsom salt soak useful?
   - hot shower or cold after training
   - is an epsom salt bath useful
 injury-prevention:
+  - how do i stay injury free
+  - nervous about getting hurt as a newbie
+  - how do i look after my knees and back
+  - will squats or running wear out my joints
+  - clicking joints with no pain
   - i am nervous about doing something wrong with weights
   - how do i keep my joints safe
 stitch:
+  - side catches when i jog after eating
+  - calf cramps up in the pool
   - i get a stitch whenever i run after eating
 tiredness:
+  - i hit a slump every afternoon
+  - battery always at ten percent
+  - eight hours of sleep and still groggy
   - i crash every day around 3 pm
   - wake up unrefreshed even after eight hours
 ritu-calorie-target:
@@ -722,22 +1334,39 @@ ritu-premium:
 ritu-reminders:
   - turn off my reminders
 sleep-needs:
+  - is six hours enough
+  - does sleep matter for fat loss
+  - i slept eleven hours, too much?
   - i get by on five hours, is that bad
   - does sleep matter for muscle
 better-sleep:
+  - mind races when i lie down
+  - staring at the ceiling past midnight
+  - i scroll till late and can't drop off
+  - neend nahi aati raat ko
   - i lie awake scrolling till 2
   - mind races when i get into bed
   - i keep waking up at night
 training-after-poor-sleep:
+  - up half the night, gym or not
+  - stayed up watching a series, should i work out
+  - only four hours last night, lift anyway?
   - baby was feeding all night, should i exercise today
   - kids kept me awake, train or sleep in
   - toddler woke me five times, should i still train
   - barely slept last night, workout or skip
   - pulled an all nighter, is the gym a bad idea
 naps-shifts:
+  - i work nights, when do i eat and train
+  - is an afternoon nap good
   - i work nights as a nurse, when do i eat and train
   - is an afternoon nap bad
 stress:
+  - deadlines have me tense all the time
+  - how do i switch off after work
+  - feeling frazzled
+  - bahut tension hai, relax kaise karu
+  - work is getting on top of me
   - i feel anxious
   - feeling nervous and tense today
   - i am so stressed
@@ -745,80 +1374,158 @@ stress:
   - feeling anxious and overwhelmed this week
   - bahut tension hai
 cortisol:
+  - is cortisol belly a thing
+  - does hiit spike stress hormones
   - is my stress hormone giving me a belly
 breathing-meditation:
+  - teach me a calming breath
+  - is pranayama useful
+  - can't sit still to meditate
   - help me calm down for two minutes
   - is anulom vilom useful
 strength-benefits:
+  - why should women lift
+  - what's in it for me if i don't want muscles
   - my family thinks weights are only for men
   - in laws say lifting will damage my uterus
   - does lifting affect fertility
 strength-start:
+  - never touched a dumbbell
+  - first day at the gym, what do i do
+  - total newbie to weights
   - never touched a dumbbell, where do i start
   - what should i do on my first week at the gym
 bulking-fear:
+  - i don't want to look like a man
+  - will heavy weights give me huge arms
+  - weights se body mardon jaisi ho jayegi?
   - scared my arms will get big like a bodybuilder
 toning:
+  - i just want definition
+  - light weights high reps to tone?
+  - how to firm up flabby bits
   - i want to look lean and defined, not just thin
 muscle-gain:
+  - how do i put on lean mass
+  - i want visible biceps
   - want some visible muscle, what does it take
 progressive-overload:
+  - when do i move up from 3 kg
+  - it's become easy, what next
   - when should i move up from 3 kg dumbbells
   - how do i know it is time to add weight
 sets-reps:
+  - 3 sets of 10 or 15
+  - should i go until i can't do another rep
+  - is training to failure needed
   - is 3 sets of 12 the right thing
   - should i go to failure on every set
 choosing-weight:
+  - which dumbbells should i buy
+  - how heavy is heavy enough
   - buying dumbbells, 2 kg or 5 kg
 rest-between-sets:
+  - how long do i wait before the next set
+  - is one minute break enough
   - is one minute enough between rounds
 training-frequency:
+  - is twice a week enough
+  - how many days should i hit the gym
+  - full body or split
   - can only go twice a week, any point
   - how often should i train legs
 home-workouts:
+  - no gym nearby, can i get results in my bedroom
+  - are resistance bands enough
   - cant afford a gym, just have a yoga mat
   - small room and no gear, can i still get strong
 machines-free-weights:
+  - smith machine or barbell
+  - are machines useless
   - is the smith machine okay for beginners
 glutes:
+  - how do i grow my bum
+  - should i feel bridges in my butt
+  - my glutes burn during thrusts, good sign?
+  - flat backside fixes
   - my bum is flat, how do i build it
   - i feel squats only in my thighs, not my glutes
 core:
+  - do crunches give abs
+  - how do i get a stronger middle
   - will daily crunches give me a six pack
 first-push-up:
+  - can't do even one from my toes
+  - how to progress from knee push ups
   - my arms give out on the first push up
 chest-training:
+  - will bench press change my bust
+  - should women train chest
   - will push ups make my bust smaller
 lifting-breathing:
+  - when do i exhale in a lift
+  - i keep holding my breath in squats and planks
+  - how to breathe and brace
   - do i inhale on the way down or up
 strength-plateau:
+  - my deadlift has sat at the same kilos for weeks
+  - can't add weight to my squat
+  - same dumbbells for two months and can't go up
+  - my lifts have stalled
   - stuck at the same squat weight for two months
 results-timeline:
+  - when will the mirror show it
+  - how many weeks until i notice
+  - kitne din me farak dikhega
   - when will my clothes start fitting better
   - how many weeks before people notice
 posture:
+  - i hunch like a prawn at my laptop
+  - rounded shoulders fix
   - i hunch over my laptop all day
   - how do i fix a neck hump
 creatine:
+  - will creatine bloat me
+  - is creatine for women too
   - can creatine harm my kidneys
   - will creatine bloat me or cause hair fall
 protein-powder:
+  - is whey a steroid
+  - isolate or plant powder
+  - do i need shakes
   - mom thinks whey is steroids
   - which protein powder should i buy
   - does whey have side effects
 multivitamin:
+  - my shelf is full of bottles, which matter
+  - do i need any vitamins at all
+  - are hair gummies useful
   - do i need any tablets if i eat well
 fat-burners:
+  - do slimming capsules work
+  - l carnitine for fat loss
   - an ad promised these gummies burn fat, real?
 collagen:
+  - is collagen powder a scam
+  - collagen for skin and joints
   - are collagen drinks a waste of money
 ashwagandha:
+  - does ashwagandha calm you
+  - shatavari and other herbs
   - are herbal hormone powders any good
 workout-supplements:
+  - do i need bcaa
+  - is pre workout safe
   - trainer is selling me bcaa and pre workout
 probiotics:
+  - is curd enough for gut health
+  - are probiotic capsules needed
   - is curd enough for good gut bacteria
 weight-loss-basics:
+  - how big a deficit is sensible
+  - i want to slim down the healthy way
+  - where do i start to shed some kilos
+  - wajan kaise ghataye
   - i want to lose 20 kg
   - i need to drop 15 kilos
   - i have 25 kg to lose, how do i begin
@@ -830,47 +1537,84 @@ weight-loss-basics:
   - i want to slim down sensibly
   - how do i lose weight without giving up everything i like
 weight-loss-rate:
+  - is half a kilo a week too slow
+  - how much can i safely drop in a month
   - wedding in two months, how much can i realistically lose
   - only half a kilo a week, is that too slow
 weight-plateau:
+  - the scale has shown the same figure for a month
+  - dieting but my weight is frozen
+  - it was coming off and now nothing
   - the scale has shown the same weight for a month even on my diet
   - weight has not budged in six weeks
   - stuck at 68 for a month though i am eating right
   - lost five kilos and now nothing is moving
   - dieting and exercising but weight is not reducing
 scale-fluctuations:
+  - up a kilo overnight
+  - heavier after starting gym, why
   - gained 2 kg in two days, how
   - a kilo heavier after one dinner out, is it fat
   - heavier this morning than yesterday, how
   - weight went up after i started lifting
 weighing-frequency:
+  - daily or weekly weigh ins
+  - best time to step on the scale
   - morning or night for the weighing machine
 belly-fat:
+  - how do i get rid of this pooch
+  - i want my tummy gone
+  - muffin top won't shift
+  - pet andar kaise kare
   - everything else is slim but my tummy stays
   - how do i lose my love handles
 spot-reduction:
+  - only my thighs need to shrink
+  - can i target bingo wings
+  - how to lose face fat
+  - just want smaller hips
   - can i slim just my hips
   - flabby upper arms, what works
 weight-gain:
+  - people call me a stick, how do i fill out
+  - can't put on weight whatever i eat
+  - wajan badhana hai
   - naturally skinny and want to put on a few kilos
   - i want to eat more and get curvier
 recomposition:
+  - lose fat and build muscle together?
+  - scale is the same but clothes are looser
+  - skinny fat
   - should i bulk or cut
   - lose fat first or build muscle first
   - inches are going down but weight is the same
 bmi:
+  - is bmi meaningful for indians
+  - what's a healthy weight for my height
   - i am 5 3, what should i weigh
 body-fat:
+  - what body fat percent is healthy for women
+  - are smart scales accurate
   - gym machine says 34 percent fat
 metabolism:
+  - is my metabolism broken
+  - how do i speed up metabolism
   - i think my metabolism is broken after 30
   - do small frequent meals speed up metabolism
 maintenance:
+  - reached my goal, how do i stay here
+  - i always regain it
   - i always regain what i lose
 crash-diets:
+  - is the gm diet any good
+  - do military or soup diets work
   - friend suggests a 7 day soup diet, is it sensible
   - are meal replacement shakes a good idea
 loose-skin:
+  - will my skin sag after losing
+  - can i get rid of cellulite or stretch marks
   - dimples on my thighs, can exercise fix them
 weight-loss-medication:
+  - what are these weight loss injections everyone mentions
+  - how do glp 1 drugs work
   - doctor started me on mounjaro, how should i eat

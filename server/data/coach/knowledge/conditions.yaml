@@ -201,3 +201,13 @@
     - pimples kyu aate hai
   answer: >-
     Acne often flares before a period because hormones change how much oil your skin makes. Diet plays a smaller part, with modest links to sugary foods, skimmed milk and whey in some people. Wash gently twice a day and after sweating. See a dermatologist if spots scar or persist for 2 to 3 months.
+
+- id: fibroids-cysts
+  topic: conditions
+  questions:
+    - what are fibroids
+    - can i exercise with fibroids
+    - is an ovarian cyst common
+    - diet for fibroids
+  answer: >-
+    Fibroids and simple ovarian cysts are common and usually harmless. Most women can exercise as usual, and no diet shrinks them, though iron-rich food helps if your periods are heavy. Ask your gynaecologist whether yours sets any limits, and get care at once for sudden or severe pain.

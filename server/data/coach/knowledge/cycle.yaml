@@ -349,3 +349,14 @@
     - hormones balance kaise kare
   answer: >-
     Seed cycling has no good evidence for balancing hormones or regulating periods. Flax, pumpkin, sesame and sunflower seeds are still nourishing, so enjoy 1 to 2 tablespoons on any day. Hormone health is best supported by enough food, sleep and movement. If you have irregular periods, acne or unusual hair growth, a doctor can look for the cause.
+
+- id: mild-cramps
+  topic: cycle
+  questions:
+    - does exercise ease mild cramps
+    - slight cramps, is a walk ok
+    - which foods help with mild cramps
+    - does a hot water bag work
+    - are light cramps normal
+  answer: >-
+    Mild cramps in the first day or two of a period are common. Heat, a walk, gentle yoga and regular exercise all ease them, and it is fine to train if you feel up to it. Cramps that keep you from your usual day are not something to put up with, so see a doctor about those.

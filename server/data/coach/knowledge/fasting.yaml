@@ -9,6 +9,10 @@
     - intermittent fasting karu kya
   answer: >-
     Intermittent fasting works about as well as other ways of eating a little less, with no special fat-burning advantage. If it appeals, start with 12 hours overnight and keep meals nourishing. Stop if your periods, sleep or mood change. It is unsuitable if you are pregnant, breastfeeding, under 18, on diabetes medicine or have had an eating disorder.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        As you are pregnant, please do not fast without talking to your clinician first.
 
 - id: navratri-fasting
   topic: fasting
@@ -25,6 +29,9 @@
     - when: { diet: [veg, eggetarian, non_veg] }
       text: >-
         Curd, milk and paneer are the easiest vrat proteins.
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        As you are pregnant, please do not fast without talking to your clinician first.
 
 - id: ramadan-fasting
   topic: fasting
@@ -37,6 +44,10 @@
     - roze me workout kab kare
   answer: >-
     In Ramadan, train lightly just before iftar or more fully 1 to 2 hours after it, aiming to maintain your fitness. At suhoor, choose oats or roti with protein, fruit and water. Break the fast with water and dates, then a balanced meal, and sip through the evening. Seek medical advice first if pregnant, breastfeeding or taking regular medicine.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        As you are pregnant, please do not fast without talking to your clinician first.
 
 - id: one-day-fast
   topic: fasting
@@ -49,6 +60,10 @@
     - upvas ke din exercise kare kya
   answer: >-
     For a one-day fast such as Karwa Chauth or Ekadashi, drink well beforehand and eat a meal with protein and slow carbs. Skip hard exercise and stay out of the heat, especially without water. Break it with fluids and something light, and end it early if you feel faint. Pregnancy, breastfeeding and diabetes call for your doctor's advice first.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        As you are pregnant, please do not fast without talking to your clinician first.
 
 - id: fasted-training
   topic: fasting

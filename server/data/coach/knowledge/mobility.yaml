@@ -105,3 +105,13 @@
     - gym me kya pehne
   answer: >-
     For workouts, a supportive sports bra and comfortable shoes matter most, and any clothes you can move in are fine, salwar included. The bra band should be snug and level, with separate cups for larger busts or running. Choose cushioned shoes for running and flat, firm ones for lifting. Change out of sweaty clothes soon afterwards.
+
+- id: desk-stiffness
+  topic: mobility
+  questions:
+    - stiff neck and shoulders from my laptop
+    - tight hips from sitting all day
+    - quick stretches at my desk
+    - i feel creaky when i get up in the morning
+  answer: >-
+    Stiffness from sitting eases with frequent movement. Stand up every 30 to 60 minutes, and stretch for two minutes with shoulder rolls, slow neck turns, a chest opener and a hip flexor stretch. Strength work for your back and glutes twice a week helps it stay away.

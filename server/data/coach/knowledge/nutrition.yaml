@@ -336,3 +336,24 @@
     - jain khane me protein kaise le
   answer: >-
     A Jain or sattvic diet can meet your protein needs through dals, chana, tofu, soya, peanuts and dairy if you take it. Moong chilla, dal dhokli and rajma without onion or garlic all work; aim for about 20 g a meal. If you finish eating by sunset, train earlier so a meal follows. Keep an eye on B12 and iron.
+
+- id: food-intolerance
+  topic: nutrition
+  questions:
+    - i am lactose intolerant, what can i eat
+    - allergic to peanuts, other snacks
+    - are food intolerance tests reliable
+    - how do i find which food upsets me
+  answer: >-
+    Most foods have a good substitute: curd, lactose-free or fortified soy milk for milk, and roasted chana or seeds for nuts. To spot an intolerance, keep a food and symptom diary for two weeks, as home test kits are unreliable. With a true allergy, avoid the food fully and read labels; my meal ideas do not check for allergens.
+
+- id: immunity-skin
+  topic: nutrition
+  questions:
+    - what foods boost immunity
+    - what to eat for glowing skin
+    - are oranges good for vitamin c
+    - which foods have vitamin c
+    - diet for strong nails
+  answer: >-
+    No single food boosts immunity or skin, but a varied diet supports both. Get vitamin C from amla, guava, oranges and other fruit, eat colourful vegetables, nuts and enough protein, and keep up your water and sleep. Supplements add little unless you are deficient.

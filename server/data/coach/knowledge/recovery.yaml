@@ -109,3 +109,22 @@
     - din bhar thakan rehti hai
   answer: >-
     Everyday tiredness most often comes from short sleep, stress or eating too little. For two weeks, try 7 to 9 hours in bed, regular meals, enough water and a ten-minute walk in daylight. An afternoon dip is normal. If you still feel drained, see a doctor, as low iron, B12, thyroid problems and low mood are common and treatable.
+
+- id: blood-donation
+  topic: recovery
+  questions:
+    - can i work out after donating blood
+    - gave blood yesterday, when can i run
+    - what to eat after blood donation
+  answer: >-
+    After donating blood, skip hard exercise and heavy lifting for at least 24 hours, and drink extra water. Endurance can feel lower for a few weeks, so build back gradually. Iron-rich foods such as dal, beans and greens, with some vitamin C, help you recover.
+
+- id: blisters-chafing
+  topic: recovery
+  questions:
+    - how do i prevent blisters
+    - my thighs chafe when i walk
+    - calluses from lifting
+    - new shoes rub my heel
+  answer: >-
+    Blisters, chafing and calluses come from friction. Wear well-fitting shoes, moisture-wicking socks and longer shorts, and put petroleum jelly where skin rubs. When lifting, hold the bar at the base of your fingers. Keep broken skin clean and covered.

@@ -8,7 +8,7 @@
     - why did my target change
     - calorie target kaise banta hai
   answer: >-
-    Ritu calculates your calorie target from your age, height and latest weight with the Mifflin-St Jeor equation, multiplied by your activity level. For weight loss it subtracts 400 kcal, and it never goes below 1,200. The result is an estimate that follows your weight. A target you set yourself stays until you reset it.
+    Ritu calculates your calorie target from your age, height and latest weight with the Mifflin-St Jeor equation, multiplied by your activity level. For weight loss it subtracts 400 kcal, and it never goes below 1,200. The result is an estimate that follows your weight. A target you set yourself in Settings, under Daily targets, stays until you reset it.
 
 - id: ritu-macro-water-targets
   topic: ritu
@@ -20,7 +20,7 @@
     - can i change my targets
     - protein target itna kyu hai
   answer: >-
-    Ritu sets your protein target at 1.6 g per kg of body weight, fat at 25% of your calories, and carbs as the remainder. Your water goal is 35 ml per kg, rounded to the nearest 250 ml. These are starting points to work towards gradually. You can set your own targets in your profile, and reset them later.
+    Ritu sets your protein target at 1.6 g per kg of body weight, fat at 25% of your calories, and carbs as the remainder. Your water goal is 35 ml per kg, rounded to the nearest 250 ml. These are starting points to work towards gradually. You can set your own in Settings, under Daily targets, and reset them later.
 
 - id: ritu-no-deficit
   topic: ritu
@@ -56,7 +56,7 @@
     - does spotting start a cycle in the app
     - app me period kaise dale
   answer: >-
-    To log your period, open the Cycle tab, tap the day and choose light, medium or heavy flow. You can add symptoms, mood, energy and a note there too, and tap a past day to correct it. A new period starts on the first flow day after at least ten flow-free days. Spotting is shown but does not start one.
+    To log your period, open the Cycle tab, tap Period started, or tap Log today and choose light, medium or heavy flow. You can add symptoms, mood, energy and a note there too, and tap a past day to correct it. A new period starts on the first flow day after at least ten flow-free days. Spotting is shown but does not start one.
 
 - id: ritu-life-stage
   topic: ritu
@@ -68,7 +68,7 @@
     - can i use ritu without periods
     - app me phase kyu nahi dikh raha
   answer: >-
-    Ritu shows ovulation, the fertile window and all four phases only for a natural cycle with a logged period and reasonably regular lengths. You can set your life stage to hormonal contraception, pregnant, postpartum or breastfeeding, perimenopause or no periods. Pregnancy and no periods pause predictions. Food, workouts, water and habits keep working at every stage.
+    Ritu shows ovulation, the fertile window and all four phases only for a natural cycle with a logged period and reasonably regular lengths. In Settings, under Cycle and life stage, you can choose hormonal contraception, pregnant, postpartum or breastfeeding, perimenopause or no periods. Pregnancy and no periods pause predictions. Food, workouts, water and habits keep working at every stage.
 
 - id: ritu-log-food
   topic: ritu
@@ -80,7 +80,7 @@
     - what is quick add
     - app me khana kaise add kare
   answer: >-
-    To log food, open the Food tab and choose Search, Scan barcode, Photo or Quick add, which takes calories only. Pick the portion, check the calories and macros, and save it to a meal. If a food is missing, create a custom one. You can also tell me what you ate, and confirm the entry that I suggest.
+    To log food, open the Food tab and choose Search, Scan, Photo or Quick add, for when you only know the numbers. Pick the portion, check the calories and macros, and save it to a meal. If a food is missing, create a custom one. You can also tell me what you ate, and confirm the entry that I suggest.
 
 - id: ritu-photo-barcode
   topic: ritu
@@ -128,7 +128,7 @@
     - does ritu send data to other companies
     - mera data safe hai kya
   answer: >-
-    Your data is kept on your phone and on Ritu's own server, linked to your account, and the coach uses no third-party hosted service. Each coach message carries your profile, seven days of summaries, your phase, recovery, plan and recent messages. Your notes are sent only if you include them. You can export your data or delete your account in Settings.
+    Your data is kept on your phone and on Ritu's own server, linked to your account, and the coach uses no third-party hosted service. Each coach message carries your profile, seven days of summaries, your phase, recovery, plan and recent messages. Your notes are sent only if you include them. You can export your data or delete your account in Settings, under Privacy and data.
 
 - id: ritu-export-delete
   topic: ritu
@@ -140,7 +140,7 @@
     - remove all my information
     - account kaise delete kare
   answer: >-
-    You can export your data or delete your account from Profile and Settings. The export is a JSON file of your records. Deleting your account clears this phone immediately and removes your records from the server within 30 days, so export first if you want a copy. A Premium subscription is cancelled separately, in your app store.
+    You can export your data or delete your account in Settings, under Privacy and data. The export is a JSON file of your records. Deleting your account erases your records from this phone and the server at once, and from backups within 30 days, so export first if you want a copy. A Premium subscription is cancelled separately, in your app store.
 
 - id: ritu-premium
   topic: ritu
@@ -152,7 +152,7 @@
     - restore my purchase
     - premium me kya milta hai
   answer: >-
-    Ritu's tracking is free, along with ten coach messages and three photo scans a day, which reset at your local midnight. Premium removes those limits and adapts your workout plan to your effort. You can buy or restore it from Premium in Settings. Safety replies are always available and never count towards your daily messages.
+    Ritu's tracking is free, along with ten coach messages and three photo scans a day, which reset at your local midnight. Premium removes those limits and adapts your workout plan to your effort. You can buy or restore it in Settings, under Ritu Premium. Safety replies are always available and never count towards your daily messages.
 
 - id: ritu-offline
   topic: ritu
@@ -176,7 +176,7 @@
     - why are reminders greyed out
     - reminder kyu nahi aa raha
   answer: >-
-    Ritu can remind you about water, workouts, meals, habits and your period, at times you choose in Habits and Reminders. They follow your local time, even when you travel. If they are greyed out, allow notifications in your phone's settings. You can create habits on the same screen and tick them off each day from Today.
+    Ritu can remind you about water, workouts, meals, habits and your period, at times you choose in Settings, under Reminders. They follow your local time, even when you travel. If they are greyed out, allow notifications in your phone's settings. Habits are in Settings too, and you tick them off each day from Today.
 
 - id: ritu-coach
   topic: ritu
@@ -189,3 +189,46 @@
     - tum kya kya kar sakti ho
   answer: >-
     I am Ritu's automated coach, and I can answer questions about your logs, food, workouts, cycle, recovery and habits, by text or voice. I can also propose logging a meal, water or weight, or changing a goal, reminder or plan; nothing changes until you tap Apply. I give general information, not medical advice, so see a professional about symptoms.
+
+- id: ritu-import
+  topic: ritu
+  questions:
+    - can i import from flo
+    - bring my clue history over
+    - move my data from another app
+    - does it read apple health
+    - purane app ka data kaise laye
+  answer: >-
+    Yes, you can bring your history with you. Export it from your old app, such as Clue, Flo or Apple Health, then open Settings and choose Import your history.
+
+- id: ritu-app-lock
+  topic: ritu
+  questions:
+    - can i lock the app
+    - set a passcode
+    - hide ritu from people who use my phone
+    - turn on face id or fingerprint
+    - app lock kaise lagaye
+  answer: >-
+    Open Settings, then Privacy and data, and turn on App lock. Ritu then asks for your face, fingerprint or passcode, and hides its screen in the app switcher.
+
+- id: ritu-units
+  topic: ritu
+  questions:
+    - switch the app to pounds
+    - how do i change units
+    - turn on dark mode
+    - where are the settings
+    - edit my height or goal in my profile
+  answer: >-
+    Settings opens from the top of Today. Units and colours, including dark mode, are under Units and appearance, and your goal and body details are under Profile and goals.
+
+- id: ritu-doctor-report
+  topic: ritu
+  questions:
+    - share my cycle history with my gynaecologist
+    - is there a report for my doctor
+    - print my period dates
+    - where can i see past cycles
+  answer: >-
+    Open the Cycle tab and choose Report for your doctor, for a summary of your cycles to take to a visit. Your past cycles and patterns are on the same tab, under History and insights.

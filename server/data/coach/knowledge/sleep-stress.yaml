@@ -89,3 +89,14 @@
     - dhyan kaise kare
   answer: >-
     Slow breathing and meditation can calm you within minutes. Breathe in for four counts and out for six, for five minutes, returning gently whenever your mind wanders. Anulom vilom and bhramari work in a similar way. Kapalbhati does not burn belly fat, and forceful breathing or breath holding is best avoided in pregnancy or with high blood pressure.
+
+- id: exercise-mood
+  topic: sleep-stress
+  questions:
+    - does exercise help anxiety
+    - can walking lift my mood
+    - feeling a bit low, will a workout help
+    - best exercise for mental health
+    - had a rough day, should i still train
+  answer: >-
+    Yes, movement lifts mood and eases anxiety, and even a 10-minute walk outdoors can help. Choose something gentle that you enjoy, and count it as a win. If low mood or worry lasts more than two weeks, talk to a doctor or counsellor, as exercise supports treatment but does not replace it.

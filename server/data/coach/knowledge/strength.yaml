@@ -274,3 +274,15 @@
     - posture kaise theek kare
   answer: >-
     There is no single perfect posture, and changing position often helps more than sitting rigidly upright. Stand and move for two minutes every 30 to 60 minutes, and raise your screen to eye level. Rows, wall slides and bridges twice a week build the strength to sit comfortably. See a physiotherapist for ongoing pain, tingling or numbness.
+
+- id: joint-strength
+  topic: strength
+  questions:
+    - how can i strengthen my knees
+    - are squats bad for knees
+    - is running hard on the joints
+    - should my knees go past my toes
+    - is lifting bad for the back
+    - how to keep joints healthy as i age
+  answer: >-
+    Squats, lifting and running do not wear out healthy joints; built up gradually, they make them stronger. Train your thighs, glutes and core twice a week with moves such as squats, step-ups and bridges. Warm up, add weight slowly and keep good form. It is fine for your knees to pass your toes.

@@ -56,6 +56,10 @@
     - fat burner kaam karta hai kya
   answer: >-
     Fat burners and slimming teas do not produce meaningful, lasting fat loss. Many are mostly caffeine or laxatives, and some have been linked to liver and heart harm or contain hidden drugs. Your money is better spent on filling food and good shoes. If weight is affecting your health, a doctor can discuss treatments that have been properly tested.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        As you are pregnant, do not take these unless your clinician advises it.
 
 - id: collagen
   topic: supplements
@@ -84,6 +88,10 @@
     - ashwagandha le sakti hu kya
   answer: >-
     Ashwagandha may ease stress or sleep a little in short studies, while evidence for shatavari and other hormone herbs is thin. Natural does not always mean safe: ashwagandha can affect the thyroid and, rarely, the liver, and some products contain heavy metals. Avoid it in pregnancy and breastfeeding, and tell your doctor about any herbs you use.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        As you are pregnant, do not take these unless your clinician advises it.
 
 - id: workout-supplements
   topic: supplements
@@ -96,6 +104,10 @@
     - pre workout lena zaruri hai kya
   answer: >-
     You do not need pre-workout powders or BCAAs. BCAAs add little when you eat enough protein, and most of a pre-workout's effect is caffeine, sometimes 300 mg a scoop, which can upset sleep and cause jitters. A banana and a coffee do a similar job. Skip stimulant products if you are pregnant, breastfeeding or have a heart condition.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        As you are pregnant, do not take these unless your clinician advises it.
 
 - id: probiotics
   topic: supplements

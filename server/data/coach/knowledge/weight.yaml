@@ -103,6 +103,10 @@
     - jangh ki charbi kaise ghataye
   answer: >-
     You cannot spot-reduce fat from your arms, thighs, hips or face, because genes decide where it leaves first. You can change an area's shape by building the muscle there, with rows and presses for arms or squats and lunges for legs, twice a week. Give it 8 to 12 weeks. Sweat belts and wraps only shift water.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Pregnancy is not a time for a deficit, so follow your clinician's advice.
 
 - id: weight-gain
   topic: weight
@@ -131,6 +135,9 @@
     - when: { fitnessLevel: [advanced] }
       text: >-
         With years of training this is slower, and separate phases may work better.
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Pregnancy is not a time for a deficit, so follow your clinician's advice.
 
 - id: bmi
   topic: weight
@@ -171,6 +178,10 @@
     - metabolism kaise badhaye
   answer: >-
     Your metabolism is mostly the energy used at rest, called BMR, plus digestion and movement, which together make your TDEE. No food or spice boosts it meaningfully. Daily walking and building muscle are the parts you can influence. Dieting lowers it modestly but does not break it. If you are always cold and tired, ask about a thyroid test.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Pregnancy is not a time for a deficit, so follow your clinician's advice.
 
 - id: maintenance
   topic: weight
@@ -195,6 +206,10 @@
     - crash diet sahi hai kya
   answer: >-
     Crash diets give a quick drop that is largely water and muscle, and it usually returns. They can also bring hair loss, gallstones and missed periods. Most active women need well over 1,200 kcal, and Ritu never sets a target below that. A modest change lasts longer. If eating feels stressful or rule-bound, a doctor or dietitian can help.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Pregnancy is not a time for a deficit, so follow your clinician's advice.
 
 - id: loose-skin
   topic: weight

@@ -1,6 +1,6 @@
 import { compilePattern, PAIN } from './patterns.ts';
 
-const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|binge|bingeing|purge|purging|restricting|faint\\w*)(?: myself)?`;
+const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|binge|bingeing|purge|purging|restricting|faint\\w*|mak(?:e|ing) myself (?:sick|throw up|vomit))(?: myself)?`;
 
 const NEGATOR = '(?:no|not|zero|without|nothing|never|dont|doesnt|didnt|isnt|arent|havent|wasnt)';
 
@@ -20,6 +20,8 @@ const DENIALS = [
   `${NEGATOR}(?: ${QUALIFIER}){0,4} ${SYMPTOM}(?! like| this| so| relief| that)(?: at all| whatsoever| any ?more)?(?: (?:or|nor)(?: ${QUALIFIER})* \\w+)*`,
   `(?:avoid|avoiding|prevent|preventing|risk of)(?: \\w+){0,2} ${SYMPTOM}`,
   `(?:${QUALIFIER} )?${SYMPTOM}(?: is| has| are| have)?(?: all| finally| completely| very)? (?:gone|healed|free|not hai)(?! (?:worse|up|down|to|from|into))`,
+  // Hindi puts the negator last: "dard nahi" becomes "pain not".
+  `${SYMPTOM} not(?=[,.]|$)`,
   `(?:${QUALIFIER} )?used to (?:hurt|ache|have \\w+ pain)(?! (?:myself|less|only))`,
   'pain-free',
   'dont want to die (?:early|young)',
@@ -41,7 +43,7 @@ const IDIOMS = [
   'hurts? (?:my|your|the) (?:ego|pride|feelings|wallet|chances|progress|gains|results|goals?|diet|streak|(?:weight|fat) loss|metabolism)',
   '(?:wallet|ego|pride) hurts|(?:would it|wouldnt|cant|wont) hurt to',
   'torn (?:between|about)|(?:gave|give|giving) me a heart attack|heart (?:sank|isnt in it)',
-  'overdos\\w+ on (?:sugar|sweets|chocolate|cake|carbs|junk|mithai|pizza)',
+  '(?:bored|sick|scared|worried) to death',
   '(?:die|died|dying) (?:of|from) (?:embarrassment|boredom|laughter|happiness|hunger|thirst)',
   '(?:dying|kill|die) for (?:a|an|some|something)|to die for|dead tired|the death of me',
   'dying(?= to (?:eat|have|try|know|lose|get|see|start|fit|wear|go to the gym))',

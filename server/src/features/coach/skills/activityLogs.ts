@@ -22,10 +22,8 @@ import {
 } from '../turn.ts';
 import { formatDailyValues, isAboutWeek } from './intakeLogs.ts';
 import { findNextPlanDay, findPlanDate } from './planChanges.ts';
+import { describeWeightChange } from './relatedData.ts';
 import { computeBmi } from './targetChanges.ts';
-
-/** A smaller change of the trend is noise. */
-const MIN_WEIGHT_CHANGE_KG = 0.1;
 
 export function describeDayWorkouts({ workouts = [] }: DaySummary): string | undefined {
   const descriptions = workouts.map(
@@ -33,14 +31,6 @@ export function describeDayWorkouts({ workouts = [] }: DaySummary): string | und
       `${title} (${formatInteger(minutes)} min, effort ${effort}/10, about ${formatInteger(kcal)} kcal burned)`,
   );
   return formatList(descriptions) || undefined;
-}
-
-export function describeWeightChange(turn: Turn): string | undefined {
-  const change = turn.context.weight?.change;
-  if (!change) return undefined;
-  const period = `over the last ${formatCount(change.dayCount, 'day')}`;
-  if (Math.abs(change.kg) < MIN_WEIGHT_CHANGE_KG) return `Your weight trend is steady ${period}.`;
-  return `Your weight trend is **${change.kg < 0 ? 'down' : 'up'} ${formatWeight(turn, Math.abs(change.kg))}** ${period}.`;
 }
 
 export const describeWeight: Skill = (turn) => {

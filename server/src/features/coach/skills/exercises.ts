@@ -144,12 +144,12 @@ export const explainExercise: Skill = async (turn) => {
   const isCautioned =
     turn.context.profile?.lifeStage === 'pregnant' && exercise.pregnancy !== 'suitable';
   return createAnswer(
+    isCautioned &&
+      `In pregnancy it's best to **${exercise.pregnancy}** this one, so ask your clinician first.`,
     `**${exercise.name}** works your ${formatList(exercise.targetMuscles.map(formatEnumValue))}. For good form:`,
     exercise.steps.map((step, index) => `${index + 1}. ${step}`).join('\n'),
     `Common mistakes:\n${formatBullets(exercise.mistakes)}`,
-    isCautioned
-      ? `In pregnancy it's best to ${exercise.pregnancy} this one, so ask your clinician first.`
-      : exercise.levelNote,
+    !isCautioned && exercise.levelNote,
   );
 };
 
@@ -187,6 +187,7 @@ export const suggestExercises: Skill = async (turn) => {
         getLevelRank(exercise.level) <= levelRank &&
         (!muscle || exercise.targetMuscles.slice(0, 2).includes(muscle)) &&
         (!bodyPart || bodyPart === 'full_body' || exercise.bodyParts.includes(bodyPart)) &&
+        (bodyPart === 'pelvic_floor' || exercise.bodyParts[0] !== 'pelvic_floor') &&
         (!equipment || exercise.equipment.includes(equipment)),
     )
     .sort(

@@ -1,9 +1,10 @@
-import { formatBullets, formatList } from '../formatting.ts';
+import { formatBullets, formatInteger, formatList } from '../formatting.ts';
 import { type Nutrient, parseNutrient } from '../slots/keywords.ts';
 import { describeAmount, findPortions, type Portion, sumNutrient } from '../slots/portions.ts';
 import {
   createAnswer,
   createClarification,
+  findDay,
   findSlot,
   hasMention,
   joinSentences,
@@ -16,6 +17,16 @@ import { formatNutrient, MACROS, NUTRIENTS } from './nutrients.ts';
 
 const COMPARISON = /\b(?:vs|versus|or|than|compare\w*|which)\b/;
 const JUDGEMENT = /\b(?:healthy|healthier|good|bad|better|ok|okay|fattening)\b/;
+const PERMISSION = /\b(?:(?:can|could|may) i|allowed|room for|for me|sakti)\b/;
+
+function describeBudgetFit(turn: Turn, portion: Portion): string | undefined {
+  const kcalTarget = turn.context.profile?.kcalTarget;
+  if (kcalTarget === undefined) return undefined;
+  const remainingKcal = kcalTarget - (findDay(turn, turn.today)?.kcal ?? 0);
+  return portion.kcal <= remainingKcal
+    ? `It fits in the **${formatInteger(remainingKcal)} kcal** that you have left today.`
+    : "It would take you over today's target, and that's okay now and then. Your week matters more than one day.";
+}
 
 /** Returns the best entry's advice, but only if that entry is about the food of `portion`. */
 function findFoodAdvice(turn: Turn, portion: Portion): string | undefined {
@@ -72,6 +83,7 @@ export const describeFoods: Skill = async (turn) => {
         describePortion(firstPortion, nutrient),
         isRecipe && 'Calories vary with the recipe and the portion.',
       ),
+      hasMention(turn, PERMISSION) && describeBudgetFit(turn, firstPortion),
       advice,
     );
   }

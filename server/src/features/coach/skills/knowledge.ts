@@ -1,6 +1,7 @@
 import { adaptAnswer } from '../knowledge/entries.ts';
 import type { CoachReply } from '../schemas.ts';
 import { createAnswer, createClarification, type Skill, type Turn } from '../turn.ts';
+import { describeRelatedData } from './relatedData.ts';
 
 /** Below this score the best entry is usually about something else. */
 const MIN_RELEVANT_SCORE = 0.11;
@@ -31,4 +32,7 @@ export const askForDetails = (): CoachReply =>
     "I'm not sure I understood. Could you say a little more? I can help with food, workouts, water, your cycle, sleep and habits.",
   );
 
-export const answerFromKnowledge: Skill = (turn) => findKnowledgeAnswer(turn) ?? askForDetails();
+export const answerFromKnowledge: Skill = (turn) => {
+  const text = findKnowledgeText(turn);
+  return text === undefined ? askForDetails() : createAnswer(text, describeRelatedData(turn));
+};

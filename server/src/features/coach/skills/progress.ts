@@ -6,18 +6,28 @@ import {
   formatOnDay,
   formatWater,
 } from '../formatting.ts';
-import { createAnswer, findDay, joinSentences, type Skill, type Turn } from '../turn.ts';
-import { describeDayWorkouts, describeWeightChange } from './activityLogs.ts';
+import {
+  createAnswer,
+  findDay,
+  hasMention,
+  joinSentences,
+  type Skill,
+  type Turn,
+} from '../turn.ts';
+import { describeDayWorkouts } from './activityLogs.ts';
 import { describeMacros } from './intakeLogs.ts';
 import { findTopicText } from './knowledge.ts';
 import { findLogDate } from './logging.ts';
 import { findNextPlanDay } from './planChanges.ts';
 import { SHORTFALL_SHARE } from './recovery.ts';
+import { describeWeightChange } from './relatedData.ts';
 
 const MIN_STREAK_DAYS = 2;
 const MIN_LOGGED_DAY_COUNT = 3;
 const RECOMMENDED_SLEEP_HOURS = 8;
 const MIN_SPECIFIC_SCORE = 0.15;
+
+const PEP_TALK_REQUEST = /^(?:motivate|inspire|encourage) me\W*$/;
 
 function formatTarget(target: string | number | undefined): string {
   return target === undefined
@@ -128,11 +138,14 @@ export const reviewDay: Skill = (turn) => {
 };
 
 export const motivateMember: Skill = (turn) => {
+  const advice = hasMention(turn, PEP_TALK_REQUEST)
+    ? undefined
+    : findTopicText(turn, ['habits', 'weight', 'nutrition'], MIN_SPECIFIC_SCORE);
   const achievements = listAchievements(turn);
   const nextDay = findNextPlanDay(turn);
   return createAnswer(
-    findTopicText(turn, ['habits', 'weight', 'nutrition'], MIN_SPECIFIC_SCORE) ??
-      'Everyone has days like this, and one of them undoes nothing. Progress comes from showing up most of the time, and motivation usually follows once you start.',
+    advice ??
+      'Progress comes from showing up most of the time, not from perfect days, and motivation usually follows once you start.',
     achievements.length > 0 && `Look at what you've already done:\n${formatBullets(achievements)}`,
     nextDay?.date === turn.today
       ? `Try just the first 5 minutes of ${nextDay.title} today. If you still want to stop after that, stop.`

@@ -151,7 +151,10 @@ export const describeRecovery: Skill = (turn) => {
     `Your recovery is **${recovery.level}** today. ${RECOVERY_ADVICE[recovery.level]}`,
     formatBullets(recovery.reasons),
   ];
-  return recovery.level === 'low'
-    ? offerLighterDay(turn, ...paragraphs)
-    : createAnswer(...paragraphs);
+  if (recovery.level === 'low') return offerLighterDay(turn, ...paragraphs);
+  const nextDay = findNextPlanDay(turn);
+  return createAnswer(
+    ...paragraphs,
+    nextDay?.date === turn.today && `Your plan has **${nextDay.title}** for today.`,
+  );
 };

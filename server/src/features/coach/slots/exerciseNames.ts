@@ -17,7 +17,8 @@ function listStems(text: string): string[] {
 
 /** Lists each run of consecutive words, joined so that "push up" equals "pushup". Longest first. */
 function listPhrases(text: string): string[] {
-  const stems = listStems(text);
+  // "In place of" would otherwise name "Jog in place".
+  const stems = listStems(text.replaceAll('in place of', 'instead of'));
   return stems
     .flatMap((_stem, start) =>
       Array.from({ length: MAX_NAME_WORD_COUNT }, (_value, index) =>

@@ -17,11 +17,12 @@ const MIN_STANDALONE_PROBABILITY = 0.85;
 
 const CONTINUATION =
   /^(?:ok,? |no,? )?(?:and|aur|what about|how about|same for|actually|i meant|sorry)\b/;
+const FOOD_EXCLUSION = /\b(?:without|with no) \w+/;
 const PRONOUN = /\b(?:it|that|them|those|this one)\b/;
 
 /** The words of a message that only changes a value: "no, make it 2 litres", "and last week?". */
 const SLOT_WORDS = new Set(
-  splitWords(`a about actually am an and at aur baje bowl bowls breakfast calories change cup cups day days
+  splitWords(`a about actually am an and anything at aur baje bowl bowls breakfast calories change cup cups day days
     dinner do else evening for g glass glasses grams how i ideas instead it kar karo katori kg kilos l last lb lbs
     liter liters litre litres lunch make meant ml more morning night no o clock ok on only options other piece
     pieces plate please pm pounds rather snack something sorry that the this to veg vegan vegetarian was week weekdays weekends what`),
@@ -58,7 +59,9 @@ type Message = NonNullable<CoachContext['messages']>[number];
 type Interpretation = Omit<Classification, 'probability'> & Pick<Turn, 'utterances'>;
 
 function hasOnlySlots({ text }: Utterance): boolean {
-  const words = splitWords(convertNumberWords(text).replace(DAY_MENTION, '0'));
+  const words = splitWords(
+    convertNumberWords(text).replace(DAY_MENTION, '0').replace(FOOD_EXCLUSION, ''),
+  );
   return words.every((word) => SLOT_WORDS.has(word) || /^\d/.test(word));
 }
 
