@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { percentile } from 'es-toolkit';
+
 import { createPhotoRecognizer } from '../../src/features/photos/recognition/recognizer.ts';
 import { createLogger } from '../../src/logger.ts';
 import { listLabelledPhotos, NON_FOOD_LABEL } from './labelledPhotos.ts';
-import { getPercentile } from './percentile.ts';
 
 interface Outcome {
   label: string;
@@ -62,8 +63,8 @@ const summary = {
   ),
   foodAccepted: getShare(foodOutcomes, ({ isFood }) => isFood),
   nonFoodRejected: getShare(nonFoodOutcomes, ({ isFood }) => !isFood),
-  medianMs: Math.round(getPercentile(durations, 50)),
-  p95Ms: Math.round(getPercentile(durations, 95)),
+  medianMs: Math.round(percentile(durations, 50)),
+  p95Ms: Math.round(percentile(durations, 95)),
   meanCpuMs: Math.round((cpuUsage.user + cpuUsage.system) / 1000 / outcomes.length),
 };
 console.table(summary);

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import { INPUT_NAME } from '../../src/features/photos/recognition/session.ts';
 import { addBackbone, type FeatureMap } from './backbone.ts';
 import type { BackboneWeights } from './backboneWeights.ts';
@@ -54,7 +56,7 @@ export function createFeatureGraph(weights: BackboneWeights): FeatureGraph {
     features: graph.addNode('Concat', values, { axis: 1 }),
     groups: groups.map(({ weight, statistics }) => ({
       weight,
-      length: statistics.reduce((sum, { length }) => sum + length, 0),
+      length: sumBy(statistics, ({ length }) => length),
     })),
     finalChannelCount: final.channelCount,
   };

@@ -2,6 +2,8 @@ import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
+import { sumBy } from 'es-toolkit';
+
 import {
   computeFoodScore,
   MANIFEST_FILE_NAME,
@@ -83,7 +85,7 @@ function findFoodThreshold(photos: HeldOutPhoto[]): number {
 }
 
 function sumWeights(photos: HeldOutPhoto[]): number {
-  return photos.reduce((sum, { weight }) => sum + weight, 0);
+  return sumBy(photos, ({ weight }) => weight);
 }
 
 async function writeModel(

@@ -1,10 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { basename, resolve } from 'node:path';
 
+import { median } from 'es-toolkit';
+
 import { loadRecipeFoods } from '../../src/features/foods/recipes/loadRecipeFoods.ts';
 import { loadUsdaFoods } from '../../src/features/foods/usda/loadUsdaFoods.ts';
 import type { Comparison } from './compareWithReference.ts';
-import { compareWithReference, getMedian } from './compareWithReference.ts';
+import { compareWithReference } from './compareWithReference.ts';
 import { parseReferenceTable } from './parseReferenceTable.ts';
 
 function formatPercent(fraction: number): string {
@@ -19,10 +21,8 @@ function printReport(comparisons: Comparison[]): void {
   const outliers = comparisons
     .filter(({ isOutlier }) => isOutlier)
     .sort((left, right) => left.relativeDifference - right.relativeDifference);
-  console.log(`  Median difference: ${formatPercent(getMedian(differences))}`);
-  console.log(
-    `  Median absolute difference: ${formatPercent(getMedian(differences.map(Math.abs)))}`,
-  );
+  console.log(`  Median difference: ${formatPercent(median(differences))}`);
+  console.log(`  Median absolute difference: ${formatPercent(median(differences.map(Math.abs)))}`);
   console.log(`  Outliers (kcal per 100 g): ${outliers.length}`);
   for (const { food, referenceKcal, referenceNames } of outliers) {
     console.log(

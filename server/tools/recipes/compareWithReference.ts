@@ -1,3 +1,5 @@
+import { median } from 'es-toolkit';
+
 import type { CatalogueFood } from '../../src/features/foods/catalogueFood.ts';
 
 export interface ReferenceFood {
@@ -36,14 +38,6 @@ function createReferenceKeys(name: string): string[] {
   return name.split(/[()]/).map(createMatchKey).filter(Boolean);
 }
 
-/** Returns the median of a non-empty array. */
-export function getMedian(values: number[]): number {
-  const sorted = values.toSorted((left, right) => left - right);
-  const lower = sorted[Math.ceil(sorted.length / 2) - 1] ?? NaN;
-  const upper = sorted[Math.floor(sorted.length / 2)] ?? NaN;
-  return (lower + upper) / 2;
-}
-
 /** Compares the energy of each food with the reference rows that share its name or an alias. */
 export function compareWithReference(
   foods: CatalogueFood[],
@@ -55,7 +49,7 @@ export function compareWithReference(
     const matches = references.filter(({ keys }) => keys.some((key) => foodKeys.has(key)));
     if (matches.length === 0) return [];
 
-    const referenceKcal = getMedian(matches.map(({ kcal }) => kcal));
+    const referenceKcal = median(matches.map(({ kcal }) => kcal));
     const kcalDifference = food.per100g.kcal - referenceKcal;
     const relativeDifference = kcalDifference / referenceKcal;
     return {

@@ -1,5 +1,7 @@
 import { createHash } from 'node:crypto';
 
+import { round } from 'es-toolkit';
+
 import { normalizeBarcode } from '../barcodes.ts';
 import type { DietTag } from '../catalogueFood.ts';
 import type { foods } from '../tables.ts';
@@ -30,7 +32,7 @@ function getDietTag(ingredientAnalysisTags: string[]): DietTag | null {
 
 function getServingUnits(grams: number | null): PackagedFoodRow['servingUnits'] {
   const isValid = grams !== null && grams >= 0.1 && grams <= 3000;
-  return isValid ? [{ label: 'serving', grams: Math.round(grams * 10) / 10 }] : [];
+  return isValid ? [{ label: 'serving', grams: round(grams, 1) }] : [];
 }
 
 /** Returns the catalogue row for `product`, or the reason why it cannot have one. */

@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 import type { Food } from '../schemas.ts';
 import type { ExportedProduct } from './exportedProduct.ts';
 
@@ -11,7 +13,7 @@ const MAX_IRON_GRAMS = 1;
 const MAX_CALCIUM_GRAMS = 40;
 
 function roundAmount(amount: number): number {
-  return Math.round(amount * 100) / 100;
+  return round(amount, 2);
 }
 
 /** Returns `grams` times `factor`, or null (unknown) if `grams` is absent or out of range. */

@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { CatalogueFood, DietTag } from '../catalogueFood.ts';
 import type { Recipe, Staple } from './recipeSchemas.ts';
 
@@ -25,10 +27,7 @@ export function computeComposition(
   ].map(([key, grams]) => ({ ...resolveIngredient(key), grams }));
 
   function sumNutrient(nutrient: keyof Per100g): number {
-    const total = ingredients.reduce(
-      (sum, { per100g, grams }) => sum + (per100g[nutrient] ?? 0) * grams,
-      0,
-    );
+    const total = sumBy(ingredients, ({ per100g, grams }) => (per100g[nutrient] ?? 0) * grams);
     return total / recipe.cookedGrams;
   }
 

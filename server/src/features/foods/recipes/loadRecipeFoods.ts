@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 import type { CatalogueFood } from '../catalogueFood.ts';
 import type { Composition } from './computeComposition.ts';
 import { createIngredientResolver, getRecipeId } from './createIngredientResolver.ts';
@@ -5,7 +7,7 @@ import type { RecipeData, RegionalDish } from './readRecipeData.ts';
 import { readRecipeData } from './readRecipeData.ts';
 
 function roundNutrient(value: number): number {
-  return Math.round(value * 10) / 10;
+  return round(value, 1);
 }
 
 function roundMicronutrient(value: number | null | undefined): number | null {

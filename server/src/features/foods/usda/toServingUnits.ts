@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 import type { CatalogueFood } from '../catalogueFood.ts';
 import type { Sr28Record } from './readSr28Records.ts';
 
@@ -43,7 +45,7 @@ function toServingUnit({ description, grams }: Sr28Record['measures'][number]): 
     return [{ label: `serving (${amount} ${unit})`, grams }];
   }
   const label = DESCRIPTIVE_QUALIFIER.test(qualifier) ? `${unit} (${qualifier})` : unit;
-  return [{ label, grams: Math.round((grams / amount) * 10) / 10 }];
+  return [{ label, grams: round(grams / amount, 1) }];
 }
 
 /** Converts measures such as ".5 cup, chopped" to single units, with bare ounces last. */
