@@ -2,11 +2,9 @@ import { and, eq, inArray, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
 import { records } from '../records/tables.ts';
-import { CustomFoodSchema } from '../records/types/food.ts';
 import { DietSchema } from '../records/types/profile.ts';
-import { normalizeBarcode } from './barcodes.ts';
+import type { Diet } from './diets.ts';
 import type { Food } from './schemas.ts';
-import type { Diet } from './search/rankFoods.ts';
 import { foods } from './tables.ts';
 
 export type FoodRow = Omit<
@@ -53,39 +51,6 @@ export async function findCatalogueFoodByBarcode(
     )
     .limit(1);
   return row && toFood(row);
-}
-
-/** Returns the member's most recently saved custom food with one of `barcodes`. */
-export async function findCustomFoodByBarcode(
-  database: Database,
-  userId: string,
-  barcodes: string[],
-): Promise<Food | undefined> {
-  const hasBarcode = inArray(
-    sql`ltrim(${records.data} ->> 'barcode', '0')`,
-    barcodes.map((barcode) => barcode.replace(/^0+/, '')),
-  );
-  const [record] = await database
-    .select({ id: records.id, data: records.data })
-    .from(records)
-    .where(and(eq(records.userId, userId), eq(records.type, 'food'), hasBarcode))
-    .orderBy(sql`${records.updatedAt} desc`)
-    .limit(1);
-  if (!record) return undefined;
-
-  const { name, region, barcode, per100g, servingUnits } = CustomFoodSchema.parse(record.data);
-  return {
-    id: record.id,
-    name,
-    region,
-    barcode: barcode && normalizeBarcode(barcode),
-    per100g,
-    servingUnits,
-    ownerId: userId,
-    brand: null,
-    dietTag: null,
-    source: 'member',
-  };
 }
 
 export async function findProfileDiet(

@@ -5,12 +5,8 @@ import { Problem } from '../../http/problem.ts';
 import { defineRoute } from '../../http/route.ts';
 import { DietSchema } from '../records/types/profile.ts';
 import { listBarcodeForms } from './barcodes.ts';
-import {
-  findCatalogueFoodByBarcode,
-  findCustomFoodByBarcode,
-  findFoodsByIds,
-  findProfileDiet,
-} from './repository.ts';
+import { findCustomFoodByBarcode } from './customFoods.ts';
+import { findCatalogueFoodByBarcode, findFoodsByIds, findProfileDiet } from './repository.ts';
 import { FoodSchema } from './schemas.ts';
 import { searchFoods } from './search/searchFoods.ts';
 

@@ -24,7 +24,7 @@ const foodsById = new Map(
   ]),
 );
 
-function propose(
+function createProposal(
   probabilities: Record<string, number>,
   {
     isFood = true,
@@ -50,23 +50,29 @@ function propose(
 
 describe('items', () => {
   test('a confident label is the only item', () => {
-    expect(propose({ idli: 0.9, poha: 0.05 })).toMatchObject({
+    expect(createProposal({ idli: 0.9, poha: 0.05 })).toMatchObject({
       itemIds: ['idli'],
       isUnsure: false,
     });
   });
 
   test('an improbable best label is unsure', () => {
-    expect(propose({ idli: 0.3, poha: 0.25 })).toMatchObject({ itemIds: ['idli'], isUnsure: true });
+    expect(createProposal({ idli: 0.3, poha: 0.25 })).toMatchObject({
+      itemIds: ['idli'],
+      isUnsure: true,
+    });
   });
 
   test('a dish in a region is added to a confident label', () => {
-    const { itemIds } = propose({ chapati: 0.6, dal_tadka: 0.1 }, { regionLabels: ['dal_tadka'] });
+    const { itemIds } = createProposal(
+      { chapati: 0.6, dal_tadka: 0.1 },
+      { regionLabels: ['dal_tadka'] },
+    );
     expect(itemIds).toEqual(['roti', 'dal-tadka']);
   });
 
   test('dishes in several regions replace an unsure label, even from outside the best five', () => {
-    const { itemIds } = propose(
+    const { itemIds } = createProposal(
       { idli: 0.3, poha: 0.2, biryani: 0.1, butter_chicken: 0.1, chapati: 0.1, dal_tadka: 0.01 },
       { regionLabels: ['chapati', 'dal_tadka'] },
     );
@@ -74,13 +80,13 @@ describe('items', () => {
   });
 
   test('a label whose food was deleted from the catalogue is skipped', () => {
-    expect(propose({ samosa: 0.6, poha: 0.3 }).foodIds).toEqual(['poha']);
+    expect(createProposal({ samosa: 0.6, poha: 0.3 }).foodIds).toEqual(['poha']);
   });
 });
 
 describe('diet', () => {
   test('decides a close call', () => {
-    const { foodIds } = propose(
+    const { foodIds } = createProposal(
       { butter_chicken: 0.5, paneer_butter_masala: 0.4 },
       { diet: 'veg' },
     );
@@ -88,7 +94,7 @@ describe('diet', () => {
   });
 
   test('does not overrule a clear result', () => {
-    const { foodIds } = propose(
+    const { foodIds } = createProposal(
       { butter_chicken: 0.9, paneer_butter_masala: 0.1 },
       { diet: 'veg' },
     );
@@ -96,36 +102,36 @@ describe('diet', () => {
   });
 
   test('selects the recipe and variants of a dish', () => {
-    expect(propose({ biryani: 0.9 }, { diet: 'eggetarian' }).candidates).toMatchObject([
+    expect(createProposal({ biryani: 0.9 }, { diet: 'eggetarian' }).candidates).toMatchObject([
       { foodId: 'veg-biryani', variants: [{ id: 'egg-biryani' }] },
     ]);
   });
 
   test('gives a vegan the meatless recipe of a dish that has no vegan one', () => {
-    expect(propose({ biryani: 0.9 }, { diet: 'vegan' }).foodIds).toEqual(['veg-biryani']);
+    expect(createProposal({ biryani: 0.9 }, { diet: 'vegan' }).foodIds).toEqual(['veg-biryani']);
   });
 });
 
 test('the most logged recipe of a dish comes first', () => {
   const usualPortions = new Map([['egg-biryani', { grams: 220, logCount: 4 }]]);
-  expect(propose({ biryani: 0.9 }, { usualPortions }).foodIds).toEqual(['egg-biryani']);
+  expect(createProposal({ biryani: 0.9 }, { usualPortions }).foodIds).toEqual(['egg-biryani']);
 });
 
 describe('a remembered meal', () => {
   const similarMeal = { items: [{ foodId: 'poha', grams: 180 }], similarity: 0.8 };
 
   test('comes first and is not repeated as an alternative', () => {
-    const { foodIds } = propose({ idli: 0.9, poha: 0.05 }, { similarMeal });
+    const { foodIds } = createProposal({ idli: 0.9, poha: 0.05 }, { similarMeal });
     expect(foodIds).toEqual(['poha', 'idli']);
   });
 
   test('is offered for a photo that the model takes for non-food', () => {
-    expect(propose({ idli: 0.1 }, { similarMeal, isFood: false }).itemIds).toEqual(['poha']);
+    expect(createProposal({ idli: 0.1 }, { similarMeal, isFood: false }).itemIds).toEqual(['poha']);
   });
 
   test('is ignored once all of its foods are deleted', () => {
     const deletedMeal = { ...similarMeal, items: [{ foodId: 'deleted', grams: 100 }] };
-    expect(propose({ idli: 0.9 }, { similarMeal: deletedMeal })).toMatchObject({
+    expect(createProposal({ idli: 0.9 }, { similarMeal: deletedMeal })).toMatchObject({
       itemIds: ['idli'],
       isRemembered: false,
     });

@@ -1,6 +1,7 @@
-import type { DietTag } from '../foods/catalogueFood.ts';
+import { clamp } from 'es-toolkit';
+
+import { type Diet, isExcludedByDiet } from '../foods/diets.ts';
 import type { Food } from '../foods/schemas.ts';
-import type { Diet } from '../foods/search/rankFoods.ts';
 import type { SimilarMeal } from './findSimilarMeal.ts';
 import { FOOD_IDS_BY_LABEL } from './labelFoods.ts';
 import type { PhotoAnalysis, Prediction } from './recognition/photoModel.ts';
@@ -16,13 +17,6 @@ const MIN_SURE_CONFIDENCE = 0.5;
 
 /** A dish outside the member's diet comes first only if it is over twice as probable. */
 const OUTSIDE_DIET_FACTOR = 0.5;
-
-const ALLOWED_DIET_TAGS: Record<Diet, DietTag[]> = {
-  vegan: ['vegan'],
-  veg: ['vegan', 'veg'],
-  eggetarian: ['vegan', 'veg', 'egg'],
-  non_veg: ['vegan', 'veg', 'egg', 'non_veg'],
-};
 
 export interface MemberContext {
   diet: Diet;
@@ -78,9 +72,7 @@ function createLabelCandidate(
   const recipes = (FOOD_IDS_BY_LABEL[label] ?? [])
     .flatMap((foodId) => foodsById.get(foodId) ?? [])
     .sort((left, right) => getLogCount(right) - getLogCount(left));
-  const allowedRecipes = recipes.filter(
-    ({ dietTag }) => !dietTag || ALLOWED_DIET_TAGS[diet].includes(dietTag),
-  );
+  const allowedRecipes = recipes.filter(({ dietTag }) => !isExcludedByDiet(dietTag, diet));
   const food = allowedRecipes[0] ?? recipes.find(({ dietTag }) => dietTag === 'veg') ?? recipes[0];
   if (!food) return undefined;
 
@@ -103,7 +95,7 @@ function createRememberedCandidates(
   minConfidence: number,
 ): PhotoCandidate[] {
   if (!similarMeal) return [];
-  const confidence = Math.min(Math.max(similarMeal.similarity, minConfidence), 1);
+  const confidence = clamp(similarMeal.similarity, minConfidence, 1);
   return similarMeal.items.flatMap(({ foodId, grams }) => {
     const food = foodsById.get(foodId);
     if (!food) return [];

@@ -2,10 +2,10 @@ import type { Database } from '../../db/connection.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { Problem } from '../../http/problem.ts';
 import { getPremiumUntil } from '../billing/entitlements.ts';
+import { findCustomFoodsByIds } from '../foods/customFoods.ts';
 import { findFoodsByIds, findProfileDiet } from '../foods/repository.ts';
 import { getRemainingQuota, runWithQuota } from '../quotas/service.ts';
 import { type MemberContext, proposeCandidates } from './candidates.ts';
-import { findCustomFoods } from './customFoods.ts';
 import { confirmScan, deleteScan, findConfirmedMeals, saveScan } from './embeddingRepository.ts';
 import { findSimilarMeal } from './findSimilarMeal.ts';
 import { FOOD_IDS_BY_LABEL } from './labelFoods.ts';
@@ -69,7 +69,7 @@ async function loadMemberContext(
     findProfileDiet(database, userId),
     findUsualPortions(database, userId, labelFoodIds, now),
     findFoodsByIds(database, [...labelFoodIds, ...mealFoodIds]),
-    findCustomFoods(database, userId, mealFoodIds),
+    findCustomFoodsByIds(database, userId, mealFoodIds),
   ]);
   const foodsById = new Map([...customFoods, ...catalogueFoods].map((food) => [food.id, food]));
   return { diet, foodsById, usualPortions, similarMeal };

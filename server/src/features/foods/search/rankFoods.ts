@@ -1,11 +1,9 @@
-import type { z } from 'zod';
-
-import type { DietSchema } from '../../records/types/profile.ts';
 import { type DietTag, MAX_CURATED_POPULARITY } from '../catalogueFood.ts';
+import { type Diet, isExcludedByDiet } from '../diets.ts';
 import type { QueryTerm } from './queryTerms.ts';
 import { NEUTRAL_WORDS } from './vocabulary.ts';
 
-export type Diet = z.infer<typeof DietSchema>;
+export type { Diet };
 
 interface RankedFields {
   id: string;
@@ -42,13 +40,6 @@ const COST = {
 const ALIAS_EXTRA_WORDS_FACTOR = 1.8;
 /** Indexed by popularity. */
 const POPULARITY_COSTS = [0, 0, 0.4, 0.9, 2.4, 4.5];
-
-const EXCLUDED_DIET_TAGS: Record<Diet, DietTag[]> = {
-  non_veg: [],
-  eggetarian: ['non_veg'],
-  veg: ['non_veg', 'egg'],
-  vegan: ['non_veg', 'egg', 'veg'],
-};
 
 function getMatchCost(term: QueryTerm, word: string): number {
   const wordCost = term.wordCosts.get(word) ?? Infinity;
@@ -123,7 +114,7 @@ function getExactMatchCost(food: RankedFields, terms: QueryTerm[], isOutsideDiet
 }
 
 function getFoodCost(food: RankedFields, terms: QueryTerm[], diet: Diet): number {
-  const isOutsideDiet = food.dietTag !== null && EXCLUDED_DIET_TAGS[diet].includes(food.dietTag);
+  const isOutsideDiet = isExcludedByDiet(food.dietTag, diet);
   return (
     getTextCost(terms, food.searchNames) +
     getExactMatchCost(food, terms, isOutsideDiet) +

@@ -1,10 +1,11 @@
 import type pg from 'pg';
 
+import type { Diet } from '../diets.ts';
 import { type FoodRow, toFood } from '../repository.ts';
 import type { Food } from '../schemas.ts';
 import { expandQuery, findFullMatches, findPartialMatches, RESULT_COUNT } from './candidates.ts';
 import { toQueryTerms } from './queryTerms.ts';
-import { type Diet, type RankedFood, rankFoods } from './rankFoods.ts';
+import { type RankedFood, rankFoods } from './rankFoods.ts';
 import { transliterateDevanagari } from './transliterate.ts';
 
 type Ranking = RankedFood<FoodRow>[];
