@@ -4,9 +4,7 @@ import { formatRelativeDate } from '@/domain/dateFormats';
 import { addDays, type LocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useToday';
 
-import { IconButton } from './IconButton';
-import { Row } from './Layout';
-import { Text } from './Text';
+import { RangeNavigator } from './RangeNavigator';
 
 interface Props {
   /** The last day that is shown. */
@@ -18,25 +16,20 @@ interface Props {
 /** Steps through the days or weeks up to today. */
 export function DayStepper({ date, dayCount = 1, onChange }: Props): ReactNode {
   const today = useToday();
-  const unit = dayCount === 1 ? 'day' : 'week';
-  const nextDate = addDays(date, dayCount);
+  const firstLabel = formatRelativeDate(addDays(date, 1 - dayCount), today);
+  const lastLabel = formatRelativeDate(date, today);
+
+  function stepDate(direction: -1 | 1): void {
+    const newDate = addDays(date, direction * dayCount);
+    onChange(direction === 1 && newDate > today ? today : newDate);
+  }
+
   return (
-    <Row justify="space-between">
-      <IconButton
-        icon="chevron-back"
-        label={`Previous ${unit}`}
-        onPress={() => onChange(addDays(date, -dayCount))}
-      />
-      <Text variant="section" align="center" aria-live="polite">
-        {dayCount > 1 && `${formatRelativeDate(addDays(date, 1 - dayCount), today)} – `}
-        {formatRelativeDate(date, today)}
-      </Text>
-      <IconButton
-        icon="chevron-forward"
-        label={`Next ${unit}`}
-        disabled={date >= today}
-        onPress={() => onChange(nextDate < today ? nextDate : today)}
-      />
-    </Row>
+    <RangeNavigator
+      title={dayCount === 1 ? lastLabel : `${firstLabel} – ${lastLabel}`}
+      unit={dayCount === 1 ? 'day' : 'week'}
+      hasNext={date < today}
+      onStep={stepDate}
+    />
   );
 }

@@ -6,8 +6,8 @@ import { SPACING } from '@/constants/theme';
 import { formatDate } from '@/domain/dateFormats';
 import { addDays, getMonth, type LocalDate } from '@/domain/dates';
 
-import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { RangeNavigator } from './RangeNavigator';
 import { Text } from './Text';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
@@ -32,22 +32,12 @@ export function MonthCalendar({ initialDate, maxDate, renderDay }: Props): React
   const firstDate = `${month}-01`;
   return (
     <Column>
-      <Row justify="space-between">
-        <IconButton
-          icon="chevron-back"
-          label="Previous month"
-          onPress={() => setMonth(getMonth(addDays(firstDate, -1)))}
-        />
-        <Text variant="section" role="heading" aria-live="polite">
-          {formatDate(firstDate, 'MMMM yyyy')}
-        </Text>
-        <IconButton
-          icon="chevron-forward"
-          label="Next month"
-          disabled={maxDate !== undefined && month >= getMonth(maxDate)}
-          onPress={() => setMonth(getMonth(addDays(firstDate, 31)))}
-        />
-      </Row>
+      <RangeNavigator
+        title={formatDate(firstDate, 'MMMM yyyy')}
+        unit="month"
+        hasNext={maxDate === undefined || month < getMonth(maxDate)}
+        onStep={(direction) => setMonth(getMonth(addDays(firstDate, direction === 1 ? 31 : -1)))}
+      />
       <Row aria-hidden style={styles.weekdays}>
         {WEEKDAY_INITIALS.map((initial, index) => (
           <Text

@@ -13,10 +13,10 @@ import { Card } from '../../Card';
 import { EmptyState } from '../../EmptyState';
 import { Row } from '../../Layout';
 import { ListGroup } from '../../ListGroup';
+import { RangeNavigator } from '../../RangeNavigator';
 import { Skeleton } from '../../Skeleton';
 import { Statistic } from '../../Statistic';
 import { LoadProgressCard } from '../progress/LoadProgressCard';
-import { RangeNavigator } from '../RangeNavigator';
 import { ActivitySheet } from './ActivitySheet';
 import { SessionRow } from './SessionRow';
 
@@ -43,9 +43,9 @@ export function HistoryView(): ReactNode {
   return (
     <>
       <RangeNavigator
+        isCompact
         title={formatDate(range.start, 'MMMM yyyy')}
         unit="month"
-        hasPrevious
         hasNext={month < getMonth(today)}
         onStep={(direction) => setMonth(stepMonth(month, direction))}
       />

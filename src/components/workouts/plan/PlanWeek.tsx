@@ -20,8 +20,8 @@ import { useToday } from '@/hooks/useToday';
 
 import { Banner } from '../../Banner';
 import { ListGroup } from '../../ListGroup';
+import { RangeNavigator } from '../../RangeNavigator';
 import { SessionRow } from '../history/SessionRow';
-import { RangeNavigator } from '../RangeNavigator';
 import { StatusCard } from '../StatusCard';
 import { PlanDayCard } from './PlanDayCard';
 import { WeekStrip } from './WeekStrip';
@@ -94,6 +94,7 @@ export function PlanWeek({
         />
       )}
       <RangeNavigator
+        isCompact
         title={formatWeek(week, today)}
         unit="week"
         hasPrevious={week.start > plan.data.startDate || week.start > today}
