@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 
-import { mean } from 'es-toolkit';
+import { meanBy, round } from 'es-toolkit';
 
 import { analyzeCycles } from '@/domain/cycle/analysis';
 import { EMPTY_CYCLE_DAY } from '@/domain/cycle/cycleDay';
@@ -72,7 +72,7 @@ function evaluateCase(earlierLengths: number[], actualLength: number): CaseResul
 }
 
 function getRoundedMean(results: CaseResult[], getValue: (result: CaseResult) => number): number {
-  return Number(mean(results.map(getValue)).toFixed(4));
+  return round(meanBy(results, getValue), 4);
 }
 
 function printEvaluation(path: string | undefined): void {

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
@@ -29,7 +30,7 @@ export function Stepper({ label, caption, value, step, limits, fill, onChange }:
   const { lineHeight, ...textStyle } = useTextStyle('numeralLarge', 1.2);
   const number = parseDecimal(value) ?? 0;
   const addStep = (delta: number): void =>
-    onChange(String(roundTo(Math.min(limits.max, Math.max(limits.min, number + delta)), 2)));
+    onChange(String(roundTo(clamp(number + delta, limits.min, limits.max), 2)));
 
   return (
     <Card style={[styles.card, fill && styles.fill]}>

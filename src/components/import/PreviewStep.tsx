@@ -1,3 +1,4 @@
+import { uniq } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { formatDate } from '@/domain/dateFormats';
@@ -25,7 +26,7 @@ interface Props {
 
 /** `March 2021 to December 2026`, or one month. */
 function formatMonthRange({ start, end }: DateRange): string {
-  return [...new Set([start, end].map((date) => formatDate(date, 'MMMM yyyy')))].join(' to ');
+  return uniq([start, end].map((date) => formatDate(date, 'MMMM yyyy'))).join(' to ');
 }
 
 export function PreviewStep({ plan, onConfirm, onPickFiles }: Props): ReactNode {

@@ -1,3 +1,5 @@
+import { union } from 'es-toolkit';
+
 import {
   addDays,
   countDaysBetween,
@@ -157,6 +159,6 @@ export function createDismissalEdit(
   date: LocalDate,
   kind: NoticeKind,
 ): CycleDayEdit {
-  const dismissedNotices = [...new Set([...(days.get(date)?.dismissedNotices ?? []), kind])];
+  const dismissedNotices = union(days.get(date)?.dismissedNotices ?? [], [kind]);
   return createDayEdit(days, date, { dismissedNotices });
 }

@@ -1,3 +1,5 @@
+import { uniq } from 'es-toolkit';
+
 import { addDays, type LocalDate } from '@/domain/dates';
 
 import { summarizeCycles, type LengthSummary } from './insights';
@@ -27,13 +29,13 @@ export interface CycleReport {
   notes: { date: LocalDate; text: string }[];
 }
 
-function listCycleEntries(entries: CycleEntry[], { start, length }: Cycle): CycleEntry[] {
+function listEntriesInCycle(entries: CycleEntry[], { start, length }: Cycle): CycleEntry[] {
   const nextStart = length === null ? null : addDays(start, length);
   return entries.filter(({ date }) => date >= start && (nextStart === null || date < nextStart));
 }
 
 function describeCycle(entries: CycleEntry[], cycle: Cycle): ReportCycle {
-  const cycleEntries = listCycleEntries(entries, cycle);
+  const cycleEntries = listEntriesInCycle(entries, cycle);
   const tailDate = addDays(cycle.lastFlowDate, 1);
   return {
     ...cycle,
@@ -46,10 +48,10 @@ function describeCycle(entries: CycleEntry[], cycle: Cycle): ReportCycle {
 
 function countSymptoms(entries: CycleEntry[], cycles: Cycle[]): CycleReport['symptoms'] {
   const symptomsByCycle = cycles.map((cycle) =>
-    listCycleEntries(entries, cycle).flatMap(({ data }) => data.symptoms),
+    listEntriesInCycle(entries, cycle).flatMap(({ data }) => data.symptoms),
   );
   const allSymptoms = symptomsByCycle.flat();
-  return [...new Set(allSymptoms)]
+  return uniq(allSymptoms)
     .map((name) => ({
       name,
       dayCount: allSymptoms.filter((symptom) => symptom === name).length,

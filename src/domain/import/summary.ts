@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit';
+import { countBy, uniq } from 'es-toolkit';
 
 import { hasObservations } from '../cycle/cycleDay';
 import { listPeriodStarts } from '../cycle/periods';
@@ -35,7 +35,7 @@ export function summarizeRecords(records: readonly RecordChange[]): ImportSummar
   const countDates = (type: RecordType): number =>
     new Set(logs.filter((log) => log.type === type).map(({ date }) => date)).size;
   const cycleEntries = listCycleEntries(logs);
-  const dates = [...new Set(logs.map(({ date }) => date!))].sort();
+  const dates = uniq(logs.map(({ date }) => date!)).sort();
   return {
     counts: {
       periods: listPeriodStarts(cycleEntries).length,

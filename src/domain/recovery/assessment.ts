@@ -1,3 +1,5 @@
+import { sumBy } from 'es-toolkit';
+
 import type { LocalDate } from '@/domain/dates';
 import type { RecordData } from '@/domain/records';
 
@@ -98,7 +100,7 @@ export function assessRecovery({
     assessLoad(getTrainingLoad(sessions, date)),
   ].filter((reason) => reason !== null);
 
-  const level = getLevel(reasons.reduce((sum, { strain }) => sum + strain, 0));
+  const level = getLevel(sumBy(reasons, ({ strain }) => strain));
   if (!checkIn && energy === null && level === 'good') return null;
   return { level, reasons: reasons.sort((left, right) => right.strain - left.strain) };
 }

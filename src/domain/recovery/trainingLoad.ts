@@ -1,3 +1,5 @@
+import { clamp, sumBy } from 'es-toolkit';
+
 import { countDaysBetween, getTrailingRange, isInRange, type LocalDate } from '@/domain/dates';
 import type { RecordData } from '@/domain/records';
 
@@ -21,11 +23,11 @@ const MILLISECONDS_PER_MINUTE = 60_000;
 const MAX_SESSION_MINUTES = 180;
 
 function sumLoads(sessions: readonly SessionEntry[]): number {
-  return sessions.reduce((sum, { data }) => {
+  return sumBy(sessions, ({ data }) => {
     const minutes =
       (Date.parse(data.endedAt) - Date.parse(data.startedAt)) / MILLISECONDS_PER_MINUTE;
-    return sum + data.effort * Math.min(Math.max(minutes, 0), MAX_SESSION_MINUTES);
-  }, 0);
+    return data.effort * clamp(minutes, 0, MAX_SESSION_MINUTES);
+  });
 }
 
 export function getTrainingLoad(sessions: readonly SessionEntry[], date: LocalDate): TrainingLoad {

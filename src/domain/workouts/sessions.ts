@@ -1,7 +1,7 @@
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import { addDays, toLocalDate } from '../dates';
-import { formatNumber, validateNumber, type Validation } from '../numbers';
+import { formatCount, formatNumber, validateNumber, type Validation } from '../numbers';
 import type { RecordData, Schemas, StoredRecord } from '../records';
 import { formatQuantity, type Unit } from '../units';
 import { formatSeconds } from './items';
@@ -64,7 +64,7 @@ export function compareStartTimes(first: Session, second: Session): number {
 export function formatSet({ reps, seconds, kg }: LoggedSet, unit: Unit): string {
   const load = kg ? ` × ${formatQuantity(kg, unit)}` : '';
   if (seconds !== null) return formatSeconds(seconds) + load;
-  return load ? `${reps}${load}` : `${reps} ${reps === 1 ? 'rep' : 'reps'}`;
+  return load ? `${reps}${load}` : formatCount(reps ?? 0, 'rep');
 }
 
 /** `3 sets of 10 × 12 kg` if the sets are equal, else each set in turn. */

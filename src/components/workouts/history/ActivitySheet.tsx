@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 
 import { useServices } from '@/core/services/ServicesProvider';
@@ -17,10 +16,10 @@ import { useProfile } from '@/hooks/useProfile';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useToday } from '@/hooks/useToday';
 
-import { Button } from '../../Button';
 import { Chip } from '../../Chip';
 import { ChipGroup } from '../../ChipGroup';
 import { FieldError } from '../../FieldError';
+import { SaveButton } from '../../SaveButton';
 import { SegmentedControl } from '../../SegmentedControl';
 import { Sheet } from '../../Sheet';
 import { Stepper } from '../../Stepper';
@@ -44,27 +43,16 @@ export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
   async function saveActivity(): Promise<void> {
     if (minutes === undefined) return;
     const log = { id: cryptography.createUuid(), activity, minutes, effort, dayOffset };
-    if (
-      await saveRecords(
-        [createActivitySession(log, weightKg, clock.now())],
-        `Logged ${minutes} minutes`,
-      )
-    )
-      onClose();
+    const session = createActivitySession(log, weightKg, clock.now());
+    if (await saveRecords([session], `Logged ${minutes} minutes`)) onClose();
   }
 
-  const { mutate, isPending } = useMutation({ mutationFn: saveActivity });
   const kcal = estimateKcal(ACTIVITIES[activity].met, weightKg, minutes ?? 0);
   return (
     <Sheet
       title="Log an activity"
       footer={
-        <Button
-          label="Save activity"
-          disabled={error !== undefined}
-          isLoading={isPending}
-          onPress={() => mutate()}
-        />
+        <SaveButton label="Save activity" disabled={error !== undefined} onPress={saveActivity} />
       }
       onClose={onClose}
     >
