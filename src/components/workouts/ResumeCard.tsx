@@ -10,7 +10,7 @@ import { Button } from '../Button';
 import { WorkoutTeaser } from './WorkoutTeaser';
 
 export function ResumeCard({ workout }: { workout: ActiveWorkout }): ReactNode {
-  const { resume } = useStartWorkout();
+  const { resumeActiveWorkout } = useStartWorkout();
   const setCount = sumBy(workout.entries, ({ sets }) => sets.length);
   const entry = findCurrentSet(workout)?.entry ?? workout.entries.at(-1);
   return (
@@ -23,9 +23,15 @@ export function ResumeCard({ workout }: { workout: ActiveWorkout }): ReactNode {
           : 'No exercises yet'
       }
       exercise={entry?.exercise}
-      onPress={resume}
+      onPress={resumeActiveWorkout}
     >
-      <Button isCompact icon="play" label="Resume" aria-label="Resume workout" onPress={resume} />
+      <Button
+        isCompact
+        icon="play"
+        label="Resume"
+        aria-label="Resume workout"
+        onPress={resumeActiveWorkout}
+      />
     </WorkoutTeaser>
   );
 }

@@ -1,6 +1,6 @@
 import { countDaysBetween, type LocalDate } from '../dates';
 import type { StoredRecord } from '../records';
-import { getTypicalAmount, hasEnergy, restoreChoice, withEnergy } from './portions';
+import { getTypicalAmount, hasEnergy, restoreChoice, replaceEnergy } from './portions';
 import type { Food, FoodChoice, FoodLog, Meal } from './types';
 
 /** Recent foods come from this many days, so that a long history costs nothing. */
@@ -52,7 +52,7 @@ function rankLastLogs(logs: readonly FoodLog[], today: LocalDate, meal?: Meal): 
 function mergeChoice(food: Food, lastChoice: FoodChoice | undefined): FoodChoice {
   if (!lastChoice) return { food, amount: getTypicalAmount(food) };
   return {
-    food: hasEnergy(food) ? food : withEnergy(food, lastChoice.food.per100g.kcal),
+    food: hasEnergy(food) ? food : replaceEnergy(food, lastChoice.food.per100g.kcal),
     amount: lastChoice.amount,
   };
 }

@@ -12,7 +12,7 @@ export function hasEnergy(food: Food): boolean {
   return food.per100g.kcal !== null;
 }
 
-export function withEnergy(food: Food, kcalPer100g: number | null): Food {
+export function replaceEnergy(food: Food, kcalPer100g: number | null): Food {
   return { ...food, per100g: { ...food.per100g, kcal: kcalPer100g } };
 }
 

@@ -21,7 +21,7 @@ function createSessions(dates: string[], effort: number) {
   return dates.map((date) => createSessionRecord(date, { effort }));
 }
 
-function adapt(day: PlanDay, overrides: Partial<AdaptationContext> = {}) {
+function getAdaptedDay(day: PlanDay, overrides: Partial<AdaptationContext> = {}) {
   const context = {
     plan: createPlan(),
     profile: createProfile(),
@@ -34,8 +34,8 @@ function adapt(day: PlanDay, overrides: Partial<AdaptationContext> = {}) {
 }
 
 function getSets(date: string, sessions: AdaptationContext['sessions'], sets = 2) {
-  return adapt(createPlanDay(date, { items: [{ ...SQUAT_ITEM, sets }] }), { sessions }).items[0]!
-    .sets;
+  return getAdaptedDay(createPlanDay(date, { items: [{ ...SQUAT_ITEM, sets }] }), { sessions })
+    .items[0]!.sets;
 }
 
 describe('the set rule', () => {
@@ -81,7 +81,7 @@ describe('the set rule', () => {
   });
 
   test('a free member keeps her sets and is told the offset', () => {
-    const adaptedDay = adapt(createPlanDay('2027-05-10'), {
+    const adaptedDay = getAdaptedDay(createPlanDay('2027-05-10'), {
       sessions: createSessions(FIRST_WEEK, 3),
       isPremium: false,
     });
@@ -92,14 +92,15 @@ describe('the set rule', () => {
     'a day with %o is unchanged',
     (overrides) => {
       expect(
-        adapt(createPlanDay('2027-05-10', overrides), { sessions: createSessions(FIRST_WEEK, 3) })
-          .items,
+        getAdaptedDay(createPlanDay('2027-05-10', overrides), {
+          sessions: createSessions(FIRST_WEEK, 3),
+        }).items,
       ).toEqual([SQUAT_ITEM]);
     },
   );
 
   test('no set is added in pregnancy', () => {
-    const adaptedDay = adapt(createPlanDay('2027-05-10'), {
+    const adaptedDay = getAdaptedDay(createPlanDay('2027-05-10'), {
       sessions: createSessions(FIRST_WEEK, 3),
       profile: createProfile({ lifeStage: 'pregnant' }),
     });
@@ -117,7 +118,7 @@ describe('substitutes', () => {
   ])(
     'with the period swap %s and a period %s, the day has %s',
     (swapsExercisesDuringPeriod, isMenstrual, expectedId) => {
-      const { items } = adapt(jumpDay, {
+      const { items } = getAdaptedDay(jumpDay, {
         profile: createProfile({ swapsExercisesDuringPeriod }),
         isMenstrual: () => isMenstrual,
       });
@@ -127,7 +128,8 @@ describe('substitutes', () => {
 
   test('a plan from before her pregnancy loses its unsuitable exercises', () => {
     expect(
-      adapt(jumpDay, { profile: createProfile({ lifeStage: 'pregnant' }) }).items[0]!.exerciseId,
+      getAdaptedDay(jumpDay, { profile: createProfile({ lifeStage: 'pregnant' }) }).items[0]!
+        .exerciseId,
     ).toBe('march');
   });
 
@@ -136,8 +138,9 @@ describe('substitutes', () => {
     ['2026-10-01', 'jumping-jack'],
   ])('postpartum since %s, the day has %s', (lifeStageSince, expectedId) => {
     expect(
-      adapt(jumpDay, { profile: createProfile({ lifeStage: 'postpartum', lifeStageSince }) })
-        .items[0]!.exerciseId,
+      getAdaptedDay(jumpDay, {
+        profile: createProfile({ lifeStage: 'postpartum', lifeStageSince }),
+      }).items[0]!.exerciseId,
     ).toBe(expectedId);
   });
 
@@ -152,7 +155,7 @@ describe('substitutes', () => {
 
     const cautionsByDay = days.map((day) =>
       listExercises(
-        adapt(day, { catalogue, profile, isMenstrual: () => true }).items,
+        getAdaptedDay(day, { catalogue, profile, isMenstrual: () => true }).items,
         catalogue,
       ).map(({ phaseCaution }) => phaseCaution),
     );
@@ -161,14 +164,16 @@ describe('substitutes', () => {
   });
 
   test('a lighter day has one set fewer and no jumps', () => {
-    expect(adapt({ ...jumpDay, data: { ...jumpDay.data, isLight: true } }).items).toEqual([
+    expect(getAdaptedDay({ ...jumpDay, data: { ...jumpDay.data, isLight: true } }).items).toEqual([
       createTimedItem('march', 2),
     ]);
   });
 
   test('an exercise that left the catalogue is dropped', () => {
     expect(
-      adapt(createPlanDay('2027-05-05', { items: [createTimedItem('retired'), SQUAT_ITEM] })).items,
+      getAdaptedDay(
+        createPlanDay('2027-05-05', { items: [createTimedItem('retired'), SQUAT_ITEM] }),
+      ).items,
     ).toEqual([SQUAT_ITEM]);
   });
 });

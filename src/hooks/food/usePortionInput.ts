@@ -6,7 +6,7 @@ import {
   getQuantity,
   hasEnergy,
   validateAmount,
-  withEnergy,
+  replaceEnergy,
 } from '@/domain/food/portions';
 import type { Amount, FoodChoice, FoodPortion, ServingUnit } from '@/domain/food/types';
 import { validateNumber, type Validation } from '@/domain/numbers';
@@ -35,7 +35,7 @@ export function usePortionInput({ food, amount: initialAmount }: FoodChoice): Po
   const isUntouched = quantityText === initialText && unit === initialAmount.unit;
   const amount = isUntouched ? { value: initialAmount } : validateAmount(quantityText, unit);
   const energy = validateNumber(energyText, FIELD_LIMITS.Per100g.kcal, { unit: 'kcal' });
-  const completeFood = hasEnergy(food) ? food : withEnergy(food, energy.value ?? null);
+  const completeFood = hasEnergy(food) ? food : replaceEnergy(food, energy.value ?? null);
 
   /** Switching to grams keeps the weight; switching to a serving starts from one. */
   function selectUnit(newUnit: ServingUnit | undefined): void {

@@ -16,7 +16,7 @@ import { usePrefillLoader } from './usePrefillLoader';
 interface WorkoutStarter {
   startDay: (adaptedDay: AdaptedDay) => void;
   startItems: (title: string, items: PlanItem[]) => void;
-  resume: () => void;
+  resumeActiveWorkout: () => void;
 }
 
 export function useStartWorkout(): WorkoutStarter {
@@ -28,7 +28,7 @@ export function useStartWorkout(): WorkoutStarter {
   const loadPrefill = usePrefillLoader();
   const { workout, setWorkout, updateWorkout } = useActiveWorkout();
 
-  function resume(): void {
+  function resumeActiveWorkout(): void {
     const now = clock.now().getTime();
     updateWorkout((current) => resumeWorkout(advanceWorkout(current, now), now));
     navigation.navigate('WorkoutPlayer');
@@ -38,7 +38,7 @@ export function useStartWorkout(): WorkoutStarter {
     if (workout) {
       showSnackbar({
         text: `Finish “${workout.title}” first.`,
-        action: { label: 'Resume', onPress: resume },
+        action: { label: 'Resume', onPress: resumeActiveWorkout },
       });
       return;
     }
@@ -66,6 +66,6 @@ export function useStartWorkout(): WorkoutStarter {
   return {
     startDay: (adaptedDay) => startWorkout(adaptedDay.day.data.title, adaptedDay, adaptedDay.day),
     startItems: (title, items) => startWorkout(title, { warmUp: [], items, coolDown: [] }),
-    resume,
+    resumeActiveWorkout,
   };
 }

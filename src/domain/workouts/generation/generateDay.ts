@@ -71,13 +71,13 @@ export function generateDay(template: DayTemplate, context: DayContext): Section
     return [{ exercise, role: slot.role }];
   }
 
-  const prescribe = ({ exercise, role }: Selection): PlanItem =>
+  const prescribeSelection = ({ exercise, role }: Selection): PlanItem =>
     prescribeItem(exercise, role, level, style);
   const mainSelections = listMainSlots(template, context).flatMap(fillSlot);
   const isEasyDay = template.regions.length === 0;
   return {
-    items: (isEasyDay ? sortByPosition(mainSelections) : mainSelections).map(prescribe),
-    warmUp: template.warmUp.flatMap(fillSlot).map(prescribe),
-    coolDown: sortByPosition(template.coolDown.flatMap(fillSlot)).map(prescribe),
+    items: (isEasyDay ? sortByPosition(mainSelections) : mainSelections).map(prescribeSelection),
+    warmUp: template.warmUp.flatMap(fillSlot).map(prescribeSelection),
+    coolDown: sortByPosition(template.coolDown.flatMap(fillSlot)).map(prescribeSelection),
   };
 }

@@ -10,24 +10,24 @@ type Level = Exercise['level'];
 type ByLevel = Record<Level, number>;
 type Prescription = Partial<PlanItem>;
 
-function byLevel(beginner: number, intermediate: number, advanced: number): ByLevel {
+function createLevelTable(beginner: number, intermediate: number, advanced: number): ByLevel {
   return { beginner, intermediate, advanced };
 }
 
 const LIFT_SCHEMES: Record<Style, { sets: ByLevel; reps: ByLevel; restSec: number }> = {
-  heavy: { sets: byLevel(3, 3, 4), reps: byLevel(8, 6, 6), restSec: 120 },
-  moderate: { sets: byLevel(2, 3, 4), reps: byLevel(10, 10, 10), restSec: 75 },
-  circuit: { sets: byLevel(2, 3, 3), reps: byLevel(12, 12, 15), restSec: 45 },
-  gentle: { sets: byLevel(2, 2, 2), reps: byLevel(10, 10, 10), restSec: 60 },
+  heavy: { sets: createLevelTable(3, 3, 4), reps: createLevelTable(8, 6, 6), restSec: 120 },
+  moderate: { sets: createLevelTable(2, 3, 4), reps: createLevelTable(10, 10, 10), restSec: 75 },
+  circuit: { sets: createLevelTable(2, 3, 3), reps: createLevelTable(12, 12, 15), restSec: 45 },
+  gentle: { sets: createLevelTable(2, 2, 2), reps: createLevelTable(10, 10, 10), restSec: 60 },
 };
 
-const ACCESSORY_SETS = byLevel(2, 3, 3);
-const INTERVAL_SETS = byLevel(3, 3, 4);
-const INTERVAL_SECONDS = byLevel(25, 35, 40);
-const INTERVAL_REST_SECONDS = byLevel(35, 25, 20);
-const CONTINUOUS_CARDIO_SECONDS = byLevel(300, 420, 540);
-const CARDIO_SECONDS = byLevel(45, 60, 75);
-const POSE_SECONDS = byLevel(30, 40, 45);
+const ACCESSORY_SETS = createLevelTable(2, 3, 3);
+const INTERVAL_SETS = createLevelTable(3, 3, 4);
+const INTERVAL_SECONDS = createLevelTable(25, 35, 40);
+const INTERVAL_REST_SECONDS = createLevelTable(35, 25, 20);
+const CONTINUOUS_CARDIO_SECONDS = createLevelTable(300, 420, 540);
+const CARDIO_SECONDS = createLevelTable(45, 60, 75);
+const POSE_SECONDS = createLevelTable(30, 40, 45);
 
 /** A default above this counts both sides of an alternating move, or belongs to a swing. */
 const MAX_SCHEME_REPS = 15;
@@ -40,11 +40,11 @@ function scaleAmount(exercise: Exercise, level: Level): Prescription {
   const { defaultReps, defaultSeconds } = exercise;
   const levelGap = LEVEL_RANKS[level] - LEVEL_RANKS[exercise.level];
   if (levelGap === 0 || hasLoad(exercise)) return {};
-  const scale = (amount: number, step: number): number =>
+  const scaleToStep = (amount: number, step: number): number =>
     step * Math.round((amount * (1 + AMOUNT_GAIN_PER_LEVEL * levelGap)) / step);
   return defaultSeconds === null
-    ? { reps: defaultReps && scale(defaultReps, 2) }
-    : { seconds: scale(defaultSeconds, 5) };
+    ? { reps: defaultReps && scaleToStep(defaultReps, 2) }
+    : { seconds: scaleToStep(defaultSeconds, 5) };
 }
 
 function prescribeLift(exercise: Exercise, level: Level, style: Style): Prescription {
