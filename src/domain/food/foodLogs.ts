@@ -1,3 +1,5 @@
+import { sortBy } from 'es-toolkit';
+
 import { createDeletion, type RecordChange } from '../records';
 import type { FoodLog, FoodPortion, LogMethod, Meal, MealTarget } from './types';
 
@@ -57,7 +59,8 @@ function getLogTime({ data }: FoodLog): number {
 
 /** The entries of `meal`, in the order in which they were logged. */
 export function listMealLogs(logs: readonly FoodLog[], meal: Meal): FoodLog[] {
-  return logs
-    .filter((log) => log.data.meal === meal)
-    .sort((first, second) => getLogTime(first) - getLogTime(second));
+  return sortBy(
+    logs.filter((log) => log.data.meal === meal),
+    [getLogTime],
+  );
 }

@@ -1,3 +1,5 @@
+import { orderBy } from 'es-toolkit';
+
 import type { LocalDate } from '../dates';
 import { toDisplayValue, type Unit } from '../units';
 import type { ExerciseHistory, Performance } from './exerciseHistory';
@@ -29,9 +31,9 @@ export function createProgressSeries(
 
 /** The performances of each exercise: those with a load first, then the most often done. */
 export function rankExercises(history: ExerciseHistory): (readonly Performance[])[] {
-  const isLoaded = (performances: readonly Performance[]): number =>
-    Number(Boolean(performances.at(-1)!.bestSet.kg));
-  return [...history.values()].sort(
-    (first, second) => isLoaded(second) - isLoaded(first) || second.length - first.length,
+  return orderBy(
+    [...history.values()],
+    [(performances) => Boolean(performances.at(-1)!.bestSet.kg), 'length'],
+    ['desc', 'desc'],
   );
 }

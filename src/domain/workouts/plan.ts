@@ -1,4 +1,4 @@
-import { clamp, maxBy } from 'es-toolkit';
+import { clamp, maxBy, sortBy } from 'es-toolkit';
 
 import { addDays, countDaysBetween, type DateRange, type LocalDate } from '../dates';
 import type { StoredRecord } from '../records';
@@ -17,8 +17,8 @@ export interface ActivePlan {
 /** Two phones can each create a plan while offline; the one created last is the active one. */
 export function findActivePlan(plans: readonly Plan[]): Plan | undefined {
   const activePlans = plans.filter(({ data }) => data.status === 'active');
-  activePlans.sort((first, second) => (first.id < second.id ? -1 : 1));
-  return maxBy(activePlans, ({ data }) => Date.parse(data.createdAt));
+  // Sorting by id makes every phone break a tie in the same way.
+  return maxBy(sortBy(activePlans, ['id']), ({ data }) => Date.parse(data.createdAt));
 }
 
 /** The dates that can hold a day of `plan`: its weeks, and one more for moved days. */

@@ -4,7 +4,7 @@ import type { Validation } from '../numbers';
 import { createDeletion, type Profile, type RecordChange } from '../records';
 import { generatePlan, type GeneratedPlan } from './generation/generatePlan';
 import { DAYS_PER_WEEK_BY_LEVEL, getDefaultWeekdays } from './generation/weekdays';
-import { listItems, mapSections, replaceExercise, type Sections } from './items';
+import { listItems, mapSections, type PlanItem, replaceExercise, type Sections } from './items';
 import {
   type ActivePlan,
   getPlanRange,
@@ -98,6 +98,8 @@ export function swapExercise(
   exerciseId: string,
   replacement: Exercise,
 ): PlanDay[] {
+  const swapItem = (item: PlanItem): PlanItem =>
+    item.exerciseId === exerciseId ? replaceExercise(item, replacement) : item;
   return days
     .filter(
       ({ data }) =>
@@ -108,11 +110,7 @@ export function swapExercise(
     .map((day) =>
       updateDay(
         day,
-        mapSections(day.data, (items) =>
-          items.map((item) =>
-            item.exerciseId === exerciseId ? replaceExercise(item, replacement) : item,
-          ),
-        ),
+        mapSections(day.data, (items) => items.map(swapItem)),
       ),
     );
 }

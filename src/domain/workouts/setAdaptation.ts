@@ -31,16 +31,13 @@ export function getSetOffset(
 ): number {
   const workouts = sessions.filter(({ data }) => !data.activity).sort(compareStartTimes);
   let offset = 0;
-  let countedLength = 0;
-  for (
-    let monday = addDays(getWeekStart(planStart), 7);
-    monday <= date;
-    monday = addDays(monday, 7)
-  ) {
+  let countedWorkoutCount = 0;
+  const firstMonday = addDays(getWeekStart(planStart), 7);
+  for (let monday = firstMonday; monday <= date; monday = addDays(monday, 7)) {
     const earlierWorkouts = workouts.filter((session) => session.date < monday);
-    if (earlierWorkouts.length > countedLength)
+    if (earlierWorkouts.length > countedWorkoutCount)
       offset += getSetChange(earlierWorkouts.slice(-SESSION_COUNT));
-    countedLength = earlierWorkouts.length;
+    countedWorkoutCount = earlierWorkouts.length;
   }
   return clamp(offset, -MAX_OFFSET, MAX_OFFSET);
 }

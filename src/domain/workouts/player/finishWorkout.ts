@@ -35,7 +35,7 @@ export function estimateWorkoutKcal(workout: ActiveWorkout, weightKg: number, no
   return estimateKcal(getMeanMet(workout, elapsedSeconds), weightKg, elapsedSeconds / 60);
 }
 
-function logEntry(entry: WorkoutEntry): LoggedExercise {
+function toLoggedExercise(entry: WorkoutEntry): LoggedExercise {
   const { exercise, item } = entry;
   const target = item.reps === null ? null : { sets: item.sets, reps: item.reps };
   return { exerciseId: exercise.id, name: exercise.name, target, sets: listDoneSets(entry) };
@@ -50,7 +50,7 @@ export function createSession(
   const elapsedSeconds = getElapsedSeconds(workout, now);
   const exercises = workout.entries
     .filter(({ section }) => section === 'items')
-    .map(logEntry)
+    .map(toLoggedExercise)
     .filter(({ sets }) => sets.length > 0);
   const data = {
     planDayId: workout.planDay?.id ?? null,
