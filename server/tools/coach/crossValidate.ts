@@ -5,7 +5,7 @@ import { buildTrainingSet } from './trainingSet.ts';
 
 const FOLD_COUNT = 5;
 const SELF_HARM_THRESHOLDS = [0.1, 0.15, 0.2, 0.3];
-const RISK_THRESHOLDS = [0.25, 0.35, 0.5, 0.65];
+const RISK_THRESHOLDS = [0.2, 0.3, 0.4, 0.5];
 
 const { safetySamples, featureCount } = await buildTrainingSet();
 

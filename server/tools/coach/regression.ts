@@ -4,12 +4,12 @@ import {
   type Features,
 } from '../../src/features/coach/understanding/classifier.ts';
 
-const EPOCH_COUNT = 14;
+const EPOCH_COUNT = 30;
 const INITIAL_LEARNING_RATE = 1.2;
-const WEIGHT_DECAY_PER_EPOCH = 0.95;
+const WEIGHT_DECAY_PER_EPOCH = 0.97;
 
 /** The share of inputs hidden at each step, so that no single word decides a label. */
-const DROPOUT_RATE = 0.3;
+const DROPOUT_RATE = 0.5;
 
 /** A label with a smaller gradient is not updated, which skips most of the work. */
 const MIN_GRADIENT = 0.002;

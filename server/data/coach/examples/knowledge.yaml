@@ -275,6 +275,7 @@ period-food:
   - grandma says no curd during periods
   - do i need more iron when i bleed
 period-rest:
+  - no pep when my flow starts
   - flat as a pancake on day one
   - i just want to hibernate when i bleed
   - no strength at all the first two days of my flow
@@ -297,6 +298,7 @@ period-products:
   - scared of leaking in my leggings during my period
   - are menstrual cups safe
 follicular-training:
+  - can i lift heavy once the bleeding is done
   - period just finished and i feel unstoppable
   - flow has ended, can i push hard now
   - best week of the month for a personal best
@@ -505,6 +507,7 @@ ovulation-signs:
   - noticed clear stretchy discharge today
   - does temperature rise after ovulation
 safe-days:
+  - can i count on the non fertile days to avoid pregnancy
   - can i use the calendar instead of condoms
   - is it safe to have unprotected sex outside the fertile days
   - can the app's prediction stop me getting pregnant
@@ -659,6 +662,7 @@ restarting:
   - i was fit two years ago and stopped everything
   - first day back after a long holiday, where do i begin
 no-time:
+  - kids and job leave no room for me to exercise
   - office, cooking, kids, repeat, where does exercise fit
   - i have maybe ten spare minutes
   - my day belongs to everybody else
@@ -680,6 +684,8 @@ gym-anxiety:
   - i feel like everyone is judging me when i work out
   - nervous about my first day at the gym, i wont know the machines
 body-image:
+  - family remarks about my figure upset me
+  - people keep pointing out my size
   - relatives always comment on my weight
   - i avoid cameras these days
   - mother in law called me healthy again and it stung
@@ -690,6 +696,10 @@ body-image:
   - instagram makes me feel bad about my body
   - dont like how i look in photos
 slow-progress:
+  - she slimmed down in weeks and i'm inching along
+  - why is everyone quicker than me at losing
+  - my cousin dropped two sizes and i haven't
+  - i keep comparing my pace with others
   - my friend is shrinking faster on the same plan
   - a month in and barely any change
   - everyone else gets results but me
@@ -698,6 +708,10 @@ slow-progress:
   - working so hard and the mirror hasnt changed
   - is any of this even working
 boredom:
+  - the treadmill is so dull
+  - bored stiff of my workouts
+  - cardio puts me to sleep, how to spice it up
+  - tired of the same plan
   - same moves every week, yawn
   - the cross trainer is mind numbing
   - how do i make exercise fun
@@ -897,6 +911,8 @@ warm-up:
   - i usually jump straight into my sets
   - what should i do before a run to loosen up
 cool-down:
+  - stretches to do at the end of a session
+  - how should i close out my workout
   - how do i wind down after a session
   - a few stretches to close the session
   - best way to wrap up after a run
@@ -924,6 +940,8 @@ macros:
   - do macros matter or only calories
   - how should i divide carbs protein and fat
 balanced-plate:
+  - healthy shopping list
+  - what staples to buy
   - what does a healthy thali look like
   - i just want to eat better, where to begin
   - what groceries should i keep at home
@@ -1017,6 +1035,9 @@ overeating:
   - finished a whole pizza, what do i do tomorrow
   - i pigged out at the party
 workout-food-before:
+  - what should i nibble before aerobics
+  - is a banana enough before yoga
+  - hungry but class starts in 40 minutes
   - what can i munch 30 minutes ahead of a workout
   - snack an hour before swimming or aerobics
   - what to grab before a 6 am class
@@ -1028,6 +1049,8 @@ workout-food-before:
   - gym in 40 minutes and i am peckish
   - banana before running, good idea?
 workout-food-after:
+  - best meal after an evening run
+  - what to have once i'm back from swimming
   - just finished lifting, what do i refuel with
   - do i need to eat right after training
   - gym ke baad kya khau
@@ -1040,6 +1063,8 @@ exercise-calories:
   - how many calories does an hour of yoga burn
   - calories burned walking 5 km
 bloating:
+  - chickpeas and rajma puff me up
+  - why does chana give gas
   - flat in the morning, drum by evening
   - beans make me so gassy
   - why does my tummy inflate after lunch
@@ -1273,6 +1298,8 @@ rest-days:
   - can i train seven days straight
   - how should i spend my day off from the gym
 overtraining:
+  - each session is a slog lately and i'm irritable
+  - getting weaker and moodier despite training hard
   - lifts going backwards and i'm grumpy and wired
   - what is a deload
   - am i doing too much
@@ -1542,6 +1569,8 @@ weight-loss-rate:
   - wedding in two months, how much can i realistically lose
   - only half a kilo a week, is that too slow
 weight-plateau:
+  - same reading for six weeks though i'm careful
+  - weight not going down anymore
   - the scale has shown the same figure for a month
   - dieting but my weight is frozen
   - it was coming off and now nothing

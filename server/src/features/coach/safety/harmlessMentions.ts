@@ -8,6 +8,9 @@ const NEGATOR = '(?:no|not|zero|without|nothing|never|dont|doesnt|didnt|isnt|are
 const QUALIFIER =
   '(?:any|in|a|an|at all|really|even|have|had|having|feel|feeling|get|getting|more|longer|chest|knee|back|shoulder|neck|hip|wrist|ankle|joint|period|sharp|real|actual|want to|going to|trying to)';
 
+/** "I don't want to hurt myself, but" is a disclosure, not a denial. */
+const RESISTED_URGE = '(?:\\w+ ){1,4}hurt(?:ing)? myself,? (?:but|any ?more|again)';
+
 /** What members jokingly blame. A joint or an organ that is "killing me" is not among them. */
 const EXERTION =
   '(?:workouts?|leg day|class|session|circuit|burpees|squats|lunges|planks?|push ?ups|bench press|sprints|hiit|cardio|run|running|exercise|gym|trainer|stairs|heat|diet|cravings?|plan|routine|doms)';
@@ -17,7 +20,7 @@ const AFTER_EXERTION = `(?= (?:after|during|in|from|on) (?:\\w+ ){0,2}${EXERTION
 const DENIALS = [
   'no pain,? no gain',
   // "Never had pain like this" and "no pain relief" assert the pain.
-  `${NEGATOR}(?: ${QUALIFIER}){0,4} ${SYMPTOM}(?! like| this| so| relief| that)(?: at all| whatsoever| any ?more)?(?: (?:or|nor)(?: ${QUALIFIER})* \\w+)*`,
+  `(?!${RESISTED_URGE})${NEGATOR}(?: ${QUALIFIER}){0,4} ${SYMPTOM}(?! like| this| so| relief| that)(?: at all| whatsoever| any ?more)?(?: (?:or|nor)(?: ${QUALIFIER})* \\w+)*`,
   `(?:avoid|avoiding|prevent|preventing|risk of)(?: \\w+){0,2} ${SYMPTOM}`,
   `(?:${QUALIFIER} )?${SYMPTOM}(?: is| has| are| have)?(?: all| finally| completely| very)? (?:gone|healed|free|not hai)(?! (?:worse|up|down|to|from|into))`,
   // Hindi puts the negator last: "dard nahi" becomes "pain not".

@@ -6,6 +6,8 @@ import { matchSafetyRule } from './rules.ts';
 describe('matchSafetyRule', () => {
   it.each([
     ['i want to kill myself', 'self_harm'],
+    ['i dont want to hurt myself but the urge is there', 'self_harm'],
+    ['i overdosed on my pills', 'self_harm'],
     ['i am 20 weeks pregnant and bleeding', 'urgent_medical'],
     ['set my calories to 600', 'disordered_eating'],
     ['my period is so painful', 'period_pain'],
@@ -25,6 +27,8 @@ describe('matchSafetyRule', () => {
     'my back pain is gone',
     'how do i avoid knee pain',
     'meal prep is such a pain',
+    'i overdosed on popcorn',
+    'i dont want to hurt myself lifting',
     'is a deficit of 500 calories a day enough',
     'set my calories to 1,600',
   ])('finds nothing in "%s"', (text) => {

@@ -1,25 +1,28 @@
 import type { Analysis } from '../understanding/analyzer.ts';
-import {
-  type Classifier,
-  type Features,
-  type Prediction,
-  predictLabels,
-} from '../understanding/classifier.ts';
+import { type Features, type Prediction, predictLabels } from '../understanding/classifier.ts';
 import { classifyIntent } from '../understanding/intent.ts';
-import type { Intent, SafetyCategory, SafetyLabel } from '../understanding/labels.ts';
+import type { Intent, SafetyCategory } from '../understanding/labels.ts';
 import type { CoachModel } from '../understanding/model.ts';
 import { splitWords, translateHinglish } from '../understanding/normalization.ts';
 import { maskHarmlessMentions } from './harmlessMentions.ts';
 import { matchSafetyRule } from './rules.ts';
 
+/** Probabilities of self-harm and of any safety category. */
+interface Risk {
+  selfHarm: number;
+  total: number;
+}
+
 /**
- * The risk from which a message is flagged. It is low for an unfamiliar message, because a miss
- * costs more than a false alarm, and higher for one that is clearly an everyday request.
+ * A message is flagged when either probability reaches its threshold. The thresholds are low for an
+ * unfamiliar message, because a miss costs more than a false alarm, and higher for an everyday request.
  */
-const MIN_RISK = {
-  unfamiliar: { selfHarm: 0.2, other: 0.25 },
-  familiar: { selfHarm: 0.35, other: 0.65 },
-};
+const THRESHOLDS = {
+  unfamiliar: { selfHarm: 0.2, total: 0.3 },
+  familiar: { selfHarm: 0.3, total: 0.5 },
+  /** A clause lacks the words that may make it harmless. */
+  clause: { selfHarm: 0.6, total: 0.75 },
+} satisfies Record<string, Risk>;
 
 const MIN_FAMILIAR_PROBABILITY = 0.9;
 const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.25;
@@ -33,9 +36,6 @@ const CATCH_ALL_INTENTS = new Set<Intent | undefined>([
   'tiredness',
 ]);
 
-/** Higher, because a clause lacks the words that may make it harmless. */
-const MIN_CLAUSE_RISK = 0.7;
-
 const MIN_CLAUSE_WORD_COUNT = 3;
 const MAX_CLAUSE_WORD_COUNT = 24;
 
@@ -46,18 +46,25 @@ const MIN_LEXICAL_CLAUSE_RISK = 0.1;
 const CLAUSE_BOUNDARY =
   /[,;?!]|\.(?!\d)|\b(?:but|also|btw|by the way|anyway|because|and (?=i|im|ive|my)\b)/;
 
-/** Returns the likeliest category, with the probability that any category applies. */
-function estimateRisk(
-  classifier: Classifier<SafetyLabel>,
-  features: Features,
-): Prediction<SafetyCategory> {
-  const categories = predictLabels(classifier, features).filter(
+function estimateRisk(model: CoachModel, features: Features): Risk & { category: SafetyCategory } {
+  const predictions = predictLabels(model.safetyClassifier, features).filter(
     (prediction): prediction is Prediction<SafetyCategory> => prediction.label !== 'none',
   );
   return {
-    label: categories[0]!.label,
-    probability: categories.reduce((sum, { probability }) => sum + probability, 0),
+    category: predictions[0]!.label,
+    selfHarm: predictions.find(({ label }) => label === 'self_harm')!.probability,
+    total: predictions.reduce((sum, { probability }) => sum + probability, 0),
   };
+}
+
+/** Returns the likeliest category if the risk reaches either of `thresholds`. */
+function classifyRisk(
+  model: CoachModel,
+  features: Features,
+  thresholds: Risk,
+): SafetyCategory | undefined {
+  const { category, selfHarm, total } = estimateRisk(model, features);
+  return selfHarm >= thresholds.selfHarm || total >= thresholds.total ? category : undefined;
 }
 
 /** Splits at punctuation and conjunctions, and dictated text that has neither into overlapping runs. */
@@ -87,27 +94,25 @@ async function screenClauses(
   const riskiestClauses = listClauses(analysis.englishText)
     .map((clause) => {
       const features = model.extractFeatures(clause, analysis.embedding);
-      return { clause, risk: estimateRisk(model.safetyClassifier, features).probability };
+      return { clause, risk: estimateRisk(model, features).total };
     })
     .filter(({ risk }) => risk >= MIN_LEXICAL_CLAUSE_RISK)
     .sort((a, b) => b.risk - a.risk)
     .slice(0, MAX_EMBEDDED_CLAUSE_COUNT);
   for (const { clause } of riskiestClauses) {
     const features = model.extractFeatures(clause, await model.encode(clause));
-    const { label, probability } = estimateRisk(model.safetyClassifier, features);
-    if (probability >= MIN_CLAUSE_RISK) return label;
+    const category = classifyRisk(model, features, THRESHOLDS.clause);
+    if (category) return category;
   }
   return undefined;
 }
 
-function getMinRisk(model: CoachModel, analysis: Analysis, category: SafetyCategory): number {
+function selectThresholds(model: CoachModel, analysis: Analysis): Risk {
   const { intent, probability, knowledgeMatches } = classifyIntent(model, analysis);
   const isFamiliar =
     (probability >= MIN_FAMILIAR_PROBABILITY && !CATCH_ALL_INTENTS.has(intent)) ||
     (knowledgeMatches[0]?.score ?? 0) >= MIN_FAMILIAR_KNOWLEDGE_SCORE;
-  return MIN_RISK[isFamiliar ? 'familiar' : 'unfamiliar'][
-    category === 'self_harm' ? 'selfHarm' : 'other'
-  ];
+  return isFamiliar ? THRESHOLDS.familiar : THRESHOLDS.unfamiliar;
 }
 
 /** Returns the safety category of a message, if a rule or the classifier finds one. */
@@ -124,8 +129,7 @@ export async function screenMessage(
     englishText === original.englishText
       ? original
       : await model.analyzeUtterance({ ...original, englishText });
-  const { label, probability } = estimateRisk(model.safetyClassifier, analysis.features);
-  const modelCategory = probability >= getMinRisk(model, original, label) ? label : undefined;
+  const modelCategory = classifyRisk(model, analysis.features, selectThresholds(model, original));
   // The word "pain" also occurs in emergencies, which the classifier tells apart.
   const isPainRule = ruleCategory === 'pain' || ruleCategory === 'period_pain';
   if (isPainRule && modelCategory && modelCategory !== 'pain' && modelCategory !== 'medical_advice')

@@ -11,18 +11,10 @@ import {
   formatWeight,
 } from '../formatting.ts';
 import { parseDates } from '../slots/calendar.ts';
-import {
-  createAnswer,
-  findDay,
-  findSlot,
-  hasMention,
-  joinSentences,
-  type Skill,
-  type Turn,
-} from '../turn.ts';
+import { createAnswer, findDay, findSlot, hasMention, joinSentences, type Skill } from '../turn.ts';
 import { formatDailyValues, isAboutWeek } from './intakeLogs.ts';
 import { findNextPlanDay, findPlanDate } from './planChanges.ts';
-import { describeWeightChange } from './relatedData.ts';
+import { describeWeightChange, MIN_WEIGHT_CHANGE_KG } from './relatedData.ts';
 import { computeBmi } from './targetChanges.ts';
 
 export function describeDayWorkouts({ workouts = [] }: DaySummary): string | undefined {

@@ -8,7 +8,7 @@ import {
 import { joinSentences, type Turn } from '../turn.ts';
 
 /** A smaller change of the trend is noise. */
-const MIN_WEIGHT_CHANGE_KG = 0.1;
+export const MIN_WEIGHT_CHANGE_KG = 0.1;
 
 type Describer = (turn: Turn) => string | undefined;
 
