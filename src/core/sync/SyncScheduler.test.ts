@@ -1,6 +1,7 @@
 import { createTestServices } from '../../../test/createTestServices';
 import { FakeProblem, FakeServer } from '../../../test/fakes/FakeServer';
 import { openStores } from '../../../test/openStores';
+import { createSampleRecord } from '../../../test/sampleRecords';
 import { SyncScheduler } from './SyncScheduler';
 
 beforeEach(() => jest.useFakeTimers());
@@ -41,4 +42,19 @@ test('a stopped scheduler does not retry', async () => {
   await jest.advanceTimersByTimeAsync(60_000);
 
   expect(server.requests).toHaveLength(1);
+});
+
+test('a save is counted as queued while a request is still in flight', async () => {
+  const server = new FakeServer();
+  server.setHandler('GET /sync', () => new Promise(() => {}));
+  const { services, engine, queue, records } = await openStores(createTestServices(server));
+  const scheduler = new SyncScheduler(engine, queue, services.clock);
+  void scheduler.requestSync();
+  await jest.advanceTimersByTimeAsync(0);
+
+  await records.save([createSampleRecord('waterLog', '2026-06-12', 250)]);
+  void scheduler.requestSync();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(scheduler.getStatus().queuedCount).toBe(1);
 });

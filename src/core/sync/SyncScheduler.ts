@@ -66,9 +66,9 @@ export class SyncScheduler {
   /** Resolves when a run that began after this call has ended. Never rejects. */
   requestSync(): Promise<void> {
     this.isRunRequested = true;
-    this.activeRun ??= this.runWhileRequested().finally(() => {
-      this.activeRun = undefined;
-    });
+    // A run can wait 30 s for the server, and signing out relies on `queuedCount` meanwhile.
+    if (this.activeRun) void this.refreshStatus();
+    this.activeRun ??= this.runWhileRequested();
     return this.activeRun;
   }
 
@@ -104,6 +104,8 @@ export class SyncScheduler {
       await this.refreshStatus();
       if (this.status.isOnline) await this.run();
     }
+    // Cleared synchronously, so that no request arrives between the loop's last check and this.
+    this.activeRun = undefined;
   }
 
   private async run(): Promise<void> {
