@@ -24,7 +24,7 @@ function* generateChunks(sections: object, records: SyncRecord[]): Generator<str
 
 /** The server's export, with each record replaced by this phone's copy where that is newer. */
 export async function createMemberExport(
-  { api, records }: Member,
+  { api, records }: Pick<Member, 'api' | 'records'>,
   now: Date,
 ): Promise<MemberExport> {
   const serverExport = await api

@@ -11,7 +11,7 @@ function getMember(auth: AuthController) {
   return state.member;
 }
 
-/** Signs in, then saves one log, which the server answers with a 401 of the given code. */
+/** Signs in, queues a workout and three water logs offline, and gets a 401 of `code` for them. */
 async function receiveUnauthorized(code: string) {
   const server = new FakeServer();
   const services = createTestServices(server);
@@ -21,7 +21,13 @@ async function receiveUnauthorized(code: string) {
   const storeBatch = server.setHandler('POST /records/batch', () => {
     throw new FakeProblem(401, code);
   });
-  await getMember(auth).records.save([createSampleRecord('waterLog', '2026-06-12', 250)]);
+  services.network.setOnline(false);
+  const waterLog = createSampleRecord('waterLog', '2026-06-12', 250);
+  await getMember(auth).records.save([
+    createSampleRecord('workoutSession', '2026-06-12', 1),
+    ...['first', 'second', 'third'].map((id) => ({ ...waterLog, id })),
+  ]);
+  services.network.setOnline(true);
   await jest.advanceTimersByTimeAsync(0);
   server.setHandler('POST /records/batch', storeBatch);
   return { server, services, auth };
@@ -31,6 +37,23 @@ test('a 401 clears the token', async () => {
   const { services } = await receiveUnauthorized('unauthorized');
 
   expect(services.secureStore.values.has('ritu.session')).toBe(false);
+});
+
+test('after a 401, a queued workout and three water logs upload exactly once', async () => {
+  const { server, auth } = await receiveUnauthorized('unauthorized');
+  const storeBatch = jest.fn(
+    server.setHandler('POST /records/batch', (request) => storeBatch(request)),
+  );
+
+  await auth.signIn({ userId: 'first', token: 'token' });
+  await getMember(auth).sync.requestSync();
+
+  expect(storeBatch.mock.calls.flatMap(([{ body }]) => body.records)).toMatchObject([
+    { type: 'workoutSession' },
+    { id: 'first' },
+    { id: 'second' },
+    { id: 'third' },
+  ]);
 });
 
 test('a queue is never sent as another member', async () => {
