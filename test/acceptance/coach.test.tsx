@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { CoachReply } from '@/domain/coach/messages';
 
@@ -74,6 +74,37 @@ test('a retry after a failure reuses the request id and adds one exchange', asyn
 
   expect(requests[1].id).toBe(requests[0].id);
   expect(server.listRecords('chatMessage')).toHaveLength(2);
+});
+
+describe('text that is typed while a reply is awaited', () => {
+  /** The server answers with `getResponse` only after the follow-up is typed. */
+  async function typeFollowUp(getResponse: () => unknown) {
+    const { server } = await openCoach();
+    let releaseResponse: () => void;
+    server.setHandler('POST /coach/messages', () =>
+      new Promise<void>((resolve) => (releaseResponse = resolve)).then(getResponse),
+    );
+    await typeText('Message', 'First');
+    // `press` would await the reply.
+    fireEvent.press(screen.getByRole('button', { name: 'Send' }));
+    await screen.findByText('Thinking…');
+    await typeText('Message', 'Second');
+    await act(async () => releaseResponse());
+  }
+
+  test('stays in the field after the reply', async () => {
+    await typeFollowUp(() => ({ reply: ANSWER, remainingCount: 9 }));
+
+    await waitFor(() => expect(screen.queryByText('Thinking…')).toBeNull());
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('Second');
+  });
+
+  test('follows the unsent message after a failure', async () => {
+    await typeFollowUp(() => Promise.reject(new FakeProblem(503, 'temporary')));
+
+    await screen.findByText(/Needs connection/);
+    expect(screen.getByLabelText('Message')).toHaveDisplayValue('First Second');
+  });
 });
 
 test('the draft survives a restart', async () => {

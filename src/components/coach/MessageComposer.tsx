@@ -72,7 +72,7 @@ export function MessageComposer({ composer, quickPrompts, onStartVoice }: Props)
           <RoundButton
             icon="arrow-up"
             label="Send"
-            disabled={isTooLong}
+            disabled={isTooLong || isSending}
             onPress={() => sendMessage(text)}
           />
         )}

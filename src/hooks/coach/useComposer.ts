@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { getCalendars } from 'expo-localization';
+import { useState } from 'react';
 
 import { hasStatus, isConnectionError } from '@/core/api/ApiError';
 import { useMember } from '@/core/auth/MemberProvider';
@@ -35,6 +36,8 @@ export function useComposer(context: CoachContext | undefined): Composer {
   const { api, records, queryClient } = useMember();
   const { clock, cryptography } = useServices();
   const [draft, setDraft] = useDraft<Draft>('coachMessage');
+  /** Text that is typed while the draft awaits its reply. */
+  const [followUpText, setFollowUpText] = useState('');
 
   const { mutateAsync, reset, error, isPending, variables } = useMutation({
     async mutationFn({ id, text }: Required<Draft>) {
@@ -44,13 +47,17 @@ export function useComposer(context: CoachContext | undefined): Composer {
         timeoutMs: REPLY_TIMEOUT_MS,
       });
       await records.save(createExchange(id, text, reply, clock.now()));
-      void setDraft(null);
       return reply;
     },
-    onError(sendError) {
+    onSuccess: () => void setDraft(followUpText ? { text: followUpText } : null),
+    onError(sendError, { text }) {
+      if (followUpText) void setDraft({ text: `${text}\n${followUpText}` });
       if (hasStatus(sendError, 402)) navigation.navigate('Paywall', { reason: 'coach' });
     },
-    onSettled: () => void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY }),
+    onSettled() {
+      setFollowUpText('');
+      void queryClient.invalidateQueries({ queryKey: ACCOUNT_QUERY_KEY });
+    },
   });
 
   function getFailure(): Composer['failure'] {
@@ -59,11 +66,11 @@ export function useComposer(context: CoachContext | undefined): Composer {
   }
 
   return {
-    text: isPending ? '' : (draft?.text ?? ''),
+    text: isPending ? followUpText : (draft?.text ?? ''),
     pendingText: isPending ? variables.text : undefined,
     failure: getFailure(),
     setText(text) {
-      if (isPending) return;
+      if (isPending) return setFollowUpText(text);
       reset();
       void setDraft({ text });
     },
