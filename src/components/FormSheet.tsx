@@ -53,6 +53,7 @@ export function FormSheet<T>(props: Props<T>): ReactNode {
         <Button
           variant="secondary"
           label={secondaryAction.label}
+          disabled={isSaving}
           onPress={() => closeAfterSave(secondaryAction.onPress())}
         />
       )}

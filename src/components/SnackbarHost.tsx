@@ -8,8 +8,6 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Text } from './Text';
 
-const DURATION_MS = 5_000;
-
 /** Draws the current message over the bottom edge of the parent view. */
 export function SnackbarHost(): ReactNode {
   const message = useSnackbarMessage();
@@ -20,7 +18,7 @@ export function SnackbarHost(): ReactNode {
     <Snackbar
       key={message.key}
       visible
-      duration={DURATION_MS}
+      duration={Infinity}
       action={message.action && { ...message.action, contentStyle: styles.action }}
       onDismiss={() => showSnackbar(null)}
       wrapperStyle={styles.wrapper}

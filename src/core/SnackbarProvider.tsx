@@ -1,6 +1,8 @@
-import { createContext, type ReactNode, useContext, useReducer } from 'react';
+import { createContext, type ReactNode, useContext, useEffect, useReducer } from 'react';
 
 import { useRequiredContext } from './useRequiredContext';
+
+const DURATION_MS = 5_000;
 
 interface SnackbarMessage {
   text: string;
@@ -9,7 +11,7 @@ interface SnackbarMessage {
 
 type ShowSnackbar = (message: SnackbarMessage | null) => void;
 
-/** `key` differs for each message, so that repeating a text restarts its timer. */
+/** `key` differs for each message, so that repeating a text shows it anew. */
 type KeyedMessage = SnackbarMessage & { key: number };
 
 const MessageContext = createContext<KeyedMessage | null>(null);
@@ -26,6 +28,14 @@ function replaceMessage(
 /** Holds the current message. The focused screen or the open sheet draws it, above its footer. */
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, showSnackbar] = useReducer(replaceMessage, null);
+
+  // The timer is not the host's, which mounts again with each screen and sheet.
+  useEffect(() => {
+    if (!message) return;
+    const timer = setTimeout(() => showSnackbar(null), DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
   return (
     <ShowContext value={showSnackbar}>
       <MessageContext value={message}>{children}</MessageContext>

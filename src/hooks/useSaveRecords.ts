@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import * as Haptics from 'expo-haptics';
 
 import { useMember } from '@/core/auth/MemberProvider';
@@ -9,6 +10,15 @@ import type { RecordChange } from '@/domain/records';
  * With `confirmation`, success gives a haptic and a snackbar with that text and Undo.
  */
 type SaveRecords = (changes: readonly RecordChange[], confirmation?: string) => Promise<boolean>;
+
+/** True if no change differs from the record that it replaced. */
+function isNoOp(changes: readonly RecordChange[], inverseChanges: RecordChange[]): boolean {
+  return changes.every(({ type, id, data }) =>
+    inverseChanges.some(
+      (inverse) => inverse.type === type && inverse.id === id && isEqual(inverse.data, data),
+    ),
+  );
+}
 
 export function useSaveRecords(): SaveRecords {
   const { records } = useMember();
@@ -25,13 +35,20 @@ export function useSaveRecords(): SaveRecords {
 
   return async (changes, confirmation) => {
     const inverseChanges = await persistChanges(changes);
-    if (inverseChanges && confirmation) {
+    if (!inverseChanges) return false;
+    // A double tap saves twice, and only the first save's Undo restores anything.
+    if (isNoOp(changes, inverseChanges)) return true;
+
+    if (confirmation) {
       void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
       showSnackbar({
         text: confirmation,
         action: { label: 'Undo', onPress: () => void persistChanges(inverseChanges) },
       });
+    } else {
+      // An earlier Undo restores whole records, so it could also revert this save.
+      showSnackbar(null);
     }
-    return inverseChanges !== null;
+    return true;
   };
 }

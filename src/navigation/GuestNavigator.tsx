@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import type { SignOutReason } from '@/core/auth/AuthController';
 import { useOnboarding } from '@/hooks/onboarding/OnboardingProvider';
+import { useToday } from '@/hooks/useToday';
 import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '@/screens/auth/VerifyCodeScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
@@ -12,9 +13,10 @@ import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './Stack';
 
 export function GuestNavigator({ reason }: { reason: SignOutReason | undefined }): ReactNode {
   const { draft, hasStarted } = useOnboarding();
+  const today = useToday();
   const routes = [
     { name: 'Welcome' },
-    ...(hasStarted ? listOnboardingRoutes(draft) : []),
+    ...(hasStarted ? listOnboardingRoutes(draft, today) : []),
     ...(reason === 'session_expired' ? [{ name: 'SignIn', params: { isNewMember: false } }] : []),
   ];
   return (

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { useOnboarding } from '@/hooks/onboarding/OnboardingProvider';
 import { useProfileSetup } from '@/hooks/onboarding/useProfileSetup';
+import { useToday } from '@/hooks/useToday';
 import { FirstSyncScreen } from '@/screens/auth/FirstSyncScreen';
 import { StorageErrorScreen } from '@/screens/auth/StorageErrorScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
@@ -13,6 +14,7 @@ import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './Stack';
 export function ProfileGate({ children }: { children: ReactNode }): ReactNode {
   const { status, retrySave } = useProfileSetup();
   const { draft } = useOnboarding();
+  const today = useToday();
 
   switch (status) {
     case 'loading':
@@ -23,7 +25,7 @@ export function ProfileGate({ children }: { children: ReactNode }): ReactNode {
       return <StorageErrorScreen onRetry={retrySave} />;
     case 'needsOnboarding':
       return (
-        <ThemedNavigationContainer initialState={{ routes: listOnboardingRoutes(draft) }}>
+        <ThemedNavigationContainer initialState={{ routes: listOnboardingRoutes(draft, today) }}>
           <Stack.Navigator screenOptions={STACK_OPTIONS}>
             <Stack.Screen name="Onboarding" component={OnboardingScreen} />
           </Stack.Navigator>

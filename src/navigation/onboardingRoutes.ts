@@ -1,9 +1,11 @@
-import { listSteps, type OnboardingDraft } from '@/domain/onboarding/draft';
+import type { LocalDate } from '@/domain/dates';
+import { listResumedSteps } from '@/domain/onboarding/answers';
+import type { OnboardingDraft } from '@/domain/onboarding/draft';
 
-/** The stack of every step up to the one that `draft` reached, so that going back works. */
-export function listOnboardingRoutes(draft: OnboardingDraft): { name: string; params: object }[] {
-  const steps = listSteps(draft);
-  return steps
-    .slice(0, Math.max(0, steps.indexOf(draft.step)) + 1)
-    .map((step) => ({ name: 'Onboarding', params: { step } }));
+/** The stack of every step up to the one at which `draft` resumes, so that going back works. */
+export function listOnboardingRoutes(
+  draft: OnboardingDraft,
+  today: LocalDate,
+): { name: string; params: object }[] {
+  return listResumedSteps(draft, today).map((step) => ({ name: 'Onboarding', params: { step } }));
 }

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import type { RecordChange } from '@/domain/records';
 
@@ -8,6 +8,7 @@ import { createProfileRecord } from '../createProfile';
 import { FakeProblem, SIGN_IN_CODE, TOKEN, USER_ID } from '../fakes/FakeServer';
 import {
   createTestApp,
+  openTab,
   press,
   renderApp,
   renderMemberApp,
@@ -15,6 +16,7 @@ import {
   setOnline,
   typeText,
 } from '../renderApp';
+import { createSampleRecord } from '../sampleRecords';
 
 mockAppState();
 
@@ -58,6 +60,17 @@ describe('reminders', () => {
     await renderApp(app);
 
     expect(await screen.findByRole('heading', { name: 'Water' })).toBeOnTheScreen();
+  });
+
+  test('a meal reminder opens today’s diary although a past day was open', async () => {
+    const { services } = await renderMemberApp(createOptions('granted'));
+    await openTab('Food');
+    await press('Previous day');
+
+    const notification = { ...services.notifier.scheduled.get('water')!, kind: 'meal' as const };
+    await act(async () => services.notifier.tapNotification(notification));
+
+    expect(screen.queryByText('Yesterday')).toBeNull();
   });
 
   test('a dropped schedule is restored once, however often the app starts', async () => {
@@ -276,6 +289,18 @@ describe('habits and progress', () => {
     expect(screen.getByText('1-day streak')).toBeOnTheScreen();
   });
 
+  test('the current week of habits rolls over at midnight after she has browsed back', async () => {
+    const habit = createSampleRecord('habit', '2027-05-04', 1);
+    const { services } = await openSettingsRow(/^Habits$/, { records: [habit] });
+    await press('Previous week');
+    await press('Next week');
+
+    services.clock.set('2027-05-05T00:01:00');
+    await setAppState('active');
+
+    expect(screen.getByRole('checkbox', { name: /Wednesday 5 May$/ })).toBeOnTheScreen();
+  });
+
   test('a new weight updates her targets', async () => {
     const { server } = await renderMemberApp();
     await press('Progress');
@@ -285,5 +310,44 @@ describe('habits and progress', () => {
     await press('Save');
 
     expect(server.listRecords('profile')[0].data).toMatchObject({ weightKg: 64.5, proteinG: 103 });
+  });
+});
+
+describe('Undo', () => {
+  test('restores an entry that a double tap deleted', async () => {
+    const { server } = await renderMemberApp();
+    await press('Add a glass of water');
+    await press(/^Water/);
+    const deleteButton = await screen.findByRole('button', { name: /^Delete 250 ml/ });
+    await act(async () => {
+      fireEvent.press(deleteButton);
+      fireEvent.press(deleteButton);
+    });
+
+    await press('Undo');
+
+    expect(server.listRecords('waterLog')).toHaveLength(1);
+  });
+
+  test('expires after 5 seconds although she changes screens', async () => {
+    await renderMemberApp();
+    await press('Add a glass of water');
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    await press('Settings');
+    await act(() => jest.advanceTimersByTimeAsync(3000));
+
+    expect(screen.queryByText('Undo')).toBeNull();
+  });
+
+  test('is withdrawn by a later edit that it would also revert', async () => {
+    await openSettingsRow(/^Profile and goals/);
+    await press(/^Diet/);
+    await press(/^Vegan/, 'radio');
+    await screen.findByText('Undo');
+
+    await press('Dumbbells', 'checkbox');
+
+    expect(screen.queryByText('Undo')).toBeNull();
   });
 });

@@ -38,13 +38,13 @@ export function ProposalCard({
 }): ReactNode {
   const { catalogue } = useCatalogue();
   const saveRecords = useSaveRecords();
-  const application = useApplyProposal(reply, proposal);
   const { actionStatus } = reply.data;
   const { title, details } = describeProposal(proposal, {
     today: useToday(),
     units: useUnits(),
     getExerciseName: (exerciseId) => catalogue?.byId.get(exerciseId)?.name,
   });
+  const application = useApplyProposal(reply, proposal, `Applied: ${title}`);
 
   return (
     <Card style={{ width: '88%' }}>
@@ -69,6 +69,7 @@ export function ProposalCard({
               isCompact
               variant="secondary"
               label="Dismiss"
+              disabled={application.isPending}
               onPress={() =>
                 saveRecords([setActionStatus(reply, 'dismissed')], 'Suggestion dismissed')
               }

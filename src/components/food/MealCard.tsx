@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -59,6 +60,7 @@ export function MealCard({ target, logs, previousLogs, onSelectLog }: Props): Re
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { date, meal } = target;
   const previousPortions = previousLogs.map((log) => log.data);
+  const repetition = useMutation({ mutationFn: () => logFood(previousPortions, target, 'search') });
   const repeatLabel = date === today ? 'Same as yesterday' : 'Same as the day before';
   const previousKcal = formatNumber(sumNutrients(previousPortions).kcal);
 
@@ -99,7 +101,8 @@ export function MealCard({ target, logs, previousLogs, onSelectLog }: Props): Re
           icon="repeat"
           label={`${repeatLabel} · ${previousKcal} kcal`}
           aria-label={`${repeatLabel}, ${meal}, ${previousKcal} kcal`}
-          onPress={() => logFood(previousPortions, target, 'search')}
+          disabled={repetition.isPending}
+          onPress={() => repetition.mutate()}
           style={styles.repeatChip}
         />
       )}

@@ -1,13 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { listPeriodRanges } from '@/domain/cycle/phases';
 import { type DateRange, isInRange } from '@/domain/dates';
+import { getGoalWeightKg } from '@/domain/profile/targets';
 import { computeWeightTrend } from '@/domain/progress/weight';
 import { formatAmount, formatQuantity } from '@/domain/units';
 import { useCycle } from '@/hooks/cycle/useCycle';
 import { useProfile, useUnits } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
+import { useToday } from '@/hooks/useToday';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
@@ -28,18 +31,27 @@ export function WeightCard({
   onAddWeight: () => void;
 }): ReactNode {
   const navigation = useNavigation();
-  const { targetWeightKg, weightKg } = useProfile();
+  const profile = useProfile();
+  const goalKg = getGoalWeightKg(profile, useToday());
   const { weight } = useUnits();
   const entries = useRecords('weightEntry');
   const cycle = useCycle();
   if (!entries || !cycle) return <Skeleton height={280} />;
 
   const points = computeWeightTrend(entries).filter((point) => isInRange(point.date, range));
-  const latestKg = points.at(-1)?.trendKg ?? weightKg;
+  const latestKg = points.at(-1)?.trendKg ?? profile.weightKg;
   const changeKg = latestKg - (points[0]?.trendKg ?? latestKg);
-  const isTowardsGoal = changeKg * (targetWeightKg - (latestKg - changeKg)) > 0;
+  const isSteady = Math.abs(changeKg) < MIN_CHANGE_KG;
+  const isTowardsGoal =
+    !isSteady && goalKg !== null && changeKg * (goalKg - (latestKg - changeKg)) > 0;
   const periodRanges = listPeriodRanges(cycle, range);
-  const goal = `goal ${formatAmount(targetWeightKg, weight)}`;
+  const changeText = isSteady
+    ? 'Steady'
+    : `${changeKg < 0 ? 'Down' : 'Up'} ${formatQuantity(Math.abs(changeKg), weight)}`;
+  const chipLabel =
+    points.length > 1
+      ? compact([changeText, goalKg && `goal ${formatAmount(goalKg, weight)}`]).join(' · ')
+      : goalKg && `Goal ${formatQuantity(goalKg, weight)}`;
 
   return (
     <Card>
@@ -51,21 +63,7 @@ export function WeightCard({
             <Text color="textSecondary"> {weight.symbol}</Text>
           </Text>
         </Column>
-        {Math.abs(changeKg) < MIN_CHANGE_KG ? (
-          <Chip
-            tone="neutral"
-            label={
-              points.length > 1
-                ? `Steady · ${goal}`
-                : `Goal ${formatQuantity(targetWeightKg, weight)}`
-            }
-          />
-        ) : (
-          <Chip
-            tone={isTowardsGoal ? 'success' : 'neutral'}
-            label={`${changeKg < 0 ? 'Down' : 'Up'} ${formatQuantity(Math.abs(changeKg), weight)} · ${goal}`}
-          />
-        )}
+        {chipLabel && <Chip tone={isTowardsGoal ? 'success' : 'neutral'} label={chipLabel} />}
       </Row>
       {points.length > 0 && (
         <WeightChart points={points} range={range} periodRanges={periodRanges} />

@@ -9,7 +9,7 @@ import { ChipGroup } from '../ChipGroup';
 
 type Subject = Pick<Reminder, 'kind' | 'habitId'>;
 
-const GENERAL_KINDS = ['water', 'meal', 'workout', 'period'] as const;
+const GENERAL_KINDS = ['water', 'meal', 'workout', 'period', 'habit'] as const;
 
 /** Chooses what a reminder is about: a general kind, or one of her habits. */
 export function SubjectPicker({

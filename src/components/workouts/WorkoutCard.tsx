@@ -34,11 +34,16 @@ function PendingCard({ adaptedDay, catalogue, onPress }: PendingCardProps): Reac
   const { startDay } = useStartWorkout();
   const items = listItems(adaptedDay);
   useClipPrefetch(listExercises(items, catalogue));
+  const summary = `${formatCount(adaptedDay.items.length, 'exercise')} · ${estimateMinutes(items, catalogue)} min`;
   return (
     <WorkoutTeaser
       overline="Today’s workout"
       title={adaptedDay.day.data.title}
-      caption={`${formatCount(adaptedDay.items.length, 'exercise')} · ${estimateMinutes(items, catalogue)} min`}
+      caption={
+        adaptedDay.constraints.gentleStage
+          ? `${summary}\nAsk your clinician before you start.`
+          : summary
+      }
       exercise={listExercises(adaptedDay.items, catalogue)[0]}
       onPress={onPress}
     >

@@ -12,7 +12,7 @@ import {
 } from '../profile/profileChanges';
 import { createWeightChanges } from '../progress/weight';
 import type { Profile, RecordChange, Schemas, StoredRecord } from '../records';
-import { validateReminder } from '../reminders/reminders';
+import { createWorkoutReminderChanges, validateReminder } from '../reminders/reminders';
 import { UNITS, validateQuantity } from '../units';
 import { createWaterLog } from '../water';
 
@@ -83,6 +83,9 @@ export function buildProposalChanges(
       );
     }
     case 'change_plan':
-      return input.buildPlanChanges(proposal.change, replyId);
+      return mapValue(input.buildPlanChanges(proposal.change, replyId), (changes) => [
+        ...changes,
+        ...createWorkoutReminderChanges(changes, input.reminders),
+      ]);
   }
 }

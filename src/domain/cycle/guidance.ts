@@ -38,7 +38,7 @@ const GENERAL_GUIDANCE: Guidance = {
 
 const LIFE_STAGE_GUIDANCE: Partial<Record<LifeStage, Guidance>> = {
   pregnant: {
-    training: 'Ask your clinician first. Keep to a pace at which you can talk.',
+    training: 'Ask your clinician before you exercise. Keep to a pace at which you can talk.',
     food: 'Ritu sets no calorie deficit now. Your clinician can advise on what to add and avoid.',
     rest: 'Stop and get care for bleeding, dizziness, chest pain or leaking fluid.',
   },

@@ -1,4 +1,9 @@
-import { createDraftProfile, createOnboardingRecords, getStepError } from './answers';
+import {
+  createDraftProfile,
+  createOnboardingRecords,
+  getStepError,
+  listResumedSteps,
+} from './answers';
 import { EMPTY_DRAFT, type OnboardingDraft } from './draft';
 import { convertDraftUnits } from './unitConversion';
 
@@ -62,4 +67,18 @@ test('reminder consent creates a default of each general kind', () => {
   const kinds = records.flatMap((record) => (record.type === 'reminder' ? record.data!.kind : []));
 
   expect(new Set(kinds)).toEqual(new Set(['water', 'workout', 'meal', 'period']));
+});
+
+test('onboarding resumes at an earlier answer that was made invalid', () => {
+  expect(listResumedSteps({ ...DRAFT, step: 'disclaimer', weight: '' }, TODAY).at(-1)).toBe(
+    'weight',
+  );
+});
+
+test('switching to imperial and back keeps the height', () => {
+  const draft = { ...DRAFT, height: { ...DRAFT.height, centimetres: '161' } };
+
+  const { height } = convertDraftUnits(convertDraftUnits(draft, 'imperial'), 'metric');
+
+  expect(height.centimetres).toBe('161');
 });

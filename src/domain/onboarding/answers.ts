@@ -76,6 +76,15 @@ export function getStepError(
   }
 }
 
+/** The steps up to the one that `draft` reached, or up to an earlier one whose answer is invalid. */
+export function listResumedSteps(draft: OnboardingDraft, today: LocalDate): OnboardingStep[] {
+  const steps = listSteps(draft);
+  const lastIndex = steps.findIndex(
+    (step) => step === draft.step || getStepError(step, draft, today) !== undefined,
+  );
+  return steps.slice(0, Math.max(0, lastIndex) + 1);
+}
+
 /** The profile that the answers give, or null while a required one is missing or invalid. */
 export function createDraftProfile(draft: OnboardingDraft, today: LocalDate): DraftProfile | null {
   const {

@@ -28,3 +28,9 @@ test('a calorie target under 1,200 is refused', () => {
 test('5 ft 5 in is 165.1 cm', () => {
   expect(validateHeight({ centimetres: '', feet: '5', inches: '5' }, 'imperial').value).toBe(165.1);
 });
+
+test('saving the water goal unchanged in fl oz keeps its millilitres', () => {
+  const result = validateWaterTarget(createProfile(), '84.5', UNITS.imperial.volume);
+
+  expect(result.value?.waterTargetMl).toBe(2500);
+});

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit';
+
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import { getYear, type LocalDate } from '../dates';
@@ -35,6 +37,11 @@ export function formatHeightText(heightCm: number): HeightText {
 export function validateHeight(text: HeightText, units: UnitSystem): Validation<number> {
   const limits = FIELD_LIMITS.Profile.heightCm;
   if (units === 'metric') return validateNumber(text.centimetres, limits, { unit: 'cm' });
+
+  // Feet and inches that were converted from `centimetres` are rounded, so the original counts.
+  const originalCm = validateNumber(text.centimetres, limits).value;
+  if (originalCm !== undefined && isEqual(formatHeightText(originalCm), text))
+    return { value: originalCm };
 
   const feet = parseDecimal(text.feet) ?? NaN;
   const inches = parseDecimal(text.inches.trim() || '0') ?? NaN;

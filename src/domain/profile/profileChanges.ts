@@ -5,7 +5,7 @@ import { FIELD_LIMITS } from '@/constants/generated/limits';
 import type { LocalDate } from '../dates';
 import { validateNumber, type Validation } from '../numbers';
 import { type Profile, PROFILE_ID, type RecordChange } from '../records';
-import { type Unit, validateQuantity } from '../units';
+import { toDisplayValue, type Unit, validateQuantity } from '../units';
 import { recomputeTargets } from './targets';
 
 type CustomTarget = Profile['customTargets'][number];
@@ -34,7 +34,11 @@ export function validateWaterTarget(
 ): Validation<Partial<Profile>> {
   const result = validateQuantity(text, FIELD_LIMITS.Profile.waterTargetMl, unit);
   if (result.error !== undefined) return result;
-  return { value: { waterTargetMl: result.value, ...markTargetCustom(profile, 'water') } };
+  // Converting the rounded display value back would move a target that she did not change.
+  const isUnchanged =
+    toDisplayValue(result.value, unit) === toDisplayValue(profile.waterTargetMl, unit);
+  const waterTargetMl = isUnchanged ? profile.waterTargetMl : result.value;
+  return { value: { waterTargetMl, ...markTargetCustom(profile, 'water') } };
 }
 
 export function validateMacroTarget(

@@ -1,5 +1,11 @@
 import { createProfile } from '../../../test/createProfile';
-import { computeTargets, getNoDeficitReason, recomputeTargets } from './targets';
+import {
+  computeTargets,
+  getGoalWeightKg,
+  getKcalTargetNotice,
+  getNoDeficitReason,
+  recomputeTargets,
+} from './targets';
 
 const TODAY = '2027-05-04';
 
@@ -60,3 +66,29 @@ test('macros follow a custom calorie target', () => {
 
   expect(recomputeTargets(profile, TODAY)).toMatchObject({ kcalTarget: 2160, fatG: 60 });
 });
+
+describe('a custom calorie target of 1,400', () => {
+  const profile = createProfile({ goal: 'tone', kcalTarget: 1400, customTargets: ['kcal'] });
+
+  test('has a warning in pregnancy', () => {
+    expect(getKcalTargetNotice({ ...profile, lifeStage: 'pregnant' }, TODAY)).toContain(
+      '1,400 kcal is under the 2,201 kcal',
+    );
+  });
+
+  test('has no warning for a healthy adult', () => {
+    expect(getKcalTargetNotice(profile, TODAY)).toBeNull();
+  });
+});
+
+test.each([
+  ['natural', 64],
+  ['pregnant', null],
+] as const)(
+  'in the life stage %s, a target weight below hers is shown as %j',
+  (lifeStage, expectedKg) => {
+    expect(getGoalWeightKg(createProfile({ lifeStage, targetWeightKg: 64 }), TODAY)).toBe(
+      expectedKg,
+    );
+  },
+);

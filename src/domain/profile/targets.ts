@@ -3,6 +3,7 @@ import { clamp } from 'es-toolkit';
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import { getYear, type LocalDate } from '../dates';
+import { formatNumber } from '../numbers';
 import type { Profile } from '../records';
 import { GLASS_ML } from '../water';
 
@@ -34,9 +35,8 @@ export function getMinHealthyWeightKg(heightCm: number): number {
   return MIN_HEALTHY_BMI * (heightCm / 100) ** 2;
 }
 
-/** Why a member whose goal is weight loss gets no deficit, in her words; null otherwise. */
-export function getNoDeficitReason(inputs: TargetInputs, today: LocalDate): string | null {
-  if (inputs.goal !== 'lose_weight') return null;
+/** Why any deficit is unsafe for the member, in her words; null otherwise. */
+function getUnsafeDeficitReason(inputs: TargetInputs, today: LocalDate): string | null {
   if (inputs.lifeStage === 'pregnant' || inputs.lifeStage === 'postpartum') {
     return 'Ritu doesn’t cut calories while you’re pregnant or breastfeeding. Your body needs the energy.';
   }
@@ -46,10 +46,31 @@ export function getNoDeficitReason(inputs: TargetInputs, today: LocalDate): stri
   if (inputs.weightKg < getMinHealthyWeightKg(inputs.heightCm)) {
     return 'Your weight is already below the healthy range for your height, so Ritu doesn’t cut calories.';
   }
-  if (inputs.weightKg <= inputs.targetWeightKg) {
-    return 'You’re at your target weight, so your calories are set to keep you there.';
-  }
   return null;
+}
+
+/** Why a member whose goal is weight loss gets no deficit, in her words; null otherwise. */
+export function getNoDeficitReason(inputs: TargetInputs, today: LocalDate): string | null {
+  if (inputs.goal !== 'lose_weight') return null;
+  const unsafeReason = getUnsafeDeficitReason(inputs, today);
+  if (unsafeReason || inputs.weightKg > inputs.targetWeightKg) return unsafeReason;
+  return 'You’re at your target weight, so your calories are set to keep you there.';
+}
+
+/** The weight to show as her goal, or null if reaching it would need an unsafe deficit. */
+export function getGoalWeightKg(inputs: TargetInputs, today: LocalDate): number | null {
+  const isUnsafe =
+    inputs.targetWeightKg < inputs.weightKg && getUnsafeDeficitReason(inputs, today) !== null;
+  return isUnsafe ? null : inputs.targetWeightKg;
+}
+
+/** Explains `profile.kcalTarget`: why it has no deficit, or that her own is an unsafe deficit. */
+export function getKcalTargetNotice(profile: Profile, today: LocalDate): string | null {
+  if (!profile.customTargets.includes('kcal')) return getNoDeficitReason(profile, today);
+  const unsafeReason = getUnsafeDeficitReason(profile, today);
+  const computedKcal = computeKcalTarget(profile, today);
+  if (!unsafeReason || profile.kcalTarget >= computedKcal) return null;
+  return `${unsafeReason} Your own target of ${formatNumber(profile.kcalTarget)} kcal is under the ${formatNumber(computedKcal)} kcal you need, so reset it unless your doctor advised it.`;
 }
 
 /** Mifflin-St Jeor for women, times the activity factor, less the deficit where one applies. */

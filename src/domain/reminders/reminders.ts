@@ -1,4 +1,4 @@
-import { isEqual, sumBy } from 'es-toolkit';
+import { isEqual, sumBy, xor } from 'es-toolkit';
 
 import { formatTime } from '../dateFormats';
 import type { Validation } from '../numbers';
@@ -53,6 +53,32 @@ export function createDefaultReminders(
     }));
 }
 
+/** If `planChanges` replace a plan, moves the workout reminders that were on its days to the new one's. */
+export function createWorkoutReminderChanges(
+  planChanges: readonly RecordChange[],
+  reminders: readonly StoredRecord<'reminder'>[],
+): RecordChange<'reminder'>[] {
+  const plans = planChanges.filter((change) => change.type === 'workoutPlan');
+  const oldDays = plans.find(({ data }) => data?.status === 'archived')?.data?.weekdays;
+  const newDays = plans.find(({ data }) => data?.status === 'active')?.data?.weekdays;
+  if (!oldDays || !newDays) return [];
+  return reminders
+    .filter(({ data }) => data.kind === 'workout' && xor(data.days, oldDays).length === 0)
+    .map((reminder) => ({ ...reminder, data: { ...reminder.data, days: newDays } }));
+}
+
+/** True if both reminders are enabled and would give the same notification at the same moment. */
+function isDuplicateReminder(first: Reminder, second: Reminder): boolean {
+  return (
+    first.enabled &&
+    second.enabled &&
+    first.kind === second.kind &&
+    first.habitId === second.habitId &&
+    first.time === second.time &&
+    first.days.some((day) => second.days.includes(day))
+  );
+}
+
 /** The change that saves `reminder` under `id` beside the `existing` ones. */
 export function validateReminder(
   id: string,
@@ -66,6 +92,9 @@ export function validateReminder(
     sumBy([...otherReminders, reminder], countNotifications) > MAX_NOTIFICATION_COUNT
   ) {
     return { error: 'That’s more reminders than your phone can hold. Turn one off first.' };
+  }
+  if (otherReminders.some((other) => isDuplicateReminder(reminder, other))) {
+    return { error: 'You already have that reminder at this time.' };
   }
   const days = EVERY_DAY.filter((day) => reminder.days.includes(day));
   return { value: { type: 'reminder', id, date: null, data: { ...reminder, days } } };

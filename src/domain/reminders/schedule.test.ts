@@ -1,7 +1,7 @@
 import { range } from 'es-toolkit';
 
-import type { StoredRecord } from '../records';
-import { EVERY_DAY, validateReminder } from './reminders';
+import type { RecordChange, StoredRecord } from '../records';
+import { createWorkoutReminderChanges, EVERY_DAY, validateReminder } from './reminders';
 import { createSchedule, type Reminder } from './schedule';
 
 const NOW = new Date('2027-05-04T09:00:00');
@@ -78,4 +78,34 @@ test('a reminder that would not fit is refused', () => {
   const existing = range(12).map((index) => createReminder({ days: WEEKDAYS }, `r${index}`));
 
   expect(validateReminder('new', createReminder({}).data, existing).error).toMatch(/Turn one off/);
+});
+
+test.each([
+  [[5, 6], 'You already have that reminder at this time.'],
+  [[6, 7], undefined],
+])('beside one on weekdays, the same reminder on days %j gives the error %j', (days, error) => {
+  const existing = [createReminder({ days: WEEKDAYS })];
+
+  expect(validateReminder('new', createReminder({ days }).data, existing).error).toBe(error);
+});
+
+describe('when a plan on days 1, 3 and 5 is replaced by one on days 2 and 4', () => {
+  const planChanges = [
+    { type: 'workoutPlan', data: { status: 'active', weekdays: [2, 4] } },
+    { type: 'workoutPlan', data: { status: 'archived', weekdays: [1, 3, 5] } },
+  ] as RecordChange[];
+
+  test('a workout reminder on the old days moves to the new ones', () => {
+    const reminder = createReminder({ kind: 'workout', days: [1, 3, 5] });
+
+    expect(createWorkoutReminderChanges(planChanges, [reminder])).toMatchObject([
+      { data: { days: [2, 4] } },
+    ]);
+  });
+
+  test('a workout reminder on days that she chose is unchanged', () => {
+    const reminder = createReminder({ kind: 'workout', days: EVERY_DAY });
+
+    expect(createWorkoutReminderChanges(planChanges, [reminder])).toEqual([]);
+  });
 });

@@ -14,6 +14,7 @@ import { usePlanChange } from '../workouts/usePlanChange';
 export function useApplyProposal(
   reply: ChatMessage,
   proposal: Proposal,
+  confirmation: string,
 ): UseMutationResult<string | null, Error, void> {
   const { records } = useMember();
   const { clock } = useServices();
@@ -41,7 +42,7 @@ export function useApplyProposal(
       const result = buildProposalChanges(proposal, input);
       if (result.error !== undefined) return result.error;
       if (proposal.type === 'set_reminder') void requestPermission();
-      await saveRecords([...result.value, setActionStatus(reply, 'applied')], 'Applied');
+      await saveRecords([...result.value, setActionStatus(reply, 'applied')], confirmation);
       return null;
     },
   });

@@ -32,6 +32,8 @@ export function useOnboardingStep(step: OnboardingStep): StepState {
   const error = getStepError(step, draft, today);
 
   function continueToNextStep(): void {
+    // The second tap of a double tap reaches this screen during the transition.
+    if (!navigation.isFocused()) return;
     setHasSubmitted(true);
     if (error) return;
     Keyboard.dismiss();

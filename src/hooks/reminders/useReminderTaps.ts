@@ -3,7 +3,12 @@ import { useEffect } from 'react';
 
 import { useServices } from '@/core/services/ServicesProvider';
 
-const TABS_BY_KIND = { workout: 'Workouts', meal: 'Food', period: 'Cycle' } as const;
+const TABS_BY_KIND = {
+  workout: { screen: 'Workouts' },
+  // The diary may have been left on a past date.
+  meal: { screen: 'Food', params: { date: undefined } },
+  period: { screen: 'Cycle' },
+} as const;
 
 /** Opens the screen that matches a tapped reminder. */
 export function useReminderTaps(): void {
@@ -14,7 +19,7 @@ export function useReminderTaps(): void {
       notifier.subscribeToTaps((kind) => {
         if (kind === 'water') navigation.navigate('Water');
         else if (kind === 'habit') navigation.navigate('Habits');
-        else navigation.navigate('Tabs', { screen: TABS_BY_KIND[kind] }, { pop: true });
+        else navigation.navigate('Tabs', TABS_BY_KIND[kind], { pop: true });
       }),
     [notifier, navigation],
   );

@@ -5,6 +5,7 @@ import { useServices } from '@/core/services/ServicesProvider';
 import type { Catalogue } from '@/domain/exercises/catalogue';
 import { createProfileChange } from '@/domain/profile/profileChanges';
 import type { Profile } from '@/domain/records';
+import { createWorkoutReminderChanges } from '@/domain/reminders/reminders';
 import { generatePlan, isComplete } from '@/domain/workouts/generation/generatePlan';
 import { DAYS_PER_WEEK_BY_LEVEL, getDefaultWeekdays } from '@/domain/workouts/generation/weekdays';
 import type { ActivePlan, PlanDay } from '@/domain/workouts/plan';
@@ -12,6 +13,7 @@ import { getNextPlanStart, replacePlan } from '@/domain/workouts/planEdits';
 import { getDefaultProgramme, type Programme } from '@/domain/workouts/programmes';
 
 import { useProfile } from '../useProfile';
+import { useRecords } from '../useRecords';
 import { useSaveRecords } from '../useSaveRecords';
 import { useToday } from '../useToday';
 
@@ -38,6 +40,7 @@ export function useNewPlanForm(activePlan: ActivePlan | null, catalogue: Catalog
   const { clock, cryptography } = useServices();
   const profile = useProfile();
   const today = useToday();
+  const reminders = useRecords('reminder') ?? [];
   const saveRecords = useSaveRecords();
   const startDate = getNextPlanStart(activePlan, today);
   const getLevelWeekdays = (level: Profile['fitnessLevel']): number[] =>
@@ -77,13 +80,16 @@ export function useNewPlanForm(activePlan: ActivePlan | null, catalogue: Catalog
     updateChoices: (changes) => setChoices({ ...choices, ...changes }),
     setLevel: (fitnessLevel) =>
       setChoices({ ...choices, fitnessLevel, weekdays: getLevelWeekdays(fitnessLevel) }),
-    savePlan: () =>
-      saveRecords(
+    savePlan() {
+      const planChanges = replacePlan(activePlan, newPlan!, today);
+      return saveRecords(
         [
-          ...replacePlan(activePlan, newPlan!, today),
+          ...planChanges,
+          ...createWorkoutReminderChanges(planChanges, reminders),
           createProfileChange(profile, profileChanges, today),
         ],
         'Your new plan is ready',
-      ),
+      );
+    },
   };
 }

@@ -28,6 +28,8 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
     authState.status === 'signedOut' && authState.reason === 'session_expired';
 
   async function submitEmail(): Promise<void> {
+    // The keyboard's send key stays active, and a second code would replace the first.
+    if (isPending) return;
     setHasSubmitted(true);
     if (isValid && (await requestCode(email))) navigation.navigate('VerifyCode', { email });
   }

@@ -9,7 +9,7 @@ import { Section } from '@/components/Section';
 import { StackScreen } from '@/components/StackScreen';
 import { LIFE_STAGE_EFFECTS, LIFE_STAGE_LABELS } from '@/domain/cycle/labels';
 import type { LifeStage } from '@/domain/cycle/types';
-import { getNoDeficitReason } from '@/domain/profile/targets';
+import { getKcalTargetNotice } from '@/domain/profile/targets';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
 
@@ -23,7 +23,7 @@ export function CycleSettingsScreen(): ReactNode {
   const updateProfile = useUpdateProfile();
   const today = useToday();
   const affectsTargets = profile.lifeStage === 'pregnant' || profile.lifeStage === 'postpartum';
-  const noDeficitReason = affectsTargets && getNoDeficitReason(profile, today);
+  const kcalNotice = affectsTargets && getKcalTargetNotice(profile, today);
 
   function changeLifeStage(lifeStage: LifeStage): void {
     if (lifeStage === profile.lifeStage) return;
@@ -46,7 +46,7 @@ export function CycleSettingsScreen(): ReactNode {
       </Section>
       <Section title="Life stage" footnote="Changing this never deletes anything you’ve logged.">
         <OptionList options={OPTIONS} value={profile.lifeStage} onChange={changeLifeStage} />
-        {noDeficitReason && <Banner icon="heart" tone="primary" text={noDeficitReason} />}
+        {kcalNotice && <Banner icon="heart" tone="primary" text={kcalNotice} />}
       </Section>
     </StackScreen>
   );

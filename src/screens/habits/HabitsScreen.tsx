@@ -49,7 +49,11 @@ export function HabitsScreen({ navigation }: ScreenProps<'Habits'>): ReactNode {
         />
       )}
       {statuses && statuses.length > 0 && (
-        <DayStepper dayCount={7} date={weekEnd ?? today} onChange={setWeekEnd} />
+        <DayStepper
+          dayCount={7}
+          date={weekEnd ?? today}
+          onChange={(date) => setWeekEnd(date === today ? undefined : date)}
+        />
       )}
       {statuses?.map((status) => (
         <HabitCard

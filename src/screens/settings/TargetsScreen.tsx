@@ -10,7 +10,7 @@ import {
   validateMacroTarget,
   validateWaterTarget,
 } from '@/domain/profile/profileChanges';
-import { getNoDeficitReason } from '@/domain/profile/targets';
+import { getKcalTargetNotice } from '@/domain/profile/targets';
 import { toDisplayValue } from '@/domain/units';
 import { useProfile, useUnits } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
@@ -24,10 +24,10 @@ const MACROS = [
 export function TargetsScreen(): ReactNode {
   const profile = useProfile();
   const { volume } = useUnits();
-  const noDeficitReason = getNoDeficitReason(profile, useToday());
+  const kcalNotice = getKcalTargetNotice(profile, useToday());
   return (
     <StackScreen title="Daily targets" gap="xl">
-      {noDeficitReason && <Banner icon="heart-outline" tone="primary" text={noDeficitReason} />}
+      {kcalNotice && <Banner icon="heart-outline" tone="primary" text={kcalNotice} />}
       <Section
         title="Energy"
         footnote="Ritu works it out from your age, height, weight and activity, less 400 kcal for weight loss. It is never under 1,200."
