@@ -33,7 +33,7 @@ const CONTENT: Record<ImportFailure, ComponentProps<typeof EmptyState>> = {
     icon: 'help-circle',
     title: 'Ritu doesn’t know this file',
     message:
-      'Choose an export from Clue, Flo, drip, Apple Health, MyFitnessPal or Ritu. If it’s now a spreadsheet, save it as CSV first.',
+      'Choose an export from Clue, Flo, drip, Apple Health, MyFitnessPal or Ritu. If it’s now a spreadsheet, save it as CSV UTF-8 first.',
   },
   newer_version: {
     icon: 'arrow-up-circle',

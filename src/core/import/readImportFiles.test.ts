@@ -44,6 +44,11 @@ test.each([
   ['an empty file', 'empty', ''],
   ['an unknown table', 'unknown_format', 'Date,Amount\n2026-02-03,12'],
   ['unknown JSON', 'unknown_format', '{"data":[1]}'],
+  [
+    'UTF-16 text',
+    'unknown_format',
+    new Uint8Array(Buffer.from('\ufeffDate,Weight\n2026-02-03,70', 'utf16le')),
+  ],
   ['a ZIP without an export', 'unknown_format', createZip({ 'xl/workbook.xml': '<workbook/>' })],
   ['a newer export', 'newer_version', createRituExport([], 2)],
   ['truncated JSON', 'damaged', RITU_EXPORT.slice(0, -1)],

@@ -16,7 +16,6 @@ import type { ImportAnswers, ParsedImport } from '@/domain/import/types';
 import type { PickedFile } from '../services/filePicker';
 import { type ByteSource, readRange } from './byteSource';
 import type { ProgressReporter } from './progressReporter';
-import { type ChunkDecoder, createChunkDecoder } from './textDecoding';
 import { isZipFile, listZipEntries } from './zipEntries';
 
 /** The number of characters by which a document's format is detected. */
@@ -46,10 +45,9 @@ async function listByteSources(file: PickedFile): Promise<ByteSource[]> {
 }
 
 async function* readText(source: ByteSource): AsyncGenerator<{ text: string; byteCount: number }> {
-  let decodeChunk: ChunkDecoder | undefined;
+  const decoder = new TextDecoder();
   for await (const bytes of source.readChunks()) {
-    decodeChunk ??= createChunkDecoder(bytes);
-    yield { text: decodeChunk(bytes), byteCount: bytes.length };
+    yield { text: decoder.decode(bytes, { stream: true }), byteCount: bytes.length };
   }
 }
 

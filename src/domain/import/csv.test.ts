@@ -6,7 +6,6 @@ const withSemicolons = NUTRITION_CSV.replaceAll(',', ';');
 test.each(
   Object.entries({
     'a byte-order mark': `\ufeff${NUTRITION_CSV}`,
-    'UTF-16': new Uint8Array(Buffer.from(`\ufeff${NUTRITION_CSV}`, 'utf16le')),
     CRLF: NUTRITION_CSV.replaceAll('\n', '\r\n'),
     'mixed line ends': NUTRITION_CSV.replace('\n', '\r'),
     tabs: NUTRITION_CSV.replaceAll(',', '\t'),
