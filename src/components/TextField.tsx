@@ -89,7 +89,7 @@ export function TextField(props: TextFieldProps): ReactNode {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, textStyle]}
+          style={[styles.input, !icon && styles.inputWithoutIcon, textStyle]}
         />
         {suffix && (
           <Text color="textSecondary" style={styles.suffix}>
@@ -129,5 +129,7 @@ const styles = StyleSheet.create({
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
+  // Takes over the frame's padding, so that a tap there focuses the input.
+  inputWithoutIcon: { marginLeft: -SPACING.lg, paddingLeft: SPACING.lg },
   suffix: { flexShrink: 0 },
 });

@@ -1,5 +1,5 @@
+import measureDistance from 'damerau-levenshtein';
 import { deburr } from 'es-toolkit';
-import { distance } from 'fastest-levenshtein';
 
 /** Lower-case words, with the common variants of romanized Indian names made equal. */
 function splitWords(text: string): string[] {
@@ -13,22 +13,16 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
-function isTransposition(term: string, word: string): boolean {
-  const index = [...term].findIndex((letter, position) => letter !== word[position]);
-  const swappedTerm = term.slice(0, index) + term[index + 1] + term[index] + term.slice(index + 2);
-  return word.startsWith(swappedTerm);
-}
-
 /** 0 for the same word, 1 for a prefix or a plural, 2 for a typo, and otherwise Infinity. */
 function getWordCost(term: string, word: string): number {
   if (term === word) return 0;
   if (word.startsWith(term) || term === `${word}s` || term === `${word}es`) return 1;
   if (term.length < 4 || term[0] !== word[0]) return Infinity;
   const maxEditCount = term.length < 8 ? 1 : 2;
-  const isTypo =
-    distance(term, word) <= maxEditCount ||
-    (term.length > 4 && distance(term, word.slice(0, term.length)) <= maxEditCount) ||
-    isTransposition(term, word);
+  const candidates = term.length > 4 ? [word, word.slice(0, term.length)] : [word];
+  const isTypo = candidates.some(
+    (candidate) => measureDistance(term, candidate).steps <= maxEditCount,
+  );
   return isTypo ? 2 : Infinity;
 }
 
