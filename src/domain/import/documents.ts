@@ -24,6 +24,8 @@ function isKnownHeader(columns: string[]): boolean {
 
 /** The format of the document that starts with `head`, or undefined if no source could match. */
 export function detectFormat(head: string): DocumentFormat | undefined {
+  // A header has no NUL, unless the file is binary or UTF-16.
+  if (/^.*\0/.test(head)) return undefined;
   if (findCsvHeader(head, isKnownHeader)) return 'csv';
   if (/^\s*[[{]/.test(head)) return 'json';
   return isAppleHealthXml(head) ? 'xml' : undefined;
