@@ -13,7 +13,7 @@ import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '@/constants/theme';
-import { AppLockContext } from '@/core/AppLockContext';
+import { AppLockContext } from '@/core/appLock';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import { useCanPresentSheet } from '@/hooks/useCanPresentSheet';
 

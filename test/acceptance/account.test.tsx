@@ -194,6 +194,15 @@ describe('app lock', () => {
     expect(screen.queryByText('Ritu is locked') !== null).toBe(isLocked);
   });
 
+  test('a reinstall, which keeps only the secure store on iOS, stays locked', async () => {
+    const app = await enableAppLock();
+    app.services.keyValueStore.values.clear();
+
+    await restartApp(app);
+
+    expect(await screen.findByText('Ritu is locked')).toBeOnTheScreen();
+  });
+
   test('it hides the app switcher preview', async () => {
     const { services } = await enableAppLock();
 

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { AppLockContext } from '@/core/AppLockContext';
+import { AppLockContext } from '@/core/appLock';
 import { useAppLockState } from '@/hooks/settings/useAppLockState';
 
 import { Button } from '../Button';

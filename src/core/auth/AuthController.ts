@@ -1,4 +1,5 @@
 import type { ApiError } from '../api/ApiError';
+import { APP_LOCK_KEY } from '../appLock';
 import { Emitter } from '../Emitter';
 import type { Services } from '../services/services';
 import { EncryptedStore } from '../storage/EncryptedStore';
@@ -54,6 +55,7 @@ export class AuthController {
     this.services.fileSharer.deleteSharedFiles();
     this.services.filePicker.deletePickedFiles();
     await this.services.secureStore.removeItem(SESSION_KEY);
+    await this.services.secureStore.removeItem(APP_LOCK_KEY);
     this.setState({ status: 'signedOut', guestStorage, reason });
     await this.services.notifier.cancelAll();
     // Revocation is best effort: without a connection, the token is gone and expires by itself.

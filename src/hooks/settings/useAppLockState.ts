@@ -1,13 +1,11 @@
+import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState, type AppStateStatus } from 'react-native';
 
-import type { AppLock } from '@/core/AppLockContext';
-import { useMember } from '@/core/auth/MemberProvider';
+import { APP_LOCK_KEY, type AppLock } from '@/core/appLock';
 import type { DeviceLock } from '@/core/services/deviceLock';
 import { useServices } from '@/core/services/ServicesProvider';
 import { useSnackbar } from '@/core/SnackbarProvider';
-
-import { useStoredValue } from '../useStoredValue';
 
 /** A return within this time needs no prompt, so the camera or the share sheet does not cause one. */
 const GRACE_PERIOD_MS = 30_000;
@@ -19,9 +17,14 @@ async function canUnlock(deviceLock: DeviceLock): Promise<boolean> {
 
 /** The app lock of this phone, or undefined while its setting loads. */
 export function useAppLockState(): AppLock | undefined {
-  const { deviceLock, clock } = useServices();
+  const { deviceLock, secureStore, clock } = useServices();
   const showSnackbar = useSnackbar();
-  const [setting, saveSetting] = useStoredValue<boolean>(useMember().storage, 'isAppLockEnabled');
+  const { data: setting, refetch } = useQuery({
+    queryKey: ['appLock'],
+    queryFn: async () => (await secureStore.getItem(APP_LOCK_KEY)) !== null,
+    staleTime: Infinity,
+    throwOnError: true,
+  });
   const [isUnlocked, setIsUnlocked] = useState(false);
   const backgroundTime = useRef<number | null>(null);
   const isEnabled = setting === true;
@@ -39,7 +42,10 @@ export function useAppLockState(): AppLock | undefined {
       return showSnackbar({ text: 'Set up a screen lock in your phone’s settings first.' });
     }
     setIsUnlocked(true);
-    await saveSetting(shouldEnable);
+    await (shouldEnable
+      ? secureStore.setItem(APP_LOCK_KEY, 'on')
+      : secureStore.removeItem(APP_LOCK_KEY));
+    await refetch();
   }
 
   const handleAppState = useEffectEvent((appState: AppStateStatus) => {

@@ -8,7 +8,7 @@ import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
 import { SheetRow } from '@/components/settings/SheetRow';
 import { StackScreen } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
-import { AppLockContext } from '@/core/AppLockContext';
+import { AppLockContext } from '@/core/appLock';
 import { useRequiredContext } from '@/core/useRequiredContext';
 import { useExportData } from '@/hooks/settings/useExportData';
 

@@ -1,5 +1,8 @@
 import { createContext } from 'react';
 
+/** Kept in the secure store beside the session, which survives a reinstall on iOS. */
+export const APP_LOCK_KEY = 'ritu.appLock';
+
 export interface AppLock {
   isEnabled: boolean;
   isLocked: boolean;
