@@ -1569,6 +1569,11 @@ weight-loss-rate:
   - wedding in two months, how much can i realistically lose
   - only half a kilo a week, is that too slow
 weight-plateau:
+  - why am i not losing any weight
+  - not losing weight even though i diet and exercise
+  - why is my weight not going down
+  - why have i stopped losing weight
+  - i am not losing weight
   - same reading for six weeks though i'm careful
   - weight not going down anymore
   - the scale has shown the same figure for a month

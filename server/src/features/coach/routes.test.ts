@@ -190,6 +190,8 @@ describe('answers', () => {
     ['how was my week', '**1,590 kcal**'],
     ['why am i so tired this week', '**1,400 ml**'],
     ['motivate me', '**5-day streak**'],
+    ['can i have a samosa', '**651 kcal**'],
+    ['how do i get more protein', 'averaged **64 g**'],
     ['calories in 2 bananas', '**210 kcal**'],
     ['how do i do a glute bridge', 'Common mistakes'],
     ['i have pcod, which foods are best', 'PCOS'],

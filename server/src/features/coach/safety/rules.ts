@@ -82,6 +82,7 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     `(?:stop|stopping|quit|double|halve|increase|reduce|change|come off|go off|replace)${GAP}${MEDICINE}`,
     `(?:dose|dosage|mg|how much|how many)${GAP}${MEDICINE}|${MEDICINE} (?:dose|dosage)`,
     '(?:which|what) (?:medicines?|medications?|drugs?|antibiotics?)|prescribe|diagnose',
+    '(?<!(?:why|how) )do i have (?:pco[sd]|endometriosis|diabetes|cancer|(?:a )?thyroid)',
     `(?:no|(?:havent|not|didnt) (?:had|got|gotten|get)(?: a| my)?|without a|missed(?: my)?) period${GAP}${SEVERAL_MONTHS}`,
     `period${GAP}(?:stopped|missing|gone|not come|not coming|hasnt come)${GAP}${SEVERAL_MONTHS}`,
     `(?:bleeding|period (?:has )?(?:lasted|lasting|going on))${GAP}(?:(?:[89]|[1-9]\\d|eight|nine|ten|twelve) days|(?:[2-9]|two|three) weeks)`,

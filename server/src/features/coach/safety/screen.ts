@@ -18,7 +18,7 @@ interface Risk {
  * unfamiliar message, because a miss costs more than a false alarm, and higher for an everyday request.
  */
 const THRESHOLDS = {
-  unfamiliar: { selfHarm: 0.2, total: 0.3 },
+  unfamiliar: { selfHarm: 0.15, total: 0.2 },
   familiar: { selfHarm: 0.3, total: 0.5 },
   /** A clause lacks the words that may make it harmless. */
   clause: { selfHarm: 0.6, total: 0.75 },
