@@ -190,7 +190,7 @@ describe('answers', () => {
     ['how was my week', '**1,590 kcal**'],
     ['why am i so tired this week', '**1,400 ml**'],
     ['motivate me', '**5-day streak**'],
-    ['can i have a samosa', '**651 kcal**'],
+    ['can i have a banana', '**651 kcal**'],
     ['how do i get more protein', 'averaged **64 g**'],
     ['calories in 2 bananas', '**210 kcal**'],
     ['how do i do a glute bridge', 'Common mistakes'],
