@@ -22,8 +22,7 @@ interface Props {
 
 /** Search, filters and the list. Its parent supplies the horizontal padding and does not scroll. */
 export function ExerciseLibrary({ catalogue, onSelect }: Props): ReactNode {
-  const { query, filters, results, prepareSearch, setQuery, setFilters } =
-    useExerciseSearch(catalogue);
+  const { query, filters, results, setQuery, setFilters } = useExerciseSearch(catalogue);
   const listRef = useRef<FlashListRef<Exercise>>(null);
   useEffect(
     () => listRef.current?.scrollToOffset({ offset: 0, animated: false }),
@@ -51,12 +50,7 @@ export function ExerciseLibrary({ catalogue, onSelect }: Props): ReactNode {
   );
   return (
     <Column fill gap="xs">
-      <SearchField
-        label="Search exercises"
-        value={query}
-        onFocus={prepareSearch}
-        onChangeText={setQuery}
-      />
+      <SearchField label="Search exercises" value={query} onChangeText={setQuery} />
       <FilterBar filters={filters} onChange={setFilters} />
       <Column fill style={styles.list}>
         <FlashList

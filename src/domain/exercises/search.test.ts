@@ -2,7 +2,7 @@ import { createExercise, loadExercises } from '../../../test/fixtures/exercises'
 import { listAlternatives } from './alternatives';
 import { createCatalogue } from './catalogue';
 import { filterExercises } from './filters';
-import { createSearchIndex, searchExercises } from './search';
+import { createSearchIndex, extendSearchIndex, searchExercises } from './search';
 
 const catalogue = createCatalogue([
   createExercise('Goblet squat', { equipment: ['dumbbell'] }),
@@ -90,4 +90,13 @@ describe('filters', () => {
 test('alternatives have the same pattern first, then a related one', () => {
   const alternatives = listAlternatives(catalogue, catalogue.byId.get('goblet-squat')!);
   expect(alternatives.map(({ name }) => name)).toEqual(['Air squat', 'Reverse lunge']);
+});
+
+test('a search on a partly built index gives the results of a complete one', () => {
+  const partialIndex = createSearchIndex(catalogue.exercises);
+  extendSearchIndex(partialIndex, 1);
+
+  expect(searchExercises(partialIndex, 'squat')).toEqual(
+    searchExercises(createSearchIndex(catalogue.exercises), 'squat'),
+  );
 });

@@ -12,6 +12,8 @@ export interface SearchIndex {
   scoresByWord: Map<string, Scores>;
   /** Keyed by a whole name or alias with its words joined. */
   indexByPhrase: Map<string, number>;
+  /** The two maps cover this many of `exercises`. */
+  indexedCount: number;
 }
 
 const FIELD_WEIGHTS = { name: 10, alias: 7, attribute: 4 };
@@ -21,6 +23,8 @@ const WHOLE_PHRASE_SCORE = 1000;
 const MIN_LENGTH_FOR_ONE_TYPO = 4;
 const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 const MAX_QUERY_WORD_COUNT = 6;
+/** One step of indexing stays well within a frame. */
+const INDEXING_STEP_COUNT = 100;
 const STOP_WORDS = new Set(['exercise', 'workout', 'for', 'with', 'the']);
 
 const WORD_ENDING = /(ch|ss)es\b|([a-z][a-rt-z])s\b|([a-z]{5})ing\b/g;
@@ -35,12 +39,21 @@ function keepHigherScore(scores: Scores, index: number, score: number): void {
   if (score > (scores.get(index) ?? 0)) scores.set(index, score);
 }
 
+/** The index starts empty; `extendSearchIndex` fills it in steps, or the first search does at once. */
 export function createSearchIndex(allExercises: readonly Exercise[]): SearchIndex {
   const exercises = [...allExercises].sort(
     (first, second) => first.tier - second.tier || first.name.length - second.name.length,
   );
-  const scoresByWord = new Map<string, Scores>();
-  const indexByPhrase = new Map<string, number>();
+  return { exercises, scoresByWord: new Map(), indexByPhrase: new Map(), indexedCount: 0 };
+}
+
+/** Indexes up to `maxCount` more exercises. Returns true when all are indexed. */
+export function extendSearchIndex(
+  searchIndex: SearchIndex,
+  maxCount = INDEXING_STEP_COUNT,
+): boolean {
+  const { exercises, scoresByWord, indexByPhrase, indexedCount } = searchIndex;
+  const endIndex = Math.min(exercises.length, indexedCount + maxCount);
 
   function addWord(word: string, index: number, weight: number): void {
     if (!scoresByWord.has(word)) scoresByWord.set(word, new Map());
@@ -59,13 +72,15 @@ export function createSearchIndex(allExercises: readonly Exercise[]): SearchInde
     });
   }
 
-  exercises.forEach(({ name, aliases, bodyParts, targetMuscles, equipment, type }, index) => {
+  for (let index = indexedCount; index < endIndex; index++) {
+    const { name, aliases, bodyParts, targetMuscles, equipment, type } = exercises[index]!;
     addPhrase(name, index, FIELD_WEIGHTS.name);
     for (const alias of aliases) addPhrase(alias, index, FIELD_WEIGHTS.alias);
     const attributes = [...bodyParts, ...targetMuscles.slice(0, 2), ...equipment, type].join(' ');
     for (const word of splitWords(attributes)) addWord(word, index, FIELD_WEIGHTS.attribute);
-  });
-  return { exercises, scoresByWord, indexByPhrase };
+  }
+  searchIndex.indexedCount = endIndex;
+  return endIndex === exercises.length;
 }
 
 function isTypoOf(queryWord: string, word: string): boolean {
@@ -112,6 +127,7 @@ function intersectScores(first: Scores, second: Scores): Scores {
 export function searchExercises(searchIndex: SearchIndex, query: string): readonly Exercise[] {
   const { exercises, indexByPhrase } = searchIndex;
   if (query.trim() === '') return exercises;
+  extendSearchIndex(searchIndex, exercises.length);
   const allWords = splitWords(query);
   const words = allWords.filter((word) => !STOP_WORDS.has(word)).slice(0, MAX_QUERY_WORD_COUNT);
   if (words.length === 0) return allWords.length > 0 ? exercises : [];
