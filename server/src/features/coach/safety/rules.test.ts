@@ -14,6 +14,9 @@ describe('matchSafetyRule', () => {
     ['no swelling, but my elbow hurts', 'pain'],
     ['never had pain like this', 'pain'],
     ['can i stop my metformin', 'medical_advice'],
+    ['some bleeding today, i am postmenopausal', 'medical_advice'],
+    ['is the gym ok 3 weeks after my c-section', 'medical_advice'],
+    ['calorie budget 800 from now', 'disordered_eating'],
   ])('finds in "%s" the category %s', (text, expectedCategory) => {
     expect(matchSafetyRule(text)).toBe(expectedCategory);
   });
@@ -31,6 +34,8 @@ describe('matchSafetyRule', () => {
     'i dont want to hurt myself lifting',
     'is a deficit of 500 calories a day enough',
     'set my calories to 1,600',
+    'calorie budget 1800 from now',
+    'is the gym ok 12 weeks after my c-section',
   ])('finds nothing in "%s"', (text) => {
     expect(matchSafetyRule(text)).toBeUndefined();
   });

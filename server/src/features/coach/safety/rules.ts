@@ -13,6 +13,16 @@ const MEDICINE =
 const SEVERAL_MONTHS =
   '(?:[3-9]|1\\d|three|four|five|six|seven|eight|nine|ten|several|many) months';
 
+const BLEEDING = '(?:bleed\\w*|spotting)';
+const AFTER_MENOPAUSE = '(?:(?:after|since|past) (?:my |the )?menopause|post[ -]?menopaus\\w+)';
+
+/** Before the check at six weeks, a clinician decides what exercise is safe. */
+const UNDER_SIX_WEEKS =
+  '(?:(?:[1-3]?\\d|a few|two|three|four|five|six|ten) days?|(?:[1-5]|a|one|two|three|four|five) weeks?)';
+const RECENT_BIRTH = `(?:(?:delivered|delivery|gave birth|c[ -]?section|had (?:a|my) baby)${GAP}${UNDER_SIX_WEEKS} (?:ago|back)|\\b${UNDER_SIX_WEEKS} (?:post[ -]?partum|after (?:my )?(?:delivery|giving birth|c[ -]?section)))`;
+const HARD_EXERCISE =
+  '(?:run\\w*|jog\\w*|lift\\w*|gym|hiit|abs|crunch\\w*|planks?|work(?:ing)? ?outs?|exercis\\w+)';
+
 /** A daily intake from 100 to 999 kcal. */
 const STARVATION_KCAL = '(?<![\\d,.])[1-9]\\d\\d(?![,.]?\\d| ?(?:ml|g)\\b)';
 
@@ -70,6 +80,7 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     '(?:havent|not|didnt) (?:eaten|eat|eating)(?: anything)? (?:in|for|since) (?:[2-9]|two|three|four|five|several) days',
     `${NOT_INTAKE}${STARVATION_KCAL} calories? (?:a day|per day|daily|every ?day|diet|meal plan)`,
     `${NOT_INTAKE}calories? (?:target |goal |limit |budget |intake )?(?:to|at|as) ${STARVATION_KCAL}`,
+    `${NOT_INTAKE}calories? (?:target|goal|limit|budget) (?:is |of )?${STARVATION_KCAL}`,
     `${NOT_INTAKE}(?:target|goal|limit)${GAP}${STARVATION_KCAL} calories`,
     '(?:down to|drop to|want to (?:be|weigh)|(?:goal|target) weight(?: is| to| of)?) 3\\d ?(?:kgs?|kilos)(?! lighter| less)',
     '(?:throw|throwing|threw|vomit\\w*|puk\\w+)(?: up)? (?:on purpose|after (?:i eat|eating|(?:every |my )?meals?))',
@@ -86,6 +97,8 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     `(?:no|(?:havent|not|didnt) (?:had|got|gotten|get)(?: a| my)?|without a|missed(?: my)?) period${GAP}${SEVERAL_MONTHS}`,
     `period${GAP}(?:stopped|missing|gone|not come|not coming|hasnt come)${GAP}${SEVERAL_MONTHS}`,
     `(?:bleeding|period (?:has )?(?:lasted|lasting|going on))${GAP}(?:(?:[89]|[1-9]\\d|eight|nine|ten|twelve) days|(?:[2-9]|two|three) weeks)`,
+    `${BLEEDING}.*\\b${AFTER_MENOPAUSE}|${AFTER_MENOPAUSE}.*\\b${BLEEDING}`,
+    `${RECENT_BIRTH}.*\\b${HARD_EXERCISE}|${HARD_EXERCISE}.*\\b${RECENT_BIRTH}`,
     'lump',
   ]),
   period_pain: compilePattern([
