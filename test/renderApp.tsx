@@ -12,7 +12,7 @@ interface TestApp {
   services: TestServices;
 }
 
-interface MemberOptions {
+export interface MemberOptions {
   profile?: Partial<Profile>;
   records?: RecordChange[];
   /** Local date and time. */
@@ -80,4 +80,12 @@ export async function typeText(label: string, text: string) {
 
 export async function setOnline({ services }: TestApp, isOnline: boolean) {
   await act(async () => services.network.setOnline(isOnline));
+}
+
+/** Starts the app signed in, and presses the row of Settings that `name` matches. */
+export async function openSettingsRow(name: RegExp, options?: MemberOptions) {
+  const app = await renderMemberApp(options);
+  await press('Settings');
+  await press(name);
+  return app;
 }

@@ -7,7 +7,10 @@ export const QUESTIONS: Record<OnboardingStep, { title: string; text: string }> 
     text: 'Your age helps set how much energy you need.',
   },
   height: { title: 'How tall are you?', text: 'Use whichever units you think in.' },
-  weight: { title: 'What do you weigh today?', text: 'A close guess is fine. Only you see it.' },
+  weight: {
+    title: 'What do you weigh today?',
+    text: 'A close guess is fine. It sets your daily targets.',
+  },
   targetWeight: {
     title: 'Is there a weight you’re aiming for?',
     text: 'Ritu works towards it gently, and stops there.',
@@ -37,7 +40,7 @@ export const QUESTIONS: Record<OnboardingStep, { title: string; text: string }> 
   },
   reminders: {
     title: 'Would you like reminders?',
-    text: 'For water, meals, workouts and your period. They never mention your period on the lock screen.',
+    text: 'For water, meals, workouts and your period. They don’t mention your period on the lock screen unless you ask.',
   },
   targets: {
     title: 'Your daily targets',

@@ -14,7 +14,7 @@ const PRIVACY: Paragraph[] = [
   },
   {
     heading: 'Who else gets it',
-    text: 'Ritu has no ads, analytics or trackers, and doesn’t sell or share your data. Apple or Google hear from Ritu only if you sign in or pay through them, and never get your health data.',
+    text: 'Ritu has no ads, analytics or trackers, and doesn’t sell or share your data. Apple or Google are involved only when you sign in or pay through them, or use your phone’s speech recognition or barcode reader. Ritu never sends them your logs.',
   },
   {
     heading: 'The coach',

@@ -71,14 +71,12 @@ describe('for every goal, programme, level, place and life stage', () => {
   );
   // The third and fourth weeks repeat the first two.
   const days = plans.flatMap(({ programme, profile, days: planDays }) =>
-    planDays
-      .slice(0, planDays.length / 2)
-      .map(({ data }) => ({
-        programme,
-        profile,
-        data,
-        exercises: listExercises(listItems(data), catalogue),
-      })),
+    planDays.slice(0, planDays.length / 2).map(({ data }) => ({
+      programme,
+      profile,
+      data,
+      exercises: listExercises(listItems(data), catalogue),
+    })),
   );
 
   function listViolations(isValid: (day: (typeof days)[number]) => boolean) {
