@@ -6,7 +6,7 @@ import { getCatalogueVersion, listExercises } from '../exercises/repository.ts';
 import type { Exercise } from '../exercises/schemas.ts';
 import { findFoodsByIds } from '../foods/repository.ts';
 import type { Food } from '../foods/schemas.ts';
-import type { Diet } from '../foods/search/rankFoods.ts';
+import type { Diet } from '../foods/diets.ts';
 import { searchFoods } from '../foods/search/searchFoods.ts';
 import { foods } from '../foods/tables.ts';
 

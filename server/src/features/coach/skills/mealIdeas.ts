@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
-import type { Food } from '../../foods/schemas.ts';
+import { type Diet, isExcludedByDiet } from '../../foods/diets.ts';
 import { MealSchema } from '../../records/types/food.ts';
-import type { DietSchema } from '../../records/types/profile.ts';
 import { readDataFile } from '../dataFiles.ts';
 import { formatBullets, formatInteger } from '../formatting.ts';
 import { parseKcal } from '../slots/amounts.ts';
@@ -28,15 +27,6 @@ const MEAL_SHARES: Record<Meal, number> = {
   lunch: 0.32,
   snack: 0.12,
   dinner: 0.31,
-};
-
-type Diet = z.infer<typeof DietSchema>;
-
-const ALLOWED_DIET_TAGS: Record<Diet, Food['dietTag'][]> = {
-  vegan: ['vegan'],
-  veg: ['vegan', 'veg'],
-  eggetarian: ['vegan', 'veg', 'egg'],
-  non_veg: ['vegan', 'veg', 'egg', 'non_veg'],
 };
 
 const MealIdeaSchema = z.strictObject({
@@ -74,7 +64,7 @@ async function measureIdeas(turn: Turn, diet: Diet): Promise<MeasuredIdea[]> {
   );
   const allowedFoods = new Map(
     foods
-      .filter(({ dietTag }) => ALLOWED_DIET_TAGS[diet].includes(dietTag))
+      .filter(({ dietTag }) => dietTag !== null && !isExcludedByDiet(dietTag, diet))
       .map((food) => [food.id, food]),
   );
   return MEAL_IDEAS.flatMap(({ name, meals, foods: gramsById }) => {

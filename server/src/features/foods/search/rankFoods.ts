@@ -3,8 +3,6 @@ import { type Diet, isExcludedByDiet } from '../diets.ts';
 import type { QueryTerm } from './queryTerms.ts';
 import { NEUTRAL_WORDS } from './vocabulary.ts';
 
-export type { Diet };
-
 interface RankedFields {
   id: string;
   /** Normalized: the name first, then the aliases. */
