@@ -1,7 +1,7 @@
 import { fstatSync, openSync, readSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 
-import { groupBy, mapKeys, mapValues, sumBy } from 'es-toolkit';
+import { groupBy, mapKeys, mapValues, round, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 
 import { readImportFiles } from '@/core/import/readImportFiles';
@@ -10,7 +10,6 @@ import { listPeriodStarts } from '@/domain/cycle/periods';
 import { toLocalDate } from '@/domain/dates';
 import { AmbiguousInputError } from '@/domain/import/errors';
 import { listCycleEntries } from '@/domain/import/summary';
-import { roundTo } from '@/domain/numbers';
 import type { RecordChange } from '@/domain/records';
 
 const USAGE =
@@ -42,7 +41,7 @@ function sumByDate(
   return mapValues(
     groupBy(logs, ({ date }) => date!),
     (group) =>
-      roundTo(
+      round(
         sumBy(group, (log) => getAmount(log)!),
         1,
       ),

@@ -1,10 +1,10 @@
-import { clamp } from 'es-toolkit';
+import { clamp, round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 
 import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
-import { type Limits, parseDecimal, roundTo } from '@/domain/numbers';
+import { type Limits, parseDecimal } from '@/domain/numbers';
 
 import { Card } from './Card';
 import { IconButton } from './IconButton';
@@ -30,7 +30,7 @@ export function Stepper({ label, caption, value, step, limits, fill, onChange }:
   const { lineHeight, ...textStyle } = useTextStyle('numeralLarge', 1.2);
   const number = parseDecimal(value) ?? 0;
   const addStep = (delta: number): void =>
-    onChange(String(roundTo(clamp(number + delta, limits.min, limits.max), 2)));
+    onChange(String(round(clamp(number + delta, limits.min, limits.max), 2)));
 
   return (
     <Card style={[styles.card, fill && styles.fill]}>

@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 export interface Limits {
   min: number;
   max: number;
@@ -15,15 +17,10 @@ export function parseDecimal(text: string): number | null {
   return PLAIN_NUMBER.test(trimmedText) ? Number(trimmedText.replace(',', '.')) : null;
 }
 
-export function roundTo(value: number, decimalCount: number): number {
-  const factor = 10 ** decimalCount;
-  return Math.round(value * factor) / factor;
-}
-
 /** Groups thousands and drops trailing zeros: `1,801`, `64.5`. */
 export function formatNumber(value: number, maxDecimalCount = 0): string {
   // Intl.NumberFormat calls into the platform on Hermes, which is too slow for lists.
-  return String(roundTo(value, maxDecimalCount)).replace(/^-?\d{4,}/, (digits) =>
+  return String(round(value, maxDecimalCount)).replace(/^-?\d{4,}/, (digits) =>
     digits.replace(/\B(?=(\d{3})+$)/g, ','),
   );
 }

@@ -1,4 +1,6 @@
-import { formatNumber, type Limits, roundTo, validateNumber, type Validation } from './numbers';
+import { round } from 'es-toolkit';
+
+import { formatNumber, type Limits, validateNumber, type Validation } from './numbers';
 import type { Profile } from './records';
 
 export type UnitSystem = Profile['units'];
@@ -33,11 +35,11 @@ export const UNITS: Record<UnitSystem, Units> = {
 };
 
 export function toDisplayValue(metricValue: number, unit: Unit): number {
-  return roundTo(metricValue / unit.metricPerUnit, unit.decimalCount);
+  return round(metricValue / unit.metricPerUnit, unit.decimalCount);
 }
 
 export function toMetricValue(displayValue: number, unit: Unit): number {
-  return roundTo(displayValue * unit.metricPerUnit, unit.storedDecimalCount);
+  return round(displayValue * unit.metricPerUnit, unit.storedDecimalCount);
 }
 
 /** `1,250` for 1250 ml. */

@@ -1,10 +1,10 @@
 import Slider from '@react-native-community/slider';
+import { round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { MIN_TARGET_SIZE } from '@/constants/theme';
 import { useAppearance } from '@/core/preferences/AppearanceProvider';
 import { useTheme } from '@/core/preferences/ThemeProvider';
-import { roundTo } from '@/domain/numbers';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 
 import { Card } from '../Card';
@@ -52,7 +52,7 @@ export function AppearanceCard(): ReactNode {
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.primary}
-          onSlidingComplete={(textScale) => updateAppearance({ textScale: roundTo(textScale, 1) })}
+          onSlidingComplete={(textScale) => updateAppearance({ textScale: round(textScale, 1) })}
           style={{ height: MIN_TARGET_SIZE }}
         />
       </Column>

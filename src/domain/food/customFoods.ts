@@ -1,6 +1,8 @@
+import { round } from 'es-toolkit';
+
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
-import { roundTo, validateNumber, type Validation } from '../numbers';
+import { validateNumber, type Validation } from '../numbers';
 import type { RecordData } from '../records';
 import { validateBarcode } from './barcodes';
 import { type FieldErrors, type FormResult, hasErrors, validateOptionalNumber } from './forms';
@@ -38,7 +40,7 @@ export function createCustomFoodForm(food: Partial<CustomFood>): CustomFoodForm 
   const nutrientTexts = NUTRIENT_FIELDS.map((field) => {
     const value = food.per100g?.[field];
     // parseDecimal reads no exponent, and two decimals are more than any label gives.
-    return [field, value == null ? '' : String(roundTo(value, 2))];
+    return [field, value == null ? '' : String(round(value, 2))];
   });
   return {
     ...(Object.fromEntries(nutrientTexts) as Record<NutrientField, string>),

@@ -1,6 +1,4 @@
-import { isNotNil, sum, sumBy } from 'es-toolkit';
-
-import { roundTo } from '../numbers';
+import { isNotNil, round, sum, sumBy } from 'es-toolkit';
 
 export interface Nutrients {
   kcal: number;
@@ -45,7 +43,7 @@ const STORED_DECIMAL_COUNT = 4;
 
 /** Multiplies each nutrient by `factor`. An unknown micronutrient stays unknown. */
 export function scaleNutrients(nutrients: AllNutrients, factor: number): AllNutrients {
-  const scaleValue = (value: number): number => roundTo(value * factor, STORED_DECIMAL_COUNT);
+  const scaleValue = (value: number): number => round(value * factor, STORED_DECIMAL_COUNT);
   const { kcal, protein, carb, fat, fibre, ironMg, calciumMg } = nutrients;
   return {
     kcal: scaleValue(kcal),

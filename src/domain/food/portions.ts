@@ -1,8 +1,8 @@
-import { uniqBy } from 'es-toolkit';
+import { round, uniqBy } from 'es-toolkit';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
-import { formatNumber, parseDecimal, roundTo, validateNumber, type Validation } from '../numbers';
+import { formatNumber, parseDecimal, validateNumber, type Validation } from '../numbers';
 import { scaleNutrients } from './nutrients';
 import type { Amount, Food, FoodChoice, FoodPortion, ServingUnit } from './types';
 
@@ -50,14 +50,14 @@ export function getTypicalAmount(food: Food): Amount {
 /** Expresses `grams` in the first serving unit of which it is a multiple of a half. */
 export function toAmount(food: Food, grams: number): Amount {
   const unit = food.servingUnits.find((candidate) =>
-    Number.isInteger(roundTo((2 * grams) / candidate.grams, 1)),
+    Number.isInteger(round((2 * grams) / candidate.grams, 1)),
   );
   return unit && grams >= unit.grams / 2 ? { grams, unit } : { grams };
 }
 
 /** The number of units, or of grams without a unit. */
 export function getQuantity({ grams, unit }: Amount): number {
-  return roundTo(grams / (unit?.grams ?? 1), 2);
+  return round(grams / (unit?.grams ?? 1), 2);
 }
 
 export function validateAmount(quantityText: string, unit?: ServingUnit): Validation<Amount> {
@@ -65,7 +65,7 @@ export function validateAmount(quantityText: string, unit?: ServingUnit): Valida
     const { value, error } = validateNumber(quantityText, GRAM_LIMITS, { unit: 'g' });
     return error === undefined ? { value: { grams: value } } : { error };
   }
-  const grams = roundTo((parseDecimal(quantityText) ?? 0) * unit.grams, 2);
+  const grams = round((parseDecimal(quantityText) ?? 0) * unit.grams, 2);
   if (grams >= GRAM_LIMITS.min && grams <= GRAM_LIMITS.max) return { value: { grams, unit } };
   return {
     error: `Enter an amount that weighs ${GRAM_LIMITS.min} to ${formatNumber(GRAM_LIMITS.max)} g.`,

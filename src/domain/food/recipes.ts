@@ -1,8 +1,8 @@
-import { sumBy } from 'es-toolkit';
+import { round, sumBy } from 'es-toolkit';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
-import { formatNumber, roundTo, validateNumber } from '../numbers';
+import { formatNumber, validateNumber } from '../numbers';
 import type { RecordData, Schemas } from '../records';
 import { type FormResult, getItemCountError, hasErrors, validateOptionalNumber } from './forms';
 import { type Micronutrient, scaleNutrients, sumMicronutrient, sumNutrients } from './nutrients';
@@ -57,7 +57,7 @@ function computeDish(recipe: Schemas['Recipe']): Dish {
   return {
     recipe,
     per100g: scaleNutrients(totals, 100 / totalGrams),
-    servingUnits: [{ label: 'serving', grams: roundTo(totalGrams / servingCount, 2) }],
+    servingUnits: [{ label: 'serving', grams: round(totalGrams / servingCount, 2) }],
   };
 }
 

@@ -1,9 +1,9 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, round } from 'es-toolkit';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import { getYear, type LocalDate } from '../dates';
-import { parseDecimal, roundTo, validateNumber, type Validation } from '../numbers';
+import { parseDecimal, validateNumber, type Validation } from '../numbers';
 import { formatQuantity, type Unit, type UnitSystem, validateQuantity } from '../units';
 import { getMinHealthyWeightKg } from './targets';
 
@@ -45,7 +45,7 @@ export function validateHeight(text: HeightText, units: UnitSystem): Validation<
 
   const feet = parseDecimal(text.feet) ?? NaN;
   const inches = parseDecimal(text.inches.trim() || '0') ?? NaN;
-  const heightCm = roundTo((feet * 12 + inches) * CENTIMETRES_PER_INCH, 1);
+  const heightCm = round((feet * 12 + inches) * CENTIMETRES_PER_INCH, 1);
   const isValid =
     Number.isInteger(feet) && inches < 12 && heightCm >= limits.min && heightCm <= limits.max;
   return isValid

@@ -1,8 +1,7 @@
-import { groupBy, sumBy } from 'es-toolkit';
+import { groupBy, round, sumBy } from 'es-toolkit';
 
 import { MEALS } from '../../food/meals';
 import type { Meal } from '../../food/types';
-import { roundTo } from '../../numbers';
 import type { CsvRow } from '../csv';
 import type { HistoryBuilder } from '../HistoryBuilder';
 import type { WeightUnit } from '../types';
@@ -44,7 +43,7 @@ function getMeal(row: CsvRow): Meal {
 }
 
 function sumColumn(rows: CsvRow[], ...columns: string[]): number {
-  return roundTo(
+  return round(
     sumBy(rows, (row) => row.getNumber(...columns) || 0),
     1,
   );
