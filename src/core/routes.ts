@@ -51,7 +51,8 @@ export type StackParamList = {
   Progress: undefined;
   WeightHistory: undefined;
   Water: undefined;
-  Habits: undefined;
+  /** With `isAdding`, the screen opens with the new-habit form showing. */
+  Habits: { isAdding?: boolean } | undefined;
   Reminders: undefined;
 
   Settings: undefined;

@@ -19,12 +19,14 @@ import { useToday } from '@/hooks/useToday';
 type OpenSheet =
   { kind: 'habit'; habit?: StoredRecord<'habit'> } | { kind: 'reminder'; habitId: string };
 
-export function HabitsScreen({ navigation }: ScreenProps<'Habits'>): ReactNode {
+export function HabitsScreen({ navigation, route }: ScreenProps<'Habits'>): ReactNode {
   const statuses = useHabits();
   const reminders = useRecords('reminder');
   const today = useToday();
   const [weekEnd, setWeekEnd] = useState<LocalDate>();
-  const [sheet, setSheet] = useState<OpenSheet>();
+  const [sheet, setSheet] = useState<OpenSheet | undefined>(
+    route.params?.isAdding ? { kind: 'habit' } : undefined,
+  );
   const closeSheet = (): void => setSheet(undefined);
 
   return (
