@@ -11,6 +11,8 @@ interface Props<T> {
   saveLabel?: string;
   /** The result of validating the fields as they are now. */
   validation: Validation<T>;
+  /** The fields differ from their initial values, so dismissing the sheet asks first. */
+  isDirty: boolean;
   /** A button under Save, such as Delete or Reset. */
   secondaryAction?: { label: string; onPress: () => Promise<boolean> };
   /** Resolves to whether the value was saved; the sheet stays open otherwise. */
@@ -27,6 +29,7 @@ export function FormSheet<T>(props: Props<T>): ReactNode {
     subtitle,
     saveLabel = 'Save',
     validation,
+    isDirty,
     secondaryAction,
     onSave,
     onClose,
@@ -60,7 +63,7 @@ export function FormSheet<T>(props: Props<T>): ReactNode {
     </>
   );
   return (
-    <Sheet title={title} subtitle={subtitle} footer={footer} onClose={onClose}>
+    <Sheet title={title} subtitle={subtitle} footer={footer} isDirty={isDirty} onClose={onClose}>
       {children(hasSubmitted ? validation.error : undefined)}
     </Sheet>
   );

@@ -1,11 +1,15 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
 
 import type { Validation } from '@/domain/numbers';
+import { useIsDirty } from '@/hooks/useIsDirty';
 
 import { FormSheet } from './FormSheet';
 import { NumberField } from './NumberField';
 
-interface Props<T> extends Omit<ComponentProps<typeof FormSheet<T>>, 'validation' | 'children'> {
+interface Props<T> extends Omit<
+  ComponentProps<typeof FormSheet<T>>,
+  'validation' | 'isDirty' | 'children'
+> {
   initialValue: number | undefined;
   suffix?: string;
   isInteger?: boolean;
@@ -21,8 +25,9 @@ export function NumberSheet<T>({
   ...props
 }: Props<T>): ReactNode {
   const [text, setText] = useState(String(initialValue ?? ''));
+  const isDirty = useIsDirty(text);
   return (
-    <FormSheet {...props} validation={validate(text)}>
+    <FormSheet {...props} isDirty={isDirty} validation={validate(text)}>
       {(error) => (
         <NumberField
           autoFocus

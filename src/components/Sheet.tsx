@@ -1,4 +1,4 @@
-import { type ReactNode, useContext, useLayoutEffect } from 'react';
+import { type ReactNode, useContext, useLayoutEffect, useState } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -17,6 +17,7 @@ import { AppLockContext } from '@/core/appLock';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import { useCanPresentSheet } from '@/hooks/useCanPresentSheet';
 
+import { DiscardPrompt } from './DiscardPrompt';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { SnackbarHost } from './SnackbarHost';
@@ -32,23 +33,33 @@ interface Props {
   subtitle?: string;
   /** Stays below the scrolling content; it holds the primary action. */
   footer?: ReactNode;
+  /** The sheet holds unsaved input, so dismissing it asks first. */
+  isDirty?: boolean;
   /** Called for the close button, the backdrop, a downward swipe and Android's back button. */
   onClose: () => void;
   children?: ReactNode;
 }
 
 /** A bottom sheet. It is open while it is mounted, so its state starts fresh each time. */
-export function Sheet({ title, subtitle, footer, onClose, children }: Props): ReactNode {
+export function Sheet({ title, subtitle, footer, isDirty, onClose, children }: Props): ReactNode {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // A modal is drawn above the lock screen, so it hides while the app is locked.
   const isLocked = useContext(AppLockContext)?.isLocked;
   const canPresent = useCanPresentSheet();
+  const [isDismissalPending, setIsDismissalPending] = useState(false);
+  const dismissSheet = isDirty ? () => setIsDismissalPending(true) : onClose;
+  const footerContent =
+    isDirty && isDismissalPending ? (
+      <DiscardPrompt onDiscard={onClose} onCancel={() => setIsDismissalPending(false)} />
+    ) : (
+      footer
+    );
   const swipeGesture = Gesture.Pan()
     .runOnJS(true)
     .activeOffsetY(12)
     .onEnd(({ translationY }) => {
-      if (translationY > DISMISS_DISTANCE) onClose();
+      if (translationY > DISMISS_DISTANCE) dismissSheet();
     });
 
   // `KeyboardAvoidingView` ignores a keyboard that was open before it mounted.
@@ -63,17 +74,17 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={dismissSheet}
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
           <View style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}>
-            <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.fill} />
+            <Pressable aria-hidden tabIndex={-1} onPress={dismissSheet} style={styles.fill} />
             <SnackbarHost />
           </View>
           <Animated.View
             entering={ENTERING_ANIMATION}
-            onAccessibilityEscape={onClose}
+            onAccessibilityEscape={dismissSheet}
             style={[
               styles.sheet,
               { backgroundColor: colors.surface, paddingBottom: insets.bottom + SPACING.md },
@@ -91,7 +102,12 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
                       </Text>
                     )}
                   </Column>
-                  <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
+                  <IconButton
+                    icon="close"
+                    label="Close"
+                    color="textSecondary"
+                    onPress={dismissSheet}
+                  />
                 </Row>
               </View>
             </GestureDetector>
@@ -103,7 +119,7 @@ export function Sheet({ title, subtitle, footer, onClose, children }: Props): Re
                 {children}
               </ScrollView>
             )}
-            {footer && <View style={styles.footer}>{footer}</View>}
+            {footerContent && <View style={styles.footer}>{footerContent}</View>}
           </Animated.View>
         </KeyboardAvoidingView>
       </GestureHandlerRootView>

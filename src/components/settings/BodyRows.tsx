@@ -7,6 +7,7 @@ import {
   validateTargetWeight,
 } from '@/domain/profile/measurements';
 import { formatQuantity, toDisplayValue } from '@/domain/units';
+import { useIsDirty } from '@/hooks/useIsDirty';
 import { useProfile, useUnits, useUpdateProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
 
@@ -20,12 +21,13 @@ import { SheetRow } from './SheetRow';
 function HeightSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { heightCm, units } = useProfile();
   const updateProfile = useUpdateProfile();
-  const [initialText] = useState(() => formatHeightText(heightCm));
-  const [text, setText] = useState(initialText);
+  const [text, setText] = useState(() => formatHeightText(heightCm));
+  const isDirty = useIsDirty(text);
   return (
     <FormSheet
       title="Your height"
-      validation={text === initialText ? { value: heightCm } : validateHeight(text, units)}
+      isDirty={isDirty}
+      validation={isDirty ? validateHeight(text, units) : { value: heightCm }}
       onSave={(value) => updateProfile({ heightCm: value }, 'Height updated')}
       onClose={onClose}
     >
