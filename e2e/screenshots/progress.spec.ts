@@ -42,10 +42,9 @@ test('progress, water and habits without history', async ({ page }) => {
   await tap(page, 'Back');
 
   await tap(page, /^Add a habit/);
-  await captureScreen(page, 'habits-empty');
-  await tap(page, 'Add a habit');
   await captureScreen(page, 'habit-sheet');
   await tap(page, 'Close');
+  await captureScreen(page, 'habits-empty');
   await tap(page, 'Reminders');
   await captureScreen(page, 'reminders-empty');
 });

@@ -99,7 +99,6 @@ describe('habits and progress', () => {
   test('a suggested habit can be added and ticked for a past day', async () => {
     await renderMemberApp();
     await press(/^Add a habit/);
-    await press('Add a habit');
     await press('Stretch', 'checkbox');
     await press('Save');
 

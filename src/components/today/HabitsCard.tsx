@@ -23,7 +23,6 @@ export function HabitsCard(): ReactNode {
   const statuses = useHabits();
   const today = useToday();
   const saveRecords = useSaveRecords();
-  const openHabits = (): void => navigation.navigate('Habits');
 
   if (!statuses) return <Skeleton height={84} />;
   if (statuses.length === 0) {
@@ -34,7 +33,7 @@ export function HabitsCard(): ReactNode {
           tone="success"
           title="Add a habit"
           subtitle="Small things, every day"
-          onPress={openHabits}
+          onPress={() => navigation.navigate('Habits', { isAdding: true })}
         />
       </ListGroup>
     );
@@ -44,7 +43,11 @@ export function HabitsCard(): ReactNode {
   const longestStreak = Math.max(...statuses.map(({ streakDays }) => streakDays));
   return (
     <Card style={styles.card}>
-      <Touchable accessibilityHint="Opens your habits" onPress={openHabits} style={styles.header}>
+      <Touchable
+        accessibilityHint="Opens your habits"
+        onPress={() => navigation.navigate('Habits')}
+        style={styles.header}
+      >
         <Text variant="section">Habits</Text>
         <Text variant="caption" color="textSecondary" align="right" style={styles.summary}>
           {doneCount} of {statuses.length}
