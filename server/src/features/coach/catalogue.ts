@@ -12,7 +12,7 @@ import { foods } from '../foods/tables.ts';
 
 const FOOD_CANDIDATE_COUNT = 5;
 
-export interface NamedFood extends Food {
+interface NamedFood extends Food {
   /** The normalized name and aliases. */
   searchNames: string[];
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { createTextSchema, IdSchema, LocalDateSchema } from '../../http/fields.ts';
-import { MealSchema } from '../records/types/food.ts';
+import { CustomFoodSchema, MealSchema } from '../records/types/food.ts';
 import { ProfileSchema } from '../records/types/profile.ts';
 import { ActionProposalSchema } from './proposalSchema.ts';
 
@@ -109,6 +109,11 @@ const PlanDaySummarySchema = z.object({
   exercises: z.array(z.object({ exerciseId: IdSchema, name: NameSchema })).max(40),
 });
 
+const CustomFoodSummarySchema = z
+  .object(CustomFoodSchema.shape)
+  .pick({ name: true, per100g: true, servingUnits: true })
+  .extend({ id: IdSchema });
+
 /** Results computed on the phone. Every part is optional, and the server stores none of it. */
 export const CoachContextSchema = z
   .object({
@@ -128,6 +133,8 @@ export const CoachContextSchema = z
     habits: z
       .array(z.object({ name: NameSchema, streakDays: z.int().min(0), isDoneToday: z.boolean() }))
       .max(30),
+    /** The member's own foods and recipes, most recently changed first. */
+    customFoods: z.array(CustomFoodSummarySchema).max(100),
     /** The messages before this one, oldest first. */
     messages: z
       .array(

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, format, parseISO } from 'date-fns';
+import { differenceInCalendarDays, format, parse, parseISO } from 'date-fns';
 
 import { KG_PER_POUND, ML_PER_FLUID_OUNCE } from './slots/amounts.ts';
 import type { Turn } from './turn.ts';
@@ -33,10 +33,6 @@ export function formatEnumValue(value: string): string {
   return value.replaceAll('_', ' ');
 }
 
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function formatWater({ context }: Turn, ml: number): string {
   return context.profile?.units === 'imperial'
     ? `${formatInteger(ml / ML_PER_FLUID_OUNCE)} fl oz`
@@ -51,6 +47,11 @@ export function formatWeight({ context }: Turn, kg: number): string {
 
 export function formatDate(date: string): string {
   return format(parseISO(date), 'd MMMM');
+}
+
+/** Formats an `HH:mm` time as the app does: "3:00 pm". */
+export function formatTimeOfDay(time: string): string {
+  return format(parse(time, 'HH:mm', 0), 'h:mm aaa');
 }
 
 export function countDaysUntil({ today }: Turn, date: string): number {

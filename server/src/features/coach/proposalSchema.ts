@@ -47,6 +47,8 @@ export const ActionProposalSchema = z
       kind: ReminderKindSchema,
       time: TimeOfDaySchema,
       days: z.array(WeekdaySchema).min(1).max(7),
+      /** The habit to remind of. The app creates it if the member has none of this name. */
+      habitName: HabitSchema.shape.name.optional(),
     }),
     z.object({ type: z.literal('change_plan'), change: PlanChangeSchema }),
   ])

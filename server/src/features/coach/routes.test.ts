@@ -166,6 +166,17 @@ describe('proposals', () => {
     expect((await askCoach(text)).actionProposal).toMatchObject(expectedProposal);
   });
 
+  it('names the habit of a reminder', async () => {
+    const reply = await askCoach('remind me to take my tablet at 9 pm');
+    expect(reply.actionProposal).toMatchObject({ kind: 'habit', habitName: 'Take my tablet' });
+  });
+
+  it('reminds of a habit that the member has under its own name', async () => {
+    const habits = [{ name: 'Journal before bed', streakDays: 0, isDoneToday: false }];
+    const reply = await askCoach('remind me to journal at 10 pm', { habits });
+    expect(reply.actionProposal).toMatchObject({ habitName: 'Journal before bed' });
+  });
+
   it.each([
     ['a calorie target under 1,200', 'set my calorie target to 1100', sampleContext],
     [
@@ -179,6 +190,28 @@ describe('proposals', () => {
     ['a day with no workout', "skip tomorrow's workout", { plan: { days: [] } }],
   ])('proposes nothing for %s', async (_description, text, context) => {
     expect((await askCoach(text, context)).actionProposal).toBeNull();
+  });
+});
+
+describe('custom foods', () => {
+  const customFood = {
+    id: 'own-sandwich',
+    name: 'Mum’s banana sandwich',
+    per100g: { kcal: 200, protein: 6, carb: 36, fat: 4 },
+    servingUnits: [{ label: 'sandwich', grams: 120 }],
+  };
+  const context = { customFoods: [customFood] };
+
+  it('logs one by its name', async () => {
+    const reply = await askCoach("i had mum's banana sandwich for lunch", context);
+    expect(reply.actionProposal).toMatchObject({
+      items: [{ foodId: 'own-sandwich', kcal: 240, source: 'member' }],
+    });
+  });
+
+  it('prefers the catalogue for one word of the name', async () => {
+    const reply = await askCoach('i ate a banana', context);
+    expect(reply.actionProposal).toMatchObject({ items: [{ name: 'Banana' }] });
   });
 });
 

@@ -1,6 +1,7 @@
+import { upperFirst } from 'es-toolkit';
+
 import type { DaySummary } from '../contextSchema.ts';
 import {
-  capitalizeText,
   formatBullets,
   formatCount,
   formatDay,
@@ -55,7 +56,7 @@ export const describeWorkouts: Skill = (turn) => {
     const workouts = describeDayWorkouts(findDay(turn, date) ?? { date });
     return createAnswer(
       workouts
-        ? `${capitalizeText(formatOnDay(turn, date))} your workout was ${workouts}.`
+        ? `${upperFirst(formatOnDay(turn, date))} your workout was ${workouts}.`
         : `I don't see a workout logged ${formatOnDay(turn, date)}, so there are no training minutes or calories burned to count.`,
     );
   }
@@ -89,7 +90,7 @@ export const describePlan: Skill = (turn) => {
   if (isAboutWeek(turn) || hasMention(turn, /\bschedule\b/)) {
     const lines = days.map(
       ({ date, title, status }) =>
-        `${capitalizeText(formatDay(turn, date))}: ${title}${status === 'pending' ? '' : ` (${status})`}`,
+        `${upperFirst(formatDay(turn, date))}: ${title}${status === 'pending' ? '' : ` (${status})`}`,
     );
     return createAnswer("Here's your workout plan:", formatBullets(lines));
   }
@@ -99,7 +100,7 @@ export const describePlan: Skill = (turn) => {
     (hasMention(turn, /\bnext (?!rest)/) ? nextDay?.date : undefined) ??
     turn.today;
   const planDay = days.find((day) => day.date === date);
-  const dayName = capitalizeText(formatDay(turn, date));
+  const dayName = upperFirst(formatDay(turn, date));
   if (planDay?.status !== 'pending') {
     const followingDay = findNextPlanDay(turn, date);
     return createAnswer(

@@ -77,7 +77,7 @@ export const describeFoods: Skill = async (turn) => {
   const nutrient = findSlot(turn, parseNutrient) ?? 'kcal';
   const advice = hasMention(turn, JUDGEMENT) && findFoodAdvice(turn, firstPortion);
   if (portions.length === 1) {
-    const isRecipe = firstPortion.foodId?.startsWith('usda-') === false;
+    const isRecipe = firstPortion.source === 'ritu';
     return createAnswer(
       joinSentences(
         describePortion(firstPortion, nutrient),

@@ -1,7 +1,8 @@
+import { upperFirst } from 'es-toolkit';
+
 import { MealSchema } from '../../records/types/food.ts';
 import type { DaySummary } from '../contextSchema.ts';
 import {
-  capitalizeText,
   formatBullets,
   formatCount,
   formatDay,
@@ -53,7 +54,7 @@ export function formatDailyValues(
   return formatBullets(
     days.map((day) => {
       const value = formatValue(day);
-      return value && `${capitalizeText(formatDay(turn, day.date))}: ${value}`;
+      return value && `${upperFirst(formatDay(turn, day.date))}: ${value}`;
     }),
   );
 }
@@ -114,7 +115,7 @@ export function describeMacros(turn: Turn, date: string): string[] {
     const amount = day?.[dayField];
     const target = getTarget(turn, macro);
     if (amount === undefined) return [];
-    return `${capitalizeText(name)}: ${formatInteger(amount)}${target ? ` of ${formatInteger(target)}` : ''} g`;
+    return `${upperFirst(name)}: ${formatInteger(amount)}${target ? ` of ${formatInteger(target)}` : ''} g`;
   });
 }
 
@@ -126,7 +127,7 @@ export const describeMeals: Skill = (turn) => {
     const mealFoods = foods.filter((food) => food.meal === meal);
     if (mealFoods.length === 0) return [];
     const kcal = mealFoods.reduce((sum, food) => sum + food.kcal, 0);
-    return `${capitalizeText(meal)}: ${formatList(mealFoods.map(({ name }) => name))} (**${formatInteger(kcal)} kcal**)`;
+    return `${upperFirst(meal)}: ${formatList(mealFoods.map(({ name }) => name))} (**${formatInteger(kcal)} kcal**)`;
   });
   return lines.length > 0
     ? createAnswer(`Here's the food you logged ${formatOnDay(turn, date)}:`, formatBullets(lines))

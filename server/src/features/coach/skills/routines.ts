@@ -1,7 +1,8 @@
 import { format, setISODay } from 'date-fns';
 
-import { capitalizeText, formatBullets, formatCount, formatList } from '../formatting.ts';
+import { formatBullets, formatCount, formatList, formatTimeOfDay } from '../formatting.ts';
 import { parseTime, parseWeekdays } from '../slots/calendar.ts';
+import { parseHabitName, parseReminderTask } from '../slots/habitNames.ts';
 import { createKeywordParser } from '../slots/keywords.ts';
 import {
   createAnswer,
@@ -9,18 +10,11 @@ import {
   createProposal,
   findSlot,
   type Skill,
+  type Turn,
 } from '../turn.ts';
+import { normalizeText } from '../understanding/normalization.ts';
 
 const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
-
-/** The wording around a habit's name, removed in this order. */
-const HABIT_REQUEST_PATTERNS = [
-  /\b(?:um+|uh|hey|please|kindly|for me|can you|could you|help me|let me|i want to|id like to|i would like to|i need to|lets)\b/g,
-  /\b(?:(?:to|in|into|on|as|ki|ko|ka) )?(?:(?:a|an|my|the|one|ek) )?(?:(?:new|nayi|daily) )*(?:habits?|aadat|checklist|tick(?! off))(?: (?:list|tracker))?(?: (?:of|to|for|called|named|me)\b)?/g,
-  /^[\s,.:-]*(?:(?:add|create|start|begin|build|make|set up|put|include|track|tracking|tick off|new|roz)\b[\s,.:-]*)+/,
-  /\b(?:add it|add karo|add kar do|daal do|daalni hai|banao|karne|every ?day|each day|daily)\b/g,
-  /^[\s,.:?!-]+|[\s,.:?!-]+$/g,
-];
 
 const parseReminderKind = createKeywordParser({
   water: 'water|hydrat\\w+|paa?ni|sip',
@@ -30,11 +24,6 @@ const parseReminderKind = createKeywordParser({
     'habits?|pills?|tablets?|medicines?|vitamins?|supplements?|meditat\\w+|journal\\w*|read|sleep|bed',
   meal: 'meals?|food|eat|breakfast|lunch|dinner|snacks?|khana|calories',
 });
-
-function parseHabitName(text: string): string {
-  const name = HABIT_REQUEST_PATTERNS.reduce((rest, pattern) => rest.replace(pattern, ' '), text);
-  return capitalizeText(name.replace(/\s+/g, ' ').trim());
-}
 
 function describeWeekdays(weekdays: number[]): string {
   if (weekdays.length === EVERY_WEEKDAY.length) return 'every day';
@@ -54,6 +43,17 @@ export const proposeHabit: Skill = ({ utterances, context }) => {
   );
 };
 
+/** Prefers a habit that the member has, so that Apply creates no second one with other wording. */
+function findReminderHabit(turn: Turn): string | undefined {
+  const task = findSlot(turn, parseReminderTask);
+  const habit = turn.context.habits?.find(
+    ({ name }) =>
+      turn.utterances.some(({ text }) => text.includes(normalizeText(name))) ||
+      (task && name.toLowerCase().includes(task.toLowerCase())),
+  );
+  return habit?.name ?? task;
+}
+
 export const proposeReminder: Skill = (turn) => {
   const fullText = turn.utterances.map(({ text }) => text).join(' ');
   const namedKind = findSlot(turn, parseReminderKind);
@@ -62,17 +62,19 @@ export const proposeReminder: Skill = (turn) => {
     return createClarification(
       `What time should I set the ${namedKind ? `${namedKind} ` : ''}reminder for?`,
     );
-  if (!namedKind && !/\bme to\b/.test(fullText)) {
+  const kind = namedKind ?? 'habit';
+  const habitName = kind === 'habit' ? findReminderHabit(turn) : undefined;
+  if (!namedKind && !habitName) {
     return createClarification(
       'Is that reminder for water, a workout, a meal, your period or a habit?',
     );
   }
-  const kind = namedKind ?? 'habit';
   const days = findSlot(turn, parseWeekdays) ?? EVERY_WEEKDAY;
   const schedule = kind === 'period' ? 'shortly before your period is due' : describeWeekdays(days);
+  const subject = habitName ? `a reminder for the habit **${habitName}**` : `a ${kind} reminder`;
   return createProposal(
-    { type: 'set_reminder', kind, time, days },
-    `Tap Apply to set a ${kind} reminder for **${time}**, ${schedule}.`,
+    { type: 'set_reminder', kind, time, days, habitName },
+    `Tap Apply to set ${subject} at **${formatTimeOfDay(time)}**, ${schedule}.`,
   );
 };
 

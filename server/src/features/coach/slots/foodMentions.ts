@@ -42,6 +42,13 @@ export interface FoodMention {
   unit?: { label: string; grams: number };
 }
 
+/** Lists the words of a food's normalized name that a mention of it would keep. */
+export function listNameWords(name: string): string[] {
+  return splitWords(name).filter(
+    (word) => !FILLERS.has(word) && !UNITS.has(word) && !/^\d/.test(word),
+  );
+}
+
 /** A number starts a new mention ("2 roti 1 dal") unless it ends the phrase ("paneer 100 g"). */
 function parsePhrase(phrase: string): FoodMention[] {
   const mentions: FoodMention[] = [];

@@ -1,16 +1,12 @@
-import measureDistance from 'damerau-levenshtein';
 import type { z } from 'zod';
 
-import type { Food } from '../../foods/schemas.ts';
-import { getSynonyms } from '../../foods/search/vocabulary.ts';
 import type { FoodPortionSchema } from '../../records/types/food.ts';
-import type { NamedFood } from '../catalogue.ts';
 import { formatDecimal, formatInteger } from '../formatting.ts';
 import type { Turn } from '../turn.ts';
 import type { Utterance } from '../understanding/analyzer.ts';
 import { type FoodMention, parseFoodMentions } from './foodMentions.ts';
+import { type MatchedFood, matchFoods } from './foodNames.ts';
 
-const MIN_WORD_SIMILARITY = 0.72;
 const DEFAULT_GRAMS = 100;
 
 /** A larger number with no unit is a weight ("rice 150"), not a count. */
@@ -31,7 +27,7 @@ function scaleNutrient(per100g: number, grams: number): number {
   return Math.round((per100g * grams) / 10) / 10;
 }
 
-export function createPortion(food: Food, grams: number, unit?: Portion['unit']): Portion {
+export function createPortion(food: MatchedFood, grams: number, unit?: Portion['unit']): Portion {
   const { kcal, protein, carb, fat, fibre, ironMg, calciumMg } = food.per100g;
   return {
     foodId: food.id,
@@ -45,6 +41,7 @@ export function createPortion(food: Food, grams: number, unit?: Portion['unit'])
     ironMg: ironMg == null ? null : scaleNutrient(ironMg, grams),
     calciumMg: calciumMg == null ? null : scaleNutrient(calciumMg, grams),
     unit,
+    source: food.source,
   };
 }
 
@@ -59,7 +56,10 @@ export function describeAmount({ grams, unit }: Portion): string {
 }
 
 /** "10 almonds" counts pieces, whereas "almonds" and "2 dal" count the typical serving. */
-function selectUnit({ servingUnits }: Food, { unit, quantity = 1 }: FoodMention): Portion['unit'] {
+function selectUnit(
+  { servingUnits }: MatchedFood,
+  { unit, quantity = 1 }: FoodMention,
+): Portion['unit'] {
   if (unit) {
     const ownUnit = servingUnits.find(({ label }) => label.split(/\W+/).includes(unit.label));
     // A bowl of one food weighs several times a bowl of another, so the typical serving is closer.
@@ -72,43 +72,12 @@ function selectUnit({ servingUnits }: Food, { unit, quantity = 1 }: FoodMention)
   return (quantity > 1 ? pieceUnit : undefined) ?? servingUnits[0];
 }
 
-function measurePortion(food: Food, mention: FoodMention): Portion {
+function measurePortion(food: MatchedFood, mention: FoodMention): Portion {
   const { quantity = 1, unit } = mention;
   if (unit && MEASURED_UNITS.has(unit.label)) return createPortion(food, quantity * unit.grams);
   if (!unit && quantity > MAX_COUNT) return createPortion(food, quantity);
   const servingUnit = selectUnit(food, mention);
   return createPortion(food, quantity * (servingUnit?.grams ?? DEFAULT_GRAMS), servingUnit);
-}
-
-function isSameWord(word: string, nameWord: string): boolean {
-  return [word, word.replace(/e?s$/, ''), word.replace(/s$/, '')]
-    .flatMap((form) => [form, ...getSynonyms(form)])
-    .filter((form) => form[0] === nameWord[0])
-    .some((form) => measureDistance(form, nameWord).similarity >= MIN_WORD_SIMILARITY);
-}
-
-/** Search also returns partial matches; this accepts only a food with every word in one name. */
-function hasAllWords({ searchNames }: NamedFood, words: string[]): boolean {
-  return searchNames.some(
-    (name) =>
-      isSameWord(words.join(''), name.replaceAll(' ', '')) ||
-      words.every((word) => name.split(' ').some((nameWord) => isSameWord(word, nameWord))),
-  );
-}
-
-/** Reads `words` as foods from left to right, longest name first: "idli sambar" may be two. */
-async function matchFoods(turn: Turn, words: string[]): Promise<Food[]> {
-  if (words.length === 0) return [];
-  for (let length = words.length; length > 0; length--) {
-    const nameWords = words.slice(0, length);
-    const candidates = await turn.catalogue.searchFoods(
-      nameWords.join(' '),
-      turn.context.profile?.diet,
-    );
-    const food = candidates.find((candidate) => hasAllWords(candidate, nameWords));
-    if (food) return [food, ...(await matchFoods(turn, words.slice(length)))];
-  }
-  return matchFoods(turn, words.slice(1));
 }
 
 async function resolveMentions(turn: Turn, mentions: FoodMention[]): Promise<ResolvedFoods> {

@@ -4,6 +4,7 @@ import { normalizeText } from '../understanding/normalization.ts';
 import { parseKcal, parseWaterDrunk, parseWaterGoal, parseWeightKg } from './amounts.ts';
 import { parseDates, parseTime } from './calendar.ts';
 import { parseFoodMentions } from './foodMentions.ts';
+import { parseReminderTask } from './habitNames.ts';
 
 const WEDNESDAY = '2026-06-10';
 
@@ -90,6 +91,17 @@ describe('parseDates', () => {
 
   it('lists future dates in the order of the text', () => {
     expect(parseDates('monday to kal', WEDNESDAY, 'future')).toEqual(['2026-06-15', '2026-06-11']);
+  });
+});
+
+describe('parseReminderTask', () => {
+  it.each([
+    ['remind me to take my iron tablet at 9:30 pm every day', 'Take my iron tablet'],
+    ['remind me at eight in the morning to meditate', 'Meditate'],
+    ['set a reminder for journaling on mondays at 7pm please', 'Journaling'],
+    ['set a reminder for 7 pm', undefined],
+  ])('reads "%s" as %s', (text, expectedTask) => {
+    expect(parseReminderTask(normalizeText(text))).toBe(expectedTask);
   });
 });
 
