@@ -14,6 +14,8 @@ export interface ListRowProps {
   subtitle?: string;
   /** A short current value, shown at the end of the row. */
   value?: string;
+  /** A prominent number at the end of the row. A screen reader announces `label` for it. */
+  numeral?: { text: string; label: string };
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon, for example with a poster. */
@@ -25,7 +27,8 @@ export interface ListRowProps {
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, subtitle, value, icon, tone, leading, trailing, disabled, onPress } = props;
+  const { title, subtitle, value, numeral, icon, tone, leading, trailing, disabled, onPress } =
+    props;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size={36} />)}
@@ -44,6 +47,11 @@ export function ListRow(props: ListRowProps): ReactNode {
           {value}
         </Text>
       )}
+      {numeral && (
+        <Text variant="numeralSmall" aria-label={numeral.label}>
+          {numeral.text}
+        </Text>
+      )}
       {onPress && !trailing && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </>
   );
@@ -51,7 +59,7 @@ export function ListRow(props: ListRowProps): ReactNode {
     <Row gap="sm">
       {onPress ? (
         <Touchable
-          aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+          aria-label={[title, subtitle, value, numeral?.label].filter(Boolean).join(', ')}
           disabled={disabled}
           onPress={onPress}
           style={styles.content}
