@@ -1,5 +1,8 @@
-import measureDistance from 'damerau-levenshtein';
 import { deburr } from 'es-toolkit';
+
+import { isWithinTypoLimit } from '../typos';
+
+const MIN_MISTYPED_PREFIX_LENGTH = 5;
 
 /** Lower-case words, with the common variants of romanized Indian names made equal. */
 function splitWords(text: string): string[] {
@@ -13,17 +16,20 @@ function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
+/** Another first letter usually names another food: "cake" and "hake", "malt" and "salt". */
+function isTypoOf(term: string, word: string): boolean {
+  if (term[0] !== word[0]) return false;
+  const isMistypedPrefix =
+    term.length >= MIN_MISTYPED_PREFIX_LENGTH &&
+    isWithinTypoLimit(term, word.slice(0, term.length));
+  return isMistypedPrefix || isWithinTypoLimit(term, word);
+}
+
 /** 0 for the same word, 1 for a prefix or a plural, 2 for a typo, and otherwise Infinity. */
 function getWordCost(term: string, word: string): number {
   if (term === word) return 0;
   if (word.startsWith(term) || term === `${word}s` || term === `${word}es`) return 1;
-  if (term.length < 4 || term[0] !== word[0]) return Infinity;
-  const maxEditCount = term.length < 8 ? 1 : 2;
-  const candidates = term.length > 4 ? [word, word.slice(0, term.length)] : [word];
-  const isTypo = candidates.some(
-    (candidate) => measureDistance(term, candidate).steps <= maxEditCount,
-  );
-  return isTypo ? 2 : Infinity;
+  return isTypoOf(term, word) ? 2 : Infinity;
 }
 
 /** The items whose name matches every word of `query`, best first; ties keep their order. */
