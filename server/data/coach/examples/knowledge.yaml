@@ -436,6 +436,10 @@ intermittent-fasting:
   - thinking of eating only between 12 and 8
   - my colleague lost weight on 14 hour fasts, should i try
   - will time restricted eating mess up my periods
+  - does black coffee break the window
+  - is time restricted eating bad for female hormones
+  - is skipping to two meals in eight hours better than normal dieting
+  - 16 ghante wala fast karu kya
 navratri-fasting:
   - sabudana and kuttu all week, how to get protein
   - nine day vrat without feeling weak
@@ -444,6 +448,10 @@ navratri-fasting:
   - nine days of vrat coming up, how do i manage
   - is sabudana okay while fasting
   - can i go to the gym during navratri
+  - nine days of sabudana and aloo, how not to gain
+  - kuttu and samak only, where do i get protein
+  - upvas me healthy kya kha sakte hai
+  - can i keep training through the navratras
 ramadan-fasting:
   - what should sehri include
   - best suhoor and iftar meals
@@ -453,6 +461,10 @@ ramadan-fasting:
   - how do i not overdo iftar
   - when should i train while keeping roza
   - how to stay hydrated between iftar and sehri
+  - should i train before or after iftar
+  - what sehri keeps me going all day
+  - roze me workout kab karu
+  - iftar is all fried stuff, how to balance
 one-day-fast:
   - nirjala karwa chauth tips
   - i fast every thursday, should i work out that day
@@ -461,12 +473,18 @@ one-day-fast:
   - i keep a monday fast, can i walk that day
   - how should i break my fast tonight
   - fasting for shivratri tomorrow, any tips
+  - what should i have for sargi
+  - keeping ekadashi tomorrow, gym or not
+  - teej ka vrat hai, kaise taiyari karu
+  - how to break a day long puja fast gently
 fasted-training:
   - empty stomach cardio burns more?
   - khali pet workout theek hai?
   - i train at 6 am with nothing in me
   - i go to the gym at 6 without eating, is that fine
   - khali pet exercise kar sakte hai
+  - i walk before eating anything, is that better for fat
+  - can i lift first thing with only water
 skipping-breakfast:
   - i just have chai till noon
   - is breakfast really the most important meal
@@ -474,6 +492,9 @@ skipping-breakfast:
   - i just have tea till noon because i am rushing
   - never feel like eating when i wake up
   - missed breakfast today, is that a problem
+  - i only have chai till noon, problem?
+  - is the morning meal really the most important
+  - food doesn't appeal to me before 11
 contraception-training:
   - does the pill blunt my gains
   - working out with an iud
@@ -528,6 +549,11 @@ rice:
   - i am south indian and cant give up rice
   - do i have to switch to brown rice
   - chawal khane se mote hote hai kya
+  - i'm south indian and can't drop my sadam
+  - do i have to switch to the brown kind
+  - chawal khane se pet nikalta hai kya
+  - bhaat twice a day and still slim down, possible?
+  - does draining the starch help
 roti-gluten:
   - should i go gluten free
   - is wheat making me fat
@@ -535,18 +561,30 @@ roti-gluten:
   - how many chapatis can i have on a diet
   - everyone is quitting wheat, should i
   - is maida really that bad
+  - my friend quit wheat and says i should too
+  - is atta making me puffy
+  - gehu chhodna zaroori hai kya
+  - are chapatis okay every night
 millets:
   - is ragi better than wheat
   - jowar bajra worth switching to
   - everyone's on about millets
   - mom switched us to ragi and bajra, is it better
   - is quinoa worth the price
+  - should i change my atta to jowar
+  - is foxtail really better than rice
+  - everyone's into siridhanya, worth it?
+  - bajre ki roti roz kha sakte hai
 ghee:
   - dadi insists on a spoon of ghee
   - is desi ghee fattening
   - butter or ghee
   - i put a spoon of ghee on my rotis, okay?
   - butter or ghee which is healthier
+  - dadi says a spoon daily is good for me
+  - should i stop smearing it on my phulkas
+  - ghee khane se mote hote hai kya
+  - clarified butter in coffee, any benefit
 cooking-oil:
   - olive or groundnut for tadka
   - is cold pressed worth the price
@@ -554,6 +592,10 @@ cooking-oil:
   - is coconut oil healthy
   - mustard, sunflower or olive for indian cooking
   - how much oil should we use a day
+  - mustard, groundnut or olive for indian food
+  - kaunsa tel sabse accha hai
+  - is refined sunflower harmful
+  - how many spoons of oil a day per person
 sugar-jaggery:
   - is gud better than cheeni
   - i swapped sugar for honey
@@ -561,6 +603,10 @@ sugar-jaggery:
   - i use gur in my tea instead of sugar
   - is brown sugar healthier
   - should i quit sugar completely
+  - i switched to gud in my tea, does that help
+  - are date sweetened laddoos guilt free
+  - brown or white, is there any difference in sugar
+  - shakkar ki jagah shahad theek hai?
 sweeteners:
   - is stevia safe
   - is diet soda ok
@@ -568,6 +614,10 @@ sweeteners:
   - do sweeteners do any harm
   - i add sugar free to my coffee, any harm
   - is zero soda fine on a diet
+  - i put sugar free pellets in my coffee
+  - is coke zero fine every day
+  - does aspartame make you gain
+  - monk fruit drops, okay to use?
 fruit:
   - are bananas and chikoo too sugary
   - i ate six mangoes in two days, bad?
@@ -577,12 +627,21 @@ fruit:
   - can i eat mango while losing weight
   - is juice as good as whole fruit
   - no fruit after sunset, true?
+  - can i have aam daily in season
+  - someone told me no fruits after sunset
+  - is juice as good as eating the whole thing
+  - are grapes and chikoo too sweet for dieting
+  - kela khane se wajan badhta hai kya
 detox:
   - need a cleanse after diwali
   - do liquid only resets flush toxins
   - is a celery juice week useful
   - want to flush out toxins after the holidays
   - is a liver cleanse useful
+  - do i need to flush out toxins after the holidays
+  - cucumber mint infused water for cleansing, real?
+  - influencer is selling a liver reset
+  - body ko andar se saaf karne wali diet
 morning-drinks:
   - apple cider vinegar shots
   - warm lemon honey on waking
@@ -590,18 +649,31 @@ morning-drinks:
   - does acv help with weight
   - methi water on an empty stomach, any use
   - will green tea melt my fat
+  - apple cider vinegar first thing, does it do anything
+  - been having saunf ajwain water for a month
+  - subah garam pani nimbu se charbi pighalti hai?
+  - which drink on waking melts fat
+  - is chia water a slimming trick
 late-eating:
   - we have dinner at 10:30, is that why i gain
   - do carbs after 7 turn into fat
   - midnight snacks bad?
   - we eat dinner at 10 30, is that making me gain
   - got home late, should i still have dinner
+  - we have dinner at 10 30 in our house
+  - does food turn to fat if i sleep soon after
+  - der raat khane se wajan badhta hai kya
+  - must i close the kitchen by seven
+  - my shift ends at 11 so i eat at midnight
 keto:
   - thinking of going zero carb
   - is keto doable for a vegetarian
   - my friend dropped 10 kg on keto
   - my sister dropped 10 kg on keto, should i do it
   - is a no carb diet safe
+  - thinking of going very low carb with lots of butter and cheese
+  - can a vegetarian get into ketosis
+  - my cousin dropped loads on atkins, should i try
 dairy:
   - is milk inflammatory
   - toned or full cream
@@ -610,23 +682,38 @@ dairy:
   - milk upsets my tummy
   - should i quit dairy
   - full fat or toned milk
+  - toned or full cream, which to buy
+  - is almond milk healthier than cow's
+  - reels say milk is bad for women
+  - roz dahi khana theek hai kya
 nuts:
   - how many badam a day
   - is peanut butter fattening
   - soaked or raw almonds
   - i snack on cashews all day, too much?
   - is peanut butter okay for weight loss
+  - i snack on kaju all day, too much?
+  - do badam need soaking
+  - how big a handful of dry fruits is okay
+  - peanuts versus walnuts for dieting
 potatoes:
   - is aloo the enemy
   - sweet potato vs regular
   - i love aloo, must i stop
   - are boiled potatoes healthy
+  - aloo is in every sabzi at home
+  - is shakarkandi really the healthier one
+  - do i need to quit spuds to slim
 superfoods:
   - are chia and moringa magic
   - do i need imported berries and kale
   - is turmeric latte useful
   - are chia seeds and moringa really magic
   - does haldi milk do anything
+  - is moringa powder worth buying
+  - do i need quinoa and berries or is local food fine
+  - does turmeric calm inflammation
+  - amla shots every morning, hype?
 habit-building:
   - how do i build discipline
   - willpower never lasts
@@ -746,6 +833,10 @@ water-needs:
   - is 2 litres enough for me
   - can you drink too much water
   - does tea count towards my fluids
+  - is the eight glasses thing true
+  - do tea and buttermilk count towards fluids
+  - is 4 litres overdoing it
+  - do i need more in summer
 water-habit:
   - my bottle comes home full
   - plain water is so boring
@@ -753,24 +844,38 @@ water-habit:
   - i get to evening and my bottle is still full
   - water is so boring
   - pani peena bhool jati hu
+  - my bottle sits full on the desk all day
+  - thand me pyaas hi nahi lagti
+  - i avoid drinking because office toilets are far
 dehydration:
   - how do i know if i'm drinking too little
   - dry lips and yellow pee
   - my lips are dry and i am thirsty all the time
   - so thirsty after exercise
   - what colour should my pee be
+  - how can i tell if i'm low on fluids
+  - what colour should pee be
+  - dry lips by evening, not drinking enough?
 electrolytes:
   - do i need ors or gatorade after gym
   - is nariyal pani good after a run
   - should i have ors after a sweaty run
   - are sports drinks needed for a 45 min class
   - can i sip water between sets
+  - is nimbu pani enough after a sweaty class
+  - do i need gatorade for a 45 minute session
+  - white salt marks on my t shirt after runs
+  - ors or coconut water after a long ride
 water-myths:
   - does cold water make you fat
   - water with meals dilutes digestion?
   - is standing and drinking bad
   - is it wrong to drink water while standing
   - does hot water reduce fat
+  - mom says never drink while eating
+  - does fridge water make you fat
+  - khade hoke pani peena galat hai kya
+  - is warm better than cold for slimming
 caffeine:
   - i run on five cups of chai
   - is black coffee before gym ok
@@ -779,6 +884,10 @@ caffeine:
   - i have five cups of chai a day
   - is black coffee before the gym good
   - does evening coffee spoil sleep
+  - i'm on five cups of tea a day
+  - how late can i have my last espresso
+  - din me kitni chai theek hai
+  - is black coffee before the gym helpful
 alcohol:
   - does weekend wine undo my work
   - lowest calorie drink at a party
@@ -786,6 +895,10 @@ alcohol:
   - girls night on friday, which drink is lightest
   - hungover, should i work out
   - does beer give you a belly
+  - a couple of cocktails on saturdays, does it ruin progress
+  - which drink is lightest at a party
+  - does beer go to the belly
+  - can i train the morning after a few drinks
 perimenopause-basics:
   - 44 and my body feels different
   - what happens in the years before menopause
@@ -939,6 +1052,10 @@ macros:
   - what split of carbs protein fat is best
   - do macros matter or only calories
   - how should i divide carbs protein and fat
+  - what do the p c f numbers mean
+  - does the ratio matter or only total calories
+  - someone said 40 30 30, what's that
+  - explain protein carbs and fat like i'm five
 balanced-plate:
   - healthy shopping list
   - what staples to buy
@@ -949,33 +1066,60 @@ balanced-plate:
   - want to eat better but no idea where to begin
   - what should be on my plate at lunch
   - how many vegetables a day
+  - how much of my thali should be sabzi
+  - is dal roti sabzi a complete meal
+  - what should go on my plate at each meal
+  - santulit khana kaisa hota hai
+  - i just want to eat properly without rules, what does that look like
 portions:
   - how many rotis is right
   - i don't own a kitchen scale
   - i always take seconds
   - i always take second helpings
   - no kitchen scale, how do i judge amounts
+  - how many rotis is reasonable at one sitting
+  - i always go back for seconds
+  - ek baar me kitna chawal lena chahiye
+  - how big is one serving in katoris
+  - i eat healthy stuff but probably too much of it
 calorie-counting:
   - weighing everything is tedious, any shortcut
   - do i have to track forever
   - how accurate is logging home food
   - how do i log mom's sabzi when i dont know the oil
   - tracking everything is tedious, is there another way
+  - mom cooks for six, how do i work out my share
+  - should i weigh rice raw or cooked
+  - can i slim down without logging every bite
+  - how do i account for the oil in the tadka
+  - how exact does my tracking have to be
 carbs:
   - are carbs evil
   - good carbs vs bad carbs
   - do i need to cut bread and pasta
   - are bread and pasta the enemy
   - do i need carbs to work out
+  - my whole diet is starch, is that a problem
+  - trainer says no roti or rice after 6
+  - which are the good and bad kinds of carbohydrate
+  - can i get lean while still eating bread and pasta
+  - kya carbs band karne padenge
 healthy-fats:
   - which fats are good
   - does eating fat make you fat
   - should i buy low fat everything
+  - should i buy everything low fat
+  - does eating fat turn into body fat
+  - is zero oil cooking a good idea
+  - do hormones need some fat in the diet
 fibre:
   - how do i get more roughage
   - how much fibre do women need
   - how do i add more roughage
   - is isabgol good daily
+  - is isabgol a good way to top up
+  - i barely reach 12 g, what adds bulk
+  - fibre kis cheez me zyada hota hai
 snacks:
   - 5 pm is when the biscuit tin calls
   - what to keep in my desk drawer
@@ -987,11 +1131,19 @@ snacks:
   - 4 pm hunger at my desk gets me every day
   - what should i keep at home in place of biscuits and namkeen
   - healthy things to stock in the kitchen
+  - namkeen with chai is my weak spot, what can replace it
+  - what can i keep in my office drawer to munch
+  - something crunchy that isn't fried
+  - chai ke saath biscuit ki jagah kya lu
 dinner:
   - should dinner be the lightest meal
   - is soup enough at night
   - is soup and salad enough at night
   - should dinner be the smallest meal
+  - should the evening meal be the smallest
+  - is only soup at night a good idea
+  - raat ka khana kaisa hona chahiye
+  - what makes a supper light but filling
 meal-prep:
   - cooking every day is such a chore
   - batch cooking on sunday tips
@@ -1000,6 +1152,11 @@ meal-prep:
   - no energy to cook after work
   - too tired to cook on weekdays so i order in
   - what can i batch cook on sunday
+  - can i cook on sunday for the whole week
+  - how many days does cooked dal keep in the fridge
+  - i reach home at 9 and end up ordering
+  - which things can i chop and freeze ahead
+  - mornings are chaos, how do i get tiffin ready faster
 hunger:
   - stomach growls an hour after lunch
   - how do i feel full on fewer calories
@@ -1007,6 +1164,12 @@ hunger:
   - hungry again an hour after lunch
   - my stomach growls all day on this plan
   - bhook bahut lagti hai
+  - an hour after lunch i want to eat again
+  - poha never holds me till noon
+  - baar baar bhook kyu lagti hai
+  - what gives the most fullness for few calories
+  - since i started exercising my appetite has doubled
+  - tummy rumbles at bedtime on this diet
 sugar-cravings:
   - need something sweet after every meal
   - i'd do anything for a rasgulla right now
@@ -1018,12 +1181,23 @@ sugar-cravings:
   - i need something sweet after every meal
   - cant stop thinking about chocolate today
   - late night chips cravings
+  - a meal doesn't feel finished without something sweet
+  - 4 pm hits and i hunt for chocolate
+  - khane ke baad meetha chahiye hi chahiye
+  - how do i break up with dessert
+  - can't walk past the mithai box
+  - i think about ice cream every night
 emotional-eating:
   - bad day equals chips
   - i raid the kitchen when i'm anxious
   - i munch out of boredom
   - deadlines make me raid the snack drawer
   - i munch when i am sad or lonely
+  - deadlines send me straight to the biscuit tin
+  - i open the fridge whenever i've nothing to do
+  - after the kids sleep i munch just to unwind
+  - how do i tell real hunger from a mood
+  - food is my reward after a hard day, how to change that
 overeating:
   - went overboard at dinner, now what
   - caved and had pizza and cake, have i blown it
@@ -1034,6 +1208,12 @@ overeating:
   - had birthday cake at work and feel i blew it
   - finished a whole pizza, what do i do tomorrow
   - i pigged out at the party
+  - had a massive dinner, should today be any different
+  - went 900 above at a birthday, does it matter
+  - kal bahut zyada kha liya ab kya karu
+  - how much damage does one buffet do
+  - is a weekly treat day a bad idea
+  - what's the sensible thing the morning after a feast
 workout-food-before:
   - what should i nibble before aerobics
   - is a banana enough before yoga
@@ -1048,6 +1228,11 @@ workout-food-before:
   - what is a good snack before the gym
   - gym in 40 minutes and i am peckish
   - banana before running, good idea?
+  - i train at 6 am, banana or nothing
+  - how long after lunch can i exercise
+  - gym jane se pehle kya khana chahiye
+  - i go straight from office and have no fuel
+  - what sits well before a run
 workout-food-after:
   - best meal after an evening run
   - what to have once i'm back from swimming
@@ -1056,12 +1241,21 @@ workout-food-after:
   - gym ke baad kya khau
   - just got back from the gym, what do i eat
   - do i need a shake right after lifting
+  - just got back from lifting, do i need to eat right away
+  - i finish at 9 pm, is dinner enough for recovery
+  - exercise ke baad kya lena chahiye
+  - is chai and toast fine once i'm done training
+  - best way to refuel after a long run
 exercise-calories:
   - treadmill says 400 burnt, can i eat that
   - is my watch's calorie burn right
   - my watch says i burned 600, can i eat that
   - how many calories does an hour of yoga burn
   - calories burned walking 5 km
+  - my watch says 500 burned, can i eat that extra
+  - does a workout earn me more food
+  - treadmill and fitbit show different burn
+  - why doesn't my budget go up when i train
 bloating:
   - chickpeas and rajma puff me up
   - why does chana give gas
@@ -1075,54 +1269,98 @@ bloating:
   - my belly puffs up by evening
   - feel like a drum after eating beans
   - pet phool jata hai
+  - flat in the morning and a balloon by night
+  - chole makes me so gassy
+  - pet phoola phoola rehta hai
+  - have to unbutton my pants after lunch
+  - since adding protein i'm very windy
+  - raw salad puffs me up
 constipation:
   - things aren't moving since i upped protein
   - i only go every third day
   - havent pooped properly since i upped my protein
   - pet saaf nahi hota
+  - haven't been regular since i changed my diet
+  - pet saaf nahi hota subah
+  - travel always blocks me up
+  - what gets things moving in the morning
+  - more protein and now it's hard to go
 acidity:
   - sour burps after spicy food
   - reflux when i work out after eating
   - heartburn at night
   - spicy dinner gives me reflux
   - sour burps after tea
+  - tea on an empty stomach gives me heartburn
+  - khatti dakar aati hai, kya avoid karu
+  - late dinners make food come up a bit when i lie down
 eating-out:
   - what to order at a dhaba
   - team lunch at a pizza place
   - i live on swiggy
   - team lunch at a punjabi place, what do i pick
   - ordering chinese tonight, lightest option?
+  - team lunch at a punjabi place, what's the smart pick
+  - what's the least bad thing on zomato
+  - bahar khana ho to kya order karu
+  - client dinners three times a week, how to manage
+  - going to a cafe with friends and want to stay on track
+  - is tandoori better than gravy when dining out
 festivals:
   - mithai boxes everywhere this month
   - three weddings back to back
   - how to survive christmas parties
   - so much mithai at home this week
   - three shaadis this month, help
+  - house is full of sweets till bhai dooj
+  - five functions this week, how do i not gain
+  - tyohar me diet kaise sambhalu
+  - onam sadya coming up, any strategy
+  - christmas baking is everywhere, how to enjoy it sensibly
 family-meals:
   - i can't cook separately for myself
   - mother in law's food is oily
   - hostel mess food, how to manage
   - i cant cook separately from my family
   - pg food is all rice and potato
+  - i can't make separate food just for me
+  - my mother in law cooks with a lot of oil
+  - pg food is all potato and rice
+  - ghar me sab ke liye ek hi khana banta hai
+  - they keep serving me more and it's rude to refuse
 travel:
   - living out of hotels this month
   - train journey food
   - how to stay on track on holiday
   - on a work trip all week with no gym
   - going on holiday, how do i not undo everything
+  - twenty hours on a train, what do i carry
+  - on the road for work every other week
+  - how not to undo everything on vacation
+  - airport food options that are okay
 food-labels:
   - how do i read the back of a packet
   - are digestive biscuits really healthy
   - is this multigrain no added sugar stuff really healthy
   - are protein bars and granola good for me
+  - packet says multigrain and baked, is it actually good
+  - what should i check on the back of the box
+  - no added sugar but tastes very sweet, how
+  - per 100 g or per serve, which do i look at
 going-vegan:
   - quitting all animal products, what to watch
   - what nutrients do vegans miss
   - just turned vegan, what should i watch out for
+  - dropping all animal products, what do i need to watch
+  - quitting milk and paneer for ethical reasons
+  - can i train well on only plants
 jain-diet:
   - no root vegetables and nothing after sunset
   - jain protein options
   - we dont eat root vegetables or eggs, how do i get enough
+  - we don't eat root vegetables, how do i balance meals
+  - i finish eating before sunset, how to get enough
+  - satvik food only, any tips for nutrition
 postpartum-exercise:
   - delivered two months ago, when can i begin
   - getting moving again after baby
@@ -1225,6 +1463,10 @@ protein-needs:
   - do women need as much protein
   - is 50 grams of protein enough for a woman
   - why does everyone go on about protein
+  - i'm 60 kg, what grams should i be getting
+  - is 40 g a day too little for a woman
+  - do i need more on a diet or when lifting
+  - does a non gym person need much protein
 vegetarian-protein:
   - no meat no eggs in our house, where's the protein
   - is dal enough
@@ -1233,18 +1475,33 @@ vegetarian-protein:
   - pure veg and struggling to reach my protein
   - apart from paneer and dal what has protein
   - no eggs no meat, how do i hit 90 g
+  - pure veg household, can't reach my grams
+  - bored of paneer, what else has plenty
+  - shakahari logo ke liye protein kaha se
+  - no eggs no meat and always 30 g short
+  - how do i add protein to a dal chawal diet
+  - in laws don't allow non veg at home, what are my best sources
 vegan-protein:
   - plant only, no paneer or curd, how to get enough
   - best dairy free protein
   - no dairy or eggs, where does my protein come from
+  - no dairy and no meat, where do the grams come from
+  - is tempeh or seitan better for building muscle
+  - hitting 80 g without any animal foods
 complete-protein:
   - do i need to pair dal with rice
   - is plant protein incomplete
   - is plant protein lower quality
+  - they say lentils are mostly carbs and lack amino acids
+  - must rice and beans be eaten together
 protein-breakfast:
   - poha and toast leave me hungry by 11
   - how to get 25 g in the morning
   - my breakfast is all carbs, how do i add protein
+  - my mornings are all poha and upma, how to add protein
+  - how to get 25 g in before work
+  - nashte me protein kaise badhau
+  - eggless morning meal that keeps me full
 protein-safety:
   - papa says protein ruins kidneys
   - is a high protein diet hard on the liver
@@ -1252,29 +1509,49 @@ protein-safety:
   - will a high protein diet harm me
   - papa says so much protein will spoil my kidneys
   - is 120 g protein harmful for the liver
+  - dad says all this protein will spoil my kidneys
+  - is 100 g daily dangerous for a healthy woman
+  - does high protein cause heat in the body
 protein-timing:
   - is the 30 minute window real
   - all my protein is at dinner, ok?
   - is it okay to have all my protein at dinner
+  - most of my protein lands at dinner, does it matter
+  - is there really a 30 minute window
+  - can the body use only 30 g at once
 soya-safety:
   - do soya chunks disturb hormones
   - is daily soy milk ok for women
   - does tofu raise oestrogen or cause cancer
+  - heard nutrela messes with estrogen
+  - is tofu every day okay for women
+  - soyabean roz khana safe hai?
 eggs:
   - should i throw the yolk
   - how many eggs a day
   - are eggs heaty in summer
   - i eat three whole eggs daily, fine?
   - are eggs too heaty in summer
+  - should i throw away the yellow
+  - three a day, bad for cholesterol?
+  - garmi me ande kha sakte hai
+  - are brown ones better than white
 budget-protein:
   - student budget, cheap protein
   - whey is too costly
   - student with very little money, how to eat well
+  - i'm a student and whey is too costly
+  - most protein for the fewest rupees
+  - eating well seems so expensive
 lean-meat:
   - chicken or mutton or fish
   - is red meat bad
   - is mutton bad for me
   - how often can i have red meat
+  - mutton or fish when trying to slim
+  - is broiler daily okay
+  - breast versus leg piece
+  - how often is red meat fine
 soreness:
   - why do muscles ache two days later
   - do i have to suffer to improve
@@ -1516,6 +1793,9 @@ creatine:
   - is creatine for women too
   - can creatine harm my kidneys
   - will creatine bloat me or cause hair fall
+  - will that monohydrate stuff make me puffy
+  - gym guy says take 5 g daily, is it for girls too
+  - do i need a loading week
 protein-powder:
   - is whey a steroid
   - isolate or plant powder
@@ -1523,31 +1803,55 @@ protein-powder:
   - mom thinks whey is steroids
   - which protein powder should i buy
   - does whey have side effects
+  - my family thinks the shake is steroids
+  - isolate or concentrate for a beginner
+  - will a scoop a day make me fat
+  - dabba wala protein lena chahiye kya
+  - is pea powder as good as the milk one
+  - can i have a shake on days i don't train
 multivitamin:
   - my shelf is full of bottles, which matter
   - do i need any vitamins at all
   - are hair gummies useful
   - do i need any tablets if i eat well
+  - is a daily women's tablet worth it if i eat well
+  - those hair and nail gummies, useful?
 fat-burners:
   - do slimming capsules work
   - l carnitine for fat loss
   - an ad promised these gummies burn fat, real?
+  - ad says this capsule melts 5 kilos, scam?
+  - does green coffee extract do anything
+  - is l carnitine or garcinia useful
+  - will green tea make me thin
 collagen:
   - is collagen powder a scam
   - collagen for skin and joints
   - are collagen drinks a waste of money
+  - marine peptides for skin, waste of money?
+  - does that beauty protein powder help joints
+  - should i start collagen at 35
 ashwagandha:
   - does ashwagandha calm you
   - shatavari and other herbs
   - are herbal hormone powders any good
+  - are ayurvedic stress herbs worth trying
+  - what does ksm 66 do
+  - maca and adaptogens for women, any proof
 workout-supplements:
   - do i need bcaa
   - is pre workout safe
   - trainer is selling me bcaa and pre workout
+  - everyone sips coloured amino drinks at my gym
+  - do i need an energy scoop before lifting
+  - is glutamine or eaa necessary
 probiotics:
   - is curd enough for gut health
   - are probiotic capsules needed
   - is curd enough for good gut bacteria
+  - is homemade curd enough for good bacteria
+  - yakult daily, any use
+  - kombucha and kanji for my microbiome
 weight-loss-basics:
   - how big a deficit is sensible
   - i want to slim down the healthy way
@@ -1563,11 +1867,28 @@ weight-loss-basics:
   - need to drop about 8 kilos, where do i start
   - i want to slim down sensibly
   - how do i lose weight without giving up everything i like
+  - i'm 78 kg and have no clue where to begin
+  - what actually makes the kilos come off
+  - just tell me the simple way to slim down
+  - is it diet or exercise that matters more for getting lighter
+  - put on a lot since marriage and want to shed it
+  - mota pa kam karne ka seedha tarika batao
+  - i want to drop two dress sizes sensibly
+  - how to reduce without going to gym
+  - eating less than i burn, is that really all there is
+  - work from home made me gain 9 kilos, how to reverse it
 weight-loss-rate:
   - is half a kilo a week too slow
   - how much can i safely drop in a month
   - wedding in two months, how much can i realistically lose
   - only half a kilo a week, is that too slow
+  - my brother's wedding is in 10 weeks, how much can i realistically drop
+  - how many months will 12 kilos take
+  - ek mahine me kitna kam ho sakta hai
+  - only 1.5 kg down in a month, is that decent
+  - what's a sensible weekly drop to expect
+  - lost quickly the first week and now it's slower
+  - can i be 4 kg lighter by march
 weight-plateau:
   - why am i not losing any weight
   - not losing weight even though i diet and exercise
@@ -1584,6 +1905,15 @@ weight-plateau:
   - stuck at 68 for a month though i am eating right
   - lost five kilos and now nothing is moving
   - dieting and exercising but weight is not reducing
+  - first six kilos went easily and now nothing
+  - same diet that worked before has stopped working
+  - stuck at 68 since november
+  - wajan ek jagah atak gaya hai
+  - has my body got used to the diet
+  - doing everything the same but the loss has dried up
+  - can't get below 70 whatever i try
+  - in a deficit on paper but no drop for a month
+  - my graph has been a flat line for weeks
 scale-fluctuations:
   - up a kilo overnight
   - heavier after starting gym, why
@@ -1591,10 +1921,23 @@ scale-fluctuations:
   - a kilo heavier after one dinner out, is it fat
   - heavier this morning than yesterday, how
   - weight went up after i started lifting
+  - had chinese last night and i'm 1.2 up
+  - how can i be heavier in the evening than the morning
+  - started lifting and the number went up
+  - ek din me ek kilo kaise badh gaya
+  - monday i'm always heavier than friday
+  - is it fat or water when it jumps that fast
+  - came off a flight two kilos heavier
+  - ate perfectly yesterday and weigh more today
 weighing-frequency:
   - daily or weekly weigh ins
   - best time to step on the scale
   - morning or night for the weighing machine
+  - should i get on the scale daily or weekly
+  - before or after the toilet and tea for weighing
+  - wajan kab check karna chahiye
+  - is once a month enough to check my kilos
+  - does it matter what time i stand on the machine
 belly-fat:
   - how do i get rid of this pooch
   - i want my tummy gone
@@ -1602,6 +1945,15 @@ belly-fat:
   - pet andar kaise kare
   - everything else is slim but my tummy stays
   - how do i lose my love handles
+  - arms and legs are slim but the tummy sticks out
+  - lower pooch won't budge
+  - will a hundred crunches a day shrink my stomach
+  - tond kaise andar kare
+  - my saree petticoat shows a tyre, how to lose it
+  - everything i eat goes to my middle
+  - do sweat belts reduce the waist
+  - side fat spilling over my jeans
+  - i want a flatter midsection for a crop top
 spot-reduction:
   - only my thighs need to shrink
   - can i target bingo wings
@@ -1609,12 +1961,25 @@ spot-reduction:
   - just want smaller hips
   - can i slim just my hips
   - flabby upper arms, what works
+  - my upper arms jiggle when i wave
+  - can i slim only my hips and keep the rest
+  - bra bulge on my back, how do i target it
+  - chehre ki charbi kaise ghataye
+  - chubby cheeks, any way to lose from just the face
+  - i lose from my chest first and never my legs
+  - saddlebags, can i melt just those
 weight-gain:
   - people call me a stick, how do i fill out
   - can't put on weight whatever i eat
   - wajan badhana hai
   - naturally skinny and want to put on a few kilos
   - i want to eat more and get curvier
+  - everyone calls me a stick and i want to fill out
+  - i eat a lot but never put anything on
+  - wajan badhane ke liye kya khau
+  - want to go from 44 to 50 kg the right way
+  - small appetite, how do i fit in more calories
+  - how to put on some curves without junk
 recomposition:
   - lose fat and build muscle together?
   - scale is the same but clothes are looser
@@ -1622,33 +1987,77 @@ recomposition:
   - should i bulk or cut
   - lose fat first or build muscle first
   - inches are going down but weight is the same
+  - clothes are looser but the kilos are the same
+  - normal weight but soft all over
+  - inches going down, scale not, what's happening
+  - should i slim first or build first
+  - i'm skinny fat, what's the approach
 bmi:
   - is bmi meaningful for indians
   - what's a healthy weight for my height
   - i am 5 3, what should i weigh
+  - i'm 5 ft 3, what should i weigh
+  - is 65 kg too much for 160 cm
+  - are the cutoffs different for indians
+  - height ke hisab se kitna wajan hona chahiye
+  - chart says overweight but i'm muscular
 body-fat:
   - what body fat percent is healthy for women
   - are smart scales accurate
   - gym machine says 34 percent fat
+  - gym machine says 34 percent, is that high
+  - can i trust the inbody printout
+  - what does the visceral number on my scale mean
+  - how do i measure fat without a machine
 metabolism:
   - is my metabolism broken
   - how do i speed up metabolism
   - i think my metabolism is broken after 30
   - do small frequent meals speed up metabolism
+  - i look at food and gain, is my system just slow
+  - does the body burn less after 35
+  - will six small meals speed up my burn
+  - did years of dieting wreck my engine
+  - my friend eats double and stays thin, why
 maintenance:
   - reached my goal, how do i stay here
   - i always regain it
   - i always regain what i lose
+  - reached my number, how do i eat now
+  - every time i stop the diet it creeps back
+  - how do i come out of a deficit without rebounding
+  - kam kiya hua wajan wapas na aaye iske liye kya karu
+  - do i need to track forever to stay here
 crash-diets:
   - is the gm diet any good
   - do military or soup diets work
   - friend suggests a 7 day soup diet, is it sensible
   - are meal replacement shakes a good idea
+  - my colleague did the cabbage soup week, does it last
+  - are those seven day miracle charts any good
+  - is the military diet legit
+  - why does the weight return after shake based programmes
 loose-skin:
   - will my skin sag after losing
   - can i get rid of cellulite or stretch marks
   - dimples on my thighs, can exercise fix them
+  - dimples on the back of my thighs, can they go
+  - will my tummy hang once i've slimmed
+  - white lines on my hips after gaining, do they fade
+  - orange peel texture even though i'm fit
 weight-loss-medication:
   - what are these weight loss injections everyone mentions
   - how do glp 1 drugs work
   - doctor started me on mounjaro, how should i eat
+  - everyone is talking about mounjaro, what is it
+  - how do those glp 1 jabs work
+  - do people regain after the slimming shots
+food-intolerance:
+  - milk doesn't suit me but curd does
+  - can't have nuts, what gives the same benefits
+  - doodh hazam nahi hota, kya lu
+immunity-skin:
+  - i catch every cold going round the office, can food help
+  - what should i eat for a bridal glow
+  - does kadha really build resistance
+  - chehre pe nikhar ke liye kya khau
