@@ -1,4 +1,4 @@
-import { deburr, uniq } from 'es-toolkit';
+import { deburr, partition, uniq } from 'es-toolkit';
 import MiniSearch, { type SearchResult } from 'minisearch';
 
 import type { Exercise } from './catalogue';
@@ -73,9 +73,10 @@ function searchWithTypos({ engine }: SearchIndex, words: string[]): SearchResult
 
 /** Whole words outrank prefixes and typos, and a match in the name outranks any other. */
 function getScore({ match }: SearchResult, words: string[]): number {
-  const wholeWordCount = words.filter((word) => word in match).length;
-  const nameTermCount = Object.values(match).filter((fields) => fields.includes('name')).length;
-  return 2 * wholeWordCount + Math.min(nameTermCount, words.length);
+  const [wholeTerms, partialTerms] = partition(Object.keys(match), (term) => words.includes(term));
+  const isInName = (term: string): boolean => match[term]!.includes('name');
+  const hasPartialInName = wholeTerms.length < words.length && partialTerms.some(isInName);
+  return 2 * wholeTerms.length + wholeTerms.filter(isInName).length + Number(hasPartialInName);
 }
 
 /** The exercises that match every word of `query`, best first. A blank query matches all. */

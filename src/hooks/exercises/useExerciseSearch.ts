@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import type { Catalogue, Exercise } from '@/domain/exercises/catalogue';
 import { type ExerciseFilters, filterExercises } from '@/domain/exercises/filters';
-import { createSearchIndex, extendSearchIndex, searchExercises } from '@/domain/exercises/search';
+import { createSearchIndex, searchExercises, type SearchIndex } from '@/domain/exercises/search';
 
 interface ExerciseSearch {
   query: string;
@@ -13,30 +13,20 @@ interface ExerciseSearch {
   setFilters: (filters: ExerciseFilters) => void;
 }
 
-const INDEXING_INTERVAL_MS = 30;
-
 /** Built once for each version of the catalogue. */
-const getSearchIndex = memoize((catalogue: Catalogue) => createSearchIndex(catalogue.exercises));
+const loadSearchIndex = memoize((catalogue: Catalogue) => createSearchIndex(catalogue.exercises));
 
+/** `query` applies as soon as the index is built, which starts when the library opens. */
 export function useExerciseSearch(catalogue: Catalogue): ExerciseSearch {
   const [query, setQuery] = useState('');
   const [filters, setFilters] = useState<ExerciseFilters>({});
+  const [searchIndex, setSearchIndex] = useState<SearchIndex>();
 
-  // Indexes between frames, ahead of the first keystroke.
   useEffect(() => {
-    const timer = setInterval(() => {
-      if (extendSearchIndex(getSearchIndex(catalogue))) clearInterval(timer);
-    }, INDEXING_INTERVAL_MS);
-    return () => clearInterval(timer);
+    void loadSearchIndex(catalogue).then(setSearchIndex);
   }, [catalogue]);
 
   const matches =
-    query === '' ? catalogue.exercises : searchExercises(getSearchIndex(catalogue), query);
-  return {
-    query,
-    filters,
-    results: filterExercises(matches, filters),
-    setQuery,
-    setFilters,
-  };
+    searchIndex && query !== '' ? searchExercises(searchIndex, query) : catalogue.exercises;
+  return { query, filters, results: filterExercises(matches, filters), setQuery, setFilters };
 }
