@@ -6,14 +6,8 @@ import type { CycleInsights } from '../cycle/insights';
 import { describePattern } from '../cycle/patternText';
 import { getFertility } from '../cycle/phases';
 import type { CycleAnalysis } from '../cycle/types';
-import {
-  addDays,
-  countDaysBetween,
-  getTrailingRange,
-  getYear,
-  listDates,
-  type LocalDate,
-} from '../dates';
+import { addDays, countDaysBetween, getTrailingRange, listDates, type LocalDate } from '../dates';
+import { getMinimumAge } from '../profile/targets';
 import type { HabitStatus } from '../habits/habits';
 import { summarizeWeek, type WeekLogs } from '../progress/weeklyReview';
 import { computeWeightTrend } from '../progress/weight';
@@ -104,7 +98,7 @@ export function createCoachContext(input: ContextInput): CoachContext {
     .map((date) => ({ date, text: cycle.days.get(date)?.note ?? '' }))
     .filter(({ text }) => text);
   return {
-    profile: { ...pick(profile, PROFILE_FIELDS), age: getYear(today) - profile.birthYear },
+    profile: { ...pick(profile, PROFILE_FIELDS), age: getMinimumAge(profile.birthYear, today) },
     days: dates.map((date) => summarizeDay(date, logs, cycle.days)),
     week: omitMissing(summarizeWeek(logs, getTrailingRange(today, 7), today)),
     weight: summarizeWeight(input.weights),

@@ -39,6 +39,7 @@ describe.each([
   ['pregnant', { lifeStage: 'pregnant' }],
   ['breastfeeding', { lifeStage: 'postpartum' }],
   ['under 18', { birthYear: 2011 }],
+  ['17 until her birthday this year', { birthYear: 2009 }],
   ['under BMI 18.5', { weightKg: 49, targetWeightKg: 45 }],
   ['at her target weight', { weightKg: 64 }],
 ] as const)('a member who is %s', (_, overrides) => {
@@ -53,6 +54,10 @@ describe.each([
   test('is told why', () => {
     expect(getNoDeficitReason(profile, TODAY)).toEqual(expect.any(String));
   });
+});
+
+test('a deficit applies from the year in which she turns 19', () => {
+  expect(getNoDeficitReason(createProfile({ birthYear: 2008 }), TODAY)).toBeNull();
 });
 
 test('a custom target stays while the others follow her weight', () => {

@@ -31,6 +31,11 @@ type MacroTargets = Pick<Profile, 'proteinG' | 'carbG' | 'fatG'>;
 
 export type Targets = MacroTargets & Pick<Profile, 'kcalTarget' | 'waterTargetMl'>;
 
+/** The age that she has certainly reached, since her birthday may still lie ahead this year. */
+export function getMinimumAge(birthYear: number, today: LocalDate): number {
+  return getYear(today) - birthYear - 1;
+}
+
 export function getMinHealthyWeightKg(heightCm: number): number {
   return MIN_HEALTHY_BMI * (heightCm / 100) ** 2;
 }
@@ -40,8 +45,8 @@ function getUnsafeDeficitReason(inputs: TargetInputs, today: LocalDate): string 
   if (inputs.lifeStage === 'pregnant' || inputs.lifeStage === 'postpartum') {
     return 'Ritu doesn’t cut calories while you’re pregnant or breastfeeding. Your body needs the energy.';
   }
-  if (getYear(today) - inputs.birthYear < ADULT_AGE) {
-    return 'Ritu doesn’t cut calories under 18, because your body is still growing.';
+  if (getMinimumAge(inputs.birthYear, today) < ADULT_AGE) {
+    return 'Ritu doesn’t cut calories until the year you turn 19, because your body may still be growing.';
   }
   if (inputs.weightKg < getMinHealthyWeightKg(inputs.heightCm)) {
     return 'Your weight is already below the healthy range for your height, so Ritu doesn’t cut calories.';
@@ -54,7 +59,7 @@ export function getNoDeficitReason(inputs: TargetInputs, today: LocalDate): stri
   if (inputs.goal !== 'lose_weight') return null;
   const unsafeReason = getUnsafeDeficitReason(inputs, today);
   if (unsafeReason || inputs.weightKg > inputs.targetWeightKg) return unsafeReason;
-  return 'You’re at your target weight, so your calories are set to keep you there.';
+  return 'You’re at or below your target weight, so your calories are set to keep you steady.';
 }
 
 /** The weight to show as her goal, or null if reaching it would need an unsafe deficit. */
