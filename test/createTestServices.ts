@@ -41,6 +41,18 @@ function createFakeFileSharer() {
   };
 }
 
+function createFakeClipCache() {
+  const cachedUrls = new Set<string>();
+  return {
+    cachedUrls,
+    async loadClip(url: string) {
+      cachedUrls.add(url);
+      return url;
+    },
+    deleteCachedMedia: async () => cachedUrls.clear(),
+  };
+}
+
 /** The services of one phone that is connected to `server`. */
 export function createTestServices(server: FakeServer) {
   const network = createFakeNetwork();
@@ -52,7 +64,7 @@ export function createTestServices(server: FakeServer) {
     secureStore: createMemoryStore(),
     cryptography: nodeCryptography,
     network,
-    clipCache: { loadClip: async (url: string) => url },
+    clipCache: createFakeClipCache(),
     camera: createFakeCamera(),
     filePicker: createFakeFilePicker(),
     fileSharer: createFakeFileSharer(),

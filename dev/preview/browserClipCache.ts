@@ -7,4 +7,5 @@ export const browserClipCache: ClipCache = {
     if (!response.ok) throw new Error(`GET ${url} responded with status ${response.status}`);
     return URL.createObjectURL(await response.blob());
   },
+  async deleteCachedMedia() {},
 };

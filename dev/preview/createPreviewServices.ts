@@ -5,8 +5,8 @@ import type { Services } from '@/core/services/services';
 
 import { createFakeDeviceLock } from '../fakeDeviceLock';
 import { createFakeNotifier } from '../fakeNotifier';
-import { browserClipCache } from './browserClipCache';
 import { createBrowserCamera } from './browserCamera';
+import { browserClipCache } from './browserClipCache';
 import { browserFilePicker } from './browserFilePicker';
 import { browserFileSharer } from './browserFileSharer';
 import { browserNetwork } from './browserNetwork';

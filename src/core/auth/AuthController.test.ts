@@ -11,13 +11,17 @@ function getMember(auth: AuthController) {
   return state.member;
 }
 
-/** Signs in, queues a workout and three water logs offline, and gets a 401 of `code` for them. */
-async function receiveUnauthorized(code: string) {
-  const server = new FakeServer();
-  const services = createTestServices(server);
+async function signIn(services = createTestServices(new FakeServer())) {
   const auth = new AuthController(services);
   await auth.restoreSession();
   await auth.signIn({ userId: 'first', token: 'token' });
+  return { services, auth };
+}
+
+/** Signs in, queues a workout and three water logs offline, and gets a 401 of `code` for them. */
+async function receiveUnauthorized(code: string) {
+  const server = new FakeServer();
+  const { services, auth } = await signIn(createTestServices(server));
   const storeBatch = server.setHandler('POST /records/batch', () => {
     throw new FakeProblem(401, code);
   });
@@ -71,6 +75,24 @@ test('account_deleted clears the member’s data and key', async () => {
   expect([...services.keyValueStore.values.keys(), ...services.secureStore.values.keys()]).toEqual([
     'ritu.key.guest',
   ]);
+});
+
+test('deleting the account deletes the clips that she viewed', async () => {
+  const { services, auth } = await signIn();
+  await services.clipCache.loadClip('/media/pelvic-tilt.mp4');
+
+  await auth.signOut('account_deleted');
+
+  expect(services.clipCache.cachedUrls.size).toBe(0);
+});
+
+test('a restart deletes the unencrypted export of an earlier run', async () => {
+  const { services } = await signIn();
+  await services.fileSharer.shareJson('export.json', ['{}']);
+
+  await new AuthController(services).restoreSession();
+
+  expect(services.fileSharer.sharedFiles.size).toBe(0);
 });
 
 test('an unreadable secure store gives the unreadable state', async () => {

@@ -1,3 +1,5 @@
+import { attempt } from 'es-toolkit';
+
 import type { ApiError } from '../api/ApiError';
 import { APP_LOCK_KEY } from '../appLock';
 import { Emitter } from '../Emitter';
@@ -27,6 +29,8 @@ export class AuthController {
 
   /** Resumes the stored session. A storage error gives the `unreadable` state and changes nothing. */
   async restoreSession(): Promise<void> {
+    // A failed deletion must not keep her from her data; the next start repeats it.
+    attempt(() => this.deleteTemporaryFiles());
     try {
       const [guestStorage, storedSession] = await Promise.all([
         EncryptedStore.open(this.services, GUEST_SCOPE),
@@ -52,8 +56,8 @@ export class AuthController {
     const { member, guestStorage } = this.state;
     member.close();
     await member.storage.destroy();
-    this.services.fileSharer.deleteSharedFiles();
-    this.services.filePicker.deletePickedFiles();
+    this.deleteTemporaryFiles();
+    await this.services.clipCache.deleteCachedMedia();
     await this.services.secureStore.removeItem(SESSION_KEY);
     await this.services.secureStore.removeItem(APP_LOCK_KEY);
     this.setState({ status: 'signedOut', guestStorage, reason });
@@ -83,6 +87,12 @@ export class AuthController {
     const transition =
       error.code === 'account_deleted' ? this.signOut('account_deleted') : this.expireSession();
     transition.catch(() => this.setState({ status: 'unreadable' }));
+  }
+
+  /** Exports, reports and files picked for import are not encrypted. */
+  private deleteTemporaryFiles(): void {
+    this.services.fileSharer.deleteSharedFiles();
+    this.services.filePicker.deletePickedFiles();
   }
 
   private setState(state: AuthState): void {

@@ -1,8 +1,11 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 
 export interface ClipCache {
   /** Resolves to a local URI of the clip at `url`, downloading it on first use. */
   loadClip(url: string): Promise<string>;
+  /** Deletes every clip and cached image, which together show what she has viewed. */
+  deleteCachedMedia(): Promise<void>;
 }
 
 /** A clip's file name holds the hash of its content, so a cached file is never stale. */
@@ -19,6 +22,10 @@ export function createDeviceClipCache(): ClipCache {
       await File.downloadFileAsync(url, partialFile, { idempotent: true });
       partialFile.rename(fileName);
       return file.uri;
+    },
+    async deleteCachedMedia() {
+      if (directory.exists) directory.delete();
+      await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
     },
   };
 }

@@ -1,8 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import { unavailableBilling } from './billing';
-import { createDeviceClipCache } from './clipCache';
 import { createDeviceCamera } from './camera';
+import { createDeviceClipCache } from './clipCache';
 import { createDeviceCryptography } from './cryptography';
 import { createDeviceLock } from './deviceLock';
 import { createDeviceFilePicker } from './filePicker';

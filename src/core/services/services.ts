@@ -2,8 +2,8 @@ import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { Billing } from './billing';
-import type { ClipCache } from './clipCache';
 import type { Camera } from './camera';
+import type { ClipCache } from './clipCache';
 import type { Cryptography } from './cryptography';
 import type { DeviceLock } from './deviceLock';
 import type { FilePicker } from './filePicker';
