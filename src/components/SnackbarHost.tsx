@@ -1,38 +1,66 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import Animated, { FadeInDown } from 'react-native-reanimated';
 
-import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
 import { useSnackbar, useSnackbarMessage } from '@/core/SnackbarProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
-/** Draws the current message over the bottom edge of the parent view. */
+const ENTERING_ANIMATION = FadeInDown.duration(160);
+
+/**
+ * Draws the current message over the bottom edge of the parent view. Paper's `Snackbar` would
+ * bundle the 1.3 MB MaterialCommunityIcons font, as does any Paper component that takes an icon.
+ */
 export function SnackbarHost(): ReactNode {
+  const { colors } = useTheme();
   const message = useSnackbarMessage();
   const showSnackbar = useSnackbar();
   useAnnouncement(message?.text);
   if (!message) return null;
+
+  const { key, text, action } = message;
   return (
-    <Snackbar
-      key={message.key}
-      visible
-      duration={Infinity}
-      action={message.action && { ...message.action, contentStyle: styles.action }}
-      onDismiss={() => showSnackbar(null)}
-      wrapperStyle={styles.wrapper}
-      style={styles.snackbar}
+    <Animated.View
+      key={key}
+      aria-live="polite"
+      entering={ENTERING_ANIMATION}
+      style={[styles.snackbar, { backgroundColor: colors.surfaceInverse }]}
     >
-      <Text variant="label" color="onSurfaceInverse">
-        {message.text}
+      <Text variant="label" color="onSurfaceInverse" style={styles.text}>
+        {text}
       </Text>
-    </Snackbar>
+      {action && (
+        <Touchable
+          onPress={() => {
+            showSnackbar(null);
+            action.onPress();
+          }}
+          style={styles.action}
+        >
+          <Text variant="button" color="primary">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { paddingBottom: 0, paddingHorizontal: SPACING.sm },
-  snackbar: { borderRadius: RADIUS.control },
-  action: { minHeight: MIN_TARGET_SIZE },
+  snackbar: {
+    position: 'absolute',
+    right: SPACING.lg,
+    bottom: SPACING.sm,
+    left: SPACING.lg,
+    flexDirection: 'row',
+    borderRadius: RADIUS.control,
+    boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
+  },
+  text: { flex: 1, padding: SPACING.lg },
+  action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
 });
