@@ -20,7 +20,7 @@ const REASONS_BY_CODE: Record<string, string> = {
 export function FailedEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
   const { sync } = useMember();
   const [isConfirming, setIsConfirming] = useState(false);
-  const retry = useMutation({ mutationFn: () => sync.retryFailedEntry(entry) });
+  const retry = useMutation({ mutationFn: () => sync.retryFailedEntries([entry]) });
   const discard = useMutation({
     mutationFn: () => sync.discardFailedEntry(entry),
     onSettled: () => setIsConfirming(false),
@@ -42,13 +42,14 @@ export function FailedEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
         <Button
           fill
           isCompact
-          variant="secondary"
+          variant="destructive"
           label="Discard"
           onPress={() => setIsConfirming(true)}
         />
         <Button
           fill
           isCompact
+          variant="secondary"
           label="Retry"
           isLoading={retry.isPending}
           onPress={() => retry.mutate()}

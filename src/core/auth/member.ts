@@ -44,6 +44,7 @@ export async function openMember(
   const queryCache = await openQueryCache(storage);
 
   records.edits.subscribe(() => void sync.requestSync());
+  storage.quarantines.subscribe(() => void sync.requestSync());
   const unsubscribeFromNetwork = network.subscribe((isOnline) => sync.setOnline(isOnline));
 
   return {

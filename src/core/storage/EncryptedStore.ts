@@ -1,3 +1,4 @@
+import { Emitter } from '../Emitter';
 import type { Cipher } from '../services/cryptography';
 import type { Services } from '../services/services';
 import { TaskQueue } from './TaskQueue';
@@ -25,6 +26,8 @@ function getSecretName(scope: string): string {
  * An unreadable value is moved to a quarantine name and then reads as absent.
  */
 export class EncryptedStore {
+  /** Emits when a value has been quarantined. */
+  readonly quarantines = new Emitter();
   private readonly queue = new TaskQueue();
   private isClosed = false;
 
@@ -126,6 +129,7 @@ export class EncryptedStore {
       encodedValue,
     );
     await this.removeItem(name);
+    this.quarantines.emit();
   }
 
   private async setItem(name: string, encodedValue: string): Promise<void> {

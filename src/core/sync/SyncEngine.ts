@@ -87,11 +87,8 @@ export class SyncEngine {
     return this.updateState({ hasDataLossNotice: false });
   }
 
-  private hasNewQuarantine(): boolean {
-    return this.dependencies.storage.countQuarantinedValues() > this.state.quarantinedCount;
-  }
-
-  private async resetCursorAfterQuarantine(): Promise<void> {
+  /** Needs no connection. It must not overlap `synchronize`, which calls it too. */
+  async resetCursorAfterQuarantine(): Promise<void> {
     if (!this.hasNewQuarantine()) return;
     await this.updateState({
       cursor: 0,
@@ -99,6 +96,10 @@ export class SyncEngine {
       quarantinedCount: this.dependencies.storage.countQuarantinedValues(),
       hasDataLossNotice: true,
     });
+  }
+
+  private hasNewQuarantine(): boolean {
+    return this.dependencies.storage.countQuarantinedValues() > this.state.quarantinedCount;
   }
 
   private async pushQueue(): Promise<void> {

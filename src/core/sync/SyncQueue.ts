@@ -60,8 +60,8 @@ export class SyncQueue {
     }
   }
 
-  requeueFailedEntry(entry: PendingEntry): Promise<void> {
-    return this.replaceEntries([entry], ({ record, pending: { sequence, replacedStamps } }) => ({
+  requeueFailedEntries(entries: PendingEntry[]): Promise<void> {
+    return this.replaceEntries(entries, ({ record, pending: { sequence, replacedStamps } }) => ({
       record,
       pending: { sequence, replacedStamps },
     }));

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 
 import { ApiError } from '../api/ApiError';
 import { Emitter } from '../Emitter';
@@ -77,8 +77,8 @@ export class SyncScheduler {
     void this.requestSync();
   }
 
-  async retryFailedEntry(entry: PendingEntry): Promise<void> {
-    await this.queue.requeueFailedEntry(entry);
+  async retryFailedEntries(entries: PendingEntry[]): Promise<void> {
+    await this.queue.requeueFailedEntries(entries);
     await this.requestSync();
   }
 
@@ -103,6 +103,8 @@ export class SyncScheduler {
       clearTimeout(this.retryTimer);
       await this.refreshStatus();
       if (this.status.isOnline) await this.run();
+      // If the write fails, the next run repeats it.
+      else await this.engine.resetCursorAfterQuarantine().catch(noop);
     }
     // Cleared synchronously, so that no request arrives between the loop's last check and this.
     this.activeRun = undefined;

@@ -3,13 +3,12 @@ import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
 import { FullScreenState } from '@/components/FullScreenState';
-import { useAuth } from '@/core/auth/AuthProvider';
+import { SignOutButton } from '@/components/settings/SignOutButton';
 import { useMember } from '@/core/auth/MemberProvider';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 /** Shown after sign-in, until the account's profile has arrived or is known not to exist. */
 export function FirstSyncScreen(): ReactNode {
-  const auth = useAuth();
   const { sync } = useMember();
   const isOnline = useSyncStatus('isOnline');
   const isSyncing = useSyncStatus('isSyncing');
@@ -33,7 +32,7 @@ export function FirstSyncScreen(): ReactNode {
       message="Ritu needs to connect once to set up this phone. After that it works offline."
     >
       <Button label="Try again" isLoading={isSyncing} onPress={() => sync.requestSync()} />
-      <Button variant="text" label="Sign out" onPress={() => auth.signOut()} />
+      <SignOutButton />
     </FullScreenState>
   );
 }

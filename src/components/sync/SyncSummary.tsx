@@ -5,9 +5,11 @@ import { formatCount } from '@/domain/numbers';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
 import { Card } from '../Card';
+import { EmptyState } from '../EmptyState';
 import { type Feature, FeatureRow } from '../FeatureRow';
 
-export function SyncSummaryCard(): ReactNode {
+/** Fills the screen, or with `isCompact` is a card above the problems that need her attention. */
+export function SyncSummary({ isCompact }: { isCompact: boolean }): ReactNode {
   const isOnline = useSyncStatus('isOnline');
   const isBackingOff = useSyncStatus('isBackingOff');
   const queuedCount = useSyncStatus('queuedCount');
@@ -31,9 +33,11 @@ export function SyncSummaryCard(): ReactNode {
     };
   }
 
+  const { text, ...summary } = getSummary();
+  if (!isCompact) return <EmptyState {...summary} message={text} />;
   return (
     <Card>
-      <FeatureRow {...getSummary()} />
+      <FeatureRow {...summary} text={text} />
     </Card>
   );
 }
