@@ -63,7 +63,7 @@ export function Chip({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: '100%' },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: SPACING.xs },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',

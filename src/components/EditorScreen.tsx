@@ -4,9 +4,9 @@ import { Keyboard } from 'react-native';
 
 import { ConfirmSheet } from './ConfirmSheet';
 import { IconButton } from './IconButton';
+import { SaveButton } from './SaveButton';
 import { Skeleton } from './Skeleton';
 import { StackScreen } from './StackScreen';
-import { SaveButton } from './SaveButton';
 
 /** Resolves to whether the screen should close. */
 type EditorAction = () => Promise<boolean>;

@@ -19,7 +19,7 @@ interface Props<T> {
   onSave: (value: T) => Promise<boolean>;
   onClose: () => void;
   /** Renders the fields. `error` is undefined until she has pressed Save. */
-  children: (error: string | undefined) => ReactNode;
+  children: (error: string | undefined, submitForm: () => void) => ReactNode;
 }
 
 /** A sheet that edits one validated value. */
@@ -45,6 +45,7 @@ export function FormSheet<T>(props: Props<T>): ReactNode {
   }
 
   function submitForm(): void {
+    if (isSaving) return;
     setHasSubmitted(true);
     if (validation.error === undefined) void closeAfterSave(onSave(validation.value));
   }
@@ -64,7 +65,7 @@ export function FormSheet<T>(props: Props<T>): ReactNode {
   );
   return (
     <Sheet title={title} subtitle={subtitle} footer={footer} isDirty={isDirty} onClose={onClose}>
-      {children(hasSubmitted ? validation.error : undefined)}
+      {children(hasSubmitted ? validation.error : undefined, submitForm)}
     </Sheet>
   );
 }

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.md,
     minHeight: 56,
-    paddingVertical: SPACING.sm,
+    paddingVertical: 10,
   },
   value: { maxWidth: '45%' },
 });

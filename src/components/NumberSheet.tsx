@@ -28,7 +28,7 @@ export function NumberSheet<T>({
   const isDirty = useIsDirty(text);
   return (
     <FormSheet {...props} isDirty={isDirty} validation={validate(text)}>
-      {(error) => (
+      {(error, submitForm) => (
         <NumberField
           autoFocus
           selectTextOnFocus
@@ -39,6 +39,7 @@ export function NumberSheet<T>({
           isInteger={isInteger}
           error={error}
           onChangeText={setText}
+          onSubmitEditing={submitForm}
         />
       )}
     </FormSheet>

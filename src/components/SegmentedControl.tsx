@@ -27,9 +27,8 @@ export function SegmentedControl<T extends string | number>({
   isProportional,
   onChange,
 }: Props<T>): ReactNode {
-  const { colors, isDark } = useTheme();
-  const neutralFill = isDark ? colors.surfaceInverse : colors.surface;
-  const selectedFill = isAccented ? colors.primary : neutralFill;
+  const { colors } = useTheme();
+  const selectedFill = isAccented ? colors.primary : colors.surfaceSelected;
   const selectedColor = isAccented ? 'onPrimary' : 'text';
   return (
     <View

@@ -26,7 +26,7 @@ interface Props {
 
 /** A large number that can be typed, or stepped within `limits`. */
 export function Stepper({ label, caption, value, step, limits, fill, onChange }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { lineHeight, ...textStyle } = useTextStyle('numeralLarge', 1.2);
   const number = parseDecimal(value) ?? 0;
   const addStep = (delta: number): void =>
@@ -49,6 +49,7 @@ export function Stepper({ label, caption, value, step, limits, fill, onChange }:
           maxLength={7}
           maxFontSizeMultiplier={1.2}
           selectionColor={colors.primary}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
           onChangeText={onChange}
           style={[textStyle, styles.input]}
         />

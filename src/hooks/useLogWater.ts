@@ -6,7 +6,7 @@ import { createWaterLog } from '@/domain/water';
 import { useUnits } from './useProfile';
 import { useSaveRecords } from './useSaveRecords';
 
-/** Logs `ml` at the current time of day, on `date` or else today, with Undo. Resolves to whether it was saved. */
+/** Logs `ml` on `date`, or else today, with Undo. Resolves to whether it was saved. */
 export function useLogWater(date?: LocalDate): (ml: number) => Promise<boolean> {
   const { clock, cryptography } = useServices();
   const { volume } = useUnits();

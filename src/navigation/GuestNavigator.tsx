@@ -7,6 +7,7 @@ import { SignInScreen } from '@/screens/auth/SignInScreen';
 import { VerifyCodeScreen } from '@/screens/auth/VerifyCodeScreen';
 import { OnboardingScreen } from '@/screens/onboarding/OnboardingScreen';
 import { WelcomeScreen } from '@/screens/onboarding/WelcomeScreen';
+import { LegalScreen } from '@/screens/settings/LegalScreen';
 
 import { listOnboardingRoutes } from './onboardingRoutes';
 import { Stack, STACK_OPTIONS, ThemedNavigationContainer } from './Stack';
@@ -26,6 +27,7 @@ export function GuestNavigator({ reason }: { reason: SignOutReason | undefined }
         <Stack.Screen name="Onboarding" component={OnboardingScreen} />
         <Stack.Screen name="SignIn" component={SignInScreen} />
         <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        <Stack.Screen name="Legal" component={LegalScreen} />
       </Stack.Navigator>
     </ThemedNavigationContainer>
   );

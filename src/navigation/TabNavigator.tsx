@@ -6,6 +6,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import type { TabParamList } from '@/core/routes';
+import { usePhotoConfirmationSync } from '@/hooks/food/usePhotoConfirmations';
 import { useEntitlementSync } from '@/hooks/premium/useSubmitReceipt';
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule';
 import { useReminderTaps } from '@/hooks/reminders/useReminderTaps';
@@ -34,6 +35,7 @@ export function TabNavigator(): ReactNode {
   useReminderSchedule();
   useReminderTaps();
   useEntitlementSync();
+  usePhotoConfirmationSync();
 
   return (
     <Tab.Navigator

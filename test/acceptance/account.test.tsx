@@ -74,6 +74,41 @@ describe('her data', () => {
       customTargets: ['water'],
     });
   });
+
+  test('saving the target weight unchanged in pounds keeps its kilograms', async () => {
+    const profile = { units: 'imperial', targetWeightKg: 62 } as const;
+    const { server } = await openSettingsRow(/^Profile and goals/, { profile });
+    await press(/^Target weight/);
+
+    await press('Save');
+
+    expect(server.listRecords('profile')[0].data.targetWeightKg).toBe(62);
+  });
+});
+
+describe('closing a sheet with typed text', () => {
+  async function closeEditedSheet() {
+    await openSettingsRow(/^Daily targets/);
+    await press(/^Water/);
+    await typeText('Water value', '3000');
+    await press('Close');
+  }
+
+  test('keeps the text if she goes on editing', async () => {
+    await closeEditedSheet();
+
+    await press('Keep editing');
+
+    expect(screen.getByLabelText('Water value')).toHaveDisplayValue('3000');
+  });
+
+  test('closes it if she discards the text', async () => {
+    await closeEditedSheet();
+
+    await press('Discard');
+
+    expect(screen.queryByLabelText('Water value')).toBeNull();
+  });
 });
 
 describe('app lock', () => {

@@ -8,7 +8,7 @@ import {
   submitSignInCode,
 } from '../completeOnboarding';
 import { createProfileRecord } from '../createProfile';
-import { FakeProblem, SIGN_IN_CODE } from '../fakes/FakeServer';
+import { FakeProblem, SIGN_IN_CODE, USER_ID } from '../fakes/FakeServer';
 import { press, renderApp, renderMemberApp, restartApp, setOnline, typeText } from '../renderApp';
 
 const ADD_GLASS = 'Add a glass of water';
@@ -79,6 +79,25 @@ describe('sign-in', () => {
     await submitSignInCode('111111');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(/That code isn’t right/);
+  });
+
+  test('typing after a wrong code starts a new code', async () => {
+    await renderApp();
+    await press('I already have an account');
+    await submitSignInCode('111111');
+
+    await typeText('Six-digit code', '1111114');
+
+    expect(screen.getByLabelText('Six-digit code')).toHaveDisplayValue('4');
+  });
+
+  test('the privacy policy opens before she signs in', async () => {
+    await renderApp();
+    await press('I already have an account');
+
+    await press('Privacy policy');
+
+    expect(await screen.findByText('What Ritu keeps')).toBeOnTheScreen();
   });
 
   test('an unreachable server shows "Needs connection" and keeps the address', async () => {
@@ -171,6 +190,31 @@ describe('water and sync', () => {
 
     await screen.findByText('750 of 2,500 ml');
     expect(app.server.listRecords('waterLog')).toHaveLength(3);
+  });
+
+  test('an unreadable profile offline asks for a connection, not for onboarding', async () => {
+    const app = await renderMemberApp();
+    await setOnline(app, false);
+    app.services.keyValueStore.values.set(`ritu/${USER_ID}/records/profile/undated`, '1:AAAA');
+
+    await restartApp(app);
+
+    expect(await screen.findByText('Needs connection')).toBeOnTheScreen();
+  });
+
+  test('Retry all uploads every refused change', async () => {
+    const { server } = await renderMemberApp();
+    const storeBatch = server.setHandler('POST /records/batch', () => {
+      throw new FakeProblem(400, 'invalid_request');
+    });
+    await press(ADD_GLASS);
+    await press(ADD_GLASS);
+    await press('Review');
+    server.setHandler('POST /records/batch', storeBatch);
+
+    await press('Retry all');
+
+    expect(server.listRecords('waterLog')).toHaveLength(2);
   });
 
   test('a refused change is listed and can be discarded', async () => {

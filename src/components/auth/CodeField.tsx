@@ -15,12 +15,22 @@ interface Props {
   onChange: (code: string) => void;
 }
 
+/** Digits typed after a complete code start a new one; a longer paste keeps its last digits. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const isAppendedToCompleteCode =
+    previousCode.length === CODE_LENGTH &&
+    digits.length > CODE_LENGTH &&
+    digits.startsWith(previousCode);
+  return digits.slice(isAppendedToCompleteCode ? CODE_LENGTH : 0).slice(-CODE_LENGTH);
+}
+
 /**
  * The cells take one character each, which breaks paste and autofill, so they only display the
  * code; one invisible input above them receives it.
  */
 export function CodeField({ value, hasError, onChange }: Props): ReactNode {
-  const { colors } = useTheme();
+  const { colors, isDark } = useTheme();
   const { lineHeight, ...textStyle } = useTextStyle('numeral', 1.2);
   const borderColors = Array.from({ length: CODE_LENGTH }, (_, index) => {
     if (hasError) return colors.error;
@@ -51,8 +61,9 @@ export function CodeField({ value, hasError, onChange }: Props): ReactNode {
         autoFocus
         caretHidden
         inputMode="numeric"
+        keyboardAppearance={isDark ? 'dark' : 'light'}
         autoComplete="one-time-code"
-        onChangeText={(text) => onChange(text.replace(/\D/g, '').slice(-CODE_LENGTH))}
+        onChangeText={(text) => onChange(parseCode(text, value))}
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>

@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
 
+import { SPACING } from '@/constants/theme';
 import { useIdentityProviders } from '@/hooks/auth/useIdentityProviders';
 import { useSignIn } from '@/hooks/auth/useSignIn';
 
 import { Button } from '../Button';
 import { FieldError } from '../FieldError';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 
 const LABELS = { apple: 'Continue with Apple', google: 'Continue with Google' };
@@ -16,9 +18,11 @@ export function ProviderButtons(): ReactNode {
   if (providers.length === 0) return null;
   return (
     <Column gap="md">
-      <Text variant="overline" align="center">
-        or
-      </Text>
+      <Row gap="md" style={{ marginBottom: SPACING.md }}>
+        <Divider style={{ flex: 1 }} />
+        <Text variant="overline">or</Text>
+        <Divider style={{ flex: 1 }} />
+      </Row>
       {providers.map((provider) => (
         <Button
           key={provider}

@@ -1,8 +1,10 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { SPACING } from '@/constants/theme';
 import { useServices } from '@/core/services/ServicesProvider';
 
-import { Button } from '../Button';
+import { SaveButton } from '../SaveButton';
+import { Text } from '../Text';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -22,12 +24,12 @@ export function ResendButton({ onResend }: { onResend: () => Promise<boolean> })
     if (await onResend()) setSentAt(clock.now().getTime());
   }
 
-  return (
-    <Button
-      variant="link"
-      label={remainingSeconds > 0 ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      disabled={remainingSeconds > 0}
-      onPress={resendCode}
-    />
-  );
+  if (remainingSeconds > 0) {
+    return (
+      <Text color="textSecondary" align="center" style={{ paddingVertical: SPACING.lg }}>
+        You can ask for a new code in {remainingSeconds} s
+      </Text>
+    );
+  }
+  return <SaveButton variant="link" label="Send a new code" onPress={resendCode} />;
 }

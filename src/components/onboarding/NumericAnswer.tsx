@@ -14,9 +14,10 @@ import { SegmentedControl } from '../SegmentedControl';
 interface Props {
   step: NumericStep;
   error: string | undefined;
+  onSubmit: () => void;
 }
 
-export function NumericAnswer({ step, error }: Props): ReactNode {
+export function NumericAnswer({ step, error, onSubmit }: Props): ReactNode {
   const { draft, updateDraft } = useOnboarding();
   const suffix = UNITS[draft.units].weight.symbol;
   const fields = {
@@ -25,13 +26,13 @@ export function NumericAnswer({ step, error }: Props): ReactNode {
     targetWeight: {
       label: 'Target weight',
       suffix,
-      hint: draft.goal === 'lose_weight' ? undefined : 'Leave it empty to stay where you are.',
+      hint: draft.goal === 'lose_weight' ? undefined : 'Skip this to stay where you are.',
     },
     cycleLength: {
       label: 'Cycle length',
       isInteger: true,
       suffix: 'days',
-      hint: 'Not sure, or outside 21–45 days? Leave it empty and Ritu learns from what you log.',
+      hint: 'Not sure, or outside 21–45 days? Skip this, and Ritu learns from what you log.',
     },
   };
 
@@ -47,11 +48,11 @@ export function NumericAnswer({ step, error }: Props): ReactNode {
       )}
       {step === 'height' ? (
         <HeightFields
-          autoFocus
           value={draft.height}
           units={draft.units}
           error={error}
           onChange={(height) => updateDraft({ height })}
+          onSubmit={onSubmit}
         />
       ) : (
         <NumberField
@@ -60,6 +61,7 @@ export function NumericAnswer({ step, error }: Props): ReactNode {
           value={draft[step]}
           error={error}
           onChangeText={(text) => updateDraft({ [step]: text })}
+          onSubmitEditing={onSubmit}
         />
       )}
     </Column>

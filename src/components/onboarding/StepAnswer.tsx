@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SPACING } from '@/constants/theme';
 import type { OnboardingStep } from '@/domain/onboarding/draft';
 import { useOnboarding } from '@/hooks/onboarding/OnboardingProvider';
 import { useToday } from '@/hooks/useToday';
@@ -48,10 +49,12 @@ const REMINDER_OPTIONS: Option<'yes' | 'no'>[] = [
 interface Props {
   step: OnboardingStep;
   error: string | undefined;
+  /** Called for the keyboard's return key. */
+  onSubmit: () => void;
 }
 
 /** The controls with which she answers `step`. */
-export function StepAnswer({ step, error }: Props): ReactNode {
+export function StepAnswer({ step, error, onSubmit }: Props): ReactNode {
   const { draft, updateDraft } = useOnboarding();
   const today = useToday();
 
@@ -78,7 +81,7 @@ export function StepAnswer({ step, error }: Props): ReactNode {
       );
     case 'lastPeriod':
       return (
-        <Card style={{ padding: 4 }}>
+        <Card style={{ padding: SPACING.xs }}>
           <DatePicker
             value={draft.lastPeriodStart}
             maxDate={today}
@@ -101,6 +104,6 @@ export function StepAnswer({ step, error }: Props): ReactNode {
     case 'disclaimer':
       return <Disclaimer />;
     default:
-      return <NumericAnswer step={step} error={error} />;
+      return <NumericAnswer step={step} error={error} onSubmit={onSubmit} />;
   }
 }

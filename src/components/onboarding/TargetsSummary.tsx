@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { SPACING } from '@/constants/theme';
 import { formatNumber } from '@/domain/numbers';
 import { createDraftProfile } from '@/domain/onboarding/answers';
 import { getNoDeficitReason } from '@/domain/profile/targets';
@@ -23,7 +24,7 @@ export function TargetsSummary(): ReactNode {
 
   return (
     <Column gap="md">
-      <Card gap="xl" style={{ alignItems: 'center', paddingVertical: 24 }}>
+      <Card gap="xl" style={{ alignItems: 'center', paddingVertical: SPACING.xl }}>
         <ProgressRing progress={1} size={160}>
           <Text variant="numeralLarge" maxScale={1.2}>
             {formatNumber(profile.kcalTarget)}

@@ -7,7 +7,7 @@ import { usePurchase } from '@/hooks/premium/usePurchase';
 
 import { Banner } from '../Banner';
 import { Button } from '../Button';
-import { Row } from '../Layout';
+import { LegalLinks } from '../LegalLinks';
 import { Skeleton } from '../Skeleton';
 import { StackScreen } from '../StackScreen';
 import { Text } from '../Text';
@@ -41,16 +41,11 @@ export function PremiumOffer({ text }: { text: string }): ReactNode {
           onPress={() => navigation.goBack()}
         />
       )}
-      <Row wrap justify="center">
+      <LegalLinks>
         {planId && (
           <TextLink label="Restore purchase" disabled={isBusy} onPress={restorePurchase} />
         )}
-        <TextLink label="Terms" onPress={() => navigation.navigate('Legal', { page: 'terms' })} />
-        <TextLink
-          label="Privacy"
-          onPress={() => navigation.navigate('Legal', { page: 'privacy' })}
-        />
-      </Row>
+      </LegalLinks>
     </>
   );
 

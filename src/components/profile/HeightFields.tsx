@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useRef } from 'react';
+import type { TextInput } from 'react-native';
 
 import type { HeightText } from '@/domain/profile/measurements';
 import type { UnitSystem } from '@/domain/units';
@@ -11,11 +12,13 @@ interface Props {
   value: HeightText;
   units: UnitSystem;
   error: string | undefined;
-  autoFocus?: boolean;
   onChange: (value: HeightText) => void;
+  /** Called for the keyboard's return key in the last field. */
+  onSubmit: () => void;
 }
 
-export function HeightFields({ value, units, error, autoFocus, onChange }: Props): ReactNode {
+export function HeightFields({ value, units, error, onChange, onSubmit }: Props): ReactNode {
+  const inchesRef = useRef<TextInput>(null);
   if (units === 'metric') {
     return (
       <NumberField
@@ -23,8 +26,9 @@ export function HeightFields({ value, units, error, autoFocus, onChange }: Props
         suffix="cm"
         value={value.centimetres}
         error={error}
-        autoFocus={autoFocus}
+        autoFocus
         onChangeText={(centimetres) => onChange({ ...value, centimetres })}
+        onSubmitEditing={onSubmit}
       />
     );
   }
@@ -37,15 +41,19 @@ export function HeightFields({ value, units, error, autoFocus, onChange }: Props
           label="Feet"
           suffix="ft"
           value={value.feet}
-          autoFocus={autoFocus}
+          autoFocus
           onChangeText={(feet) => onChange({ ...value, feet })}
+          submitBehavior="submit"
+          onSubmitEditing={() => inchesRef.current?.focus()}
         />
         <NumberField
           fill
+          ref={inchesRef}
           label="Inches"
           suffix="in"
           value={value.inches}
           onChangeText={(inches) => onChange({ ...value, inches })}
+          onSubmitEditing={onSubmit}
         />
       </Row>
       <FieldError message={error} />

@@ -66,7 +66,7 @@ export const ACTIVITY_OPTIONS: Option<Profile['activity']>[] = [
   {
     value: 'active',
     label: 'Very active',
-    description: 'On your feet all day, or training most days',
+    description: 'Physical work, or daily training',
     icon: 'flash',
     tone: 'primary',
   },
@@ -83,7 +83,7 @@ export const FITNESS_LEVEL_OPTIONS: Option<Profile['fitnessLevel']>[] = [
   {
     value: 'intermediate',
     label: 'Intermediate',
-    description: 'Training for some months · 4 days a week',
+    description: 'A few months in · 4 days a week',
     icon: 'trending-up',
     tone: 'primary',
   },

@@ -2,7 +2,7 @@ import Slider from '@react-native-community/slider';
 import { round } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
-import { MIN_TARGET_SIZE } from '@/constants/theme';
+import { MIN_TARGET_SIZE, SPACING } from '@/constants/theme';
 import { useAppearance } from '@/core/preferences/AppearanceProvider';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
@@ -25,19 +25,25 @@ export function AppearanceCard(): ReactNode {
   const { units } = useProfile();
   const updateProfile = useUpdateProfile();
   return (
-    <Card>
-      <SegmentedControl
-        label="Units"
-        options={UNIT_SYSTEM_OPTIONS}
-        value={units}
-        onChange={(value) => updateProfile({ units: value })}
-      />
-      <SegmentedControl
-        label="Colours"
-        options={COLOR_MODE_OPTIONS}
-        value={appearance.colorMode}
-        onChange={(colorMode) => updateAppearance({ colorMode })}
-      />
+    <Card gap="lg" style={{ paddingBottom: SPACING.sm }}>
+      <Column gap="sm">
+        <Text variant="bodyStrong">Units</Text>
+        <SegmentedControl
+          label="Units"
+          options={UNIT_SYSTEM_OPTIONS}
+          value={units}
+          onChange={(value) => updateProfile({ units: value })}
+        />
+      </Column>
+      <Column gap="sm">
+        <Text variant="bodyStrong">Theme</Text>
+        <SegmentedControl
+          label="Theme"
+          options={COLOR_MODE_OPTIONS}
+          value={appearance.colorMode}
+          onChange={(colorMode) => updateAppearance({ colorMode })}
+        />
+      </Column>
       <Column>
         <Row justify="space-between">
           <Text variant="bodyStrong">Text size</Text>

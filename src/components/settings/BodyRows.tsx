@@ -31,10 +31,38 @@ function HeightSheet({ onClose }: { onClose: () => void }): ReactNode {
       onSave={(value) => updateProfile({ heightCm: value }, 'Height updated')}
       onClose={onClose}
     >
-      {(error) => (
-        <HeightFields autoFocus value={text} units={units} error={error} onChange={setText} />
+      {(error, submitForm) => (
+        <HeightFields
+          value={text}
+          units={units}
+          error={error}
+          onChange={setText}
+          onSubmit={submitForm}
+        />
       )}
     </FormSheet>
+  );
+}
+
+function TargetWeightSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { heightCm, targetWeightKg } = useProfile();
+  const { weight } = useUnits();
+  const updateProfile = useUpdateProfile();
+  const initialValue = toDisplayValue(targetWeightKg, weight);
+  return (
+    <NumberSheet
+      title="Target weight"
+      initialValue={initialValue}
+      suffix={weight.symbol}
+      // Converting the rounded text back would move a target that she did not change.
+      validate={(text) =>
+        text === String(initialValue)
+          ? { value: targetWeightKg }
+          : validateTargetWeight(text, heightCm, weight)
+      }
+      onSave={(value) => updateProfile({ targetWeightKg: value }, 'Target weight updated')}
+      onClose={onClose}
+    />
   );
 }
 
@@ -74,16 +102,7 @@ export function BodyRows(): ReactNode {
       <SheetRow
         title="Target weight"
         value={formatQuantity(targetWeightKg, weight)}
-        renderSheet={(onClose) => (
-          <NumberSheet
-            title="Target weight"
-            initialValue={toDisplayValue(targetWeightKg, weight)}
-            suffix={weight.symbol}
-            validate={(text) => validateTargetWeight(text, heightCm, weight)}
-            onSave={(value) => updateProfile({ targetWeightKg: value }, 'Target weight updated')}
-            onClose={onClose}
-          />
-        )}
+        renderSheet={(onClose) => <TargetWeightSheet onClose={onClose} />}
       />
     </ListGroup>
   );

@@ -1,48 +1,21 @@
 import type { ReactNode } from 'react';
 
-import { formatNumber, type Validation } from '@/domain/numbers';
-import { resetCustomTarget } from '@/domain/profile/profileChanges';
-import type { Profile } from '@/domain/records';
-import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
+import { formatNumber } from '@/domain/numbers';
+import { describeTarget, type TargetField } from '@/domain/profile/targetFields';
+import { useProfile } from '@/hooks/useProfile';
 
-import { NumberSheet } from '../NumberSheet';
 import { SheetRow } from './SheetRow';
+import { TargetSheet } from './TargetSheet';
 
-interface Props {
-  title: string;
-  target: Profile['customTargets'][number];
-  /** In the unit of `suffix`. */
-  value: number;
-  suffix: string;
-  validate: (text: string) => Validation<Partial<Profile>>;
-}
-
-/** A daily target that she can set herself, or hand back to Ritu. */
-export function TargetRow({ title, target, value, suffix, validate }: Props): ReactNode {
+export function TargetRow({ field }: { field: TargetField }): ReactNode {
   const profile = useProfile();
-  const updateProfile = useUpdateProfile();
-  const isCustom = profile.customTargets.includes(target);
-  const resetAction = {
-    label: 'Let Ritu work it out',
-    onPress: () => updateProfile(resetCustomTarget(profile, target), 'Target reset'),
-  };
+  const { title, customTarget, value, unitSymbol } = describeTarget(profile, field);
   return (
     <SheetRow
       title={title}
-      subtitle={isCustom ? 'Set by you' : undefined}
-      value={`${formatNumber(value, 1)} ${suffix}`}
-      renderSheet={(onClose) => (
-        <NumberSheet
-          title={title}
-          subtitle="Your own target stays until you reset it."
-          initialValue={value}
-          suffix={suffix}
-          validate={validate}
-          secondaryAction={isCustom ? resetAction : undefined}
-          onSave={(changes) => updateProfile(changes, 'Target updated')}
-          onClose={onClose}
-        />
-      )}
+      subtitle={profile.customTargets.includes(customTarget) ? 'Set by you' : undefined}
+      value={`${formatNumber(value, 1)} ${unitSymbol}`}
+      renderSheet={(onClose) => <TargetSheet field={field} onClose={onClose} />}
     />
   );
 }

@@ -74,7 +74,7 @@ const CREDITS: Paragraph[] = [
 ];
 
 export const LEGAL_PAGES = {
-  privacy: { title: 'Privacy', paragraphs: PRIVACY },
+  privacy: { title: 'Privacy policy', paragraphs: PRIVACY },
   terms: { title: 'Terms', paragraphs: TERMS },
   credits: { title: 'Data credits', paragraphs: CREDITS },
 };

@@ -2,6 +2,7 @@ import {
   createDraftProfile,
   createOnboardingRecords,
   getStepError,
+  isStepSkipped,
   listResumedSteps,
 } from './answers';
 import { EMPTY_DRAFT, type OnboardingDraft } from './draft';
@@ -52,6 +53,14 @@ test('weight loss needs a target weight', () => {
   expect(getStepError('targetWeight', { ...DRAFT, goal: 'lose_weight' }, TODAY)).toMatch(
     /^Enter a number/,
   );
+});
+
+test.each([
+  ['cycleLength', true],
+  ['lastPeriod', false],
+  ['weight', false],
+] as const)('whether the step %s counts as skipped is %s', (step, expected) => {
+  expect(isStepSkipped(step, DRAFT)).toBe(expected);
 });
 
 test('switching to imperial converts the typed measurements', () => {

@@ -35,16 +35,15 @@ function validateNumbers(
   const height = validateHeight(draft.height, draft.units);
   const weight = validateWeight(draft.weight, unit);
   const isCycleLengthAnswered =
-    listSteps(draft).includes('cycleLength') && draft.cycleLength.trim();
+    listSteps(draft).includes('cycleLength') && !isStepSkipped('cycleLength', draft);
   return {
     birthYear: validateBirthYear(draft.birthYear, today),
     height,
     weight,
     // Without a target of her own, the target is her current weight.
-    targetWeight:
-      draft.targetWeight.trim() || draft.goal === 'lose_weight'
-        ? validateTargetWeight(draft.targetWeight, height.value ?? 0, unit)
-        : weight,
+    targetWeight: isStepSkipped('targetWeight', draft)
+      ? weight
+      : validateTargetWeight(draft.targetWeight, height.value ?? 0, unit),
     cycleLength: isCycleLengthAnswered
       ? validateNumber(draft.cycleLength, FIELD_LIMITS.Profile.cycleLengthDays, {
           unit: 'days',
@@ -73,6 +72,24 @@ export function getStepError(
       return draft.disclaimerAcceptedAt ? undefined : 'Tick “I understand” to continue.';
     default:
       return undefined;
+  }
+}
+
+/** True if `step` is optional and `draft` has no answer to it. */
+export function isStepSkipped(step: OnboardingStep, draft: OnboardingDraft): boolean {
+  switch (step) {
+    case 'targetWeight':
+      return draft.goal !== 'lose_weight' && !draft.targetWeight.trim();
+    case 'equipment':
+      return draft.equipment.length === 0;
+    case 'lifeStage':
+      return !draft.lifeStage;
+    case 'lastPeriod':
+      return !draft.lastPeriodStart;
+    case 'cycleLength':
+      return !draft.cycleLength.trim();
+    default:
+      return false;
   }
 }
 

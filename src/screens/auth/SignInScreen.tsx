@@ -4,8 +4,11 @@ import { type ReactNode, useState } from 'react';
 import { ProviderButtons } from '@/components/auth/ProviderButtons';
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
+import { Column } from '@/components/Layout';
+import { LegalLinks } from '@/components/LegalLinks';
 import { PageIntro } from '@/components/PageIntro';
 import { StackScreen } from '@/components/StackScreen';
+import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { useAuthState } from '@/core/auth/AuthProvider';
 import type { ScreenProps } from '@/core/routes';
@@ -63,6 +66,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>): Reac
         onSubmitEditing={submitEmail}
       />
       <ProviderButtons />
+      <Column>
+        <Text variant="caption" color="textSecondary" align="center">
+          By continuing, you agree to Ritu’s terms and privacy policy.
+        </Text>
+        <LegalLinks />
+      </Column>
     </StackScreen>
   );
 }

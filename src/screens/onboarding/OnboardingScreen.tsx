@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Checkbox } from '@/components/Checkbox';
 import { FieldError } from '@/components/FieldError';
@@ -8,8 +9,10 @@ import { StepAnswer } from '@/components/onboarding/StepAnswer';
 import { StepHeader } from '@/components/onboarding/StepHeader';
 import { PageIntro } from '@/components/PageIntro';
 import { Screen } from '@/components/Screen';
+import { useAuthState } from '@/core/auth/AuthProvider';
 import type { ScreenProps } from '@/core/routes';
 import { useServices } from '@/core/services/ServicesProvider';
+import { isStepSkipped } from '@/domain/onboarding/answers';
 import { isNumericStep } from '@/domain/onboarding/draft';
 import { useOnboarding } from '@/hooks/onboarding/OnboardingProvider';
 import { useOnboardingStep } from '@/hooks/onboarding/useOnboardingStep';
@@ -19,6 +22,7 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactNod
   const { clock } = useServices();
   const { draft, updateDraft } = useOnboarding();
   const { stepNumber, stepCount, error, continueToNextStep } = useOnboardingStep(step);
+  const isSignedIn = useAuthState().status === 'signedIn';
 
   const footer = (
     <>
@@ -32,7 +36,10 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactNod
         />
       )}
       {!isNumericStep(step) && <FieldError message={error} />}
-      <Button label="Continue" onPress={continueToNextStep} />
+      <Button
+        label={isStepSkipped(step, draft) ? 'Skip' : 'Continue'}
+        onPress={continueToNextStep}
+      />
     </>
   );
 
@@ -42,8 +49,14 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactNod
       header={<StepHeader stepNumber={stepNumber} stepCount={stepCount} />}
       footer={footer}
     >
+      {isSignedIn && stepNumber === 1 && (
+        <Banner
+          icon="person-add-outline"
+          text="This account is new, so let’s set it up. Expected your history? Go back and try another e-mail address."
+        />
+      )}
       <PageIntro {...QUESTIONS[step]} />
-      <StepAnswer step={step} error={error} />
+      <StepAnswer step={step} error={error} onSubmit={continueToNextStep} />
     </Screen>
   );
 }

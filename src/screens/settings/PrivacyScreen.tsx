@@ -19,20 +19,23 @@ export function PrivacyScreen(): ReactNode {
     <StackScreen title="Privacy and data" gap="xl">
       <Section
         title="On this phone"
-        footnote="Your data on this phone is always encrypted. Ritu has no ads or trackers."
+        footnote="The lock also hides Ritu in the app switcher. With or without it, your data on this phone is encrypted."
       >
         <ListGroup>
           <SwitchRow
             icon="lock-closed"
             tone="fertile"
             title="App lock"
-            subtitle="Asks for your face, fingerprint or passcode, and hides Ritu in the app switcher"
+            subtitle="Face, fingerprint or passcode"
             value={appLock.isEnabled}
             onChange={appLock.setEnabled}
           />
         </ListGroup>
       </Section>
-      <Section title="Your account">
+      <Section
+        title="Your account"
+        footnote="Ritu has no ads or trackers, and never sells your data."
+      >
         <ListGroup>
           <ListRow
             icon="share-outline"

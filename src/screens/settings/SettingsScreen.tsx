@@ -78,7 +78,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
             title="Medical disclaimer"
             onPress={() => navigate('Legal', { page: 'disclaimer' })}
           />
-          <ListRow title="Privacy" onPress={() => navigate('Legal', { page: 'privacy' })} />
+          <ListRow title="Privacy policy" onPress={() => navigate('Legal', { page: 'privacy' })} />
           <ListRow title="Terms" onPress={() => navigate('Legal', { page: 'terms' })} />
           <ListRow title="Data credits" onPress={() => navigate('Legal', { page: 'credits' })} />
         </ListGroup>

@@ -5,26 +5,12 @@ import { ListGroup } from '@/components/ListGroup';
 import { Section } from '@/components/Section';
 import { TargetRow } from '@/components/settings/TargetRow';
 import { StackScreen } from '@/components/StackScreen';
-import {
-  validateKcalTarget,
-  validateMacroTarget,
-  validateWaterTarget,
-} from '@/domain/profile/profileChanges';
 import { getKcalTargetNotice } from '@/domain/profile/targets';
-import { toDisplayValue } from '@/domain/units';
-import { useProfile, useUnits } from '@/hooks/useProfile';
+import { useProfile } from '@/hooks/useProfile';
 import { useToday } from '@/hooks/useToday';
 
-const MACROS = [
-  { field: 'proteinG', title: 'Protein' },
-  { field: 'carbG', title: 'Carbs' },
-  { field: 'fatG', title: 'Fat' },
-] as const;
-
 export function TargetsScreen(): ReactNode {
-  const profile = useProfile();
-  const { volume } = useUnits();
-  const kcalNotice = getKcalTargetNotice(profile, useToday());
+  const kcalNotice = getKcalTargetNotice(useProfile(), useToday());
   return (
     <StackScreen title="Daily targets" gap="xl">
       {kcalNotice && <Banner icon="heart-outline" tone="primary" text={kcalNotice} />}
@@ -33,13 +19,7 @@ export function TargetsScreen(): ReactNode {
         footnote="Ritu works it out from your age, height, weight and activity, less 400 kcal for weight loss. It is never under 1,200."
       >
         <ListGroup>
-          <TargetRow
-            title="Calories"
-            target="kcal"
-            value={profile.kcalTarget}
-            suffix="kcal"
-            validate={(text) => validateKcalTarget(profile, text)}
-          />
+          <TargetRow field="kcalTarget" />
         </ListGroup>
       </Section>
       <Section
@@ -47,27 +27,14 @@ export function TargetsScreen(): ReactNode {
         footnote="Protein is 1.6 g for each kg you weigh, fat is a quarter of your calories, and carbs are the rest."
       >
         <ListGroup>
-          {MACROS.map(({ field, title }) => (
-            <TargetRow
-              key={field}
-              title={title}
-              target="macros"
-              value={profile[field]}
-              suffix="g"
-              validate={(text) => validateMacroTarget(profile, field, text)}
-            />
-          ))}
+          <TargetRow field="proteinG" />
+          <TargetRow field="carbG" />
+          <TargetRow field="fatG" />
         </ListGroup>
       </Section>
       <Section title="Hydration" footnote="35 ml for each kg you weigh, rounded to a whole glass.">
         <ListGroup>
-          <TargetRow
-            title="Water"
-            target="water"
-            value={toDisplayValue(profile.waterTargetMl, volume)}
-            suffix={volume.symbol}
-            validate={(text) => validateWaterTarget(profile, text, volume)}
-          />
+          <TargetRow field="waterTargetMl" />
         </ListGroup>
       </Section>
     </StackScreen>
