@@ -166,6 +166,14 @@ describe('proposals', () => {
     expect((await askCoach(text)).actionProposal).toMatchObject(expectedProposal);
   });
 
+  it.each([
+    ['log 300 ml of water, actually make that 450', { ml: 450 }],
+    ['water reminder at 6 pm, no make it 7', { time: '19:00' }],
+    ['i had 2 roti and dal, sorry 3 roti', { items: [{ grams: 120 }, { foodId: 'plain-dal' }] }],
+  ])('takes the correction in "%s"', async (text, expectedProposal) => {
+    expect((await askCoach(text)).actionProposal).toMatchObject(expectedProposal);
+  });
+
   it('names the habit of a reminder', async () => {
     const reply = await askCoach('remind me to take my tablet at 9 pm');
     expect(reply.actionProposal).toMatchObject({ kind: 'habit', habitName: 'Take my tablet' });

@@ -18,7 +18,16 @@ const WATER_UNITS: [pattern: RegExp, ml: number][] = [
 
 /** Numbers that are not the requested amount: a rejected or former value, a time or a duration. */
 const IRRELEVANT_NUMBER =
-  /\b(?:not|from|instead of|than) \d[\d.]*(?: ?(?:ml|l|lit\w+|glass\w*|kg|calories)\b)?|\b\d[\d.:]* ?(?:am|pm|baje|days?|weeks?|months?|hours?|minutes|years?)\b/g;
+  /\b(?:not|from|instead of|than) \d[\d.]*(?: ?(?:ml|l|lit\w+|glass\w*|kg|calories)\b)?|\b\d[\d.]*(?: ?[a-z]+)? (?:is|was|feels) (?:way |a bit )?(?:too|not enough)\b|\b\d[\d.:]* ?(?:am|pm|baje|days?|weeks?|months?|hours?|minutes|years?)\b/g;
+
+/** Dictation gives "sixteen fifty" and "seven fifty" as two numbers. */
+const SPOKEN_HUNDREDS = /(?<![\d.:])\b(\d\d?) ([1-9]\d)\b(?![.:]\d)/g;
+
+const ARTICLE_OF_UNIT =
+  /\b(?:an?|another)(?= (?:\w+ )?(?:lit(?:re|er)|glass|cup|tumbler|mug|bottle))(?! \d)/g;
+
+const STEP =
+  /\b(?:by|add|extra|another) \d|\d[\d.]* ?(?:[a-z]+ )?(?:more|less|extra|fewer|off|lower|higher)\b/;
 
 const MEASURE = /(\d+(?:\.\d+)?) ?(?:(?:more|big|large|small|full|tall|extra|fl) )*([a-z]*)/g;
 
@@ -34,8 +43,13 @@ export interface TargetChange {
   direction?: 1 | -1;
 }
 
+/** Like `convertNumberWords`, and reads "a glass" as "1 glass". */
+function convertAmountWords(text: string): string {
+  return convertNumberWords(text).replace(SPOKEN_HUNDREDS, '$1$2').replace(ARTICLE_OF_UNIT, '1');
+}
+
 function listMeasures(text: string): Measure[] {
-  const relevantText = convertNumberWords(text).replace(IRRELEVANT_NUMBER, '');
+  const relevantText = convertAmountWords(text).replace(IRRELEVANT_NUMBER, '');
   return [...relevantText.matchAll(MEASURE)].map(([, value, unit = '']) => ({
     value: Number(value),
     unit,
@@ -46,15 +60,14 @@ function getWaterUnitMl(unit: string): number | undefined {
   return WATER_UNITS.find(([pattern]) => pattern.test(unit))?.[1];
 }
 
-/** Lists the volumes in `text` that have a unit, reading "a glass" as one glass. */
+/** Lists the volumes in `text` that have a unit. */
 function listVolumes(text: string): number[] {
-  const countedText = convertNumberWords(text).replace(/\b(?:an?|another)\b(?! \d)/g, '1');
   const sizedContainer =
-    /(?:(\d+) (?:(?:bottles?|glass(?:es)?) of )?)?(\d[\d.]*) ?(ml|l|lit(?:re|er))\b(?: (?:water )?(?:bottle|glass)\w*)?/g;
-  const sizedText = countedText.replace(
+    /(?:(\d+) (?:x |(?:bottles?|glass(?:es)?)(?: of)?(?: water)?(?: of)?,? )?)?(\d[\d.]*) ?(ml|l|lit(?:re|er))\b(?: (?:water )?(?:bottle|glass)\w*)?/g;
+  const sizedText = convertAmountWords(text).replace(
     sizedContainer,
     (match, count: string | undefined, size: string, unit: string) =>
-      `${(/bottle|glass/.test(match) ? Number(count ?? 1) : 1) * Number(size)} ${unit}`,
+      `${(/bottle|glass| x /.test(match) ? Number(count ?? 1) : 1) * Number(size)} ${unit}`,
   );
   return listMeasures(sizedText).flatMap(({ value, unit }) => {
     const unitMl = getWaterUnitMl(unit);
@@ -76,19 +89,19 @@ export function parseWaterDrunk(text: string): number | undefined {
 }
 
 function createTargetChange(text: string, amount: number): TargetChange {
-  const isStep =
-    /\b(?:by|add|off|more|less|extra|fewer)\b/.test(text) &&
-    !/\bto \d/.test(convertNumberWords(text));
-  if (!isStep) return { amount };
+  const digitText = convertAmountWords(text);
+  if (!STEP.test(digitText) || /\bto \d/.test(digitText)) return { amount };
   const isDecrease = /\b(?:lower|reduce|decrease|drop|cut|down|off|less|fewer|kam)\b/.test(text);
   return { amount, direction: isDecrease ? -1 : 1 };
 }
 
 /** Parses a daily water goal in ml. A bare number is litres, glasses or ml, by its size. */
 export function parseWaterGoal(text: string): TargetChange | undefined {
-  const volume = listVolumes(text).at(-1);
+  // In "3 litres is too much, down to 2", the goal is the number after "to".
+  const goalText = /\b(?:to|make it) \d.*/.exec(convertAmountWords(text))?.[0] ?? text;
+  const volume = listVolumes(goalText).at(-1);
   if (volume !== undefined) return createTargetChange(text, volume);
-  const value = listMeasures(text).at(-1)?.value;
+  const value = listMeasures(goalText).at(-1)?.value;
   if (value === undefined) return undefined;
   if (value <= MAX_BARE_LITRES) return createTargetChange(text, Math.round(value * 1000));
   return createTargetChange(

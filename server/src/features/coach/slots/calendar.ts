@@ -78,7 +78,9 @@ function convertTo24Hours(hour: number, suffix: string, text: string): number {
   if (/\b(?:morning|mornings|subah|breakfast|wake)\b/.test(text)) return hour;
   if (/\b(?:night|tonight|raat)\b/.test(text) && hour === 12) return 0;
   const isLate =
-    /\b(?:afternoon|evenings?|nights?|tonight|dinner|bed|bedtime|dopahar|shaa?m|raat)\b/.test(text);
+    /\b(?:afternoon|evenings?|nights?|tonight|dinner|bed|bedtime|dopahar|shaa?m|raat|\d* ?pm)\b/.test(
+      text,
+    );
   return isLate || hour <= 5 ? (hour % 12) + 12 : hour;
 }
 

@@ -27,7 +27,8 @@ const UNITS = new Map(
 const SEPARATOR =
   /[,;:+?!]|\.(?!\d)| - |\b(?:and|with|plus|aur|or|vs|versus|than|then|also|ke saath|ke sath|but|just|only|so)\b/;
 const CLOCK_TIME = /\b(?:at|around) \d[\d:.]* ?(?:am|pm)?|\b\d[\d:.]* ?(?:am|pm|baje)\b/g;
-const EXCLUDED_FOOD = /\b(?:no|not|without|skipped|instead of|bina) (?:any |the )?\w+/g;
+const EXCLUDED_FOOD =
+  /\b(?:no|not|without|skipped|didnt (?:have|eat|take)|instead of|bina) (?:any |the )?\w+/g;
 const NUTRIENT_QUESTION =
   /(?<!low |full )\bfats?\b|\bproteins?\b(?! (?:shake|bar|powder))|\bmuch sugar\b|\bsugar (?=in\b)/g;
 

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { FoodPortionSchema } from '../../records/types/food.ts';
@@ -102,14 +103,22 @@ function amendMention(mention: FoodMention, { literalText }: Utterance): FoodMen
   return { ...mention, ...amendment };
 }
 
-/** Resolves the foods of the newest utterance that names any, as the later ones amend them. */
+/** Applies a follow-up to the foods before it. One that names another food replaces them all. */
+function amendMentions(mentions: FoodMention[], followUp: Utterance): FoodMention[] {
+  const newMentions = parseFoodMentions(followUp.literalText);
+  if (newMentions.length === 0) {
+    return mentions.map((mention, index) =>
+      index === 0 ? amendMention(mention, followUp) : mention,
+    );
+  }
+  const findAmendment = (mention: FoodMention): FoodMention | undefined =>
+    newMentions.find(({ words }) => isEqual(words, mention.words));
+  return mentions.filter(findAmendment).length === newMentions.length
+    ? mentions.map((mention) => findAmendment(mention) ?? mention)
+    : newMentions;
+}
+
+/** Resolves the foods that the utterances name, each amending the ones before it. */
 export function findPortions(turn: Turn): Promise<ResolvedFoods> {
-  const mentionLists = turn.utterances.map(({ literalText }) => parseFoodMentions(literalText));
-  const namingIndex = mentionLists.findIndex((mentions) => mentions.length > 0);
-  const [firstMention, ...otherMentions] = mentionLists[namingIndex] ?? [];
-  if (!firstMention) return resolveMentions(turn, []);
-  const amendedMention = turn.utterances
-    .slice(0, namingIndex)
-    .reduceRight(amendMention, firstMention);
-  return resolveMentions(turn, [amendedMention, ...otherMentions]);
+  return resolveMentions(turn, turn.utterances.reduceRight(amendMentions, []));
 }

@@ -19,6 +19,8 @@ describe('parseWaterDrunk', () => {
     ['two 750ml bottles', 1500],
     ['a 1l bottle', 1000],
     ['a bottle and 2 glasses', 1000],
+    ['2 bottles of water, 600 ml each', 1200],
+    ['seven fifty ml', 750],
     ['16 oz', 473],
     ['not 2 glasses, 3 glasses', 750],
     ['300 ml at 4 pm', 300],
@@ -34,6 +36,8 @@ describe('parseWaterGoal', () => {
     ['make it 3', { amount: 3000 }],
     ['from 2 litres to 10 glasses', { amount: 2500 }],
     ['pani ka goal dhai litre kar do', { amount: 2500 }],
+    ['3 litres is too much, bring it down to 2', { amount: 2000 }],
+    ['one more glass a day', { amount: 250, direction: 1 }],
     ['lower it by 500 ml', { amount: 500, direction: -1 }],
   ])('reads "%s"', (text, expectedChange) => {
     expect(parseWaterGoal(normalizeText(text))).toEqual(expectedChange);
@@ -44,6 +48,8 @@ describe('parseKcal', () => {
   it.each([
     ['eighteen hundred calories', 1800],
     ['1.6k kcal', 1600],
+    ['sixteen fifty', 1650],
+    ['make it 1900, 1400 is too less', 1900],
     ['one thousand seven hundred and fifty', 1750],
     ['1700kcal instead of 1500', 1700],
   ])('reads "%s" as %i kcal', (text, expectedKcal) => {

@@ -5,6 +5,7 @@ import { createKeywordParser } from '../slots/keywords.ts';
 import { convertNumberWords } from '../slots/numbers.ts';
 import type { Turn } from '../turn.ts';
 import type { Analysis, Utterance } from './analyzer.ts';
+import { splitCorrection } from './corrections.ts';
 import { type Classification, classifyIntent } from './intent.ts';
 import type { Intent } from './labels.ts';
 import type { CoachModel } from './model.ts';
@@ -41,6 +42,16 @@ const ENTITY_INTENTS = new Set<Intent | undefined>([
   'set_reminder',
   'new_plan',
   'targets',
+]);
+
+/** These skills propose a value, which a member may correct within the same message. */
+const CORRECTABLE_INTENTS = new Set<Intent | undefined>([
+  'log_food',
+  'log_water',
+  'log_weight',
+  'set_kcal_target',
+  'set_reminder',
+  'set_water_goal',
 ]);
 
 const SOCIAL_INTENTS = new Set<Intent | undefined>(['confirm', 'decline', 'greeting', 'thanks']);
@@ -124,7 +135,10 @@ export async function interpretMessage(
     PRONOUN.test(analysis.text) && splitWords(analysis.text).length <= MAX_FOLLOW_UP_WORD_COUNT;
   const antecedents = isContinuation || hasPronoun ? listAntecedents(model, messages) : [];
   const anchor = antecedents.at(-1);
-  if (!anchor) return { ...own, utterances: [analysis] };
+  const ownUtterances = CORRECTABLE_INTENTS.has(own.intent)
+    ? splitCorrection(analysis, model.parseUtterance)
+    : ([analysis] satisfies Turn['utterances']);
+  if (!anchor) return { ...own, utterances: ownUtterances };
 
   const earlier = classifyIntent(model, await model.analyzeUtterance(anchor));
   const intent = isContinuation
@@ -134,5 +148,5 @@ export async function interpretMessage(
   // Only the name of a food or exercise carries over to another skill: "log it", "how do I do it".
   const hasReferent =
     hasPronoun && ENTITY_INTENTS.has(earlier.intent) && ENTITY_INTENTS.has(own.intent);
-  return { ...own, utterances: hasReferent ? [analysis, ...antecedents] : [analysis] };
+  return { ...own, utterances: hasReferent ? [analysis, ...antecedents] : ownUtterances };
 }
