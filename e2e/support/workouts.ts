@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+
 import { addDays } from '@/domain/dates';
 import { createCatalogue, hasLoad } from '@/domain/exercises/catalogue';
 import type { Profile, RecordChange } from '@/domain/records';
@@ -8,7 +10,8 @@ import { type PlanDay, updateDay } from '@/domain/workouts/plan';
 import { createProfile } from '../../test/createProfile';
 import { loadExercises } from '../../test/fixtures/exercises';
 import { createSessionRecord } from '../../test/fixtures/workouts';
-import { getToday } from './app';
+import { getToday, openMemberApp } from './app';
+import { captureNarrowScreen, captureScreen } from './captureScreen';
 
 export const TRAINED_PROFILE: Partial<Profile> = {
   goal: 'tone',
@@ -53,4 +56,17 @@ export function createTrainingRecords({
     day.date < today ? [updateDay(day, { status: 'done' }), createSession(day, index)] : [day],
   );
   return [plan, ...dayRecords];
+}
+
+export function openTrainedMember(
+  page: Page,
+  options: Parameters<typeof createTrainingRecords>[0] = {},
+) {
+  const records = createTrainingRecords(options);
+  return openMemberApp(page, { isPremium: true, profile: TRAINED_PROFILE, records });
+}
+
+export async function captureBothWidths(page: Page, name: string) {
+  await captureScreen(page, name);
+  await captureNarrowScreen(page, `${name}-narrow`);
 }

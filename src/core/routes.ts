@@ -24,7 +24,8 @@ export type StackParamList = {
   SyncStatus: undefined;
 
   ExerciseDetail: { exerciseId: string };
-  ExerciseProgress: { exerciseId: string } | undefined;
+  ExerciseProgress: { exerciseId: string };
+  LoggedExercises: undefined;
   NewPlan: undefined;
   PlanDayEditor: { dayId: string };
   RoutineEditor: { routineId: string } | undefined;

@@ -27,6 +27,7 @@ import { SyncStatusScreen } from '@/screens/settings/SyncStatusScreen';
 import { TargetsScreen } from '@/screens/settings/TargetsScreen';
 import { WaterScreen } from '@/screens/water/WaterScreen';
 import { ExerciseProgressScreen } from '@/screens/workouts/ExerciseProgressScreen';
+import { LoggedExercisesScreen } from '@/screens/workouts/LoggedExercisesScreen';
 import { NewPlanScreen } from '@/screens/workouts/NewPlanScreen';
 import { PlanDayEditorScreen } from '@/screens/workouts/PlanDayEditorScreen';
 import { RoutineEditorScreen } from '@/screens/workouts/RoutineEditorScreen';
@@ -76,6 +77,7 @@ export function MemberNavigator(): ReactNode {
         <Stack.Screen name="Paywall" component={PaywallScreen} />
         <Stack.Screen name="ExerciseDetail" component={ExerciseDetailScreen} />
         <Stack.Screen name="ExerciseProgress" component={ExerciseProgressScreen} />
+        <Stack.Screen name="LoggedExercises" component={LoggedExercisesScreen} />
         <Stack.Screen name="NewPlan" component={NewPlanScreen} />
         <Stack.Screen name="PlanDayEditor" component={PlanDayEditorScreen} />
         <Stack.Screen name="RoutineEditor" component={RoutineEditorScreen} />

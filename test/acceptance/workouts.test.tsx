@@ -49,18 +49,56 @@ describe('set adaptation', () => {
     await openNextWeek(false);
 
     expect(await screen.findByText('2 × 10')).toBeOnTheScreen();
-    expect(screen.getByText(/With Premium, one more set/)).toBeOnTheScreen();
+    expect(screen.getByText(/Premium would add 1 set/)).toBeOnTheScreen();
   });
 });
 
 describe('the player', () => {
   const records = [createPlan(), createPlanDay(TODAY), createSquatSession('2027-05-01', 10)];
 
+  /** Presses a button of the player's footer, and waits until that accepts presses again. */
+  async function pressAndWait(name: string) {
+    await press(name);
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  }
+
   async function completeFirstSet() {
     await press('Start today’s workout');
+    await pressAndWait('Start now');
+    await pressAndWait('Done, rest 60 s');
+  }
+
+  test('the first exercise is announced', async () => {
+    await renderWorkoutsApp({ records });
+    const { speak } = jest.requireMock('expo-speech');
+    speak.mockClear();
+
+    await press('Start today’s workout');
+
+    await waitFor(() =>
+      expect(speak).toHaveBeenCalledWith('Get ready: Goblet squat.', expect.anything()),
+    );
+  });
+
+  test('a double tap on Start now logs no set', async () => {
+    await renderWorkoutsApp({ records });
+    await press('Start today’s workout');
+
     await press('Start now');
     await press('Done, rest 60 s');
-  }
+
+    expect(screen.getByText(/^Set 1 of 2/)).toBeOnTheScreen();
+  });
+
+  test('an empty workout that she leaves does not block today’s', async () => {
+    await renderWorkoutsApp({ records });
+    await openTab('Workouts');
+    await press('Start an empty workout');
+
+    await press('Close');
+
+    expect(await screen.findByRole('button', { name: 'Start workout' })).toBeOnTheScreen();
+  });
 
   test('a killed app resumes offline, with the rest still counting down', async () => {
     const app = await renderWorkoutsApp({ records });
@@ -89,7 +127,7 @@ describe('the player', () => {
   test('finishing saves the sets that she did and completes the day', async () => {
     const { server } = await renderWorkoutsApp({ records });
     await completeFirstSet();
-    await press('Skip rest');
+    await pressAndWait('Skip rest');
     await typeText('Load', '12,5');
     await press('Finish');
     await press('Effort 7', 'radio');
@@ -105,8 +143,9 @@ describe('the player', () => {
 
 describe('the plan', () => {
   async function openPlan() {
-    await renderWorkoutsApp({ records: [createPlan(), createPlanDay(TODAY)] });
+    const app = await renderWorkoutsApp({ records: [createPlan(), createPlanDay(TODAY)] });
     await openTab('Workouts');
+    return app;
   }
 
   test('a moved day shows on its new date', async () => {
@@ -117,6 +156,21 @@ describe('the plan', () => {
 
     expect(await screen.findByLabelText('Thursday 6 May, pending')).toBeChecked();
     expect(screen.getByLabelText('Tuesday 4 May, rest day')).toBeOnTheScreen();
+  });
+
+  test('a routine gets the picked exercises in the order of their selection', async () => {
+    const { server } = await openPlan();
+    await press('Create a routine');
+    await press('Add exercises');
+    await press(/March/, 'checkbox');
+    await press(/Air squat/, 'checkbox');
+    await press('Add 2 exercises');
+    await press('Save routine');
+
+    expect(server.listRecords('workoutRoutine')[0]!.data.items).toMatchObject([
+      { exerciseId: 'march' },
+      { exerciseId: 'air-squat' },
+    ]);
   });
 
   test('a swapped exercise keeps its sets and reps', async () => {

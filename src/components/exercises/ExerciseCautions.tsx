@@ -1,24 +1,17 @@
 import type { ReactNode } from 'react';
 
 import type { Exercise } from '@/domain/exercises/catalogue';
-import { getGentleStage, isSafeForStage } from '@/domain/exercises/constraints';
+import { useGentleStage } from '@/hooks/exercises/useGentleStage';
 import { useProfile } from '@/hooks/useProfile';
-import { useToday } from '@/hooks/useToday';
 
 import { Banner } from '../Banner';
+import { StageCaution } from './StageCaution';
 
-const STAGE_CAUTIONS = {
-  pregnant: 'Ritu leaves this out of pregnancy plans. Ask your clinician before you try it.',
-  postpartum:
-    'Ritu leaves this out of early postpartum plans. Ask your clinician before you try it.',
-};
-
-/** The cautions that apply to the member's life stage. */
+/** The caution that applies to the member's life stage, if the exercise has one. */
 export function ExerciseCautions({ exercise }: { exercise: Exercise }): ReactNode {
-  const profile = useProfile();
-  const stage = getGentleStage(profile, useToday());
-  if (stage && !isSafeForStage(exercise, stage))
-    return <Banner icon="medkit-outline" tone="primary" text={STAGE_CAUTIONS[stage]} />;
-  if (!exercise.phaseCaution || stage || profile.lifeStage === 'no_periods') return null;
+  const { lifeStage } = useProfile();
+  const stage = useGentleStage();
+  if (stage) return <StageCaution exercise={exercise} />;
+  if (!exercise.phaseCaution || lifeStage === 'no_periods') return null;
   return <Banner icon="moon-outline" tone="period" text={exercise.phaseCaution} />;
 }

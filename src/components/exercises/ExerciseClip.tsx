@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
@@ -47,11 +48,13 @@ function LoopingVideo({ uri }: { uri: string }): ReactNode {
 export function ExerciseClip({ exercise, height }: Props): ReactNode {
   const { colors } = useTheme();
   const { data: uri, isError, refetch } = useClip(exercise);
+  // Screens stay mounted in the stack, and Android has only a few video decoders.
+  const isFocused = useIsFocused();
   return (
     <View style={[styles.frame, { height, backgroundColor: colors.figureBackground }]}>
       <View role="img" accessible aria-label={`Animation of ${exercise.name}`}>
         <ExercisePoster exercise={exercise} size={height} />
-        {uri && <LoopingVideo key={uri} uri={uri} />}
+        {uri && isFocused && <LoopingVideo key={uri} uri={uri} />}
       </View>
       {isError && (
         <Chip

@@ -12,16 +12,15 @@ import { EmptyState } from '../EmptyState';
 import { Column } from '../Layout';
 import { SearchField } from '../SearchField';
 import { Text } from '../Text';
-import { ExerciseRow } from './ExerciseRow';
 import { FilterBar } from './FilterBar';
 
 interface Props {
   catalogue: Catalogue;
-  onSelect: (exercise: Exercise) => void;
+  renderExercise: (exercise: Exercise) => ReactNode;
 }
 
 /** Search, filters and the list. Its parent supplies the horizontal padding and does not scroll. */
-export function ExerciseLibrary({ catalogue, onSelect }: Props): ReactNode {
+export function ExerciseLibrary({ catalogue, renderExercise }: Props): ReactNode {
   const { query, filters, results, setQuery, setFilters } = useExerciseSearch(catalogue);
   const listRef = useRef<FlashListRef<Exercise>>(null);
   useEffect(
@@ -57,7 +56,7 @@ export function ExerciseLibrary({ catalogue, onSelect }: Props): ReactNode {
           ref={listRef}
           data={results}
           keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ExerciseRow exercise={item} onPress={() => onSelect(item)} />}
+          renderItem={({ item }) => <>{renderExercise(item)}</>}
           ListHeaderComponent={results.length > 0 ? header : null}
           ListEmptyComponent={emptyState}
           keyboardShouldPersistTaps="handled"

@@ -1,6 +1,9 @@
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
+/** gifted-charts draws this much above its `height`. */
+export const TOP_PADDING = 10;
+
 interface Props {
   height: number;
   /** The chart's text alternative. */

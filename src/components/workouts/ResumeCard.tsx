@@ -2,8 +2,11 @@ import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { formatCount } from '@/domain/numbers';
-import { type ActiveWorkout, findCurrentSet } from '@/domain/workouts/player/activeWorkout';
-import { countDoneSets } from '@/domain/workouts/player/finishWorkout';
+import {
+  type ActiveWorkout,
+  countDoneSets,
+  findCurrentSet,
+} from '@/domain/workouts/player/activeWorkout';
 import { useStartWorkout } from '@/hooks/workouts/useStartWorkout';
 
 import { Button } from '../Button';
@@ -17,11 +20,7 @@ export function ResumeCard({ workout }: { workout: ActiveWorkout }): ReactNode {
     <WorkoutTeaser
       overline="In progress"
       title={workout.title}
-      caption={
-        setCount > 0
-          ? `${countDoneSets(workout)} of ${formatCount(setCount, 'set')} done`
-          : 'No exercises yet'
-      }
+      caption={`${countDoneSets(workout.entries)} of ${formatCount(setCount, 'set')} done`}
       exercise={entry?.exercise}
       onPress={resumeActiveWorkout}
     >

@@ -3,9 +3,8 @@ import type { ReactNode } from 'react';
 
 import { formatRelativeDate } from '@/domain/dateFormats';
 import type { Catalogue } from '@/domain/exercises/catalogue';
-import { formatCount } from '@/domain/numbers';
 import type { AdaptedDay } from '@/domain/workouts/adaptDay';
-import { estimateMinutes, listExercises, listItems } from '@/domain/workouts/items';
+import { listExercises, listItems, summarizeSections } from '@/domain/workouts/items';
 import { listUpcomingDays } from '@/domain/workouts/plan';
 import { describeSession, getSessionTitle } from '@/domain/workouts/sessions';
 import { useCatalogue } from '@/hooks/exercises/useCatalogue';
@@ -20,6 +19,7 @@ import { useStartWorkout } from '@/hooks/workouts/useStartWorkout';
 
 import { Button } from '../Button';
 import { Skeleton } from '../Skeleton';
+import { PlanCompleteCard } from './PlanCompleteCard';
 import { ResumeCard } from './ResumeCard';
 import { StatusCard } from './StatusCard';
 import { WorkoutTeaser } from './WorkoutTeaser';
@@ -32,9 +32,8 @@ interface PendingCardProps {
 
 function PendingCard({ adaptedDay, catalogue, onPress }: PendingCardProps): ReactNode {
   const { startDay } = useStartWorkout();
-  const items = listItems(adaptedDay);
-  useClipPrefetch(listExercises(items, catalogue));
-  const summary = `${formatCount(adaptedDay.items.length, 'exercise')} · ${estimateMinutes(items, catalogue)} min`;
+  useClipPrefetch(listExercises(listItems(adaptedDay), catalogue));
+  const summary = summarizeSections(adaptedDay, catalogue);
   return (
     <WorkoutTeaser
       overline="Today’s workout"
@@ -69,7 +68,6 @@ export function WorkoutCard(): ReactNode {
   const session = useDayRecords('workoutSession', today)?.at(-1);
   const isCreatingPlan = useFirstPlan();
   const openWorkouts = (): void => navigation.navigate('Tabs', { screen: 'Workouts' });
-  const openNewPlan = (): void => navigation.navigate('NewPlan');
 
   if (workout) return <ResumeCard workout={workout} />;
   if (!catalogue && status !== 'loading') {
@@ -116,21 +114,13 @@ export function WorkoutCard(): ReactNode {
       />
     );
   }
-  if (activePlan)
-    return (
-      <StatusCard
-        icon="trophy"
-        title="Your plan is complete"
-        caption="Choose your next four weeks."
-        onPress={openNewPlan}
-      />
-    );
+  if (activePlan) return <PlanCompleteCard />;
   return (
     <StatusCard
       icon="barbell"
       title="Create your plan"
       caption="Four weeks, made for your goal."
-      onPress={openNewPlan}
+      onPress={() => navigation.navigate('NewPlan')}
     />
   );
 }

@@ -1,14 +1,18 @@
+import { addMonths } from 'date-fns/addMonths';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
 import { range } from 'es-toolkit';
 
 import { formatDate } from '../dateFormats';
 import {
   addDays,
   type DateRange,
-  getMonth,
   getTrailingRange,
   getWeekStart,
   listDates,
   type LocalDate,
+  toLocalDate,
 } from '../dates';
 
 export type ChartPeriod = 'week' | 'twoMonths' | 'year';
@@ -32,12 +36,17 @@ function listWeeks(today: LocalDate): Bucket[] {
   });
 }
 
+/** The calendar month that lies `monthOffset` months after that of `date`. */
+export function getMonthRange(date: LocalDate, monthOffset: number): DateRange {
+  const instant = addMonths(parseISO(date), monthOffset);
+  return { start: toLocalDate(startOfMonth(instant)), end: toLocalDate(endOfMonth(instant)) };
+}
+
 function listMonths(today: LocalDate): Bucket[] {
-  const buckets: Bucket[] = [];
-  for (let end = today; buckets.length < MONTH_COUNT; end = addDays(buckets[0]!.start, -1)) {
-    buckets.unshift({ start: `${getMonth(end)}-01`, end, label: formatDate(end, 'MMMMM') });
-  }
-  return buckets;
+  return range(1 - MONTH_COUNT, 1).map((monthOffset) => {
+    const { start, end } = getMonthRange(today, monthOffset);
+    return { start, end: monthOffset === 0 ? today : end, label: formatDate(start, 'MMMMM') };
+  });
 }
 
 /** Days, weeks or months, oldest first; the last one ends today. */

@@ -34,7 +34,10 @@ export function createExerciseHistory(sessions: readonly Session[]): ExerciseHis
   for (const { id, date, data } of [...sessions].sort(compareStartTimes)) {
     for (const exercise of data.exercises ?? []) {
       const performances = history.get(exercise.exerciseId) ?? [];
-      performances.push({ ...exercise, sessionId: id, date, bestSet: findBestSet(exercise.sets) });
+      // An exercise that occurs twice in a session is one performance.
+      const earlierEntry = performances.at(-1)?.sessionId === id ? performances.pop() : undefined;
+      const sets = earlierEntry ? [...earlierEntry.sets, ...exercise.sets] : exercise.sets;
+      performances.push({ ...exercise, sets, sessionId: id, date, bestSet: findBestSet(sets) });
       history.set(exercise.exerciseId, performances);
     }
   }

@@ -4,7 +4,7 @@ import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import { type Catalogue, type Exercise, isContinuous } from '../exercises/catalogue';
 import { formatEquipment } from '../exercises/labels';
-import { formatNumber } from '../numbers';
+import { formatCount, formatNumber } from '../numbers';
 import type { RecordData, Schemas } from '../records';
 
 export type PlanItem = Schemas['PlanItem'];
@@ -32,6 +32,10 @@ const MAX_INTERVAL_SECONDS = 120;
 
 export function listItems({ warmUp, items, coolDown }: Sections): PlanItem[] {
   return [...warmUp, ...items, ...coolDown];
+}
+
+export function createSections(items: PlanItem[]): Sections {
+  return { warmUp: [], items, coolDown: [] };
 }
 
 export function listExercises(items: readonly PlanItem[], catalogue: Catalogue): Exercise[] {
@@ -93,11 +97,13 @@ export function estimateMinutes(items: readonly PlanItem[], catalogue: Catalogue
   return Math.max(1, Math.round(totalSeconds / 60));
 }
 
+export function isShownInMinutes(seconds: number): boolean {
+  return seconds >= 120 && seconds % 30 === 0;
+}
+
 /** `45 s`, `5 min`. */
 export function formatSeconds(seconds: number): string {
-  return seconds >= 120 && seconds % 30 === 0
-    ? `${formatNumber(seconds / 60, 1)} min`
-    : `${seconds} s`;
+  return isShownInMinutes(seconds) ? `${formatNumber(seconds / 60, 1)} min` : `${seconds} s`;
 }
 
 /** `3 × 10 each side`, `3 × 30 s`, `12 reps`. */
@@ -105,9 +111,15 @@ export function formatPrescription(
   { sets, reps, seconds }: Pick<PlanItem, 'sets' | 'reps' | 'seconds'>,
   isUnilateral = false,
 ): string {
-  const repText = sets === 1 ? `${reps} reps` : String(reps);
+  const repText = sets === 1 ? formatCount(reps ?? 0, 'rep') : String(reps);
   const amount = seconds === null ? repText : formatSeconds(seconds);
   return `${sets > 1 ? `${sets} × ` : ''}${amount}${isUnilateral ? ' each side' : ''}`;
+}
+
+/** `6 exercises · 32 min`. The warm-up and cool-down add to the time only. */
+export function summarizeSections(sections: Sections, catalogue: Catalogue): string {
+  const minutes = estimateMinutes(listItems(sections), catalogue);
+  return `${formatCount(sections.items.length, 'exercise')} · ${minutes} min`;
 }
 
 /** `Home · dumbbells · about 32 min`. A gym day lists no equipment. */

@@ -3,6 +3,7 @@ import { clamp, meanBy } from 'es-toolkit';
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import { addDays, getWeekStart, type LocalDate } from '../dates';
+import { formatCount } from '../numbers';
 import { compareStartTimes, type Session } from './sessions';
 
 const SESSION_COUNT = 3;
@@ -49,4 +50,12 @@ export function describeSetOffset(offset: number): string {
   return offset > 0
     ? `${offset} more sets: your workouts keep feeling easy`
     : `${-offset} sets fewer: your workouts keep feeling very hard`;
+}
+
+/** What a free member is told about the non-zero `offset` that Premium would apply. */
+export function describeLockedSetOffset(offset: number): string {
+  const sets = formatCount(Math.abs(offset), 'set');
+  return offset > 0
+    ? `Recent workouts felt easy. Premium would add ${sets}.`
+    : `Recent workouts felt very hard. Premium would remove ${sets}.`;
 }

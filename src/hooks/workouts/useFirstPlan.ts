@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 
 import { useMember } from '@/core/auth/MemberProvider';
-import { isComplete } from '@/domain/workouts/generation/generatePlan';
+import { hasItemsEveryDay } from '@/domain/workouts/generation/generatePlan';
 import { generateFirstPlan } from '@/domain/workouts/planEdits';
 
 import { useCatalogue } from '../exercises/useCatalogue';
@@ -24,7 +24,9 @@ export function useFirstPlan(): boolean {
 
   async function importFirstPlan(): Promise<number> {
     const firstPlan = generateFirstPlan(profile, catalogue!, today);
-    return isComplete(firstPlan) ? records.importRecords([...firstPlan.days, firstPlan.plan]) : 0;
+    return hasItemsEveryDay(firstPlan)
+      ? records.importRecords([...firstPlan.days, firstPlan.plan])
+      : 0;
   }
 
   // A query runs once, however many components use this hook.

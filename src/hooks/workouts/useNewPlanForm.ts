@@ -6,7 +6,7 @@ import type { Catalogue } from '@/domain/exercises/catalogue';
 import { createProfileChange } from '@/domain/profile/profileChanges';
 import type { Profile } from '@/domain/records';
 import { createWorkoutReminderChanges } from '@/domain/reminders/reminders';
-import { generatePlan, isComplete } from '@/domain/workouts/generation/generatePlan';
+import { generatePlan, hasItemsEveryDay } from '@/domain/workouts/generation/generatePlan';
 import { DAYS_PER_WEEK_BY_LEVEL, getDefaultWeekdays } from '@/domain/workouts/generation/weekdays';
 import type { ActivePlan, PlanDay } from '@/domain/workouts/plan';
 import { getNextPlanStart, replacePlan } from '@/domain/workouts/planEdits';
@@ -76,7 +76,7 @@ export function useNewPlanForm(activePlan: ActivePlan | null, catalogue: Catalog
     weekdayError: hasValidWeekdays
       ? undefined
       : `Choose ${MIN_DAY_COUNT} to ${MAX_DAY_COUNT} days.`,
-    isValid: newPlan !== undefined && isComplete(newPlan),
+    isValid: newPlan !== undefined && hasItemsEveryDay(newPlan),
     updateChoices: (changes) => setChoices({ ...choices, ...changes }),
     setLevel: (fitnessLevel) =>
       setChoices({ ...choices, fitnessLevel, weekdays: getLevelWeekdays(fitnessLevel) }),

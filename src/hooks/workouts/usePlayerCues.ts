@@ -2,7 +2,12 @@ import * as Haptics from 'expo-haptics';
 import * as Speech from 'expo-speech';
 import { useEffect, useEffectEvent } from 'react';
 
-import { type ActiveWorkout, getRemainingSeconds } from '@/domain/workouts/player/activeWorkout';
+import {
+  type ActiveWorkout,
+  countDoneSets,
+  findCurrentSet,
+  getRemainingSeconds,
+} from '@/domain/workouts/player/activeWorkout';
 import { getCue, getCueKey } from '@/domain/workouts/player/cues';
 
 const COUNTDOWN_SECONDS = 3;
@@ -16,18 +21,23 @@ export function usePlayerCues(workout: ActiveWorkout, now: number, isSpoken: boo
   const remainingSeconds = getRemainingSeconds(workout, now) ?? Infinity;
   const isCountingDown = workout.pausedAt === null && remainingSeconds <= COUNTDOWN_SECONDS;
   const countdownSecond = isCountingDown ? remainingSeconds : 0;
+  const hasCue = findCurrentSet(workout) !== undefined || countDoneSets(workout.entries) > 0;
 
-  const announcePhase = useEffectEvent(() => {
-    if (workout.entries.length === 0) return;
-    void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
-    if (isSpoken) void Speech.stop().then(() => Speech.speak(getCue(workout), SPEECH_OPTIONS));
+  const speakCue = useEffectEvent(() => {
+    void Speech.stop().then(() => Speech.speak(getCue(workout), SPEECH_OPTIONS));
   });
   const announceSecond = useEffectEvent((second: number) => {
     void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
     if (isSpoken) Speech.speak(String(second), SPEECH_OPTIONS);
   });
 
-  useEffect(() => announcePhase(), [cueKey]);
+  useEffect(() => {
+    if (hasCue) void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+  }, [cueKey, hasCue]);
+  // `isSpoken` is false until the setting has loaded, which is after the first phase has begun.
+  useEffect(() => {
+    if (hasCue && isSpoken) speakCue();
+  }, [cueKey, hasCue, isSpoken]);
   useEffect(() => {
     if (countdownSecond > 0) announceSecond(countdownSecond);
   }, [countdownSecond]);

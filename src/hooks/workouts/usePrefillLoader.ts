@@ -1,10 +1,10 @@
 import { useMember } from '@/core/auth/MemberProvider';
 import { getTrailingRange } from '@/domain/dates';
-import { getGentleStage } from '@/domain/exercises/constraints';
 import { createExerciseHistory, HISTORY_DAYS } from '@/domain/workouts/exerciseHistory';
 import type { PrefillContext } from '@/domain/workouts/player/activeWorkout';
 
-import { useProfile, useUnits } from '../useProfile';
+import { useGentleStage } from '../exercises/useGentleStage';
+import { useUnits } from '../useProfile';
 import { useToday } from '../useToday';
 
 /** The returned function reads a year of sessions, which start-up therefore does not. */
@@ -12,7 +12,7 @@ export function usePrefillLoader(): () => Promise<PrefillContext> {
   const { records } = useMember();
   const today = useToday();
   const units = useUnits();
-  const suggestsLoad = getGentleStage(useProfile(), today) === null;
+  const suggestsLoad = useGentleStage() === null;
   return async () => {
     // A workout can start without prefill if the history cannot be read.
     const sessions = await records

@@ -33,7 +33,7 @@ interface SessionForm {
   updateDraft: (changes: Partial<SessionDraft>) => void;
   /** An exercise that is left without sets is removed. */
   changeSets: (exerciseIndex: number, sets: SetDraft[]) => void;
-  addExercise: (exercise: Exercise) => void;
+  addExercises: (exercises: Exercise[]) => void;
   saveSession: () => Promise<boolean>;
 }
 
@@ -66,14 +66,14 @@ export function useSessionForm(session: Session): SessionForm {
       );
       updateDraft({ exercises: changedExercises.filter((exercise) => exercise.sets.length > 0) });
     },
-    addExercise(exercise) {
-      const sets = [createSetDraft({ ...createItem(exercise), kg: null }, weight)];
-      updateDraft({
-        exercises: [
-          ...draft.exercises,
-          { exerciseId: exercise.id, name: exercise.name, target: null, sets },
-        ],
-      });
+    addExercises(newExercises) {
+      const newDrafts = newExercises.map((exercise) => ({
+        exerciseId: exercise.id,
+        name: exercise.name,
+        target: null,
+        sets: [createSetDraft({ ...createItem(exercise), kg: null }, weight)],
+      }));
+      updateDraft({ exercises: [...draft.exercises, ...newDrafts] });
     },
     async saveSession() {
       if (minutes === undefined || !exercises) return false;

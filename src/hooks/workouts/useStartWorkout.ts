@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useServices } from '@/core/services/ServicesProvider';
 import { useSnackbar } from '@/core/SnackbarProvider';
 import type { AdaptedDay } from '@/domain/workouts/adaptDay';
-import type { PlanItem, Sections } from '@/domain/workouts/items';
+import { createSections, type PlanItem, type Sections } from '@/domain/workouts/items';
 import type { PlanDay } from '@/domain/workouts/plan';
 import { createWorkout } from '@/domain/workouts/player/activeWorkout';
 import { advanceWorkout, resumeWorkout } from '@/domain/workouts/player/transitions';
@@ -65,7 +65,7 @@ export function useStartWorkout(): WorkoutStarter {
 
   return {
     startDay: (adaptedDay) => startWorkout(adaptedDay.day.data.title, adaptedDay, adaptedDay.day),
-    startItems: (title, items) => startWorkout(title, { warmUp: [], items, coolDown: [] }),
+    startItems: (title, items) => startWorkout(title, createSections(items)),
     resumeActiveWorkout,
   };
 }

@@ -4,28 +4,23 @@ import { useWindowDimensions } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { CatalogueGate } from '@/components/exercises/CatalogueGate';
+import { ExerciseAlternatives } from '@/components/exercises/ExerciseAlternatives';
 import { ExerciseCautions } from '@/components/exercises/ExerciseCautions';
 import { ExerciseClip } from '@/components/exercises/ExerciseClip';
 import { ExerciseGuide } from '@/components/exercises/ExerciseGuide';
-import { ExerciseRow } from '@/components/exercises/ExerciseRow';
 import { Column } from '@/components/Layout';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
-import { Section } from '@/components/Section';
 import { StackScreen } from '@/components/StackScreen';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import type { ScreenProps } from '@/core/routes';
-import { listAlternatives } from '@/domain/exercises/alternatives';
 import type { Catalogue } from '@/domain/exercises/catalogue';
-import { getGentleStage, isSafeForStage } from '@/domain/exercises/constraints';
 import { formatEquipment, LEVEL_LABELS, TYPE_LABELS } from '@/domain/exercises/labels';
 import { formatSet } from '@/domain/workouts/sessions';
-import { useProfile, useUnits } from '@/hooks/useProfile';
-import { useToday } from '@/hooks/useToday';
+import { useUnits } from '@/hooks/useProfile';
 import { useExerciseHistory } from '@/hooks/workouts/useExerciseHistory';
 
-const ALTERNATIVE_COUNT = 4;
 const MAX_CLIP_HEIGHT_FRACTION = 0.43;
 
 export function ExerciseDetailScreen({
@@ -36,7 +31,6 @@ export function ExerciseDetailScreen({
   const { width, height } = useWindowDimensions();
   const clipHeight = Math.min(width - 2 * SPACING.lg, height * MAX_CLIP_HEIGHT_FRACTION);
   const { weight } = useUnits();
-  const stage = getGentleStage(useProfile(), useToday());
   const lastPerformance = useExerciseHistory()?.get(exerciseId)?.at(-1);
 
   function renderExercise(catalogue: Catalogue): ReactNode {
@@ -52,9 +46,6 @@ export function ExerciseDetailScreen({
         </EmptyState>
       );
     }
-    const alternatives = listAlternatives(catalogue, exercise, (candidate) =>
-      isSafeForStage(candidate, stage),
-    );
     return (
       <>
         <ExerciseClip exercise={exercise} height={clipHeight} />
@@ -85,19 +76,7 @@ export function ExerciseDetailScreen({
           </ListGroup>
         )}
         <ExerciseGuide exercise={exercise} />
-        {alternatives.length > 0 && (
-          <Section title="Alternatives">
-            <ListGroup>
-              {alternatives.slice(0, ALTERNATIVE_COUNT).map((alternative) => (
-                <ExerciseRow
-                  key={alternative.id}
-                  exercise={alternative}
-                  onPress={() => navigation.push('ExerciseDetail', { exerciseId: alternative.id })}
-                />
-              ))}
-            </ListGroup>
-          </Section>
-        )}
+        <ExerciseAlternatives exercise={exercise} catalogue={catalogue} />
       </>
     );
   }

@@ -1,8 +1,8 @@
-import { isEqual, pick } from 'es-toolkit';
+import { pick } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
-import { Text } from '@/components/Text';
 import { EditorScreen } from '@/components/EditorScreen';
+import { Text } from '@/components/Text';
 import { ItemListEditor } from '@/components/workouts/editor/ItemListEditor';
 import { MissingRecordScreen } from '@/components/workouts/editor/MissingRecordScreen';
 import { NameField } from '@/components/workouts/editor/NameField';
@@ -12,6 +12,7 @@ import type { AdaptedDay } from '@/domain/workouts/adaptDay';
 import { SECTION_LABELS, SECTIONS } from '@/domain/workouts/items';
 import { updateDay } from '@/domain/workouts/plan';
 import { useCatalogue } from '@/hooks/exercises/useCatalogue';
+import { useIsDirty } from '@/hooks/useIsDirty';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useActivePlan } from '@/hooks/workouts/useActivePlan';
 import { useDayAdapter } from '@/hooks/workouts/useDayAdapter';
@@ -27,12 +28,11 @@ function PlanDayForm({
   catalogue: Catalogue;
 }): ReactNode {
   const saveRecords = useSaveRecords();
-  const [initialDraft] = useState({
+  const [draft, setDraft] = useState({
     title: adaptedDay.day.data.title,
     ...pick(adaptedDay, [...SECTIONS]),
   });
-  const [draft, setDraft] = useState(initialDraft);
-  const hasChanges = !isEqual(draft, initialDraft);
+  const hasChanges = useIsDirty(draft);
   const title = draft.title.trim();
 
   return (

@@ -2,8 +2,8 @@ import { isEqual } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { CatalogueGate } from '@/components/exercises/CatalogueGate';
-import { Text } from '@/components/Text';
 import { EditorScreen } from '@/components/EditorScreen';
+import { Text } from '@/components/Text';
 import { ItemListEditor } from '@/components/workouts/editor/ItemListEditor';
 import { NameField } from '@/components/workouts/editor/NameField';
 import type { ScreenProps } from '@/core/routes';

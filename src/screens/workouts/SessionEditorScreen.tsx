@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { AddExerciseButton } from '@/components/exercises/AddExerciseButton';
-import { NumberField } from '@/components/NumberField';
 import { EditorScreen } from '@/components/EditorScreen';
+import { AddExercisesButton } from '@/components/exercises/AddExercisesButton';
+import { NumberField } from '@/components/NumberField';
 import { LoggedSetsCard } from '@/components/workouts/editor/LoggedSetsCard';
 import { MissingRecordScreen } from '@/components/workouts/editor/MissingRecordScreen';
 import { EffortPicker } from '@/components/workouts/EffortPicker';
@@ -25,7 +25,7 @@ function SessionForm({ session }: { session: Session }): ReactNode {
     isValid,
     updateDraft,
     changeSets,
-    addExercise,
+    addExercises,
     saveSession,
   } = useSessionForm(session);
   return (
@@ -57,9 +57,9 @@ function SessionForm({ session }: { session: Session }): ReactNode {
         );
       })}
       {!session.data.activity && (
-        <AddExerciseButton
-          disabled={draft.exercises.length >= FIELD_LIMITS.WorkoutSession.exercises.max}
-          onAdd={addExercise}
+        <AddExercisesButton
+          maxCount={FIELD_LIMITS.WorkoutSession.exercises.max - draft.exercises.length}
+          onAdd={addExercises}
         />
       )}
     </EditorScreen>

@@ -10,12 +10,13 @@ import { useActiveWorkout } from '@/hooks/workouts/useActiveWorkout';
 
 export function WorkoutPlayerScreen({ navigation }: ScreenProps<'WorkoutPlayer'>): ReactNode {
   const { clock } = useServices();
-  const { workout, updateWorkout } = useActiveWorkout();
+  const { workout, setWorkout, updateWorkout } = useActiveWorkout();
 
-  // Leaving by any route, Android's back button included, pauses the workout and keeps it.
-  const handleRemoval = useEffectEvent(() =>
-    updateWorkout((current) => pauseWorkout(current, clock.now().getTime())),
-  );
+  // Leaving by any route, Android's back button included, keeps the workout unless it is empty.
+  const handleRemoval = useEffectEvent(() => {
+    if (workout?.entries.length === 0) setWorkout(null);
+    else updateWorkout((current) => pauseWorkout(current, clock.now().getTime()));
+  });
   useEffect(() => navigation.addListener('beforeRemove', () => handleRemoval()), [navigation]);
 
   return (

@@ -34,6 +34,7 @@ export function WorkoutSessionScreen({
   }
 
   const { data } = session;
+  const minutes = getSessionMinutes(data);
   return (
     <StackScreen
       title={isNew ? 'Workout saved' : 'Workout'}
@@ -56,7 +57,7 @@ export function WorkoutSessionScreen({
       </Column>
       <Card>
         <Row>
-          <Statistic value={formatNumber(getSessionMinutes(data))} label="Minutes" />
+          <Statistic value={formatNumber(minutes)} label={minutes === 1 ? 'Minute' : 'Minutes'} />
           <Statistic value={formatNumber(data.kcalEstimate)} label="Est. kcal" />
           <Statistic value={`${data.effort}/10`} label="Effort" />
         </Row>

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { Button } from '@/components/Button';
 import { CatalogueGate } from '@/components/exercises/CatalogueGate';
 import { ExerciseLibrary } from '@/components/exercises/ExerciseLibrary';
+import { ExerciseRow } from '@/components/exercises/ExerciseRow';
 import { IconButton } from '@/components/IconButton';
 import { Column } from '@/components/Layout';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -63,7 +64,14 @@ export function WorkoutsScreen(): ReactNode {
             {(catalogue) => (
               <ExerciseLibrary
                 catalogue={catalogue}
-                onSelect={({ id }) => navigation.navigate('ExerciseDetail', { exerciseId: id })}
+                renderExercise={(exercise) => (
+                  <ExerciseRow
+                    exercise={exercise}
+                    onPress={() =>
+                      navigation.navigate('ExerciseDetail', { exerciseId: exercise.id })
+                    }
+                  />
+                )}
               />
             )}
           </CatalogueGate>

@@ -4,7 +4,7 @@ import { FIELD_LIMITS } from '@/constants/generated/limits';
 import type { Catalogue } from '@/domain/exercises/catalogue';
 import { createItem, formatPrescription, type PlanItem } from '@/domain/workouts/items';
 
-import { AddExerciseButton } from '../../exercises/AddExerciseButton';
+import { AddExercisesButton } from '../../exercises/AddExercisesButton';
 import { ExercisePoster } from '../../exercises/ExercisePoster';
 import { IconButton } from '../../IconButton';
 import { Row } from '../../Layout';
@@ -70,10 +70,10 @@ export function ItemListEditor({ title, items, catalogue, onChange }: Props): Re
     <Section title={title}>
       <ListGroup>
         {items.map(renderItem)}
-        <AddExerciseButton
+        <AddExercisesButton
           variant="link"
-          disabled={items.length >= FIELD_LIMITS.PlanDay.items.max}
-          onAdd={(exercise) => onChange([...items, createItem(exercise)])}
+          maxCount={FIELD_LIMITS.PlanDay.items.max - items.length}
+          onAdd={(exercises) => onChange([...items, ...exercises.map(createItem)])}
         />
       </ListGroup>
       {openItem && (

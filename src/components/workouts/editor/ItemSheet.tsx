@@ -50,6 +50,7 @@ export function ItemSheet({ item, exercise, onSubmit, onClose }: Props): ReactNo
       title={exercise?.name ?? 'Exercise'}
       subtitle={exercise?.isUnilateral ? 'Reps and time are for each side.' : undefined}
       footer={footer}
+      isDirty={fields.some(({ name, value }) => value !== item[name])}
       onClose={onClose}
     >
       {fields.map(({ name, label, step, text, limits, error }) => (

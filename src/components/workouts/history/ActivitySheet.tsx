@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useServices } from '@/core/services/ServicesProvider';
 import { formatRelativeDate } from '@/domain/dateFormats';
 import { addDays } from '@/domain/dates';
-import { formatNumber } from '@/domain/numbers';
+import { formatCount, formatNumber } from '@/domain/numbers';
 import {
   ACTIVITIES,
   type Activity,
@@ -12,6 +12,7 @@ import {
   MINUTE_LIMITS,
   validateMinutes,
 } from '@/domain/workouts/sessions';
+import { useIsDirty } from '@/hooks/useIsDirty';
 import { useProfile } from '@/hooks/useProfile';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 import { useToday } from '@/hooks/useToday';
@@ -19,9 +20,8 @@ import { useToday } from '@/hooks/useToday';
 import { Chip } from '../../Chip';
 import { ChipGroup } from '../../ChipGroup';
 import { FieldError } from '../../FieldError';
-import { SaveButton } from '../../SaveButton';
+import { FormSheet } from '../../FormSheet';
 import { SegmentedControl } from '../../SegmentedControl';
-import { Sheet } from '../../Sheet';
 import { Stepper } from '../../Stepper';
 import { EffortPicker } from '../EffortPicker';
 import { ACTIVITY_ICONS } from './activityIcons';
@@ -34,58 +34,64 @@ export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
   const { weightKg } = useProfile();
   const today = useToday();
   const saveRecords = useSaveRecords();
+  const [id] = useState(() => cryptography.createUuid());
   const [activity, setActivity] = useState<Activity>('walk');
   const [minutesText, setMinutesText] = useState('30');
   const [effort, setEffort] = useState(DEFAULT_EFFORT);
   const [dayOffset, setDayOffset] = useState(0);
-  const { value: minutes, error } = validateMinutes(minutesText);
+  const validation = validateMinutes(minutesText);
+  const isDirty = useIsDirty({ activity, minutesText, effort, dayOffset });
 
-  async function saveActivity(): Promise<void> {
-    if (minutes === undefined) return;
-    const log = { id: cryptography.createUuid(), activity, minutes, effort, dayOffset };
+  function saveActivity(minutes: number): Promise<boolean> {
+    const log = { id, activity, minutes, effort, dayOffset };
     const session = createActivitySession(log, weightKg, clock.now());
-    if (await saveRecords([session], `Logged ${minutes} minutes`)) onClose();
+    return saveRecords([session], `Logged ${formatCount(minutes, 'minute')}`);
   }
 
-  const kcal = estimateKcal(ACTIVITIES[activity].met, weightKg, minutes ?? 0);
+  const kcal = estimateKcal(ACTIVITIES[activity].met, weightKg, validation.value ?? 0);
   return (
-    <Sheet
+    <FormSheet
       title="Log an activity"
-      footer={
-        <SaveButton label="Save activity" disabled={error !== undefined} onPress={saveActivity} />
-      }
+      saveLabel="Save activity"
+      validation={validation}
+      isDirty={isDirty}
+      onSave={saveActivity}
       onClose={onClose}
     >
-      <ChipGroup>
-        {(Object.keys(ACTIVITIES) as Activity[]).map((option) => (
-          <Chip
-            key={option}
-            icon={ACTIVITY_ICONS[option]}
-            label={ACTIVITIES[option].label}
-            isSelected={option === activity}
-            onPress={() => setActivity(option)}
+      {(error) => (
+        <>
+          <ChipGroup>
+            {(Object.keys(ACTIVITIES) as Activity[]).map((option) => (
+              <Chip
+                key={option}
+                icon={ACTIVITY_ICONS[option]}
+                label={ACTIVITIES[option].label}
+                isSelected={option === activity}
+                onPress={() => setActivity(option)}
+              />
+            ))}
+          </ChipGroup>
+          <SegmentedControl
+            label="Day"
+            options={DAY_OFFSETS.map((value) => ({
+              value,
+              label: formatRelativeDate(addDays(today, value), today),
+            }))}
+            value={dayOffset}
+            onChange={setDayOffset}
           />
-        ))}
-      </ChipGroup>
-      <SegmentedControl
-        label="Day"
-        options={DAY_OFFSETS.map((value) => ({
-          value,
-          label: formatRelativeDate(addDays(today, value), today),
-        }))}
-        value={dayOffset}
-        onChange={setDayOffset}
-      />
-      <Stepper
-        label="Minutes"
-        caption={`Minutes · about ${formatNumber(kcal)} kcal`}
-        value={minutesText}
-        step={5}
-        limits={MINUTE_LIMITS}
-        onChange={setMinutesText}
-      />
-      <FieldError message={error} />
-      <EffortPicker value={effort} onChange={setEffort} />
-    </Sheet>
+          <Stepper
+            label="Minutes"
+            caption={`Minutes · about ${formatNumber(kcal)} kcal`}
+            value={minutesText}
+            step={5}
+            limits={MINUTE_LIMITS}
+            onChange={setMinutesText}
+          />
+          <FieldError message={error} />
+          <EffortPicker value={effort} onChange={setEffort} />
+        </>
+      )}
+    </FormSheet>
   );
 }

@@ -1,35 +1,27 @@
-import { sumBy } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
 import { formatDate, formatRelativeDate } from '@/domain/dateFormats';
-import { addDays, getMonth, type LocalMonth } from '@/domain/dates';
-import { formatNumber } from '@/domain/numbers';
-import { compareStartTimes, getSessionMinutes } from '@/domain/workouts/sessions';
+import { getMonthRange } from '@/domain/progress/periods';
+import { compareStartTimes } from '@/domain/workouts/sessions';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 
 import { Button } from '../../Button';
-import { Card } from '../../Card';
 import { EmptyState } from '../../EmptyState';
-import { Row } from '../../Layout';
 import { ListGroup } from '../../ListGroup';
 import { RangeNavigator } from '../../RangeNavigator';
 import { Skeleton } from '../../Skeleton';
-import { Statistic } from '../../Statistic';
 import { LoadProgressCard } from '../progress/LoadProgressCard';
 import { ActivitySheet } from './ActivitySheet';
 import { SessionRow } from './SessionRow';
-
-function stepMonth(month: LocalMonth, direction: number): LocalMonth {
-  return getMonth(addDays(`${month}-15`, 30 * direction));
-}
+import { SessionTotals } from './SessionTotals';
 
 /** One month of sessions at a time, so that years of history load no slower. */
 export function HistoryView(): ReactNode {
   const today = useToday();
-  const [month, setMonth] = useState(getMonth(today));
+  const [monthOffset, setMonthOffset] = useState(0);
   const [isLoggingActivity, setIsLoggingActivity] = useState(false);
-  const range = { start: `${month}-01`, end: addDays(`${stepMonth(month, 1)}-01`, -1) };
+  const range = getMonthRange(today, monthOffset);
   const sessions = useRecords('workoutSession', range);
   const logButton = (
     <Button
@@ -46,8 +38,8 @@ export function HistoryView(): ReactNode {
         isCompact
         title={formatDate(range.start, 'MMMM yyyy')}
         unit="month"
-        hasNext={month < getMonth(today)}
-        onStep={(direction) => setMonth(stepMonth(month, direction))}
+        hasNext={monthOffset < 0}
+        onStep={(direction) => setMonthOffset(monthOffset + direction)}
       />
       {!sessions && <Skeleton height={72} count={4} />}
       {sessions?.length === 0 && (
@@ -61,22 +53,7 @@ export function HistoryView(): ReactNode {
       )}
       {sessions && sessions.length > 0 && (
         <>
-          <Card>
-            <Row>
-              <Statistic
-                value={formatNumber(sessions.length)}
-                label={sessions.length === 1 ? 'Workout' : 'Workouts'}
-              />
-              <Statistic
-                value={formatNumber(sumBy(sessions, ({ data }) => getSessionMinutes(data)))}
-                label="Minutes"
-              />
-              <Statistic
-                value={formatNumber(sumBy(sessions, ({ data }) => data.kcalEstimate))}
-                label="Est. kcal"
-              />
-            </Row>
-          </Card>
+          <SessionTotals sessions={sessions} />
           <ListGroup>
             {[...sessions]
               .sort(compareStartTimes)

@@ -1,5 +1,5 @@
 import { type ComponentProps, type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
@@ -21,12 +21,12 @@ export function CollapsibleItems({
   const { items, catalogue } = props;
   if (items.length === 0) return null;
   return (
-    <>
+    <View style={[styles.group, { backgroundColor: colors.surfaceVariant }]}>
       <Touchable
         aria-label={title}
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        style={[styles.header, { backgroundColor: colors.surfaceVariant }]}
+        style={styles.header}
       >
         <Text variant="label">{title}</Text>
         <Text variant="caption" color="textSecondary" style={styles.summary}>
@@ -35,18 +35,16 @@ export function CollapsibleItems({
         <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} color="textSecondary" />
       </Touchable>
       {isExpanded && <ItemRows {...props} />}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.sm,
+  group: {
     marginVertical: SPACING.xs,
     paddingHorizontal: SPACING.md,
     borderRadius: RADIUS.control,
   },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   summary: { flex: 1 },
 });

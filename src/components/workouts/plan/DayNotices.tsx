@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { AdaptedDay } from '@/domain/workouts/adaptDay';
-import { describeSetOffset } from '@/domain/workouts/setAdaptation';
+import { describeLockedSetOffset, describeSetOffset } from '@/domain/workouts/setAdaptation';
 import { useRecovery } from '@/hooks/recovery/useRecovery';
 import { useToday } from '@/hooks/useToday';
 
@@ -20,6 +20,7 @@ export function DayNotices({ adaptedDay, onSetLight }: Props): ReactNode {
   const recovery = useRecovery();
   const { day, setOffset, lockedSetOffset, hasPeriodSwaps, constraints } = adaptedDay;
   const { isLight } = day.data;
+  const hasLowRecovery = day.date === today && recovery?.level === 'low';
   return (
     <>
       {constraints.gentleStage && (
@@ -36,11 +37,11 @@ export function DayNotices({ adaptedDay, onSetLight }: Props): ReactNode {
           text={describeSetOffset(setOffset)}
         />
       )}
-      {lockedSetOffset !== 0 && (
+      {lockedSetOffset !== 0 && !hasLowRecovery && !isLight && (
         <Banner
           icon="sparkles"
           tone="primary"
-          text={`With Premium, ${describeSetOffset(lockedSetOffset).toLowerCase()}`}
+          text={describeLockedSetOffset(lockedSetOffset)}
           action={{
             label: 'Unlock',
             onPress: () => navigation.navigate('Paywall', { reason: 'adaptation' }),
@@ -58,7 +59,7 @@ export function DayNotices({ adaptedDay, onSetLight }: Props): ReactNode {
           action={{ label: 'Restore', onPress: () => onSetLight(false) }}
         />
       )}
-      {!isLight && day.date === today && recovery?.level === 'low' && (
+      {!isLight && hasLowRecovery && (
         <Banner
           icon="battery-dead-outline"
           tone="primary"

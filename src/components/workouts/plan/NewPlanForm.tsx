@@ -2,18 +2,17 @@ import type { ReactNode } from 'react';
 
 import { formatDate } from '@/domain/dateFormats';
 import type { Catalogue } from '@/domain/exercises/catalogue';
-import { getGentleStage } from '@/domain/exercises/constraints';
 import { formatCount } from '@/domain/numbers';
 import { describeDay, listExercises } from '@/domain/workouts/items';
 import type { ActivePlan } from '@/domain/workouts/plan';
 import { getFixedPlace, PROGRAMME_LABELS } from '@/domain/workouts/programmes';
-import { useProfile } from '@/hooks/useProfile';
-import { useToday } from '@/hooks/useToday';
+import { useGentleStage } from '@/hooks/exercises/useGentleStage';
 import { useNewPlanForm } from '@/hooks/workouts/useNewPlanForm';
 
 import { Banner } from '../../Banner';
 import { Chip } from '../../Chip';
 import { ChipGroup } from '../../ChipGroup';
+import { EditorScreen } from '../../EditorScreen';
 import { ExercisePoster } from '../../exercises/ExercisePoster';
 import { FieldError } from '../../FieldError';
 import { ListGroup } from '../../ListGroup';
@@ -22,9 +21,8 @@ import { EquipmentPicker } from '../../profile/EquipmentPicker';
 import { FITNESS_LEVEL_OPTIONS, PLACE_OPTIONS } from '../../profile/profileOptions';
 import { Section } from '../../Section';
 import { SegmentedControl } from '../../SegmentedControl';
-import { EditorScreen } from '../../EditorScreen';
-import { PROGRAMME_DETAILS, PROGRAMMES } from './programmeOptions';
 import { WeekdayPicker } from '../../WeekdayPicker';
+import { PROGRAMME_DETAILS, PROGRAMMES } from './programmeOptions';
 
 interface Props {
   activePlan: ActivePlan | null;
@@ -34,7 +32,7 @@ interface Props {
 export function NewPlanForm({ activePlan, catalogue }: Props): ReactNode {
   const { choices, previewDays, weekdayError, isValid, updateChoices, setLevel, savePlan } =
     useNewPlanForm(activePlan, catalogue);
-  const isGentle = getGentleStage(useProfile(), useToday()) !== null;
+  const isGentle = useGentleStage() !== null;
   const fixedPlace = getFixedPlace(choices.programme);
   return (
     <EditorScreen

@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import type { Catalogue } from '@/domain/exercises/catalogue';
-import { formatCount } from '@/domain/numbers';
-import { estimateMinutes } from '@/domain/workouts/items';
+import { createSections, summarizeSections } from '@/domain/workouts/items';
 import { useRecords } from '@/hooks/useRecords';
 import { useStartWorkout } from '@/hooks/workouts/useStartWorkout';
 
@@ -28,7 +27,7 @@ export function OwnWorkouts({ catalogue }: { catalogue: Catalogue }): ReactNode 
             icon="bookmark"
             tone="luteal"
             title={data.name}
-            subtitle={`${formatCount(data.items.length, 'exercise')} · ${estimateMinutes(data.items, catalogue)} min`}
+            subtitle={summarizeSections(createSections(data.items), catalogue)}
             trailing={
               <IconButton
                 icon="play"

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -7,6 +8,7 @@ import type { Catalogue, Exercise } from '@/domain/exercises/catalogue';
 import type { AdaptedDay } from '@/domain/workouts/adaptDay';
 import { describeDay, listExercises, listItems, SECTION_LABELS } from '@/domain/workouts/items';
 import type { ActivePlan } from '@/domain/workouts/plan';
+import { describeSession, type Session } from '@/domain/workouts/sessions';
 import { useClipPrefetch } from '@/hooks/exercises/useClips';
 import { useDayActions } from '@/hooks/workouts/useDayActions';
 
@@ -25,11 +27,15 @@ import { SwapSheet } from './SwapSheet';
 interface Props {
   activePlan: ActivePlan;
   adaptedDay: AdaptedDay;
+  /** The session that finished the day. */
+  session: Session | undefined;
   catalogue: Catalogue;
   onMoved: (date: LocalDate) => void;
 }
 
-export function PlanDayCard({ activePlan, adaptedDay, catalogue, onMoved }: Props): ReactNode {
+export function PlanDayCard(props: Props): ReactNode {
+  const { activePlan, adaptedDay, session, catalogue, onMoved } = props;
+  const navigation = useNavigation();
   const actions = useDayActions(activePlan, adaptedDay);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [exerciseToSwap, setExerciseToSwap] = useState<Exercise>();
@@ -60,6 +66,18 @@ export function PlanDayCard({ activePlan, adaptedDay, catalogue, onMoved }: Prop
         )}
       </Row>
       {status === 'pending' && <DayNotices adaptedDay={adaptedDay} onSetLight={actions.setLight} />}
+      {session && (
+        <Banner
+          icon="stats-chart"
+          tone="success"
+          text={describeSession(session.data)}
+          action={{
+            label: 'See details',
+            onPress: () =>
+              navigation.navigate('WorkoutSession', { sessionId: session.id, date: session.date }),
+          }}
+        />
+      )}
       {status === 'skipped' && (
         <Banner
           icon="remove-circle-outline"

@@ -11,10 +11,9 @@ import {
   type LocalDate,
 } from '@/domain/dates';
 import type { Catalogue } from '@/domain/exercises/catalogue';
-import { getGentleStage } from '@/domain/exercises/constraints';
 import type { AdaptedDay } from '@/domain/workouts/adaptDay';
 import { type ActivePlan, listUpcomingDays } from '@/domain/workouts/plan';
-import { useProfile } from '@/hooks/useProfile';
+import { useGentleStage } from '@/hooks/exercises/useGentleStage';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
 
@@ -22,6 +21,7 @@ import { Banner } from '../../Banner';
 import { ListGroup } from '../../ListGroup';
 import { RangeNavigator } from '../../RangeNavigator';
 import { SessionRow } from '../history/SessionRow';
+import { PlanCompleteCard } from '../PlanCompleteCard';
 import { StatusCard } from '../StatusCard';
 import { PlanDayCard } from './PlanDayCard';
 import { WeekStrip } from './WeekStrip';
@@ -51,17 +51,17 @@ export function PlanWeek({
 }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
-  const isGentle = getGentleStage(useProfile(), today) !== null;
+  const isGentle = useGentleStage() !== null;
   const { plan, days } = activePlan;
   const weekStart = getWeekStart(selectedDate);
   const week = { start: weekStart, end: addDays(weekStart, 6) };
   const sessions = useRecords('workoutSession', week) ?? [];
-  const selectedSessions = sessions.filter(
-    ({ date, data }) =>
-      date === selectedDate || (adaptedDay && data.planDayId === adaptedDay.day.id),
+  const daySession =
+    adaptedDay && sessions.find(({ data }) => data.planDayId === adaptedDay.day.id);
+  const otherSessions = sessions.filter(
+    (session) => session.date === selectedDate && session !== daySession,
   );
   const hasEnded = listUpcomingDays(days, today).length === 0;
-  const openNewPlan = (): void => navigation.navigate('NewPlan');
 
   function stepWeek(direction: number): void {
     const range = {
@@ -77,20 +77,13 @@ export function PlanWeek({
 
   return (
     <>
-      {hasEnded && (
-        <StatusCard
-          icon="trophy"
-          title="Your plan is complete"
-          caption="Choose your next four weeks."
-          onPress={openNewPlan}
-        />
-      )}
+      {hasEnded && <PlanCompleteCard />}
       {!hasEnded && isGentle !== plan.data.isGentle && (
         <Banner
           icon="refresh"
           tone="primary"
           text="Your life stage has changed since this plan was made."
-          action={{ label: 'Update plan', onPress: openNewPlan }}
+          action={{ label: 'Update plan', onPress: () => navigation.navigate('NewPlan') }}
         />
       )}
       <RangeNavigator
@@ -109,9 +102,9 @@ export function PlanWeek({
         today={today}
         onSelect={onSelectDate}
       />
-      {selectedSessions.length > 0 && (
+      {otherSessions.length > 0 && (
         <ListGroup>
-          {selectedSessions.map((session) => (
+          {otherSessions.map((session) => (
             <SessionRow key={session.id} session={session} />
           ))}
         </ListGroup>
@@ -121,11 +114,12 @@ export function PlanWeek({
           key={selectedDate}
           activePlan={activePlan}
           adaptedDay={adaptedDay}
+          session={daySession}
           catalogue={catalogue}
           onMoved={onSelectDate}
         />
       )}
-      {!adaptedDay && !hasEnded && selectedSessions.length === 0 && (
+      {!adaptedDay && !hasEnded && otherSessions.length === 0 && (
         <StatusCard
           icon="leaf"
           tone="fertile"

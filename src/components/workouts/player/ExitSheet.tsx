@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 
 import { useSnackbar } from '@/core/SnackbarProvider';
 import { formatCount } from '@/domain/numbers';
-import type { ActiveWorkout } from '@/domain/workouts/player/activeWorkout';
-import { countDoneSets } from '@/domain/workouts/player/finishWorkout';
+import { type ActiveWorkout, countDoneSets } from '@/domain/workouts/player/activeWorkout';
 import { useActiveWorkout } from '@/hooks/workouts/useActiveWorkout';
 
 import { Button } from '../../Button';
@@ -20,7 +19,7 @@ export function ExitSheet({ workout, onFinish, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const { setWorkout } = useActiveWorkout();
-  const doneCount = countDoneSets(workout);
+  const doneCount = countDoneSets(workout.entries);
 
   function leavePlayer(): void {
     onClose();

@@ -4,10 +4,11 @@ import { useWindowDimensions } from 'react-native';
 import { formatNumber } from '@/domain/numbers';
 import {
   type ActiveWorkout,
+  countDoneSets,
   formatClock,
   getElapsedSeconds,
 } from '@/domain/workouts/player/activeWorkout';
-import { countDoneSets, estimateWorkoutKcal } from '@/domain/workouts/player/finishWorkout';
+import { estimateWorkoutKcal } from '@/domain/workouts/player/finishWorkout';
 import type { Transition } from '@/domain/workouts/player/transitions';
 import { useProfile } from '@/hooks/useProfile';
 import { useFinishWorkout } from '@/hooks/workouts/useFinishWorkout';
@@ -21,7 +22,8 @@ import { StackScreen } from '../../StackScreen';
 import { Statistic } from '../../Statistic';
 import { Text } from '../../Text';
 import { EffortPicker } from '../EffortPicker';
-import { AddEntryButton } from './AddEntryButton';
+import { AddEntriesButton } from './AddEntriesButton';
+import { PreviousSetBanner } from './PreviousSetBanner';
 
 const SMALL_SCREEN_HEIGHT = 700;
 
@@ -40,7 +42,7 @@ export function FinishView({ workout, now, dispatch, onContinue, onClose }: Prop
   const { weightKg } = useProfile();
   const { isSaving, saveWorkout } = useFinishWorkout(workout);
   const [effort, setEffort] = useState<number | null>(null);
-  const doneCount = countDoneSets(workout);
+  const doneCount = countDoneSets(workout.entries);
 
   if (doneCount === 0) {
     return (
@@ -48,13 +50,14 @@ export function FinishView({ workout, now, dispatch, onContinue, onClose }: Prop
         isModal
         title={workout.title}
         onBack={onClose}
-        footer={<AddEntryButton variant="primary" workout={workout} dispatch={dispatch} />}
+        footer={<AddEntriesButton variant="primary" workout={workout} dispatch={dispatch} />}
       >
         <EmptyState
           icon="barbell"
           title="What will you start with?"
           message="Add exercises as you go. The clock starts with the first one."
         />
+        <PreviousSetBanner workout={workout} dispatch={dispatch} />
       </StackScreen>
     );
   }
@@ -70,16 +73,17 @@ export function FinishView({ workout, now, dispatch, onContinue, onClose }: Prop
       {onContinue ? (
         <Button variant="secondary" label="Back to the workout" onPress={onContinue} />
       ) : (
-        <AddEntryButton workout={workout} dispatch={dispatch} />
+        <AddEntriesButton workout={workout} dispatch={dispatch} />
       )}
     </>
   );
   return (
     <StackScreen isModal gap="lg" title={workout.title} onBack={onClose} footer={footer}>
       <Column gap="sm" align="center" justify="center" style={{ flexGrow: 1 }}>
-        <IconTile icon="trophy" size={height > SMALL_SCREEN_HEIGHT ? 96 : 48} />
+        {height > SMALL_SCREEN_HEIGHT && <IconTile icon="trophy" size={72} />}
         <Text variant="title">Well done</Text>
       </Column>
+      {!onContinue && <PreviousSetBanner workout={workout} dispatch={dispatch} />}
       <Card>
         <Row>
           <Statistic value={formatClock(getElapsedSeconds(workout, now))} label="Time" />

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 
-import { formatCount } from '@/domain/numbers';
+import { formatPrescription } from '@/domain/workouts/items';
 import {
   type ActiveWorkout,
+  countDoneSets,
+  findCurrentSet,
   isPending,
   type WorkoutEntry,
 } from '@/domain/workouts/player/activeWorkout';
@@ -19,7 +21,7 @@ import { ExerciseRow } from '../../exercises/ExerciseRow';
 import { IconButton } from '../../IconButton';
 import { Column, Row } from '../../Layout';
 import { Sheet } from '../../Sheet';
-import { AddEntryButton } from './AddEntryButton';
+import { AddEntriesButton } from './AddEntriesButton';
 
 interface Props {
   workout: ActiveWorkout;
@@ -27,14 +29,26 @@ interface Props {
   onClose: () => void;
 }
 
+function describeEntry(entry: WorkoutEntry, isCurrent: boolean): string {
+  const { exercise, item, sets } = entry;
+  const doneCount = countDoneSets([entry]);
+  if (doneCount === sets.length) return 'Done';
+  if (doneCount === 0 && !sets.some(isPending)) return 'Skipped';
+  const progress =
+    doneCount === 0
+      ? formatPrescription({ ...item, sets: sets.length }, exercise.isUnilateral)
+      : `${doneCount} of ${sets.length} sets done`;
+  return isCurrent ? `Now · ${progress}` : progress;
+}
+
 /** Lets her reorder the workout in progress, and add or remove sets and exercises. */
 export function OverviewSheet({ workout, dispatch, onClose }: Props): ReactNode {
+  const currentEntry = findCurrentSet(workout)?.entry;
   const editEntries = (edit: (entries: WorkoutEntry[]) => WorkoutEntry[]): void =>
     dispatch((current, now) => replaceEntries(current, edit(current.entries), now));
 
   function renderEntry(entry: WorkoutEntry, index: number): ReactNode {
     const { exercise, sets } = entry;
-    const doneCount = sets.filter(({ status }) => status === 'done').length;
     const startEntry = (): void => {
       editEntries((entries) => bringForward(entries, index));
       onClose();
@@ -59,9 +73,9 @@ export function OverviewSheet({ workout, dispatch, onClose }: Props): ReactNode 
       <ExerciseRow
         key={`${index}/${exercise.id}`}
         exercise={exercise}
-        subtitle={`${doneCount} of ${formatCount(sets.length, 'set')} done`}
+        subtitle={describeEntry(entry, entry === currentEntry)}
         trailing={setButtons}
-        onPress={doneCount < sets.length ? startEntry : undefined}
+        onPress={countDoneSets([entry]) < sets.length ? startEntry : undefined}
       />
     );
   }
@@ -69,8 +83,8 @@ export function OverviewSheet({ workout, dispatch, onClose }: Props): ReactNode 
   return (
     <Sheet
       title={workout.title}
-      subtitle="Tap an exercise to do it now."
-      footer={<AddEntryButton workout={workout} dispatch={dispatch} />}
+      subtitle="Tap an exercise to do it now, or change its sets."
+      footer={<AddEntriesButton workout={workout} dispatch={dispatch} />}
       onClose={onClose}
     >
       <Column>{workout.entries.map(renderEntry)}</Column>

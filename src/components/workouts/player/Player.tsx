@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { type ReactNode, useState } from 'react';
 
@@ -15,6 +16,7 @@ import { PlayerHeader } from './PlayerHeader';
 import { SetView } from './SetView';
 
 export function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
+  const navigation = useNavigation();
   const { now, dispatch } = usePlayer();
   const [isMuted, setIsMuted] = useDraft<boolean>('isPlayerMuted');
   const [openSheet, setOpenSheet] = useState<'overview' | 'exit'>();
@@ -66,7 +68,7 @@ export function Player({ workout }: { workout: ActiveWorkout }): ReactNode {
           now={now}
           dispatch={dispatch}
           onContinue={current && continueWorkout}
-          onClose={openExitSheet}
+          onClose={workout.entries.length > 0 ? openExitSheet : () => navigation.goBack()}
         />
       )}
       {openSheet === 'overview' && (

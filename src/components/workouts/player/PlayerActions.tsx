@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import {
   type ActiveWorkout,
@@ -6,6 +7,7 @@ import {
   isPending,
   type SetPosition,
 } from '@/domain/workouts/player/activeWorkout';
+import { getCueKey } from '@/domain/workouts/player/cues';
 import {
   completeSet,
   extendRest,
@@ -20,6 +22,8 @@ import {
 import { Button } from '../../Button';
 import type { IconName } from '../../Icon';
 import { Row } from '../../Layout';
+
+const DOUBLE_TAP_MS = 400;
 
 interface Action {
   label: string;
@@ -55,13 +59,18 @@ function getMainAction(workout: ActiveWorkout, current: SetPosition): Action {
 }
 
 export function PlayerActions({ workout, current, hasInputError, dispatch }: Props): ReactNode {
+  // The buttons change meaning with each phase, so a double tap or a tap just after a timer has
+  // ended would otherwise skip a rest or log a set.
+  const phaseKey = `${getCueKey(workout)}/${workout.pausedAt}`;
+  const [debouncedPhaseKey] = useDebounce(phaseKey, DOUBLE_TAP_MS);
+  const pointerEvents = phaseKey === debouncedPhaseKey ? 'auto' : 'none';
   const mainAction = getMainAction(workout, current);
   const sideAction: Action =
     workout.phase === 'rest'
       ? { label: `+${REST_EXTENSION_SECONDS} s`, transition: extendRest }
       : { label: 'Skip', transition: skipSet };
   return (
-    <Row gap="md" align="stretch">
+    <Row gap="md" align="stretch" style={{ pointerEvents }}>
       <Button
         variant="secondary"
         label={sideAction.label}

@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { formatQuantity, type Unit } from '@/domain/units';
 import { formatPrescription, SECTION_LABELS } from '@/domain/workouts/items';
 import {
   type ActiveWorkout,
@@ -12,20 +14,23 @@ import {
   type SetPosition,
 } from '@/domain/workouts/player/activeWorkout';
 import { pauseWorkout, skipExercise, type Transition } from '@/domain/workouts/player/transitions';
+import { useUnits } from '@/hooks/useProfile';
 import { useSetInputs } from '@/hooks/workouts/useSetInputs';
 
 import { ExerciseClip } from '../../exercises/ExerciseClip';
-import { ExercisePoster } from '../../exercises/ExercisePoster';
+import { StageCaution } from '../../exercises/StageCaution';
 import { IconButton } from '../../IconButton';
 import { Column, Row } from '../../Layout';
 import { Screen } from '../../Screen';
 import { Text } from '../../Text';
 import { Countdown } from './Countdown';
 import { PlayerActions } from './PlayerActions';
+import { PreviousSetBanner } from './PreviousSetBanner';
 import { SetControls } from './SetControls';
+import { UpNextRow } from './UpNextRow';
 
 /** The height of everything but the clip. */
-const CONTROLS_HEIGHT = 470;
+const CONTROLS_HEIGHT = 480;
 const MIN_CLIP_HEIGHT = 150;
 
 interface Props {
@@ -36,9 +41,14 @@ interface Props {
   dispatch: (transition: Transition) => void;
 }
 
-function describePosition({ entry, setIndex }: SetPosition): string {
-  if (entry.section !== 'items') return SECTION_LABELS[entry.section];
-  return `Set ${setIndex + 1} of ${entry.sets.length}`;
+/** `Set 2 of 3 · 10 reps · 12 kg`, so that she can fetch her weights during the rest. */
+function describeSet({ entry, set, setIndex }: SetPosition, unit: Unit): string {
+  const { section, sets, item, exercise } = entry;
+  return compact([
+    section === 'items' ? `Set ${setIndex + 1} of ${sets.length}` : SECTION_LABELS[section],
+    formatPrescription({ ...item, sets: 1 }, exercise.isUnilateral),
+    set.kg && formatQuantity(set.kg, unit),
+  ]).join(' · ');
 }
 
 /** The current set, or the countdown to it. */
@@ -47,11 +57,13 @@ export function SetView({ workout, current, now, header, dispatch }: Props): Rea
   const { width, height } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const inputs = useSetInputs(current, dispatch);
-  const { exercise, item } = current.entry;
+  const { weight } = useUnits();
+  const { exercise } = current.entry;
   const remainingSeconds = getRemainingSeconds(workout, now);
   const nextEntry = findNextEntry(workout, current);
   const freeHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
   const isWorking = workout.phase === 'work';
+  const isBetweenSets = workout.phase === 'ready' || workout.phase === 'rest';
 
   function openGuide(): void {
     if (remainingSeconds !== null) dispatch(pauseWorkout);
@@ -78,8 +90,7 @@ export function SetView({ workout, current, now, header, dispatch }: Props): Rea
         <Row>
           <Column fill>
             <Text variant="overline" color="primaryText">
-              {describePosition(current)} ·{' '}
-              {formatPrescription({ ...item, sets: 1 }, exercise.isUnilateral)}
+              {describeSet(current, weight)}
             </Text>
             <Text variant="title" maxScale={1.15}>
               {exercise.name}
@@ -104,22 +115,10 @@ export function SetView({ workout, current, now, header, dispatch }: Props): Rea
         />
       )}
       {isWorking && <SetControls current={current} inputs={inputs} />}
+      {isBetweenSets && <PreviousSetBanner workout={workout} dispatch={dispatch} />}
+      <StageCaution exercise={exercise} />
       {nextEntry && (
-        <Row gap="md">
-          <ExercisePoster exercise={nextEntry.exercise} size={44} />
-          <Column fill>
-            <Text variant="caption" color="textSecondary">
-              Up next
-            </Text>
-            <Text variant="label">{nextEntry.exercise.name}</Text>
-          </Column>
-          <IconButton
-            icon="play-skip-forward-outline"
-            color="textSecondary"
-            label="Next exercise"
-            onPress={() => dispatch(skipExercise)}
-          />
-        </Row>
+        <UpNextRow exercise={nextEntry.exercise} onSkipTo={() => dispatch(skipExercise)} />
       )}
     </Screen>
   );

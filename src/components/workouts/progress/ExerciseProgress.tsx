@@ -54,9 +54,9 @@ export function ExerciseProgress({
           {performances
             .slice(-RECENT_SESSION_COUNT)
             .reverse()
-            .map(({ sessionId, date, sets }, index) => (
+            .map(({ sessionId, date, sets }) => (
               <ListRow
-                key={index}
+                key={sessionId}
                 title={formatRelativeDate(date, today)}
                 subtitle={formatSets(sets, weight)}
                 onPress={() => navigation.navigate('WorkoutSession', { sessionId, date })}

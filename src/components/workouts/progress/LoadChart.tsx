@@ -6,11 +6,11 @@ import { formatDate } from '@/domain/dateFormats';
 import type { ProgressSeries } from '@/domain/workouts/loadProgress';
 
 import { Column, Row } from '../../Layout';
-import { ChartFrame } from '../../progress/ChartFrame';
+import { ChartFrame, TOP_PADDING } from '../../progress/ChartFrame';
 import { Text, useTextStyle } from '../../Text';
 
 const CHART_HEIGHT = 140;
-const FRAME_HEIGHT = CHART_HEIGHT + 20;
+const FRAME_HEIGHT = CHART_HEIGHT + 2 * TOP_PADDING;
 const AXIS_WIDTH = 32;
 const EDGE_SPACING = 8;
 const SECTION_COUNT = 3;

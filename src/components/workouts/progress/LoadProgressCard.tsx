@@ -18,13 +18,11 @@ export function LoadProgressCard(): ReactNode {
   const navigation = useNavigation();
   const history = useExerciseHistory();
   if (!history) return <Skeleton height={120} />;
+  if (history.size === 0) return null;
   const rankedExercises = rankExercises(history);
   return (
     <Card gap="xs">
       <Text variant="overline">Progress by exercise</Text>
-      {history.size === 0 && (
-        <Text color="textSecondary">Finish a workout to see your weights and reps here.</Text>
-      )}
       <Column>
         {rankedExercises.slice(0, ROW_COUNT).map((performances) => (
           <ProgressRow key={performances[0]!.exerciseId} performances={performances} />
@@ -35,7 +33,7 @@ export function LoadProgressCard(): ReactNode {
           isCompact
           variant="secondary"
           label={`See all ${history.size} exercises`}
-          onPress={() => navigation.navigate('ExerciseProgress')}
+          onPress={() => navigation.navigate('LoggedExercises')}
         />
       )}
     </Card>

@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import { formatCount, formatNumber } from '@/domain/numbers';
@@ -27,7 +27,7 @@ export function ProgressRow({ performances }: { performances: readonly Performan
       }
       value={`${formatNumber(latestValue, 1)} ${symbol}`}
       leading={<ExercisePoster exercise={catalogue?.byId.get(exerciseId)} size={44} />}
-      onPress={() => navigation.dispatch(StackActions.push('ExerciseProgress', { exerciseId }))}
+      onPress={() => navigation.navigate('ExerciseProgress', { exerciseId })}
     />
   );
 }

@@ -88,6 +88,6 @@ export function generatePlan(
 }
 
 /** False if the catalogue had no exercise for some day. */
-export function isComplete({ days }: GeneratedPlan): boolean {
+export function hasItemsEveryDay({ days }: GeneratedPlan): boolean {
   return days.every(({ data }) => data.items.length > 0);
 }

@@ -1,3 +1,5 @@
+import { takeWhile } from 'es-toolkit';
+
 import type { LocalDate } from '../../dates';
 import { type Catalogue, type Exercise, hasLoad } from '../../exercises/catalogue';
 import type { Units } from '../../units';
@@ -110,6 +112,14 @@ export function isPending({ status }: WorkoutSet): boolean {
   return status === 'pending';
 }
 
+export function isSkipped({ status }: WorkoutSet): boolean {
+  return status === 'skipped';
+}
+
+export function countDoneSets(entries: readonly WorkoutEntry[]): number {
+  return entries.flatMap(({ sets }) => sets).filter(({ status }) => status === 'done').length;
+}
+
 /** The first pending set, or undefined when the workout is complete. */
 export function findCurrentSet({
   entries,
@@ -119,6 +129,14 @@ export function findCurrentSet({
   if (!entry) return undefined;
   const setIndex = entry.sets.findIndex(isPending);
   return { entry, entryIndex, set: entry.sets[setIndex]!, setIndex };
+}
+
+/** The done or skipped set before the current one; the last set when the workout is complete. */
+export function findPreviousSet({ entries }: ActiveWorkout): SetPosition | undefined {
+  const positions = entries.flatMap((entry, entryIndex) =>
+    entry.sets.map((set, setIndex) => ({ entry, entryIndex, set, setIndex })),
+  );
+  return takeWhile(positions, ({ set }) => !isPending(set)).at(-1);
 }
 
 export function findNextEntry(

@@ -1,4 +1,5 @@
 import { formatCount } from '../../numbers';
+import { isShownInMinutes } from '../items';
 import { type ActiveWorkout, findCurrentSet, type SetPosition } from './activeWorkout';
 
 function describeAmount({ entry, set }: SetPosition): string {
@@ -8,7 +9,9 @@ function describeAmount({ entry, set }: SetPosition): string {
 }
 
 function describeDuration(seconds: number): string {
-  return seconds >= 120 ? formatCount(seconds / 60, 'minute') : formatCount(seconds, 'second');
+  return isShownInMinutes(seconds)
+    ? formatCount(seconds / 60, 'minute')
+    : formatCount(seconds, 'second');
 }
 
 /** Changes exactly when a new cue is due. */

@@ -3,11 +3,13 @@ import { FIELD_LIMITS } from '@/constants/generated/limits';
 import {
   type ActiveWorkout,
   findCurrentSet,
+  findPreviousSet,
   isPending,
+  isSkipped,
   type WorkoutEntry,
   type WorkoutSet,
 } from './activeWorkout';
-import { startCountdown } from './transitions';
+import { startCountdown, startSet, type Transition } from './transitions';
 
 /** Replaces the entries. If that changes the current exercise, its countdown starts. */
 export function replaceEntries(
@@ -21,11 +23,14 @@ export function replaceEntries(
   return isSameExercise ? edited : startCountdown(edited, 'ready', 0, now);
 }
 
-/** Inserts `entry` before the cool-down, unless the cool-down has begun. */
-export function insertEntry(entries: readonly WorkoutEntry[], entry: WorkoutEntry): WorkoutEntry[] {
+/** Inserts `newEntries` before the cool-down, unless the cool-down has begun. */
+export function insertEntries(
+  entries: readonly WorkoutEntry[],
+  newEntries: WorkoutEntry[],
+): WorkoutEntry[] {
   const coolDownIndex = entries.findIndex(({ section }) => section === 'coolDown');
   const index = entries[coolDownIndex]?.sets.every(isPending) ? coolDownIndex : entries.length;
-  return [...entries.slice(0, index), entry, ...entries.slice(index)];
+  return [...entries.slice(0, index), ...newEntries, ...entries.slice(index)];
 }
 
 export function canAddSet({ sets }: WorkoutEntry): boolean {
@@ -54,13 +59,32 @@ export function removeLastSet(entries: readonly WorkoutEntry[], index: number): 
     .filter(({ sets }) => sets.length > 0);
 }
 
+function reopenSets(entry: WorkoutEntry, isReopened: (set: WorkoutSet) => boolean): WorkoutEntry {
+  const sets = entry.sets.map((set): WorkoutSet =>
+    isReopened(set) ? { ...set, status: 'pending', seconds: entry.item.seconds } : set,
+  );
+  return { ...entry, sets };
+}
+
 /** Moves the entry at `index` before the current one, and makes its skipped sets pending again. */
 export function bringForward(entries: readonly WorkoutEntry[], index: number): WorkoutEntry[] {
   const entry = entries[index]!;
-  const sets = entry.sets.map((set) =>
-    set.status === 'skipped' ? { ...set, status: 'pending' as const } : set,
-  );
   const others = entries.filter((other) => other !== entry);
-  const position = findCurrentSet({ entries: others })?.entryIndex ?? others.length;
-  return [...others.slice(0, position), { ...entry, sets }, ...others.slice(position)];
+  const newIndex = findCurrentSet({ entries: others })?.entryIndex ?? others.length;
+  return [...others.slice(0, newIndex), reopenSets(entry, isSkipped), ...others.slice(newIndex)];
 }
+
+/** Returns to the previous set. If that was skipped, all skipped sets of its exercise reopen. */
+export const undoPreviousSet: Transition = (workout, now) => {
+  const previous = findPreviousSet(workout);
+  if (!previous) return workout;
+  const isReopened = isSkipped(previous.set)
+    ? isSkipped
+    : (set: WorkoutSet) => set === previous.set;
+  const entries = workout.entries.map((entry) =>
+    entry === previous.entry ? reopenSets(entry, isReopened) : entry,
+  );
+  const reopened = startCountdown({ ...workout, entries }, 'ready', 0, now);
+  // A set of reps needs no countdown, so she can correct its numbers at once.
+  return previous.set.seconds === null ? startSet(reopened, now) : reopened;
+};

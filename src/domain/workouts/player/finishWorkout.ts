@@ -15,10 +15,6 @@ function listDoneSets({ sets }: WorkoutEntry): LoggedSet[] {
     .map(({ reps, seconds, kg }) => ({ reps, seconds, kg }));
 }
 
-export function countDoneSets({ entries }: ActiveWorkout): number {
-  return sumBy(entries, (entry) => listDoneSets(entry).length);
-}
-
 /** The mean of each exercise's MET over its working time and `REST_MET` over the remainder. */
 function getMeanMet({ entries }: ActiveWorkout, elapsedSeconds: number): number {
   const getWorkSeconds = (entry: WorkoutEntry): number =>

@@ -5,18 +5,19 @@ import {
   SQUAT_ITEM,
 } from '../../../../test/fixtures/workouts';
 import { UNITS } from '../../units';
-import { createExerciseHistory, listPersonalBests } from '../exerciseHistory';
+import { createExerciseHistory } from '../exerciseHistory';
 import type { PlanItem } from '../items';
-import { correctSession, type Session } from '../sessions';
+import type { Session } from '../sessions';
 import {
+  countDoneSets,
   createWorkout,
   findCurrentSet,
   getElapsedSeconds,
   getRemainingSeconds,
 } from './activeWorkout';
 import { getCue } from './cues';
-import { bringForward, replaceEntries } from './entryEdits';
-import { countDoneSets, createSession } from './finishWorkout';
+import { bringForward, replaceEntries, undoPreviousSet } from './entryEdits';
+import { createSession } from './finishWorkout';
 import {
   advanceWorkout,
   completeSet,
@@ -62,7 +63,7 @@ describe('timers', () => {
   test('timed sets and rests go on while the phone is locked', () => {
     const workout = advanceWorkout(startWorkout([createTimedItem('march', 3)]), 110 * SECOND);
     expect([
-      countDoneSets(workout),
+      countDoneSets(workout.entries),
       workout.phase,
       getRemainingSeconds(workout, 110 * SECOND),
     ]).toEqual([2, 'work', 20]);
@@ -94,7 +95,9 @@ describe('timers', () => {
 
   test('a forgotten workout logs neither sets nor hours', () => {
     const workout = advanceWorkout(startWorkout([createTimedItem('march', 3)]), 600 * MINUTE);
-    expect([countDoneSets(workout), getElapsedSeconds(workout, 600 * MINUTE)]).toEqual([0, 0]);
+    expect([countDoneSets(workout.entries), getElapsedSeconds(workout, 600 * MINUTE)]).toEqual([
+      0, 0,
+    ]);
   });
 });
 
@@ -104,6 +107,26 @@ test('a skipped exercise can be brought back', () => {
     findCurrentSet(replaceEntries(workout, bringForward(workout.entries, 0), 0))!.entry.exercise
       .name,
   ).toBe('Goblet squat');
+});
+
+describe('undo', () => {
+  test('returns to a set of reps without a countdown', () => {
+    const workout = undoPreviousSet(completeSet(startWorkout([SQUAT_ITEM]), 0), 0);
+    expect([findCurrentSet(workout)!.setIndex, workout.phase]).toEqual([0, 'work']);
+  });
+
+  test('restores the full time of a set that ended early', () => {
+    const workout = completeSet(startWorkout([createTimedItem('march')]), SECOND);
+    expect(findCurrentSet(undoPreviousSet(workout, SECOND))!.set.seconds).toBe(30);
+  });
+
+  test('reopens every set of a skipped exercise', () => {
+    const workout = skipExercise(startWorkout([SQUAT_ITEM, createTimedItem('march')]), 0);
+    expect(undoPreviousSet(workout, 0).entries[0]!.sets).toMatchObject([
+      { status: 'pending' },
+      { status: 'pending' },
+    ]);
+  });
 });
 
 describe('prefill', () => {
@@ -162,30 +185,5 @@ describe('the session', () => {
       completedItems: 1,
       exercises: [{ name: 'March' }],
     });
-  });
-
-  test('scales its kcal estimate with a corrected duration', () => {
-    expect(
-      correctSession(createSquatSession('2027-05-03', 10), {
-        minutes: 60,
-        effort: 5,
-        exercises: [],
-      }).data.kcalEstimate,
-    ).toBe(300);
-  });
-
-  test.each([
-    [12, [8], 1],
-    [10, [11], 1],
-    [10, [10], 0],
-    [8, [20], 0],
-  ])('with %i kg × %j after 10 kg × 10 has %i personal bests', (kg, repCounts, expectedCount) => {
-    const session = createSquatSession('2027-05-05', kg, repCounts);
-    expect(
-      listPersonalBests(
-        createExerciseHistory([createSquatSession('2027-05-03', 10), session]),
-        session.id,
-      ),
-    ).toHaveLength(expectedCount);
   });
 });

@@ -4,11 +4,11 @@ import { FIELD_LIMITS } from '@/constants/generated/limits';
 import type { Exercise } from '@/domain/exercises/catalogue';
 import { createItem } from '@/domain/workouts/items';
 import { type ActiveWorkout, createEntry } from '@/domain/workouts/player/activeWorkout';
-import { insertEntry, replaceEntries } from '@/domain/workouts/player/entryEdits';
+import { insertEntries, replaceEntries } from '@/domain/workouts/player/entryEdits';
 import type { Transition } from '@/domain/workouts/player/transitions';
 import { usePrefillLoader } from '@/hooks/workouts/usePrefillLoader';
 
-import { AddExerciseButton } from '../../exercises/AddExerciseButton';
+import { AddExercisesButton } from '../../exercises/AddExercisesButton';
 
 interface Props {
   workout: ActiveWorkout;
@@ -16,20 +16,25 @@ interface Props {
   dispatch: (transition: Transition) => void;
 }
 
-export function AddEntryButton({ workout, variant, dispatch }: Props): ReactNode {
+export function AddEntriesButton({ workout, variant, dispatch }: Props): ReactNode {
   const loadPrefill = usePrefillLoader();
   const mainEntryCount = workout.entries.filter(({ section }) => section === 'items').length;
 
-  async function addEntry(exercise: Exercise): Promise<void> {
-    const entry = createEntry(createItem(exercise), 'items', exercise, await loadPrefill());
-    dispatch((current, now) => replaceEntries(current, insertEntry(current.entries, entry), now));
+  async function addEntries(exercises: Exercise[]): Promise<void> {
+    const prefill = await loadPrefill();
+    const entries = exercises.map((exercise) =>
+      createEntry(createItem(exercise), 'items', exercise, prefill),
+    );
+    dispatch((current, now) =>
+      replaceEntries(current, insertEntries(current.entries, entries), now),
+    );
   }
 
   return (
-    <AddExerciseButton
+    <AddExercisesButton
       variant={variant}
-      disabled={mainEntryCount >= FIELD_LIMITS.PlanDay.items.max}
-      onAdd={addEntry}
+      maxCount={FIELD_LIMITS.PlanDay.items.max - mainEntryCount}
+      onAdd={addEntries}
     />
   );
 }
