@@ -18,7 +18,7 @@ export function LoadCard({ load: { recent, usual } }: { load: TrainingLoad }): R
         <LabelledBar
           key={label}
           label={label}
-          valueText={value === null ? 'After a week of workouts' : formatNumber(value)}
+          valueText={value === null ? 'After three weeks of training' : formatNumber(value)}
           progress={(value ?? 0) / maxLoad}
           color={color}
         />

@@ -1,5 +1,6 @@
-import { addDays } from '@/domain/dates';
+import { range } from 'es-toolkit';
 
+import { addDays } from '../dates';
 import { assessRecovery } from './assessment';
 import { getTrainingLoad } from './trainingLoad';
 
@@ -20,15 +21,15 @@ function assessToday(input) {
 const STEADY_SESSIONS = [1, 8, 15, 22].map((daysAgo) => createSession(daysAgo, 5));
 
 describe('assessRecovery', () => {
-  it('gives nothing without data', () => {
+  test('gives nothing without data', () => {
     expect(assessToday({})).toBeNull();
   });
 
-  it('gives nothing from an ordinary training load alone', () => {
+  test('gives nothing from an ordinary training load alone', () => {
     expect(assessToday({ sessions: STEADY_SESSIONS })).toBeNull();
   });
 
-  it.each([
+  test.each([
     [8, 1, 4, 'good'],
     [6, 2, 3, 'good'],
     [6, 3, 3, 'moderate'],
@@ -41,7 +42,7 @@ describe('assessRecovery', () => {
     },
   );
 
-  it('puts the largest strain first', () => {
+  test('puts the largest strain first', () => {
     const { reasons } = assessToday({ checkIn: { sleepHours: 6, soreness: 5 }, energy: 4 });
     expect(reasons.map(({ text }) => text)).toEqual([
       'Very sore',
@@ -50,7 +51,17 @@ describe('assessRecovery', () => {
     ]);
   });
 
-  it('lowers the level after a jump in training load', () => {
+  test.each([7, 8, 14, 15, 21, 22, 28])(
+    'sees no spike %i days into steady training',
+    (dayCount) => {
+      const sessions = range(dayCount + 1)
+        .filter((day) => [0, 1, 3, 4].includes(day % 7))
+        .map((day) => createSession(dayCount - day, 5));
+      expect(assessToday({ checkIn: { sleepHours: 6, soreness: 1 }, sessions }).level).toBe('good');
+    },
+  );
+
+  test('lowers the level after a jump in training load', () => {
     const sessions = [...STEADY_SESSIONS, createSession(2, 10), createSession(3, 10)];
     expect(assessToday({ sessions })).toMatchObject({
       level: 'moderate',
@@ -60,7 +71,7 @@ describe('assessRecovery', () => {
 });
 
 describe('getTrainingLoad', () => {
-  it('compares the last 7 days with the weekly mean of the last 28', () => {
+  test('compares the last 7 days with the weekly mean of the last 28', () => {
     const sessions = [
       createSession(6, 8),
       createSession(7, 4),
@@ -70,11 +81,11 @@ describe('getTrainingLoad', () => {
     expect(getTrainingLoad(sessions, TODAY)).toEqual({ recent: 240, usual: 120 });
   });
 
-  it('has no usual load in the first week of training', () => {
-    expect(getTrainingLoad([createSession(2, 8)], TODAY).usual).toBeNull();
+  test('has no usual load in the first three weeks of training', () => {
+    expect(getTrainingLoad([createSession(2, 8), createSession(20, 8)], TODAY).usual).toBeNull();
   });
 
-  it('counts at most 3 hours of a session', () => {
+  test('counts at most 3 hours of a session', () => {
     expect(getTrainingLoad([createSession(0, 1, '23:00')], TODAY).recent).toBe(180);
   });
 });

@@ -1,8 +1,7 @@
 import { sumBy } from 'es-toolkit';
 
-import type { LocalDate } from '@/domain/dates';
-import type { RecordData } from '@/domain/records';
-
+import type { LocalDate } from '../dates';
+import type { RecordData } from '../records';
 import { getTrainingLoad, type SessionEntry, type TrainingLoad } from './trainingLoad';
 
 export type RecoveryLevel = 'good' | 'moderate' | 'low';
@@ -102,5 +101,5 @@ export function assessRecovery({
 
   const level = getLevel(sumBy(reasons, ({ strain }) => strain));
   if (!checkIn && energy === null && level === 'good') return null;
-  return { level, reasons: reasons.sort((left, right) => right.strain - left.strain) };
+  return { level, reasons: reasons.sort((first, second) => second.strain - first.strain) };
 }

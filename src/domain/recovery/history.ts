@@ -1,8 +1,7 @@
-import { createDayEdit } from '@/domain/cycle/edits';
-import type { CycleDays } from '@/domain/cycle/types';
-import { type DateRange, listDates, type LocalDate } from '@/domain/dates';
-import type { RecordChange, RecordData, StoredRecord } from '@/domain/records';
-
+import { createDayEdit } from '../cycle/edits';
+import type { CycleDays } from '../cycle/types';
+import { type DateRange, listDates, type LocalDate } from '../dates';
+import type { RecordChange, RecordData, StoredRecord } from '../records';
 import { assessRecovery, type Recovery } from './assessment';
 import { getTrainingLoad, type SessionEntry, type TrainingLoad } from './trainingLoad';
 
