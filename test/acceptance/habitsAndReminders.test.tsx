@@ -119,15 +119,44 @@ describe('habits and progress', () => {
     expect(screen.getByRole('checkbox', { name: /Wednesday 5 May$/ })).toBeOnTheScreen();
   });
 
-  test('a new weight updates her targets', async () => {
-    const { server } = await renderMemberApp();
-    await press('Progress');
-    await press('Add weight');
-    await typeText('Weight', '64,5');
+  test('a habit shows the time of its reminder', async () => {
+    await openSettingsRow(/^Habits$/, { records: [createSampleRecord('habit', '2027-05-04', 1)] });
 
+    await press(/^Reminder for/);
     await press('Save');
 
+    expect(screen.getByText('Reminder at 8:00 am · Every day')).toBeOnTheScreen();
+  });
+
+  async function logWeight(text: string) {
+    const app = await renderMemberApp();
+    await press('Progress');
+    await press('Log weight');
+    await typeText('Weight', text);
+    await press('Save');
+    return app;
+  }
+
+  test('a weight typed as 64,5 updates her targets', async () => {
+    const { server } = await logWeight('64,5');
+
     expect(server.listRecords('profile')[0].data).toMatchObject({ weightKg: 64.5, proteinG: 103 });
+  });
+
+  test('a weight typed as 0 gets a field error', async () => {
+    await logWeight('0');
+
+    expect(screen.getByText(/^Enter a number from/)).toBeOnTheScreen();
+  });
+
+  test('three taps on Today give her recovery level', async () => {
+    await renderMemberApp();
+
+    await press('5 hours', 'radio');
+    await press('Soreness 4 of 5', 'radio');
+    await press('Energy 3 of 5', 'radio');
+
+    expect(screen.getByText('Time to rest')).toBeOnTheScreen();
   });
 });
 

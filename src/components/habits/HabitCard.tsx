@@ -5,8 +5,11 @@ import { SPACING } from '@/constants/theme';
 import { formatDate, formatLongDate } from '@/domain/dateFormats';
 import { type DateRange, listDates, type LocalDate } from '@/domain/dates';
 import { createHabitCheck, type HabitStatus } from '@/domain/habits/habits';
+import { describeDays, formatTimeOfDay } from '@/domain/reminders/reminders';
+import type { Reminder } from '@/domain/reminders/schedule';
 import { useRecords } from '@/hooks/useRecords';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
+import { useToday } from '@/hooks/useToday';
 
 import { Card } from '../Card';
 import { Icon } from '../Icon';
@@ -17,23 +20,26 @@ import { Touchable } from '../Touchable';
 
 interface Props {
   status: HabitStatus;
+  reminder: Reminder | undefined;
   week: DateRange;
   onEdit: () => void;
   onEditReminder: () => void;
 }
 
-export function HabitCard({
-  status: { habit, streakDays },
-  week,
-  onEdit,
-  onEditReminder,
-}: Props): ReactNode {
+export function HabitCard({ status, reminder, week, onEdit, onEditReminder }: Props): ReactNode {
+  const { habit, checkedDates, streakDays } = status;
+  const today = useToday();
   const checks = useRecords('habitCheck', week);
-  const hasReminder = useRecords('reminder')?.some(
-    ({ data }) => data.habitId === habit.id && data.enabled,
-  );
   const saveRecords = useSaveRecords();
   const { name } = habit.data;
+  const hasReminder = reminder?.enabled === true;
+  const invitation =
+    checkedDates.size > 0 ? 'Tick today to start a new streak' : 'Today is a good day to start';
+
+  function setChecked(date: LocalDate, isChecked: boolean): void {
+    const confirmation = isChecked ? `Ticked ${name}` : undefined;
+    void saveRecords([createHabitCheck(habit.id, date, isChecked)], confirmation);
+  }
 
   function renderDay(date: LocalDate): ReactNode {
     const isChecked =
@@ -44,7 +50,7 @@ export function HabitCard({
         role="checkbox"
         aria-label={`${name}, ${formatLongDate(date)}`}
         aria-checked={isChecked}
-        onPress={() => saveRecords([createHabitCheck(habit.id, date, !isChecked)])}
+        onPress={() => setChecked(date, !isChecked)}
         style={styles.day}
       >
         <Icon
@@ -52,8 +58,8 @@ export function HabitCard({
           size={32}
           color={isChecked ? 'success' : 'textSecondary'}
         />
-        <Text variant="caption" color="textSecondary" maxScale={1.2}>
-          {formatDate(date, 'EEE')}
+        <Text variant="caption" color={date === today ? 'text' : 'textSecondary'} maxScale={1.1}>
+          {date === today ? 'Today' : formatDate(date, 'EEE')}
         </Text>
       </Touchable>
     );
@@ -67,9 +73,14 @@ export function HabitCard({
           <Row gap="xs">
             {streakDays > 0 && <Icon name="flame" size={14} color="primaryText" />}
             <Text variant="caption" color="textSecondary">
-              {streakDays > 0 ? `${streakDays}-day streak` : 'Today is a good day to start'}
+              {streakDays > 0 ? `${streakDays}-day streak` : invitation}
             </Text>
           </Row>
+          {hasReminder && (
+            <Text variant="caption" color="textSecondary">
+              Reminder at {formatTimeOfDay(reminder.time)} · {describeDays(reminder)}
+            </Text>
+          )}
         </Column>
         <IconButton
           icon={hasReminder ? 'notifications' : 'notifications-outline'}

@@ -3,6 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useServices } from '@/core/services/ServicesProvider';
 import { createHabitDeletion, listHabitSuggestions, validateHabit } from '@/domain/habits/habits';
 import type { StoredRecord } from '@/domain/records';
+import { useIsDirty } from '@/hooks/useIsDirty';
 import { useRecords } from '@/hooks/useRecords';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 
@@ -25,12 +26,14 @@ export function HabitSheet({ habit, onClose }: Props): ReactNode {
   const saveRecords = useSaveRecords();
   const [id] = useState(() => habit?.id ?? cryptography.createUuid());
   const [name, setName] = useState(habit?.data.name ?? '');
+  const isDirty = useIsDirty(name);
   const suggestions = habit ? [] : listHabitSuggestions(habits);
 
   return (
     <FormSheet
       title={habit ? 'Edit habit' : 'New habit'}
       validation={validateHabit(id, name, habits, clock.now())}
+      isDirty={isDirty}
       secondaryAction={
         habit && {
           label: 'Delete habit',
@@ -40,14 +43,16 @@ export function HabitSheet({ habit, onClose }: Props): ReactNode {
       onSave={(change) => saveRecords([change], habit ? 'Habit renamed' : 'Habit added')}
       onClose={onClose}
     >
-      {(error) => (
+      {(error, submitForm) => (
         <>
           <TextField
             label="Name"
             placeholder="Something small, every day"
             value={name}
             error={error}
+            returnKeyType="done"
             onChangeText={setName}
+            onSubmitEditing={submitForm}
           />
           {suggestions.length > 0 && (
             <Section title="Ideas">

@@ -1,18 +1,18 @@
+import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import type { ColorName } from '@/constants/theme';
+import { type ColorName, FONTS } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import type { Series } from '@/domain/progress/series';
 
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { ChartFrame } from './ChartFrame';
+import { ChartFrame, TOP_PADDING } from './ChartFrame';
 
 const CHART_HEIGHT = 84;
-/** gifted-charts draws this much above its `height`. */
-const TOP_PADDING = 10;
 const BAR_GAP = 7;
 
 interface Props {
@@ -21,43 +21,38 @@ interface Props {
   /** Drawn as a dashed line. */
   target?: number;
   color: ColorName;
-  emptyText: string;
+  /** The unit of the values, if they have one. */
+  symbol?: string;
   formatValue: (value: number) => string;
+  /** Replaces the card if nothing is logged. */
+  emptyState: ReactNode;
 }
 
-export function BarChartCard({
-  title,
-  series: { bars, overall },
-  target,
-  color,
-  emptyText,
-  formatValue,
-}: Props): ReactNode {
+export function BarChartCard(props: Props): ReactNode {
+  const { title, series, target, color, symbol, formatValue, emptyState } = props;
   const { colors } = useTheme();
-  if (overall === null) {
-    return (
-      <Card gap="xs">
-        <Text variant="overline">{title}</Text>
-        <Text color="textSecondary">{emptyText}</Text>
-      </Card>
-    );
-  }
+  const { bars, overall } = series;
+  if (overall === null) return emptyState;
 
+  const formatWithSymbol = (value: number): string =>
+    compact([formatValue(value), symbol]).join(' ');
   const summary = bars
-    .map(({ label, value }) => `${label} ${value === null ? 'not logged' : formatValue(value)}`)
+    .map(
+      ({ label, value }) => `${label} ${value === null ? 'not logged' : formatWithSymbol(value)}`,
+    )
     .join(', ');
   return (
-    <Card gap="xs">
+    <Card gap="sm">
       <Row gap="sm">
         <Column fill>
           <Text variant="overline">{title}</Text>
           {target !== undefined && (
             <Text variant="caption" color="textSecondary">
-              Goal {formatValue(target)}
+              Goal {formatWithSymbol(target)}
             </Text>
           )}
         </Column>
-        <Text variant="numeral">{formatValue(overall)}</Text>
+        <Text variant="numeral">{formatWithSymbol(overall)}</Text>
       </Row>
       <ChartFrame height={CHART_HEIGHT + TOP_PADDING} summary={`${title}: ${summary}`}>
         {(width) => (
@@ -95,21 +90,23 @@ export function BarChartCard({
         )}
       </ChartFrame>
       <Row aria-hidden>
-        {bars.map(({ label }, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            color="textSecondary"
-            align="center"
-            maxScale={1}
-            numberOfLines={1}
-            ellipsizeMode="clip"
-            style={{ flex: 1, fontSize: 11 }}
-          >
-            {label}
-          </Text>
+        {bars.map(({ label, value }, index) => (
+          <Column key={index} fill align="center">
+            <Text maxScale={1} style={styles.value}>
+              {value === null ? '–' : formatValue(value)}
+            </Text>
+            <Text variant="caption" color="textSecondary" maxScale={1} style={styles.label}>
+              {label}
+            </Text>
+          </Column>
         ))}
       </Row>
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // Twelve columns of "2,500" must fit in 320 pt.
+  value: { fontFamily: FONTS.condensedSemiBold, fontSize: 11, lineHeight: 14 },
+  label: { fontSize: 11, lineHeight: 14 },
+});

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
 
 import { listPeriodRanges } from '@/domain/cycle/phases';
 import { type DateRange, isInRange } from '@/domain/dates';
 import { getGoalWeightKg } from '@/domain/profile/targets';
-import { computeWeightTrend } from '@/domain/progress/weight';
+import {
+  computeWeightTrend,
+  describeWeightChange,
+  type WeightPoint,
+} from '@/domain/progress/weight';
 import { formatAmount, formatQuantity } from '@/domain/units';
 import { useCycle } from '@/hooks/cycle/useCycle';
 import { useProfile, useUnits } from '@/hooks/useProfile';
@@ -23,13 +26,31 @@ import { WeightChart } from './WeightChart';
 /** A smaller change of the trend is shown as steady. */
 const MIN_CHANGE_KG = 0.1;
 
-export function WeightCard({
-  range,
-  onAddWeight,
-}: {
-  range: DateRange;
-  onAddWeight: () => void;
-}): ReactNode {
+interface ChangeChipProps {
+  points: WeightPoint[];
+  goalKg: number | null;
+}
+
+/** The trend's change over `points`, in green when it is towards her goal. */
+function ChangeChip({ points, goalKg }: ChangeChipProps): ReactNode {
+  const { weight } = useUnits();
+  if (points.length < 2)
+    return goalKg && <Chip tone="neutral" label={`Goal ${formatQuantity(goalKg, weight)}`} />;
+
+  const startKg = points[0]!.trendKg;
+  const trendChangeKg = points.at(-1)!.trendKg - startKg;
+  const changeKg = Math.abs(trendChangeKg) < MIN_CHANGE_KG ? 0 : trendChangeKg;
+  const isTowardsGoal = goalKg !== null && changeKg * (goalKg - startKg) > 0;
+  const goalText = goalKg ? ` · goal ${formatAmount(goalKg, weight)}` : '';
+  return (
+    <Chip
+      tone={isTowardsGoal ? 'success' : 'neutral'}
+      label={describeWeightChange(changeKg, weight) + goalText}
+    />
+  );
+}
+
+export function WeightCard({ range }: { range: DateRange }): ReactNode {
   const navigation = useNavigation();
   const profile = useProfile();
   const goalKg = getGoalWeightKg(profile, useToday());
@@ -40,18 +61,7 @@ export function WeightCard({
 
   const points = computeWeightTrend(entries).filter((point) => isInRange(point.date, range));
   const latestKg = points.at(-1)?.trendKg ?? profile.weightKg;
-  const changeKg = latestKg - (points[0]?.trendKg ?? latestKg);
-  const isSteady = Math.abs(changeKg) < MIN_CHANGE_KG;
-  const isTowardsGoal =
-    !isSteady && goalKg !== null && changeKg * (goalKg - (latestKg - changeKg)) > 0;
   const periodRanges = listPeriodRanges(cycle, range);
-  const changeText = isSteady
-    ? 'Steady'
-    : `${changeKg < 0 ? 'Down' : 'Up'} ${formatQuantity(Math.abs(changeKg), weight)}`;
-  const chipLabel =
-    points.length > 1
-      ? compact([changeText, goalKg && `goal ${formatAmount(goalKg, weight)}`]).join(' · ')
-      : goalKg && `Goal ${formatQuantity(goalKg, weight)}`;
 
   return (
     <Card>
@@ -63,7 +73,7 @@ export function WeightCard({
             <Text color="textSecondary"> {weight.symbol}</Text>
           </Text>
         </Column>
-        {chipLabel && <Chip tone={isTowardsGoal ? 'success' : 'neutral'} label={chipLabel} />}
+        <ChangeChip points={points} goalKg={goalKg} />
       </Row>
       {points.length > 0 && (
         <WeightChart points={points} range={range} periodRanges={periodRanges} />
@@ -76,16 +86,14 @@ export function WeightCard({
           periodRanges.length > 0 &&
           ' Shaded days are your period, when a little water weight is normal.'}
       </Text>
-      <Row gap="sm">
+      {entries.length > 0 && (
         <Button
-          fill
           isCompact
           variant="secondary"
           label="All entries"
           onPress={() => navigation.navigate('WeightHistory')}
         />
-        <Button fill isCompact label="Log weight" onPress={onAddWeight} />
-      </Row>
+      )}
     </Card>
   );
 }

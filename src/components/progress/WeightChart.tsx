@@ -11,11 +11,9 @@ import { useUnits } from '@/hooks/useProfile';
 
 import { Column, Row } from '../Layout';
 import { Text } from '../Text';
-import { ChartFrame } from './ChartFrame';
+import { ChartFrame, TOP_PADDING } from './ChartFrame';
 
 const CHART_HEIGHT = 110;
-/** gifted-charts draws this much above its `height`. */
-const TOP_PADDING = 10;
 const AXIS_WIDTH = 32;
 
 interface Props {

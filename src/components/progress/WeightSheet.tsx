@@ -24,7 +24,7 @@ export function WeightSheet({ entry, onClose }: Props): ReactNode {
   const today = useToday();
   const saveWeight = useSaveWeight();
   const [date, setDate] = useState(entry?.date ?? today);
-  const initialKg = entry?.data.kg ?? weightKg;
+  const [initialKg] = useState(entry?.data.kg ?? weightKg);
   const initialText = String(toDisplayValue(initialKg, weight));
   const [text, setText] = useState(initialText);
 
@@ -34,11 +34,12 @@ export function WeightSheet({ entry, onClose }: Props): ReactNode {
       subtitle={entry && formatRelativeDate(date, today)}
       // Converting the rounded text back would move a weight that she did not change.
       validation={text === initialText ? { value: initialKg } : validateWeight(text, weight)}
+      isDirty={text !== initialText}
       secondaryAction={entry && { label: 'Delete entry', onPress: () => saveWeight(date, null) }}
       onSave={(kg) => saveWeight(date, kg)}
       onClose={onClose}
     >
-      {(error) => (
+      {(error, submitForm) => (
         <>
           {!entry && <DayStepper date={date} onChange={setDate} />}
           <NumberField
@@ -49,6 +50,7 @@ export function WeightSheet({ entry, onClose }: Props): ReactNode {
             value={text}
             error={error}
             onChangeText={setText}
+            onSubmitEditing={submitForm}
           />
         </>
       )}

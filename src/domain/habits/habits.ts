@@ -67,13 +67,8 @@ export function validateHabit(
   const { max } = FIELD_LIMITS.Habit.name;
   if (name === '') return { error: 'Give your habit a name.' };
   if (name.length > max) return { error: `Keep the name to ${max} characters.` };
-  if (
-    hasHabitNamed(
-      habits.filter((habit) => habit.id !== id),
-      name,
-    )
-  )
-    return { error: 'You already have that habit.' };
+  const otherHabits = habits.filter((habit) => habit.id !== id);
+  if (hasHabitNamed(otherHabits, name)) return { error: 'You already have that habit.' };
   const createdAt = habits.find((habit) => habit.id === id)?.data.createdAt ?? now.toISOString();
   return { value: { type: 'habit', id, date: null, data: { name, target: 'daily', createdAt } } };
 }

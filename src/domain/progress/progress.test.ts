@@ -1,9 +1,11 @@
 import { createProfile } from '../../../test/createProfile';
 import type { StoredRecord } from '../records';
-import { averageLoggedDays } from './dailyTotals';
-import { listBuckets } from './periods';
+import { UNITS } from '../units';
+import { averageLoggedDays, sumByDate } from './dailyTotals';
+import { getMonthRange, listBuckets } from './periods';
 import { createAverageSeries, createWorkoutSeries } from './series';
-import { computeWeightTrend, createWeightChanges } from './weight';
+import { summarizeWeek } from './weeklyReview';
+import { computeWeightTrend, createWeightChanges, describeWeightChange } from './weight';
 
 const TODAY = '2027-05-04';
 const WEEK = { start: '2027-04-28', end: TODAY };
@@ -39,6 +41,30 @@ describe('averages', () => {
     expect(averageLoggedDays(createTotals({ [TODAY]: 300 }), WEEK, TODAY)).toBe(300);
   });
 
+  test('5 November has its own total in each of two years', () => {
+    const logs = [
+      { date: '2025-11-05', ml: 250 },
+      { date: '2026-11-05', ml: 500 },
+    ];
+    const { bars } = createAverageSeries(
+      sumByDate(logs, ({ ml }) => ml),
+      listBuckets('week', '2026-11-05'),
+      '2026-11-05',
+    );
+
+    expect(bars.at(-1).value).toBe(500);
+  });
+
+  test('last night’s sleep counts in the weekly review', () => {
+    const checkIns = [
+      { date: '2027-05-03', data: { sleepHours: 8 } },
+      { date: TODAY, data: { sleepHours: 5 } },
+    ];
+    const logs = { foodLogs: [], waterLogs: [], sessions: [], checkIns };
+
+    expect(summarizeWeek(logs, WEEK, TODAY).averageSleepHours).toBe(6.5);
+  });
+
   test('workouts per week start at her first week of training', () => {
     const dates = ['2027-04-20', '2027-04-22', '2027-04-27', '2027-04-29'];
 
@@ -54,7 +80,19 @@ describe('averages', () => {
   });
 });
 
+test('the month before 31 March of a leap year ends on 29 February', () => {
+  expect(getMonthRange('2028-03-31', -1)).toEqual({ start: '2028-02-01', end: '2028-02-29' });
+});
+
 describe('weight', () => {
+  test.each([
+    [-0.3, 'metric', 'Down 0.3 kg'],
+    [0.04, 'metric', 'Steady'],
+    [0.04, 'imperial', 'Up 0.1 lb'],
+  ])('a change of %d kg in %s units reads %s', (changeKg, system, expectedText) => {
+    expect(describeWeightChange(changeKg, UNITS[system].weight)).toBe(expectedText);
+  });
+
   test('the trend dampens a one-day jump', () => {
     const trend = computeWeightTrend(createEntries({ '2027-05-01': 70, '2027-05-02': 72 }));
 

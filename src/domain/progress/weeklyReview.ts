@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { meanBy, sumBy } from 'es-toolkit';
 
 import { type DateRange, isInRange, type LocalDate } from '../dates';
 import type { StoredRecord } from '../records';
@@ -30,13 +30,16 @@ export function summarizeWeek(logs: WeekLogs, range: DateRange, today: LocalDate
     getValue: (record: T) => number,
   ): number | null => averageLoggedDays(sumByDate(records, getValue), range, today);
   const weekSessions = sessions.filter((session) => isInRange(session.date, range));
+  // Last night's sleep is complete, unlike today's food and water, so today counts.
+  const weekCheckIns = checkIns.filter((checkIn) => isInRange(checkIn.date, range));
   const loggedDates = [...foodLogs, ...waterLogs, ...sessions, ...checkIns].map((log) => log.date);
 
   return {
     averageKcal: computeAverage(foodLogs, (log) => log.data.kcal),
     averageProteinG: computeAverage(foodLogs, (log) => log.data.protein),
     averageWaterMl: computeAverage(waterLogs, (log) => log.data.ml),
-    averageSleepHours: computeAverage(checkIns, (checkIn) => checkIn.data.sleepHours),
+    averageSleepHours:
+      weekCheckIns.length > 0 ? meanBy(weekCheckIns, ({ data }) => data.sleepHours) : null,
     workoutCount: weekSessions.length,
     workoutMinutes: sumBy(weekSessions, (session) => getSessionMinutes(session.data)),
     loggedDayCount: new Set(loggedDates.filter((date) => isInRange(date, range))).size,

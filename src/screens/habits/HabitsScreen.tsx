@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/Button';
+import { DayStepper } from '@/components/DayStepper';
 import { EmptyState } from '@/components/EmptyState';
 import { HabitCard } from '@/components/habits/HabitCard';
 import { HabitSheet } from '@/components/habits/HabitSheet';
@@ -8,7 +9,6 @@ import { IconButton } from '@/components/IconButton';
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
-import { DayStepper } from '@/components/DayStepper';
 import type { ScreenProps } from '@/core/routes';
 import { getTrailingRange, type LocalDate } from '@/domain/dates';
 import type { StoredRecord } from '@/domain/records';
@@ -28,6 +28,8 @@ export function HabitsScreen({ navigation, route }: ScreenProps<'Habits'>): Reac
     route.params?.isAdding ? { kind: 'habit' } : undefined,
   );
   const closeSheet = (): void => setSheet(undefined);
+  const findReminder = (habitId: string): StoredRecord<'reminder'> | undefined =>
+    reminders?.find(({ data }) => data.habitId === habitId);
 
   return (
     <StackScreen
@@ -61,6 +63,7 @@ export function HabitsScreen({ navigation, route }: ScreenProps<'Habits'>): Reac
         <HabitCard
           key={status.habit.id}
           status={status}
+          reminder={findReminder(status.habit.id)?.data}
           week={getTrailingRange(weekEnd ?? today, 7)}
           onEdit={() => setSheet({ kind: 'habit', habit: status.habit })}
           onEditReminder={() => setSheet({ kind: 'reminder', habitId: status.habit.id })}
@@ -70,7 +73,7 @@ export function HabitsScreen({ navigation, route }: ScreenProps<'Habits'>): Reac
       {sheet?.kind === 'reminder' && (
         <ReminderSheet
           habitId={sheet.habitId}
-          record={reminders?.find(({ data }) => data.habitId === sheet.habitId)}
+          record={findReminder(sheet.habitId)}
           onClose={closeSheet}
         />
       )}

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '@/components/IconButton';
+import { Button } from '@/components/Button';
 import { ProgressCharts } from '@/components/progress/ProgressCharts';
 import { WeeklyReviewCard } from '@/components/progress/WeeklyReviewCard';
 import { WeightCard } from '@/components/progress/WeightCard';
@@ -21,12 +21,11 @@ export function ProgressScreen(): ReactNode {
   const [period, setPeriod] = useState<ChartPeriod>('week');
   const [isAddingWeight, setIsAddingWeight] = useState(false);
   const buckets = listBuckets(period, useToday());
-  const addWeight = (): void => setIsAddingWeight(true);
 
   return (
     <StackScreen
       title="Progress"
-      action={<IconButton icon="add" label="Add weight" onPress={addWeight} />}
+      footer={<Button icon="add" label="Log weight" onPress={() => setIsAddingWeight(true)} />}
     >
       <SegmentedControl
         label="Period"
@@ -34,8 +33,8 @@ export function ProgressScreen(): ReactNode {
         value={period}
         onChange={setPeriod}
       />
-      <WeightCard range={getBucketsRange(buckets)} onAddWeight={addWeight} />
-      <ProgressCharts buckets={buckets} />
+      <WeightCard range={getBucketsRange(buckets)} />
+      <ProgressCharts period={period} buckets={buckets} />
       <LoadProgressCard />
       <WeeklyReviewCard />
       {isAddingWeight && <WeightSheet onClose={() => setIsAddingWeight(false)} />}

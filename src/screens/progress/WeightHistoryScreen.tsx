@@ -4,28 +4,23 @@ import { Divider } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
-import { ListRow } from '@/components/ListRow';
+import { WeightRow } from '@/components/progress/WeightRow';
 import { WeightSheet } from '@/components/progress/WeightSheet';
 import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import { SPACING } from '@/constants/theme';
-import { formatRelativeDate } from '@/domain/dateFormats';
-import { formatQuantity } from '@/domain/units';
-import { useUnits } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
-import { useToday } from '@/hooks/useToday';
 
 export function WeightHistoryScreen(): ReactNode {
   const entries = useRecords('weightEntry');
-  const { weight } = useUnits();
-  const today = useToday();
+  const newestFirst = [...(entries ?? [])].reverse();
   const [sheet, setSheet] = useState<Pick<ComponentProps<typeof WeightSheet>, 'entry'>>();
 
   return (
     <StackScreen
       title="Weight entries"
       isScrollable={!entries?.length}
-      footer={<Button label="Log weight" onPress={() => setSheet({})} />}
+      footer={<Button icon="add" label="Log weight" onPress={() => setSheet({})} />}
     >
       {!entries && <Skeleton height={56} count={6} />}
       {entries?.length === 0 && (
@@ -35,17 +30,17 @@ export function WeightHistoryScreen(): ReactNode {
           message="Once a week is enough to see a trend."
         />
       )}
-      {entries && entries.length > 0 && (
+      {newestFirst.length > 0 && (
         <FlashList
-          data={[...entries].reverse()}
+          data={newestFirst}
           keyExtractor={(entry) => entry.id}
           maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
           ItemSeparatorComponent={() => <Divider />}
-          renderItem={({ item: entry }) => (
-            <ListRow
-              title={formatQuantity(entry.data.kg, weight)}
-              value={formatRelativeDate(entry.date, today)}
+          renderItem={({ item: entry, index }) => (
+            <WeightRow
+              entry={entry}
+              previousKg={newestFirst[index + 1]?.data.kg}
               onPress={() => setSheet({ entry })}
             />
           )}
