@@ -7,6 +7,11 @@ cardio-or-weights:
   - i only get time for one, treadmill or dumbbells
   - been doing just cardio for months, should i add lifting
   - which burns more, running or strength training
+  - forty minutes at the gym, spend it on the cross trainer or the racks
+  - will jogging alone get me in shape or do i need resistance too
+  - pehle treadmill karu ya dumbbell
+  - how do i divide my week between running and lifting
+  - which changes body shape more, aerobics or iron
 walking:
   - my watch says 3k steps on office days
   - is a brisk evening round of the park proper exercise
@@ -16,6 +21,12 @@ walking:
   - all i manage is a 30 min walk, does that count
   - is 10000 steps really needed
   - i get about 4000 steps at work, enough?
+  - i do rounds of my society every evening, is that sufficient
+  - is 6000 a day a decent count
+  - sirf chalne se patli ho sakti hu kya
+  - does incline on the treadmill make strolling more useful
+  - is pacing indoors as good as the park
+  - how many km should i cover on foot daily
 walking-after-meals:
   - shatapavali after dinner, any science
   - stroll right after eating or wait a bit
@@ -23,6 +34,9 @@ walking-after-meals:
   - dad insists on a stroll after food, any real benefit
   - does walking after lunch help digestion
   - khane ke baad tehelna sahi hai kya
+  - ten minutes around the block once i've eaten, worth it?
+  - is vajrasana or a stroll better post dinner
+  - does moving after food lower the sugar spike
 hiit:
   - how many interval or tabata workouts a week
   - tabata for beginners
@@ -37,6 +51,9 @@ hiit:
   - can i do tabata every single day
   - are interval workouts better than jogging
   - what exactly is hiit
+  - my class is 40 seconds on 20 off, is that good for fat
+  - are short intense bursts okay for a newbie
+  - is twenty minutes all out equal to an hour of jogging
 running:
   - couch potato here, i'd love to run one day
   - i can't jog more than a minute
@@ -47,6 +64,10 @@ running:
   - signed up for a 5k and have never run
   - i can only jog two minutes before i have to walk
   - how do i run longer without stopping
+  - i can't jog more than a minute, how to build up
+  - signed up for a pinkathon and have never run
+  - is it cheating to take walk breaks
+  - how do i go from 5 to 10 km
 stamina:
   - two flights of stairs and i'm huffing
   - i run out of gas halfway through class
@@ -56,6 +77,11 @@ stamina:
   - i am puffing after two flights of stairs, just unfit
   - i run out of steam halfway through class
   - jaldi thak jati hu stamina kaise badhau
+  - two flights and i'm puffing, how do i get fitter
+  - i fade halfway through every dance class
+  - jaldi thak jati hu, dum kaise badhau
+  - trek in two months, how do i build my wind
+  - want to last a full game of badminton
 heart-rate-zones:
   - what is zone 2
   - my watch shows 150 bpm on the cross trainer, good?
@@ -65,6 +91,9 @@ heart-rate-zones:
   - watch showed 160 bpm in spin class, felt fine, is that okay
   - what should my pulse be during cardio
   - what is a good resting heart rate
+  - my watch shows orange most of the run, what does it mean
+  - what bpm should i aim for on the bike
+  - is slow cardio better for using fat
 low-impact:
   - downstairs neighbours complain when i jump
   - cardio that's kind to the joints
@@ -73,6 +102,10 @@ low-impact:
   - neighbours downstairs complain when i jump
   - i am 95 kg and want something gentle on the joints
   - knee friendly cardio, nothing wrong with them just being careful
+  - downstairs neighbours complain when i hop
+  - i'm heavy and don't want to bounce, how to get my heart going
+  - bina koode cardio kaise kare
+  - something sweaty that's gentle on joints
 dance-sport:
   - does garba night count as a workout
   - i play badminton twice a week, enough?
@@ -82,6 +115,11 @@ dance-sport:
   - i play badminton twice a week, is that enough
   - does garba burn calories
   - i prefer swimming to the gym
+  - i do bharatanatyam twice a week, is that my cardio
+  - can swimming replace the gym
+  - does an hour of garba count
+  - i play pickleball on weekends, enough?
+  - is cycling to work a proper workout
 daily-movement:
   - glued to a chair ten hours a day
   - does jhadu pocha count
@@ -90,6 +128,9 @@ daily-movement:
   - i sit for ten hours at the office
   - jhadu pocha se calories burn hoti hai kya
   - wfh and barely move all day
+  - jhadu pocha karne se exercise ho jati hai kya
+  - i train an hour but sit for the other twelve
+  - little ways to move more at a desk job
 sweating:
   - i hardly perspire in class
   - is perspiration a sign of a good session
@@ -101,6 +142,10 @@ sweating:
   - i am drenched after ten minutes, does that mean more fat loss
   - should i wear a sweat belt
   - hardly any sweat today so was it useless
+  - my friend is drenched and i'm dry, is she burning more
+  - should i switch off the ac to lose more
+  - pasina zyada matlab fat zyada kam?
+  - does the steam room take off weight
 hot-weather:
   - it's 42 degrees outside, how do i keep training
   - humid mumbai afternoons wipe me out on runs
@@ -108,6 +153,8 @@ hot-weather:
   - its 42 degrees outside, how do i train
   - chennai humidity makes my runs so hard
   - garmi me workout kaise karu
+  - it's 42 degrees here, how do i keep training
+  - mumbai is so sticky my runs feel awful
 air-pollution:
   - aqi is 300, should i still jog
   - smog season workouts
@@ -115,6 +162,8 @@ air-pollution:
   - delhi air is terrible, should i still jog
   - is it better to train indoors on smoggy days
   - mask while running in pollution?
+  - delhi smog is bad, should i still walk outside
+  - does a mask help for jogging in bad air
 workout-time:
   - only free after 9 pm, is that too late to train
   - is the 5am club better than evenings
@@ -124,6 +173,10 @@ workout-time:
   - only free after 9 pm, too late to train?
   - is 5 am better than evening for the gym
   - subah ya shaam kab exercise karu
+  - only free at 9 pm, is that too late to train
+  - do i burn more at dawn
+  - subah karu ya shaam ko exercise
+  - is it okay if my timing changes every day
 pcos-basics:
   - scan showed polycystic ovaries, what does that mean
   - chin hair and irregular cycles, is that what pcos is
@@ -132,6 +185,10 @@ pcos-basics:
   - just got diagnosed with pcos and i am confused
   - scan showed small cysts on my ovaries, gynac said pcod
   - chin hair, acne and long cycles, could it be pcos
+  - what does polycystic actually mean
+  - is pcod something that goes away
+  - why is insulin always mentioned with pcos
+  - pcod hota kya hai
 pcos-diet:
   - is rice off the table with pcod
   - breakfast for someone with polycystic ovaries
@@ -140,6 +197,11 @@ pcos-diet:
   - i have pcos, do i need to give up rice and dairy
   - breakfast for insulin resistance and pcod
   - my gynac told me to fix my diet for pcos
+  - do i have to give up dairy and gluten for pcod
+  - can i have rice with polycystic ovaries
+  - what breakfast suits insulin resistant pcos
+  - pcod me kya parhez kare
+  - are fruits okay for someone with pcos
 pcos-exercise:
   - heard intense workouts worsen pcod
   - is lifting good with polycystic ovaries
@@ -148,6 +210,10 @@ pcos-exercise:
   - got pcod, should i lift or do yoga
   - heard intense workouts make pcos worse
   - how much should i train with polycystic ovary syndrome
+  - heard intense workouts are bad for pcod
+  - is lifting or yoga better for polycystic ovaries
+  - pcod ke liye kaunsi exercise
+  - how many days should a pcos girl train
 pcos-weight:
   - the scale won't budge because of my pcod
   - why is it so much harder to slim down with pcos
@@ -155,6 +221,10 @@ pcos-weight:
   - with pcos the scale never moves whatever i do
   - gained 8 kg since my pcod diagnosis
   - pcod me wajan kam nahi ho raha
+  - with pcod i gain just by breathing
+  - is the pcos belly possible to shift
+  - pcod me wajan kam nahi hota
+  - how much do i need to lose for my pcos to improve
 pcos-supplements:
   - is myo inositol worth trying
   - spearmint tea or berberine for pcod
@@ -162,6 +232,8 @@ pcos-supplements:
   - instagram says myo inositol cures pcos
   - any vitamins worth taking for pcod
   - is berberine useful in pcos
+  - is spearmint tea useful for pcod
+  - what about berberine or myo inositol sachets
 thyroid-weight:
   - underactive thyroid and the kilos keep creeping
   - is my thyroid why i can't slim down
@@ -169,6 +241,9 @@ thyroid-weight:
   - my tsh is high and i keep gaining
   - on thyroxine and still cant lose
   - thyroid ki wajah se wajan badh raha hai
+  - underactive gland, is slimming even possible
+  - thyroid ki wajah se motapa kaise ghataye
+  - levels are controlled but the kilos are slow to go
 thyroid-food:
   - which foods clash with thyroxine
   - i'm on thyronorm, anything to avoid eating
@@ -179,11 +254,15 @@ thyroid-food:
   - how long after my thyroid tablet can i have chai
   - foods to avoid with hashimotos
   - i take thyronorm, any diet rules
+  - must i avoid cabbage and cauliflower being hypothyroid
+  - how long after my thyronorm can i have tea
 thyroid-exercise:
   - hypothyroid and sluggish, what training suits
   - is gym ok with thyroid
   - underactive thyroid, what training suits me
   - doctor says my thyroid is under control, can i join a gym
+  - is the gym okay with hashimoto's
+  - which workouts suit a slow thyroid
 anaemia-signs:
   - pale and always cold, could it be iron
   - how would i know if i'm anaemic
@@ -191,11 +270,15 @@ anaemia-signs:
   - blood test says hb is 10.5
   - i look pale and my nails are brittle, could it be iron
   - how do i know if i am anaemic
+  - how would i know if my iron is low
+  - khoon ki kami ke lakshan kya hai
+  - what's a normal hb for women
 anaemia-exercise:
   - mildly anaemic, can i still go to the gym
   - does low haemoglobin affect my running
   - mildly anaemic, is it okay to keep running
   - my ferritin came low, should i ease off training
+  - hb is slightly under, can i keep going to the gym
 endometriosis:
   - does movement help with endo
   - what is adenomyosis or endometriosis
@@ -210,6 +293,9 @@ blood-sugar:
   - hba1c came 5.9, what should i change
   - diabetes runs in my family, how do i prevent it
   - what is insulin resistance
+  - diabetes runs in my family, how should i eat
+  - does eating salad first reduce the glucose spike
+  - hba1c is borderline, which food swaps help
 cholesterol:
   - ldl came a bit high in the office checkup
   - foods that keep the heart healthy
@@ -220,6 +306,9 @@ cholesterol:
   - lipid profile came back a bit high
   - triglycerides are up, what do i eat
   - doctor asked me to watch my cholesterol
+  - lipid profile was a bit off, what to change in the kitchen
+  - which foods raise the good hdl
+  - triglycerides kam karne ke liye kya khaye
 salt-blood-pressure:
   - how much namak is too much
   - is pink salt better
@@ -227,6 +316,8 @@ salt-blood-pressure:
   - my bp is slightly high, what food changes help
   - i love pickles and papad, too much salt?
   - is pink salt any better
+  - is pink himalayan better than regular namak
+  - are papad and pickle too much sodium
 hair-shedding:
   - my ponytail is half as thick since dieting
   - what to eat for stronger hair
@@ -234,6 +325,8 @@ hair-shedding:
   - so much hair in the shower drain lately
   - what to eat for thicker hair
   - baal bahut jhad rahe hai
+  - more strands in my comb since i started dieting
+  - is biotin the answer for thinning
 acne:
   - breaking out along my jaw every month
   - does milk or whey give pimples
@@ -241,12 +334,17 @@ acne:
   - i break out on my chin every month
   - what should i eat for clear skin
   - is whey giving me pimples
+  - chin breaks out every month
+  - can whey or milk give me spots
+  - sweaty workouts and bumps on my back
 cycle-phases:
   - explain the four seasons of the cycle
   - what do oestrogen and progesterone do through the month
   - what does luteal even mean
   - what is the follicular phase
   - what happens in my body through the month
+  - what actually happens across the month with hormones
+  - why do i feel like four different people each month
 cycle-syncing:
   - reels say i should plan training around my hormones
   - do i really need different workouts each week of the month
@@ -254,6 +352,8 @@ cycle-syncing:
   - saw a reel about matching workouts to hormones, legit?
   - does my cycle affect my strength
   - am i weaker on some days of my cycle
+  - is planning workouts around hormones backed by science
+  - influencers say only lift in certain weeks, true?
 period-training:
   - aunt flo is here, gym or not
   - can i lift on day two
@@ -265,6 +365,12 @@ period-training:
   - is it safe to do squats on my period
   - aunt flo is here, should i cancel my run
   - day one of my period, is cardio fine
+  - can i lift heavy on day two
+  - my mom says no exercise during those days
+  - mahine ke dino me gym ja sakte hai
+  - will running make my flow heavier
+  - is ab work okay while menstruating
+  - should i cancel zumba when i'm down
 period-food:
   - what to put on my plate while bleeding
   - is curd or pickle banned during periods
@@ -274,6 +380,10 @@ period-food:
   - what should i cook when i am on my period
   - grandma says no curd during periods
   - do i need more iron when i bleed
+  - are curd and pickle really off limits in those days
+  - what replaces the iron i lose each month
+  - periods me kya khana accha hai
+  - does papaya or pineapple affect flow
 period-rest:
   - no pep when my flow starts
   - flat as a pancake on day one
@@ -284,12 +394,18 @@ period-rest:
   - on my period and just want to lie in bed
   - always drained on the first two days of bleeding
   - is it lazy to skip the gym on my period
+  - first day i only want to lie around, is that lazy
+  - energy dips whenever i'm bleeding
+  - is taking two days off each month fine
 period-yoga:
   - teacher says no upside down poses on those days
   - which asanas feel nice while menstruating
   - shoulder stand during period ok?
   - teacher says no headstand while menstruating
   - gentle stretches for period days
+  - teacher says no headstand while menstruating, why
+  - is kapalbhati okay in those days
+  - which asanas are soothing on day one
 period-products:
   - scared of staining my leggings in class
   - cup or tampon for swimming
@@ -297,6 +413,9 @@ period-products:
   - pool party on day two, what do i use
   - scared of leaking in my leggings during my period
   - are menstrual cups safe
+  - pads shift when i run, what else can i use
+  - worried about leaking in leggings
+  - can i get in the pool with a cup
 follicular-training:
   - can i lift heavy once the bleeding is done
   - period just finished and i feel unstoppable
@@ -304,6 +423,8 @@ follicular-training:
   - best week of the month for a personal best
   - period just ended and i feel great, should i go heavy
   - good time for a personal best after my period?
+  - i feel strongest the week after my period, should i use it
+  - bleeding just ended, time to go heavy?
 follicular-food:
   - what to eat in the week after bleeding stops
   - meals for the first half of the cycle
@@ -316,6 +437,8 @@ ovulation-training:
   - are ligaments looser around ovulation
   - mid cycle now, any change to my training
   - is injury risk higher around ovulation
+  - is mid cycle the best time for a pr
+  - are ligaments looser around day 14
 ovulation-food:
   - anything special to eat mid cycle
   - appetite dips around ovulation
@@ -327,17 +450,25 @@ luteal-training:
   - weights feel so heavy the week before my period
   - period due in four days, should i ease up
   - why am i slower just before my period
+  - weights feel heavier the week before i'm due
+  - why is my run slower late in my cycle
+  - should i back off in the days leading up to my period
 luteal-food:
   - bottomless pit in the days before i'm due
   - i could empty the fridge in pms week
   - i could eat the whole fridge before my period
   - do i burn more calories before my period
   - appetite goes crazy in the last week of my cycle
+  - i could eat the house the week before my period
+  - do i burn extra in the second half of my cycle
+  - date se pehle bahut bhook lagti hai
 luteal-rest:
   - tossing and turning in the nights before i'm due
   - i run hot and sleep badly premenstrually
   - restless nights just before i am due
   - so sleepy in the days leading up to my period
+  - i sleep hot and restless just before i'm due
+  - the last week of my cycle i'm always sleepy
 pms:
   - the days before my period are rough, what helps
   - natural ways to ease premenstrual symptoms
@@ -345,6 +476,9 @@ pms:
   - pms is hitting hard this month
   - the week before my period i feel like a different person
   - anything natural for pms symptoms
+  - the few days before i'm puffy cranky and hungry, what helps
+  - does any food or exercise ease the pre period stuff
+  - period se pehle wali pareshani kaise kam kare
 pms-mood:
   - i turn into a monster right before i'm due
   - crying at ads a few days before bleeding
@@ -354,6 +488,9 @@ pms-mood:
   - i snap at everyone right before my period
   - crying at ads, period is due tomorrow
   - feel anxious and low a few days before periods
+  - i cry at ads a few days before i'm due
+  - snapping at my family every month like clockwork
+  - periods se pehle chidchidapan kyu hota hai
 period-cravings:
   - all i want is chocolate and chips when i'm due
   - why the sweet tooth around my period
@@ -361,6 +498,9 @@ period-cravings:
   - all i want is chips and ice cream, period is coming
   - periods se pehle meetha khane ka mann karta hai
   - should i give in to period cravings
+  - all i want is chips and brownies when it's that time
+  - should i give in to the monthly sweet urge
+  - salty food obsession right before i'm due, why
 period-bloating:
   - i puff up two kilos every month
   - my waistband digs in the week i'm due
@@ -369,6 +509,9 @@ period-bloating:
   - up 1.5 kg and my period is due
   - jeans dont button the week before my period
   - feel puffy and heavy around my period
+  - jeans don't button the week i'm due
+  - up a kilo and a half every time i'm about to start
+  - when does the monthly water weight go
 cycle-length:
   - mine comes every 24 days, too short?
   - is a 34 day gap fine
@@ -376,6 +519,10 @@ cycle-length:
   - my cycle is 24 days, is that too short
   - my period only lasts three days
   - is 33 days between periods okay
+  - mine comes every 25 days, is that okay
+  - does it have to be exactly 28
+  - kitne din ka gap normal hai periods me
+  - do i count from the first or last day
 irregular-periods:
   - it never arrives on the same date
   - my gaps are all over the place
@@ -384,6 +531,10 @@ irregular-periods:
   - sometimes 26 days sometimes 40, why
   - my dates keep changing every month
   - periods time pe nahi aate
+  - sometimes 27 days sometimes 38, why
+  - my dates keep shifting around
+  - periods time pe nahi aate, kya wajah ho sakti hai
+  - can lifestyle make my cycle more predictable
 late-period:
   - four days overdue and test is negative
   - can exam stress or travel delay it
@@ -392,12 +543,18 @@ late-period:
   - period hasnt come yet this month, should i worry
   - can travel or exams delay periods
   - date miss ho gayi
+  - five days over and the test is negative
+  - can travel push my date back
+  - exam month and it hasn't come on time
+  - date teen din upar ho gayi
 exercise-missed-periods:
   - can hard training make periods vanish
   - does dieting affect my cycle
   - what is red-s
   - my cycle got longer since i began marathon training
   - can too much gym affect my period
+  - can too much training mess with a cycle
+  - why do some athletes stop menstruating
 spotting:
   - tiny pink smear mid month
   - does light staining count as day one
@@ -412,22 +569,31 @@ period-flow:
   - i use about four pads a day, is that normal
   - flow was very light this time
   - why is my period blood dark
+  - mine only lasts three days, fine?
+  - how many pads a day is typical
+  - are small clots usual
 period-digestion:
   - why do i poop so much on my period
   - constipated before and loose during
   - tummy goes funny every month
   - my tummy goes funny every period
   - why do i poop more on my period
+  - why do i run to the toilet more on day one
+  - tummy gets sluggish just before i'm due
 breast-tenderness:
   - jumping is uncomfortable for my chest in pms week
   - breasts are tender when my period is due
   - bra feels tight before my period
   - boobs feel fuller and sensitive before my date
+  - my bra feels tighter the week before my period
+  - why do boobs get sensitive each month
 seed-cycling:
   - should i eat sesame and sunflower in the second half
   - do seed laddoos balance hormones
   - friend eats flax and pumpkin seeds by phase, worth it?
   - how do i balance my hormones naturally
+  - flax and pumpkin first half, sesame and sunflower second, legit?
+  - do those hormone laddoos do anything
 intermittent-fasting:
   - is a 16 hour eating gap ok for women
   - my colleague swears by an 8 hour window
@@ -726,6 +892,10 @@ habit-building:
   - i start strong and drop it in a week
   - how do i make exercise stick
   - how can i be more disciplined
+  - how do i make the gym automatic like brushing
+  - is the 21 day rule true
+  - what's the trick to sticking with things past week two
+  - should i change everything at once or one thing
 low-motivation:
   - zero drive lately
   - i know what to do but can't make myself
@@ -733,6 +903,8 @@ low-motivation:
   - just not in the mood to move today
   - netflix is calling louder than the gym
   - zero willpower this evening
+  - what do people do on days they don't feel like it
+  - is discipline more useful than feeling inspired
 missed-workouts:
   - skipped the whole week, is it all lost
   - does one missed session set me back
@@ -740,6 +912,9 @@ missed-workouts:
   - havent exercised in ten days and feel guilty
   - skipped three sessions in a row
   - been slacking all month
+  - do i need to make up the sessions i didn't do
+  - will i lose muscle after one week off
+  - should i double up tomorrow since i didn't go today
 restarting:
   - haven't trained since last winter
   - coming back after a long layoff
@@ -748,6 +923,9 @@ restarting:
   - doctor says i'm good to go again, how to begin
   - i was fit two years ago and stopped everything
   - first day back after a long holiday, where do i begin
+  - haven't exercised since before covid, how to ease in
+  - do i go back to my old weights after three months off
+  - lambe gap ke baad kaise shuru karu
 no-time:
   - kids and job leave no room for me to exercise
   - office, cooking, kids, repeat, where does exercise fit
@@ -757,12 +935,19 @@ no-time:
   - two kids and a job, when do i exercise
   - can 20 minutes really do anything
   - got just a few spare minutes a day, worth it?
+  - two kids and a job, where does exercise fit
+  - do three five minute bits add up
+  - what's the minimum that still works
+  - time hi nahi milta, kya karu
 goal-setting:
   - i don't know what to aim for
   - is 10 kg by summer realistic
   - how do i set a fitness target
   - total beginner and overwhelmed by it all
   - what is a sensible target for three months
+  - i just want to be fit but that's vague
+  - what should i aim for besides a number on the scale
+  - how do i break a big target into steps
 gym-anxiety:
   - the weights area is all men and i freeze
   - i feel everyone's staring at me
@@ -770,6 +955,9 @@ gym-anxiety:
   - the weights section is full of men and i feel awkward
   - i feel like everyone is judging me when i work out
   - nervous about my first day at the gym, i wont know the machines
+  - the weights area is all men and i feel watched
+  - scared of using a machine wrong in front of people
+  - gym me sharam aati hai
 body-image:
   - family remarks about my figure upset me
   - people keep pointing out my size
@@ -782,6 +970,9 @@ body-image:
   - aunty said i have become fat and it stung
   - instagram makes me feel bad about my body
   - dont like how i look in photos
+  - how do i feel okay in a swimsuit
+  - my feed is full of perfect bodies and it gets to me
+  - how to handle aunties commenting on my figure
 slow-progress:
   - she slimmed down in weeks and i'm inching along
   - why is everyone quicker than me at losing
@@ -794,6 +985,8 @@ slow-progress:
   - six weeks of effort and nothing to show
   - working so hard and the mirror hasnt changed
   - is any of this even working
+  - how to stay patient when change is tiny
+  - what other signs show it's working
 boredom:
   - the treadmill is so dull
   - bored stiff of my workouts
@@ -809,12 +1002,17 @@ boredom:
   - same exercises every week, so dull
   - workouts feel like a chore now
   - fed up with my routine, need something fun
+  - how do i make training fun
+  - what if i just don't like any kind of exercise
 weekends:
   - angel on weekdays, disaster on saturday
   - sunday brunch undoes everything
   - good all week then saturday ruins it
   - had one samosa so the whole day is spoiled
   - one slip and i think might as well eat everything
+  - perfect monday to friday and then it all goes
+  - one slip and i write off the day, how to stop that
+  - saturday outings cancel my deficit
 smoking:
   - does vaping affect fitness
   - will i gain if i quit cigarettes
@@ -825,6 +1023,9 @@ health-checks:
   - when should i start pap smears
   - turning 35, what tests should i get
   - how often do i need a pap smear
+  - turning 35, what should i get screened for
+  - is a full body package worth it
+  - kaunse test karwane chahiye saal me
 water-needs:
   - is eight glasses a rule
   - how much fluid in peak summer
@@ -1006,23 +1207,36 @@ yoga:
   - why do we lie in corpse pose
   - i only do yoga, am i missing anything
   - which type of yoga suits a beginner
+  - i do an hour of hatha daily, do i need anything else
+  - power or ashtanga for slimming
+  - kya sirf yog se fit reh sakte hai
+  - do asanas build muscle
 surya-namaskar:
   - how many sun salutations a day
   - is 12 rounds a full workout
   - is 12 rounds of surya namaskar enough daily
   - will sun salutations slim me down
+  - is 108 rounds a good goal
+  - are twelve salutations each morning a full workout
+  - suryanamaskar se kitni calorie jalti hai
 pilates:
   - reformer or mat
   - will pilates tone me
   - pilates vs gym
   - thinking of joining reformer pilates
   - can barre or pilates build muscle
+  - is reformer worth the money
+  - does the wall version from instagram work
+  - will mat classes give me long lean muscles
 warm-up:
   - can i skip straight to the weights
   - what to do in the first five minutes
   - stretch before or after
   - i usually jump straight into my sets
   - what should i do before a run to loosen up
+  - can i just go straight into the first set
+  - what to do in the five minutes before lifting
+  - should i hold stretches before a run
 cool-down:
   - stretches to do at the end of a session
   - how should i close out my workout
@@ -1031,6 +1245,9 @@ cool-down:
   - best way to wrap up after a run
   - i rush off right after the last set, is that bad
   - which stretches after leg day
+  - i rush to the shower right after, is that bad
+  - what should the last five minutes look like
+  - workout ke baad stretching zaroori hai kya
 flexibility:
   - i bend like a plank of wood
   - my toes are miles away when i fold
@@ -1039,14 +1256,24 @@ flexibility:
   - body bahut stiff hai, lachak kaise laye
   - i am stiff as a board
   - how long to learn the splits
+  - i'm stiff as a board, can that change
+  - how long to get the splits as an adult
+  - sharir lachila kaise banaye
+  - my hands only reach my shins
 balance:
   - i wobble on one leg
   - keep toppling in tree pose
   - i keep toppling in tree pose
+  - i topple in tree pose
+  - can't stand on one leg for long
+  - how to be steadier as i age
 sports-bra:
   - what shoes and clothes do i need
   - too much bounce when i run
   - can i lift in running shoes
+  - too much bounce when i jog
+  - big bust, what support do i need
+  - can i exercise in a regular bra and kurti
 macros:
   - what are macros
   - what split of carbs protein fat is best
@@ -1558,10 +1785,15 @@ soreness:
   - is it true that it has to hurt to work
   - body feels tight the day after the gym
   - thighs stiff two days after squats
+  - why is the second day after gym the stiffest
+  - is it lactic acid that makes muscles tender
+  - will i always be this stiff after every new workout
 no-soreness:
   - woke up feeling nothing after leg day, did it count
   - i never get sore anymore
   - i feel nothing the next day, was it a waste
+  - felt nothing the next day, was it a waste
+  - i don't get stiff anymore, should i go harder
 rest-days:
   - what do i do on a day off
   - is training seven days a week ok
@@ -1574,6 +1806,10 @@ rest-days:
   - what is active recovery
   - can i train seven days straight
   - how should i spend my day off from the gym
+  - i feel like i lose progress if i take sunday off
+  - is walking allowed on my off day
+  - roz exercise karna theek hai ya gap du
+  - can i train the same muscles back to back
 overtraining:
   - each session is a slog lately and i'm irritable
   - getting weaker and moodier despite training hard
@@ -1583,6 +1819,9 @@ overtraining:
   - workouts keep feeling tougher though i train more
   - training six days and getting weaker
   - workouts keep getting worse though i do more
+  - training more but performing worse
+  - how do i know if i'm doing too much
+  - should i take an easy week every so often
 illness:
   - sniffles, gym or bed
   - back on my feet after flu, how to restart
@@ -1591,12 +1830,19 @@ illness:
   - just recovered from viral fever, when do i restart
   - blocked nose and a mild cough, can i do yoga
   - sardi khansi me exercise karu kya
+  - sniffles and a scratchy throat, gym or not
+  - zukam me exercise kar sakte hai
+  - how soon after getting over flu can i lift
+  - can you sweat out a cold
 recovery-tools:
   - are massage guns a gimmick
   - ice bath or steam after training
   - epsom salt soak useful?
   - hot shower or cold after training
   - is an epsom salt bath useful
+  - is a theragun worth buying
+  - do epsom salt soaks do anything
+  - hot or cold shower after training
 injury-prevention:
   - how do i stay injury free
   - nervous about getting hurt as a newbie
@@ -1605,6 +1851,9 @@ injury-prevention:
   - clicking joints with no pain
   - i am nervous about doing something wrong with weights
   - how do i keep my joints safe
+  - i train alone at home, how do i stay safe
+  - what mistakes get beginners hurt
+  - how fast can i ramp up without problems
 stitch:
   - side catches when i jog after eating
   - calf cramps up in the pool
@@ -1615,6 +1864,9 @@ tiredness:
   - eight hours of sleep and still groggy
   - i crash every day around 3 pm
   - wake up unrefreshed even after eight hours
+  - what habits give steady energy through the day
+  - is the afternoon slump about food or sleep
+  - how to feel less drained as a working mom
 ritu-calorie-target:
   - where did my calorie number come from
 ritu-predictions:
@@ -1643,6 +1895,9 @@ sleep-needs:
   - i slept eleven hours, too much?
   - i get by on five hours, is that bad
   - does sleep matter for muscle
+  - i manage on five hours, does it affect my weight
+  - can i catch up on weekends
+  - do active women need longer in bed
 better-sleep:
   - mind races when i lie down
   - staring at the ceiling past midnight
@@ -1651,6 +1906,11 @@ better-sleep:
   - i lie awake scrolling till 2
   - mind races when i get into bed
   - i keep waking up at night
+  - mind keeps racing when the lights go off
+  - i toss and turn till 2
+  - raat ko der tak neend nahi aati
+  - what's a good wind down routine
+  - phone keeps me up, what else can i do at bedtime
 training-after-poor-sleep:
   - up half the night, gym or not
   - stayed up watching a series, should i work out
@@ -1660,11 +1920,17 @@ training-after-poor-sleep:
   - toddler woke me five times, should i still train
   - barely slept last night, workout or skip
   - pulled an all nighter, is the gym a bad idea
+  - was up most of the night, is the morning class still worth it
+  - choose between an extra hour in bed and my run
+  - late party yesterday, lift or leave it
 naps-shifts:
   - i work nights, when do i eat and train
   - is an afternoon nap good
   - i work nights as a nurse, when do i eat and train
   - is an afternoon nap bad
+  - i work us hours, how do i manage sleep and meals
+  - is an afternoon siesta bad for weight
+  - rotating duty messes up my body clock
 stress:
   - deadlines have me tense all the time
   - how do i switch off after work
@@ -1677,76 +1943,133 @@ stress:
   - work pressure is too much these days
   - feeling anxious and overwhelmed this week
   - bahut tension hai
+  - work pressure is nonstop, how do i unwind
+  - tension kam kaise karu
+  - always on edge with deadlines, what helps
+  - can being stressed stall my progress
 cortisol:
   - is cortisol belly a thing
   - does hiit spike stress hormones
   - is my stress hormone giving me a belly
+  - reels say my puffy face is from stress hormones
+  - does intense exercise spike the stress hormone in women
+  - is that adrenal cocktail thing real
 breathing-meditation:
   - teach me a calming breath
   - is pranayama useful
   - can't sit still to meditate
   - help me calm down for two minutes
   - is anulom vilom useful
+  - something quick to calm down before a presentation
+  - i can't sit still to meditate, tips
+  - how does box breathing go
+  - dhyan kaise lagaye
 strength-benefits:
   - why should women lift
   - what's in it for me if i don't want muscles
   - my family thinks weights are only for men
   - in laws say lifting will damage my uterus
   - does lifting affect fertility
+  - my mom says weights are for men
+  - what do i get from lifting that yoga doesn't give
+  - why does everyone tell women to pick up dumbbells
 strength-start:
   - never touched a dumbbell
   - first day at the gym, what do i do
   - total newbie to weights
   - never touched a dumbbell, where do i start
   - what should i do on my first week at the gym
+  - never touched a barbell, what do i do on day one
+  - joined a gym and just wander between machines
+  - weight training kaise shuru karu
+  - which few lifts should a total newbie learn
+  - is 42 too late to begin lifting
 bulking-fear:
   - i don't want to look like a man
   - will heavy weights give me huge arms
   - weights se body mardon jaisi ho jayegi?
   - scared my arms will get big like a bodybuilder
+  - i don't want arms like a wrestler
+  - will squats make my thighs huge
+  - dumbbell uthane se mardana body ho jayegi kya
+  - husband says i'll look manly if i go heavy
 toning:
   - i just want definition
   - light weights high reps to tone?
   - how to firm up flabby bits
   - i want to look lean and defined, not just thin
+  - i don't need to lose much, just firm up
+  - how to get that lean defined look
+  - pink dumbbells and lots of reps for sculpting?
+  - body tight kaise kare
 muscle-gain:
   - how do i put on lean mass
   - i want visible biceps
   - want some visible muscle, what does it take
+  - i want visible shoulders, what does it take
+  - do i need to eat in surplus to add size
+  - lifting for months and no muscle to show
+  - how much lean mass can a woman add in a year
 progressive-overload:
   - when do i move up from 3 kg
   - it's become easy, what next
   - when should i move up from 3 kg dumbbells
   - how do i know it is time to add weight
+  - the 5 kg ones feel easy now, what next
+  - do i add reps or load first
+  - same routine same weights since june, is that bad
+  - how big should each jump in load be
 sets-reps:
   - 3 sets of 10 or 15
   - should i go until i can't do another rep
   - is training to failure needed
   - is 3 sets of 12 the right thing
   - should i go to failure on every set
+  - is 3 x 12 right for everything
+  - fewer heavy or more light repetitions
+  - ek exercise kitni baar karni chahiye
+  - how many exercises in one session
 choosing-weight:
   - which dumbbells should i buy
   - how heavy is heavy enough
   - buying dumbbells, 2 kg or 5 kg
+  - buying my first pair, 2 kg or 5
+  - how do i know if the load is too light
+  - kitne kilo ka dumbbell lu
+  - should the last rep be a struggle
 rest-between-sets:
   - how long do i wait before the next set
   - is one minute break enough
   - is one minute enough between rounds
+  - is scrolling for three minutes between rounds too long
+  - do i go again straight away or wait
+  - shorter breaks for fat loss?
 training-frequency:
   - is twice a week enough
   - how many days should i hit the gym
   - full body or split
   - can only go twice a week, any point
   - how often should i train legs
+  - can i get anywhere with only weekends
+  - hafte me kitne din gym jana chahiye
+  - is six days too many for a beginner
+  - how often should each muscle be trained
 home-workouts:
   - no gym nearby, can i get results in my bedroom
   - are resistance bands enough
   - cant afford a gym, just have a yoga mat
   - small room and no gear, can i still get strong
+  - can't afford a membership, can my living room do
+  - what should i buy for a tiny flat setup
+  - ghar pe hi fit ho sakte hai kya
+  - are water bottles and a mat enough to get strong
 machines-free-weights:
   - smith machine or barbell
   - are machines useless
   - is the smith machine okay for beginners
+  - i stick to the seated equipment because it feels safer, okay?
+  - is the smith as good as a real barbell
+  - cables versus dumbbells for a beginner
 glutes:
   - how do i grow my bum
   - should i feel bridges in my butt
@@ -1754,40 +2077,66 @@ glutes:
   - flat backside fixes
   - my bum is flat, how do i build it
   - i feel squats only in my thighs, not my glutes
+  - my bum is flat, can it get rounder
+  - squats only grow my thighs not my backside
+  - can hip dips be filled in
+  - how long to build a booty
 core:
   - do crunches give abs
   - how do i get a stronger middle
   - will daily crunches give me a six pack
+  - is a daily plank enough for a strong middle
+  - what does it take for a six pack to show
+  - should i train my midsection every day
 first-push-up:
   - can't do even one from my toes
   - how to progress from knee push ups
   - my arms give out on the first push up
+  - stuck on my knees for months, how to get to toes
+  - i just hang there and can't pull myself up
+  - i flop on the way down in press ups, how to progress
 chest-training:
   - will bench press change my bust
   - should women train chest
   - will push ups make my bust smaller
+  - will bench press make my bust smaller
+  - can any workout make them perkier
+  - should women even train pecs
 lifting-breathing:
   - when do i exhale in a lift
   - i keep holding my breath in squats and planks
   - how to breathe and brace
   - do i inhale on the way down or up
+  - i catch myself holding my breath in squats
+  - in on the way down or up
+  - what does bracing mean
 strength-plateau:
   - my deadlift has sat at the same kilos for weeks
   - can't add weight to my squat
   - same dumbbells for two months and can't go up
   - my lifts have stalled
   - stuck at the same squat weight for two months
+  - can't get past 30 kg on bench
+  - my numbers stopped going up
+  - been at the same dumbbells forever and the next pair won't move
 results-timeline:
   - when will the mirror show it
   - how many weeks until i notice
   - kitne din me farak dikhega
   - when will my clothes start fitting better
   - how many weeks before people notice
+  - three weeks in, when will the mirror show it
+  - when do other people start noticing
+  - can i look different in two months
 posture:
   - i hunch like a prawn at my laptop
   - rounded shoulders fix
   - i hunch over my laptop all day
   - how do i fix a neck hump
+  - i hunch in every photo
+  - getting a hump at the base of my neck from the phone
+  - how do i stand taller
+  - jhuk ke baithne ki aadat kaise sudhare
 creatine:
   - will creatine bloat me
   - is creatine for women too
@@ -2061,3 +2410,18 @@ immunity-skin:
   - what should i eat for a bridal glow
   - does kadha really build resistance
   - chehre pe nikhar ke liye kya khau
+joint-strength:
+  - bad knees run in my family, how do i protect mine
+  - will lunges wear out my cartilage
+  - my knees crackle with no discomfort, can i squat
+desk-stiffness:
+  - nine hours in a chair and i feel like a plank of wood
+  - what can i do between calls to loosen up
+  - baithe baithe sharir akad jata hai
+exercise-mood:
+  - why do i feel happier after a run
+  - which kind of movement is best for a grumpy day
+  - can working out make me calmer
+mild-cramps:
+  - just a light dull crampy feeling, will stretching help
+  - does a hot water bag or moving work better for small cramps
