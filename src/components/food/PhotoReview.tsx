@@ -13,6 +13,7 @@ import type { PhotoLog } from '@/hooks/food/usePhotoLog';
 
 import { Banner } from '../Banner';
 import { Button } from '../Button';
+import { SaveButton } from '../SaveButton';
 import { StackScreen } from '../StackScreen';
 import { Attribution } from './Attribution';
 import { FoodPicker } from './FoodPicker';
@@ -21,7 +22,6 @@ import { NutrientSummary } from './NutrientSummary';
 import { PhotoPreview } from './PhotoPreview';
 import { PhotoSuggestions } from './PhotoSuggestions';
 import { PortionList } from './PortionList';
-import { SaveButton } from '../SaveButton';
 
 interface Props {
   photoLog: PhotoLog;
@@ -32,7 +32,7 @@ interface Props {
 function ScanBanner({ scan, isPlateEmpty }: { scan: PhotoScan; isPlateEmpty: boolean }): ReactNode {
   if (scan.candidates.length === 0) {
     const text =
-      'No food found, and it didn’t use a scan. Add the foods yourself and Ritu learns this meal.';
+      'No food found, so this didn’t count as a scan. Add the foods yourself and Ritu will know this meal next time.';
     return <Banner icon="eye-off-outline" text={text} />;
   }
   if (scan.isRemembered) {
@@ -40,7 +40,11 @@ function ScanBanner({ scan, isPlateEmpty }: { scan: PhotoScan; isPlateEmpty: boo
   }
   if (!scan.isUnsure || !isPlateEmpty) return null;
   return (
-    <Banner icon="help-circle-outline" tone="primary" text="Ritu isn’t sure about this one." />
+    <Banner
+      icon="help-circle-outline"
+      tone="primary"
+      text="Ritu isn’t sure. Pick what you ate, and it learns."
+    />
   );
 }
 

@@ -35,6 +35,7 @@ export function PhotoStart({ photoLog, target }: Props): ReactNode {
           variant="link"
           icon="images-outline"
           label="Choose a photo"
+          disabled={isPicking}
           onPress={() => pickPhoto('library')}
         />
       </CameraDeniedScreen>

@@ -33,13 +33,13 @@ const NOTICES: Record<ScanStatus, { icon?: IconName; title: string; message: str
   },
   overQuota: {
     icon: 'sparkles-outline',
-    title: 'That’s today’s free scans',
+    title: 'You’ve used today’s free scans',
     message: 'Your photo is saved for tomorrow. Premium has no daily limit.',
   },
   unreadable: {
     icon: 'image-outline',
     title: 'That photo couldn’t be read',
-    message: 'It didn’t use a scan. Try another one.',
+    message: 'It didn’t count as a scan. Try another photo.',
   },
   busy: {
     icon: 'hourglass-outline',

@@ -27,6 +27,7 @@ export function PortionList(props: Props): ReactNode {
   const { title, portions, addLabel, error, describePortion, onChange, onAdd } = props;
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
   const editedChoice = editedIndex !== null && restoreChoice(portions[editedIndex]!);
+  const hasEditablePortion = portions.some(({ grams }) => grams !== null);
 
   function replacePortion(newPortion: FoodPortion): void {
     onChange(portions.map((portion, index) => (index === editedIndex ? newPortion : portion)));
@@ -34,7 +35,10 @@ export function PortionList(props: Props): ReactNode {
   }
 
   return (
-    <Section title={title}>
+    <Section
+      title={title}
+      footnote={hasEditablePortion ? 'Tap a food to change its amount.' : undefined}
+    >
       <ListGroup>
         {portions.map((portion, index) => (
           <FoodRow

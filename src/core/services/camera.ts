@@ -30,12 +30,20 @@ export async function launchPicker(source: PhotoSource): Promise<string | undefi
 /** Encoding the decoded pixels again drops the metadata, including the location. */
 export async function shrinkImage(uri: string): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
-  const { width, height } = await context.renderAsync();
+  const original = await context.renderAsync();
+  const { width, height } = original;
   const side = Math.min(MAX_PHOTO_SIDE_PIXELS, Math.max(width, height));
   const image = await context
     .resize(width > height ? { width: side } : { height: side })
     .renderAsync();
-  return image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY, base64: true });
+  const result = await image.saveAsync({
+    format: SaveFormat.JPEG,
+    compress: JPEG_QUALITY,
+    base64: true,
+  });
+  // The decoded pixels of a 12-megapixel photo hold 48 MB of native memory until they are released.
+  for (const sharedObject of [context, original, image]) sharedObject.release();
+  return result;
 }
 
 export function toDataUri({ base64 }: ImageResult): string {

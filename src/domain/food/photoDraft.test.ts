@@ -1,5 +1,10 @@
 import { createFood, createPhotoCandidate, createPhotoScan } from '../../../test/fixtures/food';
-import { describePhotoItem, listProposedItems, listSuggestions } from './photoDraft';
+import {
+  createPhotoConfirmation,
+  describePhotoItem,
+  listProposedItems,
+  listSuggestions,
+} from './photoDraft';
 import type { FoodPortion } from './types';
 
 const SCAN = createPhotoScan([
@@ -28,8 +33,18 @@ test('other recipes of a dish are suggested before other dishes', () => {
   ]);
 });
 
-test('a weight is labelled as an estimate until she changes it', () => {
-  const item = listProposedItems(SCAN)[0]!;
-  expect(describePhotoItem(SCAN, item)).toMatch('Estimate: your usual');
-  expect(describePhotoItem(SCAN, { ...item, grams: 300 })).not.toMatch('Estimate');
+test('a proposed weight is labelled as an estimate', () => {
+  expect(describePhotoItem(SCAN, listProposedItems(SCAN)[0])).toMatch('Estimate: your usual');
+});
+
+test('a weight that she has changed is not an estimate', () => {
+  const item = { ...listProposedItems(SCAN)[0], grams: 300 };
+  expect(describePhotoItem(SCAN, item)).not.toMatch('Estimate');
+});
+
+test('a confirmation omits a portion that refers to no food', () => {
+  const [item] = listProposedItems(SCAN);
+  expect(createPhotoConfirmation([item, { ...item, foodId: null }])).toEqual({
+    items: [{ foodId: 'veg-biryani', grams: 150 }],
+  });
 });

@@ -1,5 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
+import { FIELD_LIMITS } from '@/constants/generated/limits';
+
 import type { Schemas } from '../records';
 import { formatAmountWithWeight } from './labels';
 import { createPortion, hasEnergy, toAmount } from './portions';
@@ -7,8 +9,7 @@ import type { Food, FoodPortion, MealTarget } from './types';
 
 export type PhotoScan = Schemas['PhotoScan'];
 
-/** The most items that the server accepts for one photo. */
-const MAX_PHOTO_ITEM_COUNT = 20;
+export type PhotoConfirmation = Schemas['PhotoConfirmation'];
 
 const MAX_SUGGESTION_COUNT = 6;
 
@@ -60,9 +61,10 @@ export function describePhotoItem({ candidates }: PhotoScan, item: FoodPortion):
   return candidate ? `${amount}\nEstimate: ${ESTIMATE_LABELS[candidate.portionSource]}` : amount;
 }
 
-/** The items as the recognizer learns them. */
-export function listConfirmedItems(items: FoodPortion[]): { foodId: string; grams: number }[] {
-  return items
-    .flatMap(({ foodId, grams }) => (foodId && grams ? [{ foodId, grams }] : []))
-    .slice(0, MAX_PHOTO_ITEM_COUNT);
+/** The portions as the recognizer learns them. */
+export function createPhotoConfirmation(portions: FoodPortion[]): PhotoConfirmation {
+  const items = portions.flatMap(({ foodId, grams }) =>
+    foodId && grams ? [{ foodId, grams }] : [],
+  );
+  return { items: items.slice(0, FIELD_LIMITS.PhotoConfirmation.items.max) };
 }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import { getCalendars } from 'expo-localization';
 
 import { hasStatus } from '@/core/api/ApiError';
@@ -7,13 +8,18 @@ import { useMember } from '@/core/auth/MemberProvider';
 import type { PhotoSource } from '@/core/services/camera';
 import { useServices } from '@/core/services/ServicesProvider';
 import { useSnackbar } from '@/core/SnackbarProvider';
-import { listConfirmedItems, listProposedItems, type PhotoDraft } from '@/domain/food/photoDraft';
+import {
+  createPhotoConfirmation,
+  listProposedItems,
+  type PhotoDraft,
+} from '@/domain/food/photoDraft';
 import type { MealTarget } from '@/domain/food/types';
 
 import { ACCOUNT_QUERY_KEY } from '../useAccount';
-import { useDraft } from '../useStoredValue';
 import { useCameraPermission } from './useCameraPermission';
 import { useLogFood } from './useLogFood';
+import { useQueuePhotoConfirmation } from './usePhotoConfirmations';
+import { usePhotoDraft } from './usePhotoDraft';
 
 const SCAN_TIMEOUT_MS = 30_000;
 
@@ -41,7 +47,8 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
   const showSnackbar = useSnackbar();
   const permission = useCameraPermission();
   const logFood = useLogFood();
-  const [draft, setDraft] = useDraft<PhotoDraft>('foodPhoto');
+  const queueConfirmation = useQueuePhotoConfirmation();
+  const [draft, setDraft] = usePhotoDraft();
 
   const scan = useMutation({
     mutationFn: async ({ id, photoUri }: PhotoDraft) => {
@@ -72,6 +79,8 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
       const photoUri = await camera.pickPhoto(source);
       if (!photoUri) return;
       const newDraft = { id: cryptography.createUuid(), photoUri, target, items: [] };
+      // The Undo of a discarded photo would replace this one.
+      showSnackbar(null);
       void setDraft(newDraft);
       scanPhoto(newDraft);
     },
@@ -81,10 +90,18 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
   async function logItems({ id, items, target: draftTarget }: PhotoDraft): Promise<boolean> {
     if (!(await logFood(items, draftTarget, 'photo'))) return false;
     void setDraft(null);
-    // The confirmation only teaches the recognizer, so its failure must not fail the log.
-    const body = { items: listConfirmedItems(items) };
-    api.request('put', '/food/photo/{id}/items', { path: { id }, body }).catch(() => {});
+    // The confirmation only teaches the recognizer, so a full storage must not fail the log.
+    await queueConfirmation(id, createPhotoConfirmation(items)).catch(noop);
     return true;
+  }
+
+  function discardDraft(): void {
+    scan.reset();
+    void setDraft(null);
+    showSnackbar({
+      text: 'Photo discarded',
+      action: { label: 'Undo', onPress: () => void setDraft(draft ?? null) },
+    });
   }
 
   return {
@@ -96,10 +113,7 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
     pickPhoto: pick.mutate,
     scanPhoto,
     updateDraft: (newDraft) => void setDraft(newDraft),
-    discardDraft() {
-      scan.reset();
-      void setDraft(null);
-    },
+    discardDraft,
     logItems,
   };
 }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { Attribution } from '@/components/food/Attribution';
@@ -8,6 +8,7 @@ import { EntrySheet } from '@/components/food/EntrySheet';
 import { LogActions } from '@/components/food/LogActions';
 import { MealCard } from '@/components/food/MealCard';
 import { MicronutrientCard } from '@/components/food/MicronutrientCard';
+import { PendingPhotoBanner } from '@/components/food/PendingPhotoBanner';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Skeleton } from '@/components/Skeleton';
@@ -21,6 +22,7 @@ import { useDiary } from '@/hooks/food/useDiary';
 
 export function FoodScreen(): ReactNode {
   const navigation = useNavigation();
+  const isFocused = useIsFocused();
   const { date, today, logs, previousDayLogs, selectDate } = useDiary();
   const [selectedLog, setSelectedLog] = useState<FoodLog | null>(null);
   const portions = logs?.map((log) => log.data) ?? [];
@@ -33,6 +35,7 @@ export function FoodScreen(): ReactNode {
     >
       {logs ? <DaySummaryCard eaten={sumNutrients(portions)} /> : <Skeleton height={110} />}
       <LogActions date={date} />
+      {isFocused && <PendingPhotoBanner />}
       {logs ? (
         MEALS.map((meal) => (
           <MealCard

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { IdSchema } from '../../http/fields.ts';
 import { defineRoute } from '../../http/route.ts';
-import { ConfirmedItemsSchema, PhotoScanSchema, ScanRequestSchema } from './schemas.ts';
+import { PhotoConfirmationSchema, PhotoScanSchema, ScanRequestSchema } from './schemas.ts';
 import { confirmPhotoItems, scanPhoto } from './service.ts';
 
 const MAX_PHOTO_BYTES = 10_000_000;
@@ -28,7 +28,7 @@ export const photoRoutes = [
     path: '/food/photo/{id}/items',
     access: 'member',
     params: z.object({ id: IdSchema }),
-    body: ConfirmedItemsSchema,
+    body: PhotoConfirmationSchema,
     response: null,
     problems: [404],
     handle: ({ params, body, userId }, dependencies) =>

@@ -7,11 +7,13 @@ const MAX_ITEM_COUNT = 20;
 
 export const ScanRequestSchema = z.object({ id: IdSchema, timeZone: TimeZoneSchema });
 
-export const ConfirmedItemsSchema = z.object({
-  items: z
-    .array(z.object({ foodId: IdSchema, grams: z.number().min(1).max(3000) }))
-    .max(MAX_ITEM_COUNT),
-});
+export const PhotoConfirmationSchema = z
+  .object({
+    items: z
+      .array(z.object({ foodId: IdSchema, grams: z.number().min(1).max(3000) }))
+      .max(MAX_ITEM_COUNT),
+  })
+  .meta({ id: 'PhotoConfirmation' });
 
 const PhotoCandidateSchema = z
   .object({
@@ -44,6 +46,6 @@ export const PhotoScanSchema = z
   .meta({ id: 'PhotoScan' });
 
 export type ScanRequest = z.infer<typeof ScanRequestSchema>;
-export type ConfirmedItem = z.infer<typeof ConfirmedItemsSchema>['items'][number];
+export type ConfirmedItem = z.infer<typeof PhotoConfirmationSchema>['items'][number];
 export type PhotoCandidate = z.infer<typeof PhotoCandidateSchema>;
 export type PhotoScan = z.infer<typeof PhotoScanSchema>;
