@@ -1,6 +1,7 @@
 import { type BarcodeSettings, CameraView } from 'expo-camera';
 import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 
 import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
@@ -13,22 +14,27 @@ import { Text } from '../Text';
 
 const SCANNER_SETTINGS: BarcodeSettings = { barcodeTypes: ['ean13', 'ean8', 'upc_a', 'upc_e'] };
 
+/** Without it, a pack that is still in the frame reopens the sheet that she has just closed. */
+const RESUME_DELAY_MS = 1500;
+
 interface Props {
   /** False until the permission is granted. */
   isCameraOn: boolean;
-  /** Undefined pauses scanning. */
-  onScan: ((code: string) => void) | undefined;
+  isPaused: boolean;
+  onScan: (code: string) => void;
 }
 
 /** The camera preview with its frame and torch. A code with a wrong check digit is ignored. */
-export function BarcodeViewfinder({ isCameraOn, onScan }: Props): ReactNode {
+export function BarcodeViewfinder({ isCameraOn, isPaused, onScan }: Props): ReactNode {
   const { colors } = useTheme();
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [hasMountError, setHasMountError] = useState(false);
+  const [wasPaused] = useDebounce(isPaused, RESUME_DELAY_MS);
 
+  // The handler stays attached while paused, because Android restarts the camera when it is removed.
   function handleScan({ data }: { data: string }): void {
     const code = validateBarcode(data).value;
-    if (code) onScan?.(code);
+    if (code && !isPaused && !wasPaused) onScan(code);
   }
 
   if (hasMountError) {
@@ -48,12 +54,17 @@ export function BarcodeViewfinder({ isCameraOn, onScan }: Props): ReactNode {
             testID="barcode-camera"
             enableTorch={isTorchOn}
             barcodeScannerSettings={SCANNER_SETTINGS}
-            onBarcodeScanned={onScan && handleScan}
+            onBarcodeScanned={handleScan}
             onMountError={() => setHasMountError(true)}
             style={StyleSheet.absoluteFill}
           />
         )}
-        <View style={[styles.frame, { borderColor: colors.primary }]} />
+        <View
+          style={[
+            styles.frame,
+            { borderColor: colors.primary, boxShadow: `0 0 0 600px ${colors.backdrop}` },
+          ]}
+        />
         <IconButton
           icon={isTorchOn ? 'flashlight' : 'flashlight-outline'}
           tone={isTorchOn ? 'primary' : 'neutral'}

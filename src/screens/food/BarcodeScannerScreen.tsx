@@ -59,7 +59,8 @@ export function BarcodeScannerScreen(props: ScreenProps<'BarcodeScanner'>): Reac
           <StackScreen isModal title={TITLE} isScrollable={false} footer={entryButton}>
             <BarcodeViewfinder
               isCameraOn={isCameraGranted === true}
-              onScan={lookup.isIdle && !isTyping ? lookUpCode : undefined}
+              isPaused={!lookup.isIdle || isTyping}
+              onScan={lookUpCode}
             />
           </StackScreen>
         </ThemeProvider>
