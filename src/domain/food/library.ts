@@ -1,6 +1,14 @@
+import { orderBy, sortBy } from 'es-toolkit';
+
 import { countDaysBetween, type LocalDate } from '../dates';
 import type { StoredRecord } from '../records';
-import { getTypicalAmount, hasEnergy, restoreChoice, replaceEnergy } from './portions';
+import {
+  getTypicalAmount,
+  hasEnergy,
+  replaceEnergy,
+  restoreChoice,
+  updateServingWeight,
+} from './portions';
 import type { Food, FoodChoice, FoodLog, Meal } from './types';
 
 /** Recent foods come from this many days, so that a long history costs nothing. */
@@ -43,17 +51,17 @@ function rankLastLogs(logs: readonly FoodLog[], today: LocalDate, meal?: Meal): 
     if (isLaterLog(log, usage.lastLog)) usage.lastLog = log;
     usages.set(key, usage);
   }
-  return [...usages.values()]
-    .sort((first, second) => second.score - first.score)
-    .map((usage) => usage.lastLog);
+  return orderBy([...usages.values()], ['score'], ['desc']).map((usage) => usage.lastLog);
 }
 
 /** Proposes `food` with the portion of `lastChoice`, and its energy if the food states none. */
 function mergeChoice(food: Food, lastChoice: FoodChoice | undefined): FoodChoice {
   if (!lastChoice) return { food, amount: getTypicalAmount(food) };
+  const { amount } = lastChoice;
   return {
     food: hasEnergy(food) ? food : replaceEnergy(food, lastChoice.food.per100g.kcal),
-    amount: lastChoice.amount,
+    // A catalogue food keeps the logged unit, which may be her own size under a standard label.
+    amount: food.source === 'member' ? updateServingWeight(amount, food) : amount,
   };
 }
 
@@ -63,9 +71,7 @@ export function createFoodLibrary(
   today: LocalDate,
   meal?: Meal,
 ): FoodLibrary {
-  const customFoods = customFoodRecords
-    .map(toFood)
-    .sort((first, second) => (first.name.toLowerCase() < second.name.toLowerCase() ? -1 : 1));
+  const customFoods = sortBy(customFoodRecords.map(toFood), [(food) => food.name.toLowerCase()]);
   const customFoodsById = new Map(customFoods.map((food) => [food.id, food]));
 
   const recent = rankLastLogs(logs, today, meal).flatMap((log) => {

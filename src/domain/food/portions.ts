@@ -72,6 +72,13 @@ export function validateAmount(quantityText: string, unit?: ServingUnit): Valida
   };
 }
 
+/** The same number of servings at the weight that a serving of `food` has now. */
+export function updateServingWeight(amount: Amount, food: Food): Amount {
+  const unit = food.servingUnits.find(({ label }) => label === amount.unit?.label);
+  if (!unit || unit.grams === amount.unit?.grams) return amount;
+  return validateAmount(String(getQuantity(amount)), unit).value ?? getTypicalAmount(food);
+}
+
 /** Concatenates the lists; of units with the same label, the first is kept. */
 export function mergeUnits(...unitLists: (readonly ServingUnit[])[]): ServingUnit[] {
   return uniqBy(unitLists.flat(), (unit) => unit.label.toLowerCase());
