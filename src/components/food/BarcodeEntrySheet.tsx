@@ -25,6 +25,7 @@ export function BarcodeEntrySheet({ onSubmit, onClose }: Props): ReactNode {
     <Sheet
       title="Type the barcode"
       footer={<Button label="Look up" onPress={submitCode} />}
+      isDirty={text !== ''}
       onClose={onClose}
     >
       <NumberField

@@ -20,12 +20,12 @@ export function EntrySheet({ log, onClose }: { log: FoodLog; onClose: () => void
   const [meal, setMeal] = useState(log.data.meal);
   const [date, setDate] = useState(log.date);
   const choice = restoreChoice(log.data);
+  const isMoved = date !== log.date || meal !== log.data.meal;
 
   async function saveEntry(portion: FoodPortion): Promise<void> {
     const changes = createEditChanges(log, portion, { date, meal }, () =>
       cryptography.createUuid(),
     );
-    const isMoved = date !== log.date || meal !== log.data.meal;
     if (await saveRecords(changes, `${portion.name} ${isMoved ? 'moved' : 'updated'}`)) onClose();
   }
 
@@ -38,6 +38,7 @@ export function EntrySheet({ log, onClose }: { log: FoodLog; onClose: () => void
     secondaryAction: (
       <Button variant="destructive" icon="trash-outline" label="Delete" onPress={deleteEntry} />
     ),
+    isDirty: isMoved,
     onSubmit: saveEntry,
     onClose,
   };

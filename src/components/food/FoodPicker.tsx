@@ -1,6 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { FoodChoice, FoodPortion } from '@/domain/food/types';
 import { useFoodLibrary } from '@/hooks/food/useFoodLibrary';
@@ -25,11 +24,6 @@ export function FoodPicker({ title, onFinish }: Props): ReactNode {
   const pickPortion = (portion: FoodPortion): void => onFinish([portion]);
   usePreventRemove(true, () => onFinish([]));
 
-  function openPortion(selectedChoice: FoodChoice): void {
-    Keyboard.dismiss();
-    setChoice(selectedChoice);
-  }
-
   return (
     <StackScreen title={title} isScrollable={false}>
       <SearchLayout text={text} onChangeText={setText}>
@@ -37,7 +31,7 @@ export function FoodPicker({ title, onFinish }: Props): ReactNode {
           <SearchResults
             library={library}
             query={text.trim().toLowerCase()}
-            onSelect={openPortion}
+            onSelect={setChoice}
             onAdd={pickPortion}
           />
         ) : (

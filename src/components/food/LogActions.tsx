@@ -19,10 +19,13 @@ interface TileProps {
   label: string;
   accessibilityLabel?: string;
   isPrimary?: boolean;
+  /** Keeps a long label on one line on a narrow phone. */
+  minWidth?: number;
   onPress: () => void;
 }
 
-function ActionTile({ icon, label, accessibilityLabel, isPrimary, onPress }: TileProps): ReactNode {
+function ActionTile(props: TileProps): ReactNode {
+  const { icon, label, accessibilityLabel, isPrimary, minWidth, onPress } = props;
   const { colors } = useTheme();
   const color = isPrimary ? 'onPrimary' : 'text';
   const primaryStyle = { backgroundColor: colors.primary, borderColor: colors.primary };
@@ -31,10 +34,10 @@ function ActionTile({ icon, label, accessibilityLabel, isPrimary, onPress }: Til
       gap="xs"
       aria-label={accessibilityLabel ?? label}
       onPress={onPress}
-      style={[styles.tile, isPrimary && primaryStyle]}
+      style={[styles.tile, { minWidth }, isPrimary && primaryStyle]}
     >
       <Icon name={icon} color={color} />
-      <Text variant="label" color={color} align="center" maxScale={1.2}>
+      <Text variant="label" color={color} align="center" maxScale={1.1}>
         {label}
       </Text>
     </Card>
@@ -65,7 +68,12 @@ export function LogActions({ date }: { date: LocalDate }): ReactNode {
         label="Photo"
         onPress={() => navigation.navigate('PhotoLog', target)}
       />
-      <ActionTile icon="flash-outline" label="Quick add" onPress={() => setIsQuickAddOpen(true)} />
+      <ActionTile
+        icon="flash-outline"
+        label="Quick add"
+        minWidth={80}
+        onPress={() => setIsQuickAddOpen(true)}
+      />
       {isQuickAddOpen && (
         <LogCaloriesSheet target={target} onClose={() => setIsQuickAddOpen(false)} />
       )}

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
-import { formatPortionAmount } from '@/domain/food/labels';
-import { MEAL_LABELS } from '@/domain/food/meals';
+import { formatMacros, formatPortionAmount } from '@/domain/food/labels';
 import { sumNutrients } from '@/domain/food/nutrients';
 import type { FoodLog, MealTarget } from '@/domain/food/types';
 import { formatNumber } from '@/domain/numbers';
@@ -14,16 +14,10 @@ import { useToday } from '@/hooks/useToday';
 
 import { Card } from '../Card';
 import { Chip } from '../Chip';
-import { IconButton } from '../IconButton';
-import { IconTile } from '../IconTile';
-import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { MEAL_ICONS } from './mealIcons';
+import { MEAL_TITLE_INDENT, MealHeader } from './MealHeader';
 import { MealSheet } from './MealSheet';
-
-const TILE_SIZE = 38;
-const ENTRY_INDENT = SPACING.sm + TILE_SIZE + SPACING.md;
 
 interface Props {
   target: MealTarget;
@@ -59,6 +53,8 @@ export function MealCard({ target, logs, previousLogs, onSelectLog }: Props): Re
   const today = useToday();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { date, meal } = target;
+  const totals = sumNutrients(logs.map((log) => log.data));
+  const macros = formatMacros(totals);
   const previousPortions = previousLogs.map((log) => log.data);
   const repetition = useMutation({ mutationFn: () => logFood(previousPortions, target, 'search') });
   const repeatLabel = date === today ? 'Same as yesterday' : 'Same as the day before';
@@ -66,40 +62,27 @@ export function MealCard({ target, logs, previousLogs, onSelectLog }: Props): Re
 
   return (
     <Card style={styles.card}>
-      <Row style={styles.header}>
-        <IconTile icon={MEAL_ICONS[meal]} size={TILE_SIZE} />
-        <Column fill style={styles.title}>
-          <Text variant="section" role="heading">
-            {MEAL_LABELS[meal]}
-          </Text>
-          {logs.length > 0 && (
-            <Text variant="caption" color="textSecondary">
-              {formatNumber(sumNutrients(logs.map((log) => log.data)).kcal)} kcal
-            </Text>
-          )}
-        </Column>
-        {logs.length > 0 && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            color="textSecondary"
-            label={`${MEAL_LABELS[meal]} options`}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        )}
-        <IconButton
-          icon="add"
-          tone="neutral"
-          label={`Add ${meal}`}
-          onPress={() => navigation.navigate('FoodSearch', target)}
-        />
-      </Row>
+      <MealHeader
+        meal={meal}
+        kcal={logs.length > 0 ? totals.kcal : undefined}
+        onOpenOptions={() => setIsSheetOpen(true)}
+        onAdd={() => navigation.navigate('FoodSearch', target)}
+      />
       {logs.map((log) => (
         <EntryRow key={log.id} log={log} onPress={() => onSelectLog(log)} />
       ))}
+      {macros && (
+        <View style={styles.macros}>
+          <Divider />
+          <Text variant="caption" color="textSecondary" maxScale={1.3}>
+            {macros}
+          </Text>
+        </View>
+      )}
       {logs.length === 0 && previousLogs.length > 0 && (
         <Chip
           icon="repeat"
-          label={`${repeatLabel} · ${previousKcal} kcal`}
+          label={`${repeatLabel} · ${previousKcal}\u00A0kcal`}
           aria-label={`${repeatLabel}, ${meal}, ${previousKcal} kcal`}
           disabled={repetition.isPending}
           onPress={() => repetition.mutate()}
@@ -115,15 +98,20 @@ export function MealCard({ target, logs, previousLogs, onSelectLog }: Props): Re
 
 const styles = StyleSheet.create({
   card: { gap: 0, padding: SPACING.sm },
-  header: { paddingLeft: SPACING.sm },
-  title: { paddingLeft: SPACING.md },
   entry: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    paddingLeft: ENTRY_INDENT,
+    paddingLeft: MEAL_TITLE_INDENT,
     paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   entryName: { flex: 1 },
-  repeatChip: { alignSelf: 'flex-start', paddingLeft: ENTRY_INDENT },
+  macros: {
+    gap: SPACING.sm,
+    paddingLeft: MEAL_TITLE_INDENT,
+    paddingRight: SPACING.sm,
+    paddingVertical: SPACING.xs,
+  },
+  repeatChip: { alignSelf: 'flex-start', paddingLeft: MEAL_TITLE_INDENT },
 });

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { formatRelativeDate } from '@/domain/dateFormats';
 import { MEAL_LABELS, MEALS } from '@/domain/food/meals';
@@ -30,11 +30,6 @@ export function MealTitle({ target: { date, meal }, onChange }: Props): ReactNod
   const today = useToday();
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   function selectMeal(newMeal: Meal): void {
     setIsOpen(false);
     onChange(newMeal);
@@ -44,7 +39,7 @@ export function MealTitle({ target: { date, meal }, onChange }: Props): ReactNod
     <>
       <Touchable
         aria-label={`Change meal, ${meal}, ${formatRelativeDate(date, today)}`}
-        onPress={openSheet}
+        onPress={() => setIsOpen(true)}
         style={styles.title}
       >
         <Row gap="xs">

@@ -24,6 +24,9 @@ export function MicronutrientCard({ portions }: { portions: FoodPortion[] }): Re
   const hasUnknownValue = totals.some((total) => total.isPartial);
   return (
     <Card>
+      <Text variant="overline" role="heading">
+        Fibre and minerals
+      </Text>
       <Row>
         {totals.map(({ label, unit, value, isPartial }) => (
           <Statistic
@@ -36,8 +39,8 @@ export function MicronutrientCard({ portions }: { portions: FoodPortion[] }): Re
         ))}
       </Row>
       {hasUnknownValue && (
-        <Text variant="caption" color="textSecondary" align="center">
-          Some foods don’t list these: + means at least this much, and – means unknown.
+        <Text variant="caption" color="textSecondary">
+          Some of your foods don’t list these, so the real totals may be higher.
         </Text>
       )}
     </Card>

@@ -12,30 +12,31 @@ import { ChipGroup } from '../ChipGroup';
 import { FieldError } from '../FieldError';
 import { Row } from '../Layout';
 import { NumberField } from '../NumberField';
+import { SaveButton } from '../SaveButton';
 import { Sheet } from '../Sheet';
 import { Stepper } from '../Stepper';
 import { Attribution } from './Attribution';
 import { NutrientSummary } from './NutrientSummary';
-import { SaveButton } from '../SaveButton';
-import { ServingSizeForm } from './ServingSizeForm';
+import { ServingSizeSheet } from './ServingSizeSheet';
 
 const SERVING_STEP = 0.5;
 const GRAM_STEP = 10;
 
-interface Props {
-  choice: FoodChoice;
+export interface PortionFormProps {
   submitLabel: string;
   /** A button beside the primary one. */
   secondaryAction?: ReactNode;
-  /** Further fields, below the nutrients. */
+  /** Further fields, below the sheet's own. */
   children?: ReactNode;
+  /** The fields in `children` hold unsaved changes. */
+  isDirty?: boolean;
   onSubmit: (portion: FoodPortion) => Promise<void> | void;
   onClose: () => void;
 }
 
 /** Takes a quantity and a unit of one food, and shows its nutrients as they change. */
-export function PortionSheet(props: Props): ReactNode {
-  const { choice, submitLabel, secondaryAction, children, onSubmit, onClose } = props;
+export function PortionSheet(props: PortionFormProps & { choice: FoodChoice }): ReactNode {
+  const { choice, submitLabel, secondaryAction, children, isDirty, onSubmit, onClose } = props;
   const { food } = choice;
   const input = usePortionInput(choice);
   const { units, saveUnit } = useServingUnits(food);
@@ -56,13 +57,12 @@ export function PortionSheet(props: Props): ReactNode {
 
   if (isAddingUnit) {
     return (
-      <Sheet title="Your serving size" subtitle={food.name} onClose={onClose}>
-        <ServingSizeForm
-          initialGrams={amount.value?.grams}
-          onSave={addUnit}
-          onCancel={() => setIsAddingUnit(false)}
-        />
-      </Sheet>
+      <ServingSizeSheet
+        foodName={food.name}
+        initialGrams={amount.value?.grams}
+        onSave={addUnit}
+        onClose={() => setIsAddingUnit(false)}
+      />
     );
   }
 
@@ -73,12 +73,18 @@ export function PortionSheet(props: Props): ReactNode {
     </Row>
   );
   return (
-    <Sheet title={food.name} subtitle={describeFood(food)} footer={footer} onClose={onClose}>
+    <Sheet
+      title={food.name}
+      subtitle={describeFood(food)}
+      footer={footer}
+      isDirty={isDirty || input.isDirty}
+      onClose={onClose}
+    >
       {!hasEnergy(food) && (
         <NumberField
           label="Calories per 100 g"
           suffix="kcal"
-          hint="These are missing. Copy them from the pack."
+          hint="Ritu doesn’t know these yet. Copy them from the pack."
           value={input.energyText}
           error={isSubmitted ? input.energyError : undefined}
           onChangeText={input.setEnergyText}

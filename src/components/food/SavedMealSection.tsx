@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { formatPortionNames } from '@/domain/food/labels';
 import { sumNutrients } from '@/domain/food/nutrients';
 import type { FoodPortion } from '@/domain/food/types';
 import type { StoredRecord } from '@/domain/records';
@@ -25,7 +26,7 @@ export function SavedMealSection({ meals, onAdd }: Props): ReactNode {
           <FoodRow
             key={id}
             title={name}
-            subtitle={items.map((item) => item.name).join(', ')}
+            subtitle={formatPortionNames(items)}
             kcal={sumNutrients(items).kcal}
             onPress={() => navigation.navigate('SavedMeal', { mealId: id })}
             trailing={

@@ -35,7 +35,11 @@ export function SearchResults({ library, query, ...handlers }: Props): ReactNode
           action={{ label: 'Retry', onPress: retry }}
         />
       )}
-      <ChoiceSection title={query ? 'Your foods' : 'Your recent'} choices={own} {...handlers} />
+      <ChoiceSection
+        title={query ? 'Your foods' : 'Your recent foods'}
+        choices={own}
+        {...handlers}
+      />
       <ChoiceSection title="Catalogue" choices={catalogue} {...handlers} />
       {status === 'loading' && catalogue.length === 0 && <Skeleton height={52} count={4} />}
       {isEmpty && query === '' && (
@@ -52,7 +56,7 @@ export function SearchResults({ library, query, ...handlers }: Props): ReactNode
           message={
             status === 'ready'
               ? 'Try another name or fewer words.'
-              : 'Search again once the catalogue is back.'
+              : 'Try again later, or create the food yourself.'
           }
         />
       )}

@@ -13,7 +13,7 @@ export const LIBRARY_EMPTY_STATES = {
   meals: {
     icon: 'bookmark',
     title: 'Save a meal you repeat',
-    message: 'In your diary, open the options beside a meal and choose “Save as a meal”.',
+    message: 'In your diary, tap a meal’s name and choose “Save as a meal”.',
   },
   servings: {
     icon: 'cafe',

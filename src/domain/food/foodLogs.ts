@@ -3,8 +3,6 @@ import { sortBy } from 'es-toolkit';
 import { createDeletion, type RecordChange } from '../records';
 import type { FoodLog, FoodPortion, LogMethod, Meal, MealTarget } from './types';
 
-export const QUICK_ADD_KCAL_LIMITS = { min: 1, max: 5000 };
-
 export const QUICK_ADD_NAME = 'Quick add';
 
 export interface LogContext {

@@ -1,9 +1,11 @@
 import { formatCount, formatNumber } from '../numbers';
-import { sumNutrients } from './nutrients';
+import { type Nutrients, sumNutrients } from './nutrients';
 import { getQuantity } from './portions';
 import type { Amount, Food, FoodPortion } from './types';
 
 const DIET_LABELS = { vegan: 'vegan', veg: 'vegetarian', egg: 'has egg', non_veg: 'non-veg' };
+
+const MAX_LISTED_NAME_COUNT = 3;
 
 export function formatGrams(grams: number): string {
   return `${formatNumber(grams, 1)} g`;
@@ -31,6 +33,21 @@ export function formatPortionAmount({ grams, unit }: FoodPortion): string | unde
 export function summarizePortions(portions: readonly FoodPortion[]): string {
   const { kcal } = sumNutrients(portions);
   return `${formatCount(portions.length, 'food')} · ${formatNumber(kcal)} kcal`;
+}
+
+/** `Roti, Dal, Curd and 2 more`. */
+export function formatPortionNames(portions: readonly FoodPortion[]): string {
+  const names = portions.slice(0, MAX_LISTED_NAME_COUNT).map((portion) => portion.name);
+  const omittedCount = portions.length - names.length;
+  return names.join(', ') + (omittedCount > 0 ? ` and ${omittedCount} more` : '');
+}
+
+/** `23 g protein · 57 g carbs · 14 g fat`, or undefined if only the energy is known. */
+export function formatMacros({ protein, carb, fat }: Nutrients): string | undefined {
+  if (protein + carb + fat === 0) return undefined;
+  return Object.entries({ protein, carbs: carb, fat })
+    .map(([label, grams]) => `${formatNumber(grams)}\u00A0g\u00A0${label}`)
+    .join(' · ');
 }
 
 /** `Indian · vegetarian · 112 kcal per 100 g`. */

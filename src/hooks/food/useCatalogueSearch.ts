@@ -1,5 +1,5 @@
 import { keepPreviousData, skipToken, useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useDebounce } from 'use-debounce';
 
 import { isConnectionError } from '@/core/api/ApiError';
 import { PERSISTED_QUERY_OPTIONS } from '@/core/api/queryCache';
@@ -21,22 +21,13 @@ export interface CatalogueSearch {
   retry: () => void;
 }
 
-function useDebouncedText(text: string): string {
-  const [debouncedText, setDebouncedText] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setDebouncedText(text), DEBOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return debouncedText;
-}
-
 /** Searches the server's catalogue. Without an answer, it searches the results of earlier ones. */
 export function useCatalogueSearch(query: string): CatalogueSearch {
   const { api } = useMember();
   const { diet } = useProfile();
   const isOnline = useSyncStatus('isOnline');
   const queryClient = useQueryClient();
-  const debouncedQuery = useDebouncedText(query);
+  const [debouncedQuery] = useDebounce(query, DEBOUNCE_MS);
   const { data: cachedSearches = [] } = useQuery<CachedSearch[]>({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: CACHE_QUERY_KEY,

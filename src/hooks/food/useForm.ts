@@ -1,8 +1,8 @@
-import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
-import { useSnackbar } from '@/core/SnackbarProvider';
 import type { FieldErrors, FormResult } from '@/domain/food/forms';
+
+import { useIsDirty } from '../useIsDirty';
 
 export interface Form<Values, Result> {
   values: Values;
@@ -19,20 +19,18 @@ export function useForm<Values, Result>(
   initialValues: Values,
   validate: (values: Values) => FormResult<Result, string>,
 ): Form<Values, Result> {
-  const showSnackbar = useSnackbar();
   const [values, setValues] = useState(initialValues);
   const [isSubmitted, setIsSubmitted] = useState(false);
+  const isDirty = useIsDirty(values);
   const { value, errors } = validate(values);
 
   return {
     values,
     errors: (isSubmitted && errors) || {},
-    isDirty: !isEqual(values, initialValues),
+    isDirty,
     setField: (field, fieldValue) => setValues((current) => ({ ...current, [field]: fieldValue })),
     submit() {
       setIsSubmitted(true);
-      // The invalid field may be scrolled out of view.
-      if (errors) showSnackbar({ text: 'Check the fields marked in red.' });
       return value;
     },
   };

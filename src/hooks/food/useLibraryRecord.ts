@@ -8,11 +8,11 @@ import { useSaveRecords } from '../useSaveRecords';
 
 type LibraryType = 'food' | 'savedMeal';
 
-export interface LibraryRecord<T extends LibraryType> {
+export interface LibraryRecord<Data> {
   id: string;
   /** Undefined for a record that is not saved yet. */
-  data: RecordData<T> | undefined;
-  save: (data: RecordData<T>) => Promise<boolean>;
+  data: Data | undefined;
+  save: (data: Data) => Promise<boolean>;
   /** Undefined for a record that is not saved yet. */
   remove: (() => Promise<boolean>) | undefined;
 }
@@ -21,7 +21,7 @@ export interface LibraryRecord<T extends LibraryType> {
 export function useLibraryRecord<T extends LibraryType>(
   type: T,
   existingId: string | undefined,
-): LibraryRecord<T> | undefined {
+): LibraryRecord<RecordData<T>> | undefined {
   const { cryptography } = useServices();
   const saveRecords = useSaveRecords();
   const records = useRecords(type);

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
@@ -5,8 +6,8 @@ import {
   createPortion,
   getQuantity,
   hasEnergy,
-  validateAmount,
   replaceEnergy,
+  validateAmount,
 } from '@/domain/food/portions';
 import type { Amount, FoodChoice, FoodPortion, ServingUnit } from '@/domain/food/types';
 import { validateNumber, type Validation } from '@/domain/numbers';
@@ -20,6 +21,7 @@ interface PortionInput {
   energyError: string | undefined;
   /** Undefined while the input is invalid. */
   portion: FoodPortion | undefined;
+  isDirty: boolean;
   setQuantityText: (text: string) => void;
   setEnergyText: (text: string) => void;
   selectUnit: (unit: ServingUnit | undefined) => void;
@@ -32,13 +34,14 @@ export function usePortionInput({ food, amount: initialAmount }: FoodChoice): Po
   const [energyText, setEnergyText] = useState('');
 
   // The displayed quantity is rounded, so an untouched one must not change the weight.
-  const isUntouched = quantityText === initialText && unit === initialAmount.unit;
+  const isUntouched = quantityText === initialText && isEqual(unit, initialAmount.unit);
   const amount = isUntouched ? { value: initialAmount } : validateAmount(quantityText, unit);
   const energy = validateNumber(energyText, FIELD_LIMITS.Per100g.kcal, { unit: 'kcal' });
   const completeFood = hasEnergy(food) ? food : replaceEnergy(food, energy.value ?? null);
 
   /** Switching to grams keeps the weight; switching to a serving starts from one. */
   function selectUnit(newUnit: ServingUnit | undefined): void {
+    if (isEqual(newUnit, unit)) return;
     setUnit(newUnit);
     setQuantityText(newUnit ? '1' : String(amount.value?.grams ?? 100));
   }
@@ -53,6 +56,7 @@ export function usePortionInput({ food, amount: initialAmount }: FoodChoice): Po
       amount.value && hasEnergy(completeFood)
         ? createPortion(completeFood, amount.value)
         : undefined,
+    isDirty: !isUntouched || energyText !== '',
     setQuantityText,
     setEnergyText,
     selectUnit,

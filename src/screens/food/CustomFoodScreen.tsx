@@ -1,39 +1,38 @@
 import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
+import { EditorSkeleton } from '@/components/EditorScreen';
 import { CustomFoodFields } from '@/components/food/CustomFoodFields';
-import { EditorScreen, EditorSkeleton } from '@/components/EditorScreen';
+import { LibraryEditor } from '@/components/food/LibraryEditor';
 import { LogPortionSheet } from '@/components/food/LogPortionSheet';
 import type { ScreenProps } from '@/core/routes';
 import { createCustomFoodForm, validateCustomFood } from '@/domain/food/customFoods';
 import { toFood } from '@/domain/food/library';
 import { getTypicalAmount } from '@/domain/food/portions';
 import type { Food } from '@/domain/food/types';
+import type { RecordData } from '@/domain/records';
 import { useForm } from '@/hooks/food/useForm';
 import { type LibraryRecord, useLibraryRecord } from '@/hooks/food/useLibraryRecord';
 
 type Props = ScreenProps<'CustomFood'>;
 
-function CustomFoodEditor(props: Props & { record: LibraryRecord<'food'> }): ReactNode {
-  const { navigation, route, record } = props;
+interface EditorProps extends Props {
+  record: LibraryRecord<RecordData<'food'>>;
+}
+
+function CustomFoodEditor({ navigation, route, record }: EditorProps): ReactNode {
   const { name, barcode, target } = route.params;
   const form = useForm(createCustomFoodForm(record.data ?? { name, barcode }), validateCustomFood);
   const [savedFood, setSavedFood] = useState<Food | null>(null);
-
-  async function saveFood(): Promise<boolean> {
-    const data = form.submit();
-    if (!data || !(await record.save(data))) return false;
+  const openPortion = (data: RecordData<'food'>): void =>
     setSavedFood(toFood({ id: record.id, data }));
-    return target === undefined;
-  }
 
   return (
-    <EditorScreen
-      title={record.data ? 'Edit food' : 'New food'}
-      saveLabel="Save food"
-      isDirty={form.isDirty && !savedFood}
-      onSave={saveFood}
-      onDelete={record.remove}
+    <LibraryEditor
+      noun="food"
+      record={record}
+      form={{ ...form, isDirty: form.isDirty && !savedFood }}
+      onSaved={target && openPortion}
     >
       {barcode && (
         <Banner
@@ -52,7 +51,7 @@ function CustomFoodEditor(props: Props & { record: LibraryRecord<'food'> }): Rea
           onClose={() => navigation.goBack()}
         />
       )}
-    </EditorScreen>
+    </LibraryEditor>
   );
 }
 

@@ -1,5 +1,4 @@
 import { type ReactNode, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Chip } from '@/components/Chip';
@@ -26,11 +25,6 @@ export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'
   const { text, setText, library, addPortions } = useMealSearch(target);
   const [filter, setFilter] = useState<SearchFilter>('all');
   const [choice, setChoice] = useState<FoodChoice | null>(null);
-
-  function openPortion(selectedChoice: FoodChoice): void {
-    Keyboard.dismiss();
-    setChoice(selectedChoice);
-  }
 
   function startNextSearch(): void {
     setChoice(null);
@@ -76,7 +70,7 @@ export function FoodSearchScreen({ navigation, route }: ScreenProps<'FoodSearch'
             filter={filter}
             library={library}
             query={text.trim().toLowerCase()}
-            onSelect={openPortion}
+            onSelect={setChoice}
             onAdd={addPortions}
           />
         ) : (

@@ -1,15 +1,17 @@
 import { type ReactNode, useState } from 'react';
 
-import { EditorScreen, EditorSkeleton } from '@/components/EditorScreen';
+import { EditorSkeleton } from '@/components/EditorScreen';
 import { FoodPicker } from '@/components/food/FoodPicker';
+import { LibraryEditor } from '@/components/food/LibraryEditor';
 import { RecipeFields } from '@/components/food/RecipeFields';
 import type { ScreenProps } from '@/core/routes';
 import { createRecipeForm, validateRecipe } from '@/domain/food/recipes';
 import type { FoodPortion } from '@/domain/food/types';
+import type { RecordData } from '@/domain/records';
 import { useForm } from '@/hooks/food/useForm';
 import { type LibraryRecord, useLibraryRecord } from '@/hooks/food/useLibraryRecord';
 
-function RecipeEditor({ record }: { record: LibraryRecord<'food'> }): ReactNode {
+function RecipeEditor({ record }: { record: LibraryRecord<RecordData<'food'>> }): ReactNode {
   const form = useForm(createRecipeForm(record.data), validateRecipe);
   const [isPicking, setIsPicking] = useState(false);
 
@@ -18,22 +20,11 @@ function RecipeEditor({ record }: { record: LibraryRecord<'food'> }): ReactNode 
     setIsPicking(false);
   }
 
-  async function saveRecipe(): Promise<boolean> {
-    const data = form.submit();
-    return data !== undefined && record.save(data);
-  }
-
   if (isPicking) return <FoodPicker title="Add an ingredient" onFinish={addIngredients} />;
   return (
-    <EditorScreen
-      title={record.data ? 'Edit recipe' : 'New recipe'}
-      saveLabel="Save recipe"
-      isDirty={form.isDirty}
-      onSave={saveRecipe}
-      onDelete={record.remove}
-    >
+    <LibraryEditor noun="recipe" record={record} form={form}>
       <RecipeFields form={form} onAddIngredient={() => setIsPicking(true)} />
-    </EditorScreen>
+    </LibraryEditor>
   );
 }
 

@@ -1,7 +1,8 @@
 import { type ReactNode, useState } from 'react';
 
-import { EditorScreen, EditorSkeleton } from '@/components/EditorScreen';
+import { EditorSkeleton } from '@/components/EditorScreen';
 import { FoodPicker } from '@/components/food/FoodPicker';
+import { LibraryEditor } from '@/components/food/LibraryEditor';
 import { NutrientSummary } from '@/components/food/NutrientSummary';
 import { PortionList } from '@/components/food/PortionList';
 import { TextField } from '@/components/TextField';
@@ -10,10 +11,15 @@ import type { ScreenProps } from '@/core/routes';
 import { sumNutrients } from '@/domain/food/nutrients';
 import { validateSavedMeal } from '@/domain/food/savedMeals';
 import type { FoodPortion } from '@/domain/food/types';
+import type { RecordData } from '@/domain/records';
 import { useForm } from '@/hooks/food/useForm';
 import { type LibraryRecord, useLibraryRecord } from '@/hooks/food/useLibraryRecord';
 
-function SavedMealEditor({ record }: { record: LibraryRecord<'savedMeal'> }): ReactNode {
+function SavedMealEditor({
+  record,
+}: {
+  record: LibraryRecord<RecordData<'savedMeal'>>;
+}): ReactNode {
   const form = useForm(record.data ?? { name: '', items: [] }, validateSavedMeal);
   const [isPicking, setIsPicking] = useState(false);
   const { name, items } = form.values;
@@ -23,20 +29,9 @@ function SavedMealEditor({ record }: { record: LibraryRecord<'savedMeal'> }): Re
     setIsPicking(false);
   }
 
-  async function saveMeal(): Promise<boolean> {
-    const data = form.submit();
-    return data !== undefined && record.save(data);
-  }
-
   if (isPicking) return <FoodPicker title="Add a food" onFinish={addItems} />;
   return (
-    <EditorScreen
-      title={record.data ? 'Edit meal' : 'New meal'}
-      saveLabel="Save meal"
-      isDirty={form.isDirty}
-      onSave={saveMeal}
-      onDelete={record.remove}
-    >
+    <LibraryEditor noun="meal" record={record} form={form}>
       <TextField
         label="Meal name"
         placeholder="My usual lunch"
@@ -54,7 +49,7 @@ function SavedMealEditor({ record }: { record: LibraryRecord<'savedMeal'> }): Re
         onAdd={() => setIsPicking(true)}
       />
       <NutrientSummary nutrients={items.length > 0 ? sumNutrients(items) : undefined} />
-    </EditorScreen>
+    </LibraryEditor>
   );
 }
 
