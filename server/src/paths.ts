@@ -8,3 +8,8 @@ const SERVER_DIRECTORY = path.dirname(createRequire(import.meta.url).resolve('#p
 export function resolveServerPath(...segments: string[]): string {
   return path.join(SERVER_DIRECTORY, ...segments);
 }
+
+/** Resolves a command's file argument. npm sets INIT_CWD to the directory in which it was run. */
+export function resolveArgumentPath(argument: string): string {
+  return path.resolve(process.env.INIT_CWD ?? '', argument);
+}

@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { DrizzleQueryError } from 'drizzle-orm';
@@ -10,6 +9,7 @@ import {
   importProducts,
 } from '../features/foods/openFoodFacts/importProducts.ts';
 import { readProducts } from '../features/foods/openFoodFacts/readProducts.ts';
+import { resolveArgumentPath } from '../paths.ts';
 
 const USAGE =
   'Usage: import:foods FILE [--country NAME]...  (FILE: .csv or .jsonl, optionally .gz)';
@@ -38,8 +38,7 @@ async function runImport(): Promise<void> {
   });
   const [file] = positionals;
   if (file === undefined || positionals.length > 1) throw new Error(USAGE);
-  // npm runs scripts in the package's directory and sets INIT_CWD to the caller's.
-  const products = readProducts(path.resolve(process.env.INIT_CWD ?? '', file));
+  const products = readProducts(resolveArgumentPath(file));
   const countries = values.country?.flatMap((list) => list.split(','));
 
   const counts = await runWithConnection(loadDatabaseUrl(process.env), (database) =>

@@ -1,10 +1,9 @@
-import path from 'node:path';
-
 import { searchFoods } from '../../src/features/foods/search/searchFoods.ts';
+import { resolveArgumentPath } from '../../src/paths.ts';
 import { runWithSeededFoods } from '../seededFoodDatabase.ts';
 import { DEVELOPMENT_QUERIES_FILE, isAcceptable, readLabelledQueries } from './labelledQueries.ts';
 
-const file = path.resolve(process.env.INIT_CWD ?? '', process.argv[2] ?? DEVELOPMENT_QUERIES_FILE);
+const file = resolveArgumentPath(process.argv[2] ?? DEVELOPMENT_QUERIES_FILE);
 const labelledQueries = readLabelledQueries(file);
 
 const results = await runWithSeededFoods((pool) =>

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+
 import { ggufMetadata } from 'hyllama';
 
 const ARCHITECTURE = 'mobilenetv3-small';

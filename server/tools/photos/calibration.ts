@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit';
+
 import { computeSoftmax } from '../../src/features/photos/recognition/vectors.ts';
 import {
   computeColumnStatistics,
@@ -26,7 +28,7 @@ export async function fitCalibration(
 ): Promise<Matrix> {
   const { deviations } = computeColumnStatistics(getRows(scores));
   const inputs = mapMatrix(scores, (score, _row, column) => score / deviations[column]!);
-  const totalWeight = rowWeights.reduce((sum, weight) => sum + weight);
+  const totalWeight = sum(rowWeights);
   const zeros = createMatrix(scores.columnCount, scores.columnCount);
   const prior = mapMatrix(zeros, (_zero, row, column) => (row === column ? INITIAL_SCALE : 0));
   const mixing = mapMatrix(prior, (value) => value);

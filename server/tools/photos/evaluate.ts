@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
-import path from 'node:path';
 
 import { percentile } from 'es-toolkit';
 
 import { createPhotoRecognizer } from '../../src/features/photos/recognition/recognizer.ts';
 import { createLogger } from '../../src/logger.ts';
+import { resolveArgumentPath } from '../../src/paths.ts';
 import { listLabelledPhotos, NON_FOOD_LABEL } from './labelledPhotos.ts';
 
 interface Outcome {
@@ -21,7 +21,7 @@ if (!directory) {
   process.exit(2);
 }
 
-const photos = await listLabelledPhotos(path.resolve(process.env.INIT_CWD ?? '', directory));
+const photos = await listLabelledPhotos(resolveArgumentPath(directory));
 const recognizePhoto = createPhotoRecognizer(createLogger('error'));
 
 // The first photo loads the model, which is not part of a photo's time.

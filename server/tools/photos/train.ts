@@ -3,6 +3,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { MODEL_DIRECTORY } from '../../src/features/photos/recognition/photoModel.ts';
+import { resolveArgumentPath } from '../../src/paths.ts';
 import { trainModel } from './trainModel.ts';
 
 const USAGE = 'Usage: train:photos -- PHOTO_DIRECTORY WEIGHTS_FILE [--cache DIR] [--output DIR]';
@@ -20,14 +21,11 @@ if (!photoDirectory || !weightsPath) {
   process.exit(2);
 }
 
-const resolveArgument = (argument: string): string =>
-  path.resolve(process.env.INIT_CWD ?? '.', argument);
-
 const figures = await trainModel({
-  photoDirectory: resolveArgument(photoDirectory),
-  weightsPath: resolveArgument(weightsPath),
-  cacheDirectory: resolveArgument(values.cache),
-  outputDirectory: resolveArgument(values.output),
+  photoDirectory: resolveArgumentPath(photoDirectory),
+  weightsPath: resolveArgumentPath(weightsPath),
+  cacheDirectory: resolveArgumentPath(values.cache),
+  outputDirectory: resolveArgumentPath(values.output),
 });
 console.table(figures);
 console.log(JSON.stringify(figures));

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
-import { sumBy } from 'es-toolkit';
+import { sortBy, sumBy } from 'es-toolkit';
 
 import {
   computeFoodScore,
@@ -77,7 +77,7 @@ export async function trainModel(options: TrainingOptions): Promise<Record<strin
 
 function findFoodThreshold(photos: HeldOutPhoto[]): number {
   let rejectedWeight = 0;
-  for (const { weight, foodScore } of photos.toSorted((a, b) => a.foodScore - b.foodScore)) {
+  for (const { weight, foodScore } of sortBy(photos, ['foodScore'])) {
     rejectedWeight += weight;
     if (rejectedWeight > FOOD_REJECTION_RATE) return foodScore;
   }

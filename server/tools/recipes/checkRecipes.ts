@@ -1,12 +1,12 @@
 import { readFileSync } from 'node:fs';
-import { basename, resolve } from 'node:path';
+import { basename } from 'node:path';
 
 import { median } from 'es-toolkit';
 
 import { loadRecipeFoods } from '../../src/features/foods/recipes/loadRecipeFoods.ts';
 import { loadUsdaFoods } from '../../src/features/foods/usda/loadUsdaFoods.ts';
-import type { Comparison } from './compareWithReference.ts';
-import { compareWithReference } from './compareWithReference.ts';
+import { resolveArgumentPath } from '../../src/paths.ts';
+import { type Comparison, compareWithReference } from './compareWithReference.ts';
 import { parseReferenceTable } from './parseReferenceTable.ts';
 
 function formatPercent(fraction: number): string {
@@ -41,8 +41,7 @@ if (referencePaths.length === 0) {
 
 const foods = loadRecipeFoods(loadUsdaFoods());
 for (const referencePath of referencePaths) {
-  // npm runs scripts in the package directory; INIT_CWD is the caller's working directory.
-  const csvText = readFileSync(resolve(process.env.INIT_CWD ?? '.', referencePath), 'utf8');
+  const csvText = readFileSync(resolveArgumentPath(referencePath), 'utf8');
   console.log(basename(referencePath));
   printReport(compareWithReference(foods, parseReferenceTable(csvText)));
 }

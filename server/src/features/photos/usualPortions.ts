@@ -4,7 +4,7 @@ import { and, desc, eq, gte, inArray, isNotNull, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { RECENCY_DATE, records } from '../records/tables.ts';
 
-const HISTORY_DAYS = 180;
+const HISTORY_DAY_COUNT = 180;
 const SAMPLE_SIZE = 5;
 
 export interface UsualPortion {
@@ -22,14 +22,11 @@ export async function findUsualPortions(
 ): Promise<Map<string, UsualPortion>> {
   const foodId = sql<string>`${records.data} ->> 'foodId'`;
   const grams = sql`(${records.data} ->> 'grams')::float8`;
-  const minDate = subDays(now, HISTORY_DAYS).toISOString().slice(0, 10);
+  const gramsByRecency = sql<number[]>`
+    array_agg(${grams} order by ${desc(records.date)}, ${desc(records.version)})`;
+  const minDate = subDays(now, HISTORY_DAY_COUNT).toISOString().slice(0, 10);
   const rows = await database
-    .select({
-      foodId,
-      gramsByRecency: sql<
-        number[]
-      >`array_agg(${grams} order by ${desc(records.date)}, ${desc(records.version)})`,
-    })
+    .select({ foodId, gramsByRecency })
     .from(records)
     .where(
       and(

@@ -1,7 +1,6 @@
 import type { CatalogueFood } from '../catalogueFood.ts';
 import { DietTagSchema } from '../schemas.ts';
-import type { Composition } from './computeComposition.ts';
-import { computeComposition } from './computeComposition.ts';
+import { type Composition, computeComposition } from './computeComposition.ts';
 import type { RecipeData } from './readRecipeData.ts';
 import type { Recipe } from './recipeSchemas.ts';
 

@@ -3,8 +3,7 @@ import { round } from 'es-toolkit';
 import type { CatalogueFood } from '../catalogueFood.ts';
 import type { Composition } from './computeComposition.ts';
 import { createIngredientResolver, getRecipeId } from './createIngredientResolver.ts';
-import type { RecipeData, RegionalDish } from './readRecipeData.ts';
-import { readRecipeData } from './readRecipeData.ts';
+import { readRecipeData, type RecipeData, type RegionalDish } from './readRecipeData.ts';
 
 function roundNutrient(value: number): number {
   return round(value, 1);

@@ -1,3 +1,4 @@
+import { uniqBy } from 'es-toolkit';
 import type pg from 'pg';
 
 import type { Diet } from '../diets.ts';
@@ -26,8 +27,8 @@ async function rankWithPartialMatches(
 ): Promise<Ranking> {
   const terms = toQueryTerms(await expandQuery(pool, query, { shouldCorrectKnownWords: true }));
   const matches = [...fullMatches, ...(await findPartialMatches(pool, terms))];
-  const distinctMatches = new Map(matches.map((food) => [food.id, food]));
-  return rankFoods([...distinctMatches.values()], terms, diet);
+  const distinctMatches = uniqBy(matches, (food) => food.id);
+  return rankFoods(distinctMatches, terms, diet);
 }
 
 async function rankMatches(pool: pg.Pool, query: string, diet: Diet): Promise<Ranking> {

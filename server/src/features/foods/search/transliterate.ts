@@ -28,7 +28,7 @@ export function transliterateDevanagari(text: string): string {
     .replace(CONSONANT_WITH_INHERENT_VOWEL, '$&a')
     .replace(
       DEVANAGARI_CHARACTER,
-      (sign) => CONSONANTS.get(sign) ?? OTHER_CHARACTERS.get(sign) ?? '',
+      (character) => CONSONANTS.get(character) ?? OTHER_CHARACTERS.get(character) ?? '',
     )
     .normalize('NFC');
 }

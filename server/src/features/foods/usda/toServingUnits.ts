@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { round, sortBy, uniqBy } from 'es-toolkit';
 
 import type { CatalogueFood } from '../catalogueFood.ts';
 import type { Sr28Record } from './readSr28Records.ts';
@@ -50,10 +50,9 @@ function toServingUnit({ description, grams }: Sr28Record['measures'][number]): 
 
 /** Converts measures such as ".5 cup, chopped" to single units, with bare ounces last. */
 export function toServingUnits(measures: Sr28Record['measures']): ServingUnit[] {
-  const isOunce = (unit: ServingUnit): number => Number(WEIGHT_OR_VOLUME.test(unit.label));
-  return measures
+  const units = measures
     .flatMap(toServingUnit)
-    .filter((unit) => unit.grams > 0 && unit.grams <= MAX_SERVING_GRAMS)
-    .filter((unit, index, units) => units.findIndex(({ label }) => label === unit.label) === index)
-    .sort((first, second) => isOunce(first) - isOunce(second));
+    .filter((unit) => unit.grams > 0 && unit.grams <= MAX_SERVING_GRAMS);
+  const distinctUnits = uniqBy(units, ({ label }) => label);
+  return sortBy(distinctUnits, [({ label }) => Number(WEIGHT_OR_VOLUME.test(label))]);
 }

@@ -54,11 +54,10 @@ test.each([
 });
 
 test('truncated pixel data is refused', async () => {
-  await expect(recognizePhoto(platePhoto.subarray(0, platePhoto.length / 2))).rejects.toMatchObject(
-    {
-      details: { status: 422, code: 'unreadable_image' },
-    },
-  );
+  const truncatedPhoto = platePhoto.subarray(0, platePhoto.length / 2);
+  await expect(recognizePhoto(truncatedPhoto)).rejects.toMatchObject({
+    details: { status: 422, code: 'unreadable_image' },
+  });
 });
 
 test('a photo is refused while the queue is full', async () => {

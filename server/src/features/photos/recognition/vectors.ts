@@ -13,8 +13,9 @@ export function computeCosineSimilarity(left: ArrayLike<number>, right: ArrayLik
 export function averageVectors(vectors: Float32Array[]): Float32Array {
   const mean = new Float32Array(vectors[0]!.length);
   for (const vector of vectors) {
-    for (let index = 0; index < mean.length; index++)
+    for (let index = 0; index < mean.length; index++) {
       mean[index]! += vector[index]! / vectors.length;
+    }
   }
   return mean;
 }
