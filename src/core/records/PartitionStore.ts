@@ -67,7 +67,9 @@ export class PartitionStore {
       for (const name of indexedNames) {
         if (hasPendingEntry(await this.read(name))) names.push(name);
       }
-      if (names.length < indexedNames.length) await this.writePendingIndex(names);
+      // An empty index is stored too, or the next start would search the whole history.
+      const isIndexStored = this.storage.listNames(PENDING_INDEX_NAME).length > 0;
+      if (!isIndexStored || names.length < indexedNames.length) await this.writePendingIndex(names);
     });
   }
 

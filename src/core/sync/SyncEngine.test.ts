@@ -93,6 +93,18 @@ test('a new phone has its recent records before the history arrives', async () =
   expect(engine.getState()).toMatchObject({ hasRecentRecords: true, cursor: 0 });
 });
 
+test('after a first sync with no edits, a restart reads no month to find the queue', async () => {
+  const { server, services, engine } = await openPhone();
+  server.addRecords([createWaterLog('2020-01-01')]);
+  await engine.synchronize();
+  const { queue } = await openStores(services);
+  const getItem = jest.spyOn(services.keyValueStore, 'getItem');
+
+  await queue.listEntries();
+
+  expect(getItem.mock.calls).toEqual([[expect.stringContaining('pendingIndex')]]);
+});
+
 test('after a backup is restored, the phone uploads what it lacks', async () => {
   const { server, records, engine } = await openPhone();
   await records.save([createWaterLog('2026-06-12')]);
