@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import { Client } from 'pg';
 
-import { openTab, preparePage, tap, test, typeText } from '../support/app';
+import { openMemberApp, openTab, preparePage, tap, test, typeText } from '../support/app';
 import { getDatabaseUrl } from '../support/environment';
 import { startMailbox } from '../support/mailbox';
 import { completeOnboarding } from '../support/onboarding';
@@ -16,7 +16,7 @@ test.afterAll(() => mailbox.close());
 async function signInWithMailedCode(page: Page, email: string) {
   await typeText(page, 'E-mail address', email);
   await tap(page, 'Send code');
-  await page.getByText('Check your e-mail').waitFor();
+  await page.getByText('Check your inbox').waitFor();
   await typeText(page, 'Six-digit code', mailbox.codes.at(-1)!);
 }
 
@@ -74,4 +74,16 @@ test('a new member logs a day offline and finds it in PostgreSQL and on a second
   await signInWithMailedCode(secondPhone, email.toUpperCase());
   await expectLoggedDay(secondPhone);
   await secondPhone.close();
+});
+
+test('a double tap in a sheet does not reach the button beneath it', async ({ page }) => {
+  await openMemberApp(page);
+  await tap(page, /^Water/);
+  await tap(page, 'Other amount');
+  await typeText(page, 'Amount value', '330');
+
+  await page.getByRole('button', { name: 'Add water' }).dblclick({ delay: 50 });
+
+  await tap(page, 'Back');
+  await expect(page.getByText('330 of 2,500 ml')).toBeVisible();
 });

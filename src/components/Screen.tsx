@@ -16,6 +16,7 @@ import { useTheme } from '@/core/preferences/ThemeProvider';
 import { useHideSplashScreen } from '@/hooks/useHideSplashScreen';
 
 import { SnackbarHost } from './SnackbarHost';
+import { TapGuard } from './TapGuard';
 
 export interface ScreenLayoutProps {
   /** Stays above the content. */
@@ -65,6 +66,7 @@ export function Screen(props: ScreenLayoutProps): ReactNode {
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
       </KeyboardAvoidingView>
+      {isFocused && <TapGuard />}
     </View>
   );
 }

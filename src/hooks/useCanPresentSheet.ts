@@ -1,9 +1,14 @@
 import { useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
+import { Emitter } from '@/core/Emitter';
+
 const DISMISSAL_DURATION_MS = 100;
 
 let mountedSheetCount = 0;
+
+/** Emits when a sheet unmounts. */
+export const sheetDismissals = new Emitter();
 
 /**
  * False for a moment on iOS when this sheet replaces another. UIKit refuses to present a modal
@@ -18,6 +23,7 @@ export function useCanPresentSheet(): boolean {
     mountedSheetCount += 1;
     return () => {
       mountedSheetCount -= 1;
+      sheetDismissals.emit();
     };
   }, []);
 

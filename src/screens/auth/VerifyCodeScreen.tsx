@@ -43,7 +43,7 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNod
   return (
     <StackScreen gap="xl" footer={footer}>
       <PageIntro
-        title="Check your e-mail"
+        title="Check your inbox"
         text={`Enter the code we sent to ${email}. It works for 10 minutes.`}
       />
       <Column gap="sm">
