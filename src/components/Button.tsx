@@ -23,6 +23,9 @@ const VARIANTS = {
   destructive: { content: 'error', fill: 'errorContainer' },
 } satisfies Record<string, VariantColors>;
 
+/** A faded amber would read as a colour of its own on the dark background. */
+const DISABLED_PRIMARY_COLORS: VariantColors = { content: 'text', fill: 'outline' };
+
 interface Props extends TouchableProps {
   label: string;
   variant?: keyof typeof VARIANTS;
@@ -48,7 +51,8 @@ export function Button({
   ...props
 }: Props): ReactNode {
   const { colors } = useTheme();
-  const variantColors: VariantColors = VARIANTS[variant];
+  const variantColors: VariantColors =
+    variant === 'primary' && props.disabled ? DISABLED_PRIMARY_COLORS : VARIANTS[variant];
   return (
     <Touchable
       aria-label={label}

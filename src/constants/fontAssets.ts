@@ -1,5 +1,4 @@
 import { Barlow_400Regular } from '@expo-google-fonts/barlow/400Regular';
-import { Barlow_500Medium } from '@expo-google-fonts/barlow/500Medium';
 import { Barlow_600SemiBold } from '@expo-google-fonts/barlow/600SemiBold';
 import { Barlow_700Bold } from '@expo-google-fonts/barlow/700Bold';
 import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
@@ -8,7 +7,6 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 
 export const FONT_ASSETS = {
   Barlow_400Regular,
-  Barlow_500Medium,
   Barlow_600SemiBold,
   Barlow_700Bold,
   BarlowCondensed_600SemiBold,

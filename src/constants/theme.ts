@@ -96,7 +96,6 @@ export const MAX_TEXT_SCALE = 2;
 
 export const FONTS = {
   regular: 'Barlow_400Regular',
-  medium: 'Barlow_500Medium',
   semiBold: 'Barlow_600SemiBold',
   bold: 'Barlow_700Bold',
   condensedSemiBold: 'BarlowCondensed_600SemiBold',

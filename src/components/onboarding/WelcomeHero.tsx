@@ -21,13 +21,13 @@ const BADGES: { icon: IconName; color: ColorName; label: string; position: ViewS
   },
 ];
 
-/** The illustration of the Welcome screen. */
-export function WelcomeHero(): ReactNode {
+/** The illustration of the Welcome screen. The compact one has no room for badges. */
+export function WelcomeHero({ isCompact }: { isCompact: boolean }): ReactNode {
   const { colors } = useTheme();
   const { width, height } = useWindowDimensions();
-  const size = Math.min(width * 0.76, height * 0.36);
+  const size = Math.min(width * 0.76, height * (isCompact ? 0.3 : 0.36));
   return (
-    <View aria-hidden style={styles.hero}>
+    <View aria-hidden style={[styles.hero, !isCompact && styles.regularHero]}>
       <Image
         source={figureImage}
         style={{
@@ -37,28 +37,30 @@ export function WelcomeHero(): ReactNode {
           backgroundColor: colors.figureBackground,
         }}
       />
-      {BADGES.map(({ icon, color, label, position }) => (
-        <Row
-          key={label}
-          gap="sm"
-          style={[
-            styles.badge,
-            position,
-            { backgroundColor: colors.surface, borderColor: colors.outline },
-          ]}
-        >
-          <Icon name={icon} size={16} color={color} />
-          <Text variant="label" maxScale={1}>
-            {label}
-          </Text>
-        </Row>
-      ))}
+      {!isCompact &&
+        BADGES.map(({ icon, color, label, position }) => (
+          <Row
+            key={label}
+            gap="sm"
+            style={[
+              styles.badge,
+              position,
+              { backgroundColor: colors.surface, borderColor: colors.outline },
+            ]}
+          >
+            <Icon name={icon} size={16} color={color} />
+            <Text variant="label" maxScale={1}>
+              {label}
+            </Text>
+          </Row>
+        ))}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', paddingVertical: SPACING.lg },
+  hero: { alignItems: 'center' },
+  regularHero: { paddingVertical: SPACING.lg },
   badge: {
     position: 'absolute',
     paddingHorizontal: SPACING.lg,

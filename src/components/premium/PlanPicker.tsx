@@ -6,7 +6,7 @@ import { OptionList } from '../OptionList';
 
 interface Props {
   plans: BillingPlan[];
-  planId: string | undefined;
+  planId: string;
   onChange: (planId: string) => void;
 }
 

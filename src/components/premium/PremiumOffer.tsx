@@ -27,13 +27,18 @@ export function PremiumOffer({ text }: { text: string }): ReactNode {
   } = useQuery({ queryKey: ['billingPlans'], queryFn: () => billing.plans() });
   const { outcome, isBusy, buyPlan, restorePurchase } = usePurchase();
   const [chosenPlanId, setChosenPlanId] = useState<string>();
-  const planId = chosenPlanId ?? plans[0]?.id;
+  const plan = plans.find(({ id }) => id === chosenPlanId) ?? plans[0];
 
   const footer = (
     <>
       <PurchaseBanner outcome={outcome} />
-      {planId ? (
-        <Button label="Continue" isLoading={isBusy} onPress={() => buyPlan(planId)} />
+      {plan ? (
+        <>
+          <Text variant="caption" color="textSecondary" align="center" maxScale={1.3}>
+            {plan.price} a {plan.period}. Renews until you cancel in your store account.
+          </Text>
+          <Button label="Continue" isLoading={isBusy} onPress={() => buyPlan(plan.id)} />
+        </>
       ) : (
         <Button
           variant="secondary"
@@ -42,9 +47,7 @@ export function PremiumOffer({ text }: { text: string }): ReactNode {
         />
       )}
       <LegalLinks>
-        {planId && (
-          <TextLink label="Restore purchase" disabled={isBusy} onPress={restorePurchase} />
-        )}
+        {plan && <TextLink label="Restore purchase" disabled={isBusy} onPress={restorePurchase} />}
       </LegalLinks>
     </>
   );
@@ -59,14 +62,14 @@ export function PremiumOffer({ text }: { text: string }): ReactNode {
           action={{ label: 'Try again', onPress: () => refetch() }}
         />
       );
-    if (!planId)
+    if (!plan)
       return (
         <Banner
           icon="storefront-outline"
           text="Premium can’t be bought in this version of Ritu. Your free messages and scans renew at midnight."
         />
       );
-    return <PlanPicker plans={plans} planId={planId} onChange={setChosenPlanId} />;
+    return <PlanPicker plans={plans} planId={plan.id} onChange={setChosenPlanId} />;
   }
 
   return (
@@ -74,8 +77,7 @@ export function PremiumOffer({ text }: { text: string }): ReactNode {
       <PremiumBenefits title="Ritu Premium" text={text} />
       {renderPlans()}
       <Text variant="caption" color="textSecondary" align="center">
-        {planId && 'Renews automatically until you cancel in your store account. '}Tracking is
-        always free.
+        Tracking is always free.
       </Text>
     </StackScreen>
   );

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
@@ -12,10 +13,14 @@ import { useAuthState } from '@/core/auth/AuthProvider';
 import { ThemeProvider } from '@/core/preferences/ThemeProvider';
 import type { ScreenProps } from '@/core/routes';
 
+const MIN_REGULAR_HEIGHT = 700;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const authState = useAuthState();
   const isAccountDeleted =
     authState.status === 'signedOut' && authState.reason === 'account_deleted';
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
+  const headlineVariant = isCompact ? 'title' : 'display';
   const footer = (
     <>
       <Button
@@ -44,11 +49,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
           />
         )}
         <Column justify="center" style={{ flexGrow: 1 }}>
-          <WelcomeHero />
+          <WelcomeHero isCompact={isCompact} />
         </Column>
-        <Text variant="display">
+        <Text variant={headlineVariant}>
           Train and eat in step with{' '}
-          <Text variant="display" role="none" color="primaryText">
+          <Text variant={headlineVariant} role="none" color="primaryText">
             your body
           </Text>
         </Text>

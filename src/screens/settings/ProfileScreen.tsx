@@ -30,10 +30,7 @@ export function ProfileScreen(): ReactNode {
       <Section title="Body" footnote="Your daily targets update when these change.">
         <BodyRows />
       </Section>
-      <Section
-        title="Workouts"
-        footnote="These shape your next plan. Make a new one from the Workouts tab."
-      >
+      <Section title="Workouts" footnote="These shape your next plan, which you make in Workouts.">
         <ListGroup>
           <ChoiceRow title="Fitness level" field="fitnessLevel" options={FITNESS_LEVEL_OPTIONS} />
           <ChoiceRow title="Where you train" field="place" options={PLACE_OPTIONS} />
