@@ -1,16 +1,15 @@
 import { createDefaultReminders } from '@/domain/reminders/reminders';
 
-import { openMemberApp, tap, test } from '../support/app';
-import { captureScreen, captureTallScreen } from '../support/captureScreen';
+import { openMemberApp, tap, test, typeText } from '../support/app';
+import { captureNarrowScreen, captureScreen, captureTallScreen } from '../support/captureScreen';
 
 const SUBSCREENS = {
-  profile: /^Profile and goals/,
   targets: 'Daily targets',
   reminders: 'Reminders',
   sync: 'Sync',
   'help-lines': 'Help lines',
   disclaimer: 'Medical disclaimer',
-  'privacy-policy': 'Privacy',
+  'privacy-policy': 'Privacy policy',
   terms: 'Terms',
   credits: 'Data credits',
 };
@@ -18,7 +17,7 @@ const SUBSCREENS = {
 test('settings', async ({ page }) => {
   await openMemberApp(page, { records: createDefaultReminders([1, 3, 5], true) });
   await tap(page, 'Settings');
-  await captureTallScreen(page, 'settings', 1400);
+  await captureTallScreen(page, 'settings', 1600);
   for (const [name, row] of Object.entries(SUBSCREENS)) {
     await tap(page, row);
     await captureScreen(page, `settings-${name}`);
@@ -26,18 +25,12 @@ test('settings', async ({ page }) => {
   }
 });
 
-test('privacy and Premium', async ({ page }) => {
+test('Premium', async ({ page }) => {
   await openMemberApp(page);
   await tap(page, 'Settings');
-  await tap(page, /^Privacy and data/);
-  await captureScreen(page, 'settings-privacy');
-  await tap(page, /^Delete account/);
-  await captureScreen(page, 'delete-account');
-  await tap(page, 'Keep my account');
-  await tap(page, 'Back');
-
   await tap(page, /^Ritu Premium/);
   await captureScreen(page, 'paywall');
+  await captureNarrowScreen(page, 'paywall-narrow');
   await tap(page, 'Restore purchase');
   await captureScreen(page, 'paywall-nothing-to-restore');
   await tap(page, 'Continue');
@@ -45,16 +38,40 @@ test('privacy and Premium', async ({ page }) => {
   await captureScreen(page, 'paywall-premium');
 });
 
-test('a change that could not be synced', async ({ page }) => {
+test('editing the profile and the targets', async ({ page }) => {
+  await openMemberApp(page, { profile: { lifeStage: 'postpartum', units: 'imperial' } });
+  await tap(page, 'Settings');
+  await tap(page, /^Profile and goals/);
+  await captureTallScreen(page, 'settings-profile', 1100);
+  await tap(page, /^Goal/);
+  await captureScreen(page, 'settings-goal-sheet');
+  await tap(page, 'Close');
+  await tap(page, /^Height/);
+  await typeText(page, 'Inches', '14');
+  await tap(page, 'Save');
+  await captureScreen(page, 'settings-height-error');
+  await tap(page, 'Close');
+  await captureScreen(page, 'settings-discard');
+  await tap(page, 'Discard');
+  await tap(page, 'Back');
+
+  await tap(page, 'Daily targets');
+  await tap(page, /^Calories/);
+  await typeText(page, 'Calories value', '1500');
+  await tap(page, 'Save');
+  await captureScreen(page, 'settings-targets-warning');
+  await tap(page, /^Calories/);
+  await captureScreen(page, 'settings-target-sheet');
+});
+
+test('deleting the account', async ({ page }) => {
   await openMemberApp(page);
-  await page.route('**/records/batch', (route) =>
-    route.fulfill({
-      status: 409,
-      json: { code: 'record_limit_reached' },
-      headers: { 'Access-Control-Allow-Origin': '*' },
-    }),
-  );
-  await tap(page, 'Add a glass of water');
-  await tap(page, 'Review');
-  await captureScreen(page, 'sync-failed');
+  await tap(page, 'Settings');
+  await tap(page, /^Privacy and data/);
+  await captureScreen(page, 'settings-privacy');
+  await tap(page, /^Delete account/);
+  await captureScreen(page, 'delete-account');
+  await tap(page, 'Delete everything');
+  await page.getByText(/have been deleted/).waitFor();
+  await captureScreen(page, 'welcome-deleted');
 });

@@ -1,4 +1,4 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type ViewportSize } from '@playwright/test';
 
 import { findAccessibilityProblems } from './findAccessibilityProblems';
 
@@ -14,10 +14,19 @@ export async function captureScreen(page: Page, name: string) {
   }
 }
 
-/** Captures a scrolling screen whole, by making the viewport `height` pixels tall. */
-export async function captureTallScreen(page: Page, name: string, height = 1500) {
+async function captureAtSize(page: Page, name: string, size: Partial<ViewportSize>) {
   const viewport = page.viewportSize()!;
-  await page.setViewportSize({ ...viewport, height });
+  await page.setViewportSize({ ...viewport, ...size });
   await captureScreen(page, name);
   await page.setViewportSize(viewport);
+}
+
+/** Captures a scrolling screen whole, by making the viewport `height` pixels tall. */
+export function captureTallScreen(page: Page, name: string, height = 1500) {
+  return captureAtSize(page, name, { height });
+}
+
+/** Captures the screen on the smallest supported phone. */
+export function captureNarrowScreen(page: Page, name: string) {
+  return captureAtSize(page, name, { width: 320, height: 568 });
 }
