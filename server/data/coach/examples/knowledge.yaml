@@ -27,6 +27,10 @@ walking:
   - does incline on the treadmill make strolling more useful
   - is pacing indoors as good as the park
   - how many km should i cover on foot daily
+  - morning walk versus gym, which should i pick
+  - do slow steps around the house count
+  - how many minutes of brisk pace to see a change
+  - does a weighted vest make walks better
 walking-after-meals:
   - shatapavali after dinner, any science
   - stroll right after eating or wait a bit
@@ -54,6 +58,8 @@ hiit:
   - my class is 40 seconds on 20 off, is that good for fat
   - are short intense bursts okay for a newbie
   - is twenty minutes all out equal to an hour of jogging
+  - how long should an interval session be
+  - is afterburn real
 running:
   - couch potato here, i'd love to run one day
   - i can't jog more than a minute
@@ -68,6 +74,9 @@ running:
   - signed up for a pinkathon and have never run
   - is it cheating to take walk breaks
   - how do i go from 5 to 10 km
+  - what pace should a beginner jog at
+  - treadmill or road for a new runner
+  - how many runs a week when starting
 stamina:
   - two flights of stairs and i'm huffing
   - i run out of gas halfway through class
@@ -164,6 +173,7 @@ air-pollution:
   - mask while running in pollution?
   - delhi smog is bad, should i still walk outside
   - does a mask help for jogging in bad air
+  - after diwali the air is awful, indoor or outdoor workout
 workout-time:
   - only free after 9 pm, is that too late to train
   - is the 5am club better than evenings
@@ -189,6 +199,8 @@ pcos-basics:
   - is pcod something that goes away
   - why is insulin always mentioned with pcos
   - pcod hota kya hai
+  - can thin women have pcos
+  - what causes pcod in young girls
 pcos-diet:
   - is rice off the table with pcod
   - breakfast for someone with polycystic ovaries
@@ -202,6 +214,10 @@ pcos-diet:
   - what breakfast suits insulin resistant pcos
   - pcod me kya parhez kare
   - are fruits okay for someone with pcos
+  - is intermittent snacking or three meals better for pcod
+  - what's a good indian plate for pcos
+  - is sugar completely banned with pcos
+  - should pcos women go low carb
 pcos-exercise:
   - heard intense workouts worsen pcod
   - is lifting good with polycystic ovaries
@@ -214,6 +230,8 @@ pcos-exercise:
   - is lifting or yoga better for polycystic ovaries
   - pcod ke liye kaunsi exercise
   - how many days should a pcos girl train
+  - is walking enough to manage pcod
+  - will weights raise testosterone if i have pcos
 pcos-weight:
   - the scale won't budge because of my pcod
   - why is it so much harder to slim down with pcos
@@ -225,6 +243,9 @@ pcos-weight:
   - is the pcos belly possible to shift
   - pcod me wajan kam nahi hota
   - how much do i need to lose for my pcos to improve
+  - why is slimming slower with polycystic ovaries
+  - does a calorie deficit even work for pcod
+  - cravings with pcos make dieting hard
 pcos-supplements:
   - is myo inositol worth trying
   - spearmint tea or berberine for pcod
@@ -244,6 +265,8 @@ thyroid-weight:
   - underactive gland, is slimming even possible
   - thyroid ki wajah se motapa kaise ghataye
   - levels are controlled but the kilos are slow to go
+  - how much of my gain can i blame on hypothyroidism
+  - do i need fewer calories with a sluggish thyroid
 thyroid-food:
   - which foods clash with thyroxine
   - i'm on thyronorm, anything to avoid eating
@@ -256,6 +279,8 @@ thyroid-food:
   - i take thyronorm, any diet rules
   - must i avoid cabbage and cauliflower being hypothyroid
   - how long after my thyronorm can i have tea
+  - are millets and soy okay for hypothyroid people
+  - is there a food that boosts the thyroid
 thyroid-exercise:
   - hypothyroid and sluggish, what training suits
   - is gym ok with thyroid
@@ -285,6 +310,8 @@ endometriosis:
   - eating for endometriosis
   - my cousin has endometriosis, what is it
   - does any food help with endo
+  - my friend has endo, what is it exactly
+  - is there a way of eating that helps endometriosis
 blood-sugar:
   - hba1c is borderline, what to change in meals
   - how do i avoid glucose spikes
@@ -327,6 +354,8 @@ hair-shedding:
   - baal bahut jhad rahe hai
   - more strands in my comb since i started dieting
   - is biotin the answer for thinning
+  - can low protein make hair thin
+  - ponytail is thinner after losing weight
 acne:
   - breaking out along my jaw every month
   - does milk or whey give pimples
@@ -371,6 +400,11 @@ period-training:
   - will running make my flow heavier
   - is ab work okay while menstruating
   - should i cancel zumba when i'm down
+  - is it harmful for the uterus to squat while menstruating
+  - can i do cardio on my heaviest day
+  - during menses gym is allowed or not
+  - workout in perods ok?
+  - should i go lighter when i'm bleeding or train as usual
 period-food:
   - what to put on my plate while bleeding
   - is curd or pickle banned during periods
@@ -384,6 +418,9 @@ period-food:
   - what replaces the iron i lose each month
   - periods me kya khana accha hai
   - does papaya or pineapple affect flow
+  - is cold food bad during menses
+  - what should i cook for myself on day one
+  - does dark chocolate help in those days
 period-rest:
   - no pep when my flow starts
   - flat as a pancake on day one
@@ -429,9 +466,13 @@ follicular-food:
   - what to eat in the week after bleeding stops
   - meals for the first half of the cycle
   - what should meals look like in the week after bleeding stops
+  - what's good to eat in the week after bleeding stops
+  - how to replenish after my period is over
 follicular-rest:
   - do i still need days off when energy is high after my period
   - period is over but still a bit flat
+  - feel great after my period, can i train every day that week
+  - still a bit flat on day six, should i rest
 ovulation-training:
   - mid cycle i feel so strong
   - are ligaments looser around ovulation
@@ -443,6 +484,8 @@ ovulation-food:
   - anything special to eat mid cycle
   - appetite dips around ovulation
   - not hungry around mid cycle, what to have
+  - any special foods for the middle of the cycle
+  - appetite drops around day 14, what to eat
 luteal-training:
   - weights feel twice as heavy the week before i'm due
   - my runs are slow in the second half of my cycle
@@ -479,6 +522,8 @@ pms:
   - the few days before i'm puffy cranky and hungry, what helps
   - does any food or exercise ease the pre period stuff
   - period se pehle wali pareshani kaise kam kare
+  - how many days before does pms start
+  - does cutting salt and coffee help premenstrual days
 pms-mood:
   - i turn into a monster right before i'm due
   - crying at ads a few days before bleeding
@@ -491,6 +536,8 @@ pms-mood:
   - i cry at ads a few days before i'm due
   - snapping at my family every month like clockwork
   - periods se pehle chidchidapan kyu hota hai
+  - little things annoy me so much in the week before
+  - how to stay even tempered premenstrually
 period-cravings:
   - all i want is chocolate and chips when i'm due
   - why the sweet tooth around my period
@@ -501,6 +548,8 @@ period-cravings:
   - all i want is chips and brownies when it's that time
   - should i give in to the monthly sweet urge
   - salty food obsession right before i'm due, why
+  - why do i want only carbs before i bleed
+  - periods me junk khane ka mann kyu karta hai
 period-bloating:
   - i puff up two kilos every month
   - my waistband digs in the week i'm due
@@ -512,6 +561,9 @@ period-bloating:
   - jeans don't button the week i'm due
   - up a kilo and a half every time i'm about to start
   - when does the monthly water weight go
+  - rings and bra feel tight before my period
+  - should i even weigh myself that week
+  - how to feel less puffy around my period
 cycle-length:
   - mine comes every 24 days, too short?
   - is a 34 day gap fine
@@ -523,6 +575,8 @@ cycle-length:
   - does it have to be exactly 28
   - kitne din ka gap normal hai periods me
   - do i count from the first or last day
+  - my friend's is 26 and mine's 32, who's normal
+  - is a few days' variation each month fine
 irregular-periods:
   - it never arrives on the same date
   - my gaps are all over the place
@@ -535,6 +589,9 @@ irregular-periods:
   - my dates keep shifting around
   - periods time pe nahi aate, kya wajah ho sakti hai
   - can lifestyle make my cycle more predictable
+  - can weight change throw off my dates
+  - does shift work make cycles unpredictable
+  - can yoga make periods come on schedule
 late-period:
   - four days overdue and test is negative
   - can exam stress or travel delay it
@@ -547,6 +604,9 @@ late-period:
   - can travel push my date back
   - exam month and it hasn't come on time
   - date teen din upar ho gayi
+  - started a new diet and now it's delayed by four days
+  - how many days past counts as late
+  - why my periods are delayed this month
 exercise-missed-periods:
   - can hard training make periods vanish
   - does dieting affect my cycle
@@ -561,6 +621,9 @@ spotting:
   - a little brown on my liner before it properly starts
   - noticed a little brown stain two days before my date
   - light pink spotting mid cycle, normal?
+  - what does a bit of brown before the real flow mean
+  - is a tiny pink mark around ovulation common
+  - does a light stain count as day one
 period-flow:
   - how much blood is normal
   - it only lasts two days now
@@ -606,6 +669,10 @@ intermittent-fasting:
   - is time restricted eating bad for female hormones
   - is skipping to two meals in eight hours better than normal dieting
   - 16 ghante wala fast karu kya
+  - is 14 hours enough to get benefits
+  - can an eating window upset my cycle
+  - can i have chai during the fasting hours
+  - i train at 7 am but my window opens at noon
 navratri-fasting:
   - sabudana and kuttu all week, how to get protein
   - nine day vrat without feeling weak
@@ -667,32 +734,53 @@ contraception-training:
   - do i have phases on birth control
   - started the pill last month, will it change my fitness
   - got a copper t, when can i lift
+  - does being on hormonal tablets change how i should train
+  - can i build muscle normally on the pill
+  - is running fine with a mirena
+  - does cycle based training apply on contraceptives
 contraception-weight:
   - gained a bit since starting the pill
   - will the implant or injection make me heavier
   - feel heavier since going on birth control
   - will the implant make me gain
+  - is it a myth that contraceptive tablets make you fat
+  - thinking of the depo shot but worried about kilos
+  - garbh nirodhak goli se motapa aata hai kya
+  - does the hormonal coil cause water retention
 stopping-contraception:
   - came off the pill, when will my cycle settle
   - what to expect after removing my iud
   - quit the pill two months ago and my cycle is odd
   - what to expect after getting my iud removed
+  - planning to go off the pill, what will my body do
+  - how soon does ovulation restart without the tablets
+  - will my skin and weight change when i quit birth control
 emergency-contraception-cycle:
   - took an ipill and my dates shifted
   - does the morning after pill delay periods
   - took unwanted 72 last week and my date shifted
   - how does plan b affect my next period
+  - can the emergency tablet make the next one come early
+  - how long do dates stay off after an ipill
 fertile-window:
   - which days are best for conceiving
   - how many days a month can a woman get pregnant
   - we are planning a baby, which days matter
   - how long does the egg survive
+  - which part of the month gives the best chance
+  - with a 30 day cycle when are the good days
+  - bachche ke liye kaunse din sahi hote hai
+  - how long do sperm live inside
 ovulation-signs:
   - egg white like mucus, what's that
   - how can i tell i'm ovulating
   - slippery discharge two weeks after my period
   - noticed clear stretchy discharge today
   - does temperature rise after ovulation
+  - are those lh strips reliable
+  - what does the body do when the egg is released
+  - how does basal temperature charting work
+  - is higher libido mid month a clue
 safe-days:
   - can i count on the non fertile days to avoid pregnancy
   - can i use the calendar instead of condoms
@@ -701,12 +789,21 @@ safe-days:
   - is the rhythm method reliable
   - can i rely on this app instead of condoms
   - is it safe right after my period ends
+  - is there any time of the month with zero risk
+  - can i skip protection when the app shows low fertility
+  - safe period pe bharosa kar sakte hai kya
+  - is counting days good enough as birth control
 trying-to-conceive:
   - we're planning a baby, how should i eat and train
   - does lifting lower my chances of conceiving
   - what to do before pregnancy
   - want to get pregnant next year, what should i start now
   - is lifting okay when ttc
+  - should i stop hiit while we try for a baby
+  - what should i eat in the months before conceiving
+  - baby plan kar rahe hai, diet kaisi ho
+  - does my weight affect my chances
+  - do i need to give up coffee when ttc
 rice:
   - bengali household, rice twice a day, problem?
   - is brown really better than white
@@ -720,6 +817,9 @@ rice:
   - chawal khane se pet nikalta hai kya
   - bhaat twice a day and still slim down, possible?
   - does draining the starch help
+  - is basmati better than sona masoori for dieting
+  - does cooled leftover rice have fewer calories
+  - raat ko chawal kha sakte hai kya
 roti-gluten:
   - should i go gluten free
   - is wheat making me fat
@@ -798,6 +898,9 @@ fruit:
   - is juice as good as eating the whole thing
   - are grapes and chikoo too sweet for dieting
   - kela khane se wajan badhta hai kya
+  - which fruits are best while slimming
+  - how many servings of fruit is too many
+  - should fruit be eaten only on an empty stomach
 detox:
   - need a cleanse after diwali
   - do liquid only resets flush toxins
@@ -820,6 +923,8 @@ morning-drinks:
   - subah garam pani nimbu se charbi pighalti hai?
   - which drink on waking melts fat
   - is chia water a slimming trick
+  - does dalchini water reduce tummy
+  - methi dana soaked overnight, any real effect
 late-eating:
   - we have dinner at 10:30, is that why i gain
   - do carbs after 7 turn into fat
@@ -831,6 +936,9 @@ late-eating:
   - der raat khane se wajan badhta hai kya
   - must i close the kitchen by seven
   - my shift ends at 11 so i eat at midnight
+  - is a glass of milk at bedtime fattening
+  - how big a gap between dinner and sleep
+  - do calories count more at night
 keto:
   - thinking of going zero carb
   - is keto doable for a vegetarian
@@ -896,6 +1004,9 @@ habit-building:
   - is the 21 day rule true
   - what's the trick to sticking with things past week two
   - should i change everything at once or one thing
+  - how do i become a morning exerciser
+  - what is habit stacking
+  - how to stay regular when my days are unpredictable
 low-motivation:
   - zero drive lately
   - i know what to do but can't make myself
@@ -939,6 +1050,8 @@ no-time:
   - do three five minute bits add up
   - what's the minimum that still works
   - time hi nahi milta, kya karu
+  - twelve hour workdays, is there any point in short sessions
+  - what's the most efficient workout for a busy mom
 goal-setting:
   - i don't know what to aim for
   - is 10 kg by summer realistic
@@ -1018,6 +1131,9 @@ smoking:
   - will i gain if i quit cigarettes
   - i smoke a few a day, does it affect my running
   - trying to quit cigarettes without snacking more
+  - will cigarettes hold back my running
+  - is vaping or hookah bad for stamina
+  - quitting smokes and snacking more
 health-checks:
   - which blood tests should a woman get yearly
   - when should i start pap smears
@@ -1048,6 +1164,8 @@ water-habit:
   - my bottle sits full on the desk all day
   - thand me pyaas hi nahi lagti
   - i avoid drinking because office toilets are far
+  - tricks to get through my bottle at work
+  - can i add flavour to drink more
 dehydration:
   - how do i know if i'm drinking too little
   - dry lips and yellow pee
@@ -1089,6 +1207,8 @@ caffeine:
   - how late can i have my last espresso
   - din me kitni chai theek hai
   - is black coffee before the gym helpful
+  - does milk tea stop weight loss
+  - is green tea better than coffee
 alcohol:
   - does weekend wine undo my work
   - lowest calorie drink at a party
@@ -1109,37 +1229,64 @@ perimenopause-basics:
   - i am 46 and my periods have become unpredictable
   - late forties, skipping months and feeling different
   - at what age do periods stop
+  - i'm 44 and my cycle is changing, is this the start
+  - at what age does the change usually begin
+  - how long does the transition go on
+  - rajonivritti ke lakshan kya hai
+  - what happens to hormones in your forties
 perimenopause-training:
   - how should workouts change after 45
   - is it too late to lift at 52
   - i am 52, is it too late to start weights
   - my old routine stopped working in my forties
+  - my old cardio routine stopped working at 46
+  - should women in midlife lift heavier
+  - how should a 52 year old train
+  - is hiit still okay around the change
 menopause-weight:
   - middle has thickened since my periods ended
   - same food but gaining at 50
   - my waist has thickened since menopause
   - eating the same as ever but gaining at 48
+  - same food as always but my waist thickened at 48
+  - why has fat moved to my middle in my fifties
+  - can you still slim down once periods have ended
+  - pachas ke baad wajan kyu badhta hai
 hot-flushes:
   - sudden waves of heat and soaked nighties
   - what calms hot flashes
   - i suddenly feel boiling hot in meetings, i am 49
   - wake up drenched in sweat since menopause began
+  - sudden waves of heat in meetings at 49
+  - kick the blanket off every night since the change began
+  - do spicy food and wine set off the flashes
+  - achanak garmi lagti hai menopause me
 menopause-food:
   - what should a 55 year old woman eat
   - does soy help in menopause
   - do soy foods help in menopause
   - what should my mother eat after menopause
+  - do soy and flax help in midlife
+  - what should change on my plate after 50
+  - do i need more protein once oestrogen drops
 menopause-sleep:
   - wide awake at 3 since the change began
   - night sweats ruin my rest
   - since turning 47 i am wide awake at night
   - so forgetful since perimenopause started
+  - since turning 47 i'm awake at 3 every night
+  - forgetting words lately, is it the hormonal transition
+  - why is sleep so light around the change
 bone-health:
   - osteopenia runs in the family
   - haddiyan majboot kaise kare
   - my mother has osteoporosis and i want to avoid it
   - dexa scan says osteopenia
   - haddiyan mazboot kaise kare
+  - my mother has osteoporosis, how do i avoid it
+  - does walking build density or do i need weights
+  - haddiyan mazboot kaise rakhe
+  - when should a woman get a dexa
 iron-foods:
   - blood report says my iron stores are lowish, what to eat
   - vegetarian ways to get my haemoglobin up
@@ -1152,17 +1299,29 @@ iron-foods:
   - need to bring my haemoglobin up with veg food
   - are beetroot and dates good for iron
   - which foods raise ferritin
+  - veg things that raise haemoglobin
+  - is beetroot and pomegranate really enough for hb
+  - are gud and chana good for iron
+  - i don't eat red meat, where do i get iron
+  - hb badhane wale foods
+  - does cooking in a cast iron kadai help
 iron-absorption:
   - does chai after meals block iron
   - why squeeze lemon on dal
   - does an iron kadhai help
   - should i squeeze lemon on my dal for iron
   - does cooking in an iron kadai help
+  - i have chai right after lunch, is that a problem for my hb
+  - why squeeze lemon on dal and palak
+  - should milk be kept away from iron rich meals
 iron-supplements:
   - should every woman take iron
   - iron tablets constipate me
   - when is the best time for my iron capsule
   - can i take iron and calcium together
+  - is it okay to start ferrous tablets without a test
+  - do iron pills cause constipation
+  - should every menstruating woman supplement iron
 calcium:
   - no dairy in my diet, where's the calcium
   - is ragi or til good for calcium
@@ -1171,35 +1330,54 @@ calcium:
   - i cant stand milk, where do i get calcium
   - dairy free and worried about my bones
   - is ragi good for calcium
+  - i don't drink milk, what about my calcium
+  - are ragi and til good for bones
+  - is one bowl of curd a day enough for calcium
+  - calcium kis me hota hai
 vitamin-d:
   - i never see the sun
   - how long in sunlight for vitamin d
   - test results show low vit d, what now
   - my vitamin d came out as 14
   - i am indoors all day and never see the sun
+  - i'm indoors all day and never see the sun
+  - how many minutes of dhoop do i need
+  - can food alone give enough d3
+  - does sunscreen block the sunshine vitamin
 vitamin-b12:
   - pure veg, will i run low on b12
   - sources of b12
   - report says b12 is low and i am vegetarian
   - which foods have b12
+  - lifelong vegetarian, am i likely low in cobalamin
+  - is milk and curd enough for b12
 folate:
   - when to start folic acid
   - foods with folate
   - when should i begin folic acid
+  - why do doctors give b9 before conception
+  - which greens and dals have folic acid
 magnesium:
   - is magnesium glycinate good for sleep
   - magnesium rich foods
   - everyone is taking magnesium glycinate, should i
+  - everyone takes glycinate for sleep, should i
+  - are pumpkin seeds a good magnesium source
 omega-3:
   - no fish, where do i get omega 3
   - flaxseed or fish oil
   - i dont eat fish, how do i get omega 3
   - are flax seeds as good as fish oil
+  - i don't eat fish, are walnuts and alsi enough
+  - what about algae oil capsules
+  - what are epa and dha good for
 zinc-iodine:
   - do i need iodised salt
   - zinc foods for vegetarians
   - is rock salt missing iodine
   - what helps immunity
+  - we use only rock salt, am i missing iodine
+  - where do vegetarians get zinc
 yoga:
   - is yoga alone enough to get fit
   - what is savasana for
@@ -1211,6 +1389,8 @@ yoga:
   - power or ashtanga for slimming
   - kya sirf yog se fit reh sakte hai
   - do asanas build muscle
+  - which style of yoga suits a beginner
+  - yoga or gym, which is better for me
 surya-namaskar:
   - how many sun salutations a day
   - is 12 rounds a full workout
@@ -1309,6 +1489,9 @@ portions:
   - ek baar me kitna chawal lena chahiye
   - how big is one serving in katoris
   - i eat healthy stuff but probably too much of it
+  - is the hand method accurate for servings
+  - how do i stop finishing everything on the plate
+  - how much dal and rice is one meal
 calorie-counting:
   - weighing everything is tedious, any shortcut
   - do i have to track forever
@@ -1320,6 +1503,9 @@ calorie-counting:
   - can i slim down without logging every bite
   - how do i account for the oil in the tadka
   - how exact does my tracking have to be
+  - how do i log a restaurant dish with no label
+  - do little bites while cooking need tracking
+  - is guessing portions good enough
 carbs:
   - are carbs evil
   - good carbs vs bad carbs
@@ -1362,6 +1548,9 @@ snacks:
   - what can i keep in my office drawer to munch
   - something crunchy that isn't fried
   - chai ke saath biscuit ki jagah kya lu
+  - are makhana and chana good between meals
+  - what's a smart thing to carry for the commute
+  - is snacking itself bad for fat loss
 dinner:
   - should dinner be the lightest meal
   - is soup enough at night
@@ -1397,6 +1586,10 @@ hunger:
   - what gives the most fullness for few calories
   - since i started exercising my appetite has doubled
   - tummy rumbles at bedtime on this diet
+  - dieting makes me think about lunch by ten
+  - which breakfast will stop me raiding the pantry
+  - is it thirst or appetite
+  - how to feel satisfied on smaller meals
 sugar-cravings:
   - need something sweet after every meal
   - i'd do anything for a rasgulla right now
@@ -1414,6 +1607,10 @@ sugar-cravings:
   - how do i break up with dessert
   - can't walk past the mithai box
   - i think about ice cream every night
+  - how long until the urge for sweets fades
+  - what can i have when i want mithai
+  - is going cold turkey on sugar better than cutting down
+  - cheeni ki aadat kaise chhode
 emotional-eating:
   - bad day equals chips
   - i raid the kitchen when i'm anxious
@@ -1425,6 +1622,9 @@ emotional-eating:
   - after the kids sleep i munch just to unwind
   - how do i tell real hunger from a mood
   - food is my reward after a hard day, how to change that
+  - i nibble nonstop when working from home
+  - tv on means snacks out, how to unlink them
+  - when i'm annoyed i order dessert
 overeating:
   - went overboard at dinner, now what
   - caved and had pizza and cake, have i blown it
@@ -1460,6 +1660,9 @@ workout-food-before:
   - gym jane se pehle kya khana chahiye
   - i go straight from office and have no fuel
   - what sits well before a run
+  - is it bad to exercise on a full stomach
+  - dates or toast before a morning class
+  - how early should i eat ahead of a 10k
 workout-food-after:
   - best meal after an evening run
   - what to have once i'm back from swimming
@@ -1473,6 +1676,9 @@ workout-food-after:
   - exercise ke baad kya lena chahiye
   - is chai and toast fine once i'm done training
   - best way to refuel after a long run
+  - i'm never hungry once i finish, should i force a snack
+  - will eating after exercise cancel the burn
+  - veg options for after the gym
 exercise-calories:
   - treadmill says 400 burnt, can i eat that
   - is my watch's calorie burn right
@@ -1502,6 +1708,9 @@ bloating:
   - have to unbutton my pants after lunch
   - since adding protein i'm very windy
   - raw salad puffs me up
+  - what can i do tonight for a puffy tummy
+  - do fizzy drinks and gum cause trapped wind
+  - gas bahut banti hai dal se
 constipation:
   - things aren't moving since i upped protein
   - i only go every third day
@@ -1512,6 +1721,9 @@ constipation:
   - travel always blocks me up
   - what gets things moving in the morning
   - more protein and now it's hard to go
+  - which fruits help you poop
+  - kabz ke liye gharelu upay
+  - motion is not free since dieting
 acidity:
   - sour burps after spicy food
   - reflux when i work out after eating
@@ -1533,6 +1745,9 @@ eating-out:
   - client dinners three times a week, how to manage
   - going to a cafe with friends and want to stay on track
   - is tandoori better than gravy when dining out
+  - street food with friends, what's the lighter choice
+  - how to handle an unlimited buffet
+  - what to pick at a south indian hotel
 festivals:
   - mithai boxes everywhere this month
   - three weddings back to back
@@ -1544,6 +1759,8 @@ festivals:
   - tyohar me diet kaise sambhalu
   - onam sadya coming up, any strategy
   - christmas baking is everywhere, how to enjoy it sensibly
+  - ganpati means modaks for ten days, tips
+  - how do i say no to sweets at relatives' homes
 family-meals:
   - i can't cook separately for myself
   - mother in law's food is oily
@@ -1555,6 +1772,8 @@ family-meals:
   - pg food is all potato and rice
   - ghar me sab ke liye ek hi khana banta hai
   - they keep serving me more and it's rude to refuse
+  - kids want pasta, husband wants paratha, what about me
+  - joint family kitchen, i don't control the menu
 travel:
   - living out of hotels this month
   - train journey food
@@ -1565,6 +1784,8 @@ travel:
   - on the road for work every other week
   - how not to undo everything on vacation
   - airport food options that are okay
+  - a week at my native place with no gym
+  - road trip snacks that aren't chips
 food-labels:
   - how do i read the back of a packet
   - are digestive biscuits really healthy
@@ -1597,6 +1818,11 @@ postpartum-exercise:
   - my baby is 3 months old, can i start working out
   - six weeks after a normal delivery, what is safe
   - delivery ke baad exercise kab shuru karu
+  - little one is five months, how do i get going again
+  - when is running okay after having a baby
+  - first gentle moves for a new mother
+  - elders say rest for 40 days, then what
+  - got the all clear from my ob, where to begin
 caesarean-recovery:
   - when are abs safe after a cesarean
   - c sec was five months ago, can i lift
@@ -1604,27 +1830,46 @@ caesarean-recovery:
   - what is safe after a caesarean birth
   - had a c section four months ago and healed well, can i plank
   - when can i lift after a cesarean
+  - operation se baby hua tha, exercise kab se
+  - my lscs was last year, can i do crunches now
+  - will the shelf above my old scar flatten
+  - does a belly binder help after a surgical birth
 diastasis-recti:
   - there's a gap down the middle of my abs
   - belly domes when i sit up
   - mummy pouch
   - my belly domes when i sit up since the baby
   - still look pregnant a year after birth
+  - how do i check for the finger gap in my tummy
+  - can separated stomach muscles close again
+  - which core moves are bad for a split in the abs
+  - ridge pops up along my middle in crunches since having kids
 postpartum-weight:
   - baby is one and i'm still in maternity jeans
   - when will my pre pregnancy weight return
   - baby is nine months and i am still 10 kg up
   - delivery ke baad wajan kaise ghataye
+  - toddler is two and the kilos never left
+  - all the ghee and laddoos after delivery added up, how to lose it
+  - how long does it take to get back to size after a baby
+  - bachche ke baad motapa kaise kam ho
 breastfeeding-nutrition:
   - feeding round the clock and always famished
   - will a deficit hurt my milk supply
   - what to eat while nursing
   - nursing makes me ravenous
   - will eating less drop my milk
+  - which foods support milk supply
+  - how much extra water and food does a feeding mother need
+  - doodh pilane wali maa kya khaye
+  - is coffee okay while lactating
 breastfeeding-exercise:
   - does a workout turn milk sour
   - feed before or after the gym
   - should i feed the baby before or after my run
+  - will the gym dry up my supply
+  - what bra works for running as a nursing mom
+  - can i lift weights while lactating
 postpartum-periods:
   - my baby is nine months and my cycle isn't back
   - still nursing and no sign of my cycle
@@ -1633,15 +1878,25 @@ postpartum-periods:
   - still nursing and have not had a period since the birth
   - eight months after delivery and my cycle has not returned
   - when do periods come back after a baby
+  - does nursing keep the cycle away
+  - are the first few cycles after a baby different
+  - can you ovulate before the first period after birth
 postpartum-mood:
   - what are baby blues
   - a bit weepy and overwhelmed as a new mum
   - newborn at home and i feel teary and worn out
   - is it normal to feel overwhelmed as a new mom
+  - how do new mothers cope with broken sleep
+  - how long do the weepy days after birth usually last
+  - how can a new mom get a little time for herself
 pelvic-floor:
   - how do i do kegels
   - strengthening down there after birth
   - how do i find the right muscles for kegels
+  - how many squeezes a day should i do
+  - what are the muscles that hold your pee and how to train them
+  - do women without kids need kegels
+  - is mula bandha the same thing
 exercise-leaking:
   - i wee myself a bit when jumping
   - urine leaks in star jumps
@@ -1653,37 +1908,59 @@ exercise-leaking:
   - i wet myself a little when skipping
   - a few drops come out when i cough or run
   - bladder leaks during workouts since having kids
+  - is it common to dribble during double unders
+  - i cross my legs when i sneeze, can training fix it
+  - koodne pe thoda peshab nikal jata hai
 pregnancy-exercise:
   - expecting, may i carry on with my classes
   - 18 weeks and want to stay active
   - is lifting ok with a bump
   - 14 weeks pregnant and all is well, can i continue the gym
   - just found out i am expecting, is yoga fine
+  - can women keep going to the gym while expecting
+  - how much walking is advised during the nine months
+  - is swimming good for mums to be
+  - garbhavastha me vyayam kar sakte hai kya
 pregnancy-exercise-limits:
   - which moves to avoid while expecting
   - can i lie on my back or plank in pregnancy
   - are planks and crunches okay in second trimester
   - what moves should i drop now that i have a bump
+  - which yoga poses are off limits for expecting mothers
+  - what sports should a pregnant woman stop
+  - is hot yoga ruled out in pregnancy
 pregnancy-nutrition:
   - do i really eat for two
   - what nutrients does the baby need
   - do i really need to eat for two
   - protein needs in third trimester
+  - what should a vegetarian mum to be focus on
+  - how much more food does the second trimester need
+  - garbhvati mahila ko kya khana chahiye
 pregnancy-food-safety:
   - papaya and pineapple while expecting
   - is sushi or coffee ok in pregnancy
   - can i have sushi or pineapple while expecting
+  - what shouldn't i serve my pregnant sister
+  - are runny eggs and soft cheese a risk for expecting women
+  - how much chai is allowed in pregnancy
 pregnancy-weight:
   - how many kilos should i put on over nine months
   - gained 6 kg by month five, is that on track
+  - what's the usual gain per trimester
+  - do heavier women need to put on less in pregnancy
 pregnancy-nausea:
   - queasy all first trimester, what stays down
   - smells put me off food since conceiving
   - 8 weeks along and the smell of food puts me off
+  - does ginger work for first trimester queasiness
+  - which bland foods help with morning sickness
 gestational-diabetes:
   - meal tips for gdm
   - sugar was a bit high in my pregnancy test
   - failed my glucose test at 26 weeks, what do i eat
+  - what is the sugar problem some women get in pregnancy
+  - are rice and fruit allowed with gdm
 protein-needs:
   - how many grams per kilo
   - is 40 g a day too little
@@ -1694,6 +1971,9 @@ protein-needs:
   - is 40 g a day too little for a woman
   - do i need more on a diet or when lifting
   - does a non gym person need much protein
+  - the number seems huge, do i truly need that many grams
+  - why is everyone obsessed with protein
+  - what happens if i fall short on protein most days
 vegetarian-protein:
   - no meat no eggs in our house, where's the protein
   - is dal enough
@@ -1708,6 +1988,11 @@ vegetarian-protein:
   - no eggs no meat and always 30 g short
   - how do i add protein to a dal chawal diet
   - in laws don't allow non veg at home, what are my best sources
+  - is dal alone enough for my protein
+  - how does a marwari veg get to 80 grams
+  - paneer, soya or chana, which should i rely on
+  - veg protien options
+  - is sattu a good source
 vegan-protein:
   - plant only, no paneer or curd, how to get enough
   - best dairy free protein
@@ -1763,6 +2048,8 @@ eggs:
   - three a day, bad for cholesterol?
   - garmi me ande kha sakte hai
   - are brown ones better than white
+  - boiled or omelette, which is better for dieting
+  - is eating anda daily healthy
 budget-protein:
   - student budget, cheap protein
   - whey is too costly
@@ -1810,6 +2097,7 @@ rest-days:
   - is walking allowed on my off day
   - roz exercise karna theek hai ya gap du
   - can i train the same muscles back to back
+  - is one day off a week enough
 overtraining:
   - each session is a slog lately and i'm irritable
   - getting weaker and moodier despite training hard
@@ -1858,6 +2146,8 @@ stitch:
   - side catches when i jog after eating
   - calf cramps up in the pool
   - i get a stitch whenever i run after eating
+  - how do runners stop that side catch
+  - does drinking just before a jog cause stitches
 tiredness:
   - i hit a slump every afternoon
   - battery always at ten percent
@@ -1869,26 +2159,69 @@ tiredness:
   - how to feel less drained as a working mom
 ritu-calorie-target:
   - where did my calorie number come from
+  - what formula is behind my daily budget
+  - another app gives me a different allowance, why
+  - does my limit go down as i get lighter
+  - does the activity level i picked affect my kcal
+  - app ne meri calories kaise nikali
 ritu-predictions:
   - the app got my period date wrong
+  - why does the calendar show a range and not one day
+  - how many cycles before the forecast gets good
+  - the expected date keeps changing, how is it worked out
+  - app ko kaise pata meri date kab aayegi
 ritu-log-period:
   - my period started today, log it
   - mark my period for yesterday
   - add bloating to my symptoms
+  - where do i tap when i start bleeding
+  - entered the wrong start day, how to fix it
+  - how do i note that my flow was light
+  - can i fill in last month's dates
+  - period ki date kaha dalu
+  - how do i mark that it has ended
 ritu-log-food:
   - how do i edit or delete something i logged
   - remove my last food entry
+  - my dish isn't in the search
+  - how do i save my own recipe
+  - put lunch under dinner by mistake, how to correct
+  - can i enter only the calories without a food
+  - app me khana kaise add karte hai
+  - where do i change the portion size
 ritu-photo-barcode:
   - can i scan a packet
+  - can i just click a pic of my thali
+  - the camera guessed the wrong dish
+  - scanner doesn't recognise my packet
+  - how many picture scans do i get
 ritu-plans:
   - how do i record a walk or a workout i did outside
   - log a 30 minute run
+  - why did i get three days and not five
+  - will the workouts progress on their own
+  - what happens after i rate a session's effort
+  - how do you pick my exercises
 ritu-privacy:
   - do you sell my information
+  - can my husband or employer find out what i log
+  - do my messages go to some other company
+  - where is all my health info stored
+  - mera data safe hai na
+  - will advertisers get my cycle details
 ritu-premium:
   - how do i cancel my subscription
+  - why am i limited to ten chats
+  - what do i get if i pay
+  - bought it on my old phone, how to restore
+  - when do my free messages come back
+  - paisa lagta hai kya is app ka
 ritu-reminders:
   - turn off my reminders
+  - the alerts never pop up on my phone
+  - too many pings, where do i stop them
+  - do the alert times adjust when i'm abroad
+  - why is the notification switch greyed
 sleep-needs:
   - is six hours enough
   - does sleep matter for fat loss
@@ -1911,6 +2244,10 @@ better-sleep:
   - raat ko der tak neend nahi aati
   - what's a good wind down routine
   - phone keeps me up, what else can i do at bedtime
+  - does evening exercise keep you awake
+  - which foods or drinks help you drop off
+  - i wake several times a night, any habits to try
+  - how to fix my sleep schedule
 training-after-poor-sleep:
   - up half the night, gym or not
   - stayed up watching a series, should i work out
@@ -1947,6 +2284,8 @@ stress:
   - tension kam kaise karu
   - always on edge with deadlines, what helps
   - can being stressed stall my progress
+  - simple ways to switch off after office
+  - too much on my plate at home and work, how to relax
 cortisol:
   - is cortisol belly a thing
   - does hiit spike stress hormones
@@ -1984,6 +2323,9 @@ strength-start:
   - weight training kaise shuru karu
   - which few lifts should a total newbie learn
   - is 42 too late to begin lifting
+  - what does a simple first month of weights look like
+  - do i need a personal trainer to begin lifting
+  - full body or body part days for a novice
 bulking-fear:
   - i don't want to look like a man
   - will heavy weights give me huge arms
@@ -1993,6 +2335,8 @@ bulking-fear:
   - will squats make my thighs huge
   - dumbbell uthane se mardana body ho jayegi kya
   - husband says i'll look manly if i go heavy
+  - my legs look bigger after two weeks of lifting, am i bulking
+  - can women get huge by accident
 toning:
   - i just want definition
   - light weights high reps to tone?
@@ -2002,6 +2346,9 @@ toning:
   - how to get that lean defined look
   - pink dumbbells and lots of reps for sculpting?
   - body tight kaise kare
+  - i want my arms to look firm in sleeveless
+  - lost weight but everything's soft, now what
+  - what does getting sculpted really take
 muscle-gain:
   - how do i put on lean mass
   - i want visible biceps
@@ -2063,6 +2410,8 @@ home-workouts:
   - what should i buy for a tiny flat setup
   - ghar pe hi fit ho sakte hai kya
   - are water bottles and a mat enough to get strong
+  - can youtube workouts give real results
+  - are resistance bands as good as the gym
 machines-free-weights:
   - smith machine or barbell
   - are machines useless
@@ -2081,6 +2430,8 @@ glutes:
   - squats only grow my thighs not my backside
   - can hip dips be filled in
   - how long to build a booty
+  - i can't feel my butt working in anything
+  - how many times a week to train bum for growth
 core:
   - do crunches give abs
   - how do i get a stronger middle
@@ -2088,6 +2439,8 @@ core:
   - is a daily plank enough for a strong middle
   - what does it take for a six pack to show
   - should i train my midsection every day
+  - are sit ups or planks better
+  - why can't i see abs though i train them
 first-push-up:
   - can't do even one from my toes
   - how to progress from knee push ups
@@ -2128,6 +2481,8 @@ results-timeline:
   - three weeks in, when will the mirror show it
   - when do other people start noticing
   - can i look different in two months
+  - one month done and no visible change, normal?
+  - how soon will i feel stronger
 posture:
   - i hunch like a prawn at my laptop
   - rounded shoulders fix
@@ -2145,6 +2500,8 @@ creatine:
   - will that monohydrate stuff make me puffy
   - gym guy says take 5 g daily, is it for girls too
   - do i need a loading week
+  - will the scale go up on creatine
+  - is creatine vegetarian
 protein-powder:
   - is whey a steroid
   - isolate or plant powder
@@ -2158,6 +2515,10 @@ protein-powder:
   - dabba wala protein lena chahiye kya
   - is pea powder as good as the milk one
   - can i have a shake on days i don't train
+  - which scoop should a first timer buy
+  - can i get by on food alone without supplements for protein
+  - shake with milk or water
+  - is it okay to have whey with pcod
 multivitamin:
   - my shelf is full of bottles, which matter
   - do i need any vitamins at all
@@ -2226,6 +2587,14 @@ weight-loss-basics:
   - how to reduce without going to gym
   - eating less than i burn, is that really all there is
   - work from home made me gain 9 kilos, how to reverse it
+  - give me the three things that matter most for fat loss
+  - desk job, two kids, 15 extra kilos, where do i start
+  - can i get slimmer eating normal ghar ka khana
+  - how does a deficit actually work
+  - i keep hearing different things about losing weight, what's true
+  - how to become slim naturally
+  - i'm short so it feels harder to lose, any approach
+  - weight loos tips
 weight-loss-rate:
   - is half a kilo a week too slow
   - how much can i safely drop in a month
@@ -2238,6 +2607,10 @@ weight-loss-rate:
   - what's a sensible weekly drop to expect
   - lost quickly the first week and now it's slower
   - can i be 4 kg lighter by march
+  - my friend dropped 8 in a month, should i be that quick
+  - is 300 grams a week even progress
+  - how long to go from 80 to 65
+  - in how many days i can reduce 5 kgs
 weight-plateau:
   - why am i not losing any weight
   - not losing weight even though i diet and exercise
@@ -2263,6 +2636,10 @@ weight-plateau:
   - can't get below 70 whatever i try
   - in a deficit on paper but no drop for a month
   - my graph has been a flat line for weeks
+  - should i eat less or move more now that it's stalled
+  - would a diet break get things moving
+  - three weeks no change, is that a real stall
+  - from two months weight is same only
 scale-fluctuations:
   - up a kilo overnight
   - heavier after starting gym, why
@@ -2278,6 +2655,10 @@ scale-fluctuations:
   - is it fat or water when it jumps that fast
   - came off a flight two kilos heavier
   - ate perfectly yesterday and weigh more today
+  - gym scale and home scale disagree by a kilo
+  - why am i up the day after leg day
+  - the number bounces around so much i can't read it
+  - can salt really add that much by morning
 weighing-frequency:
   - daily or weekly weigh ins
   - best time to step on the scale
@@ -2303,6 +2684,12 @@ belly-fat:
   - do sweat belts reduce the waist
   - side fat spilling over my jeans
   - i want a flatter midsection for a crop top
+  - is there any food that targets the stomach
+  - why is the tummy the last to go
+  - kamar ka ghera kaise ghatau
+  - how to reduce lower abdomen
+  - do planks flatten the stomach
+  - my waist is 36 inches, how do i bring it down
 spot-reduction:
   - only my thighs need to shrink
   - can i target bingo wings
@@ -2317,6 +2704,10 @@ spot-reduction:
   - chubby cheeks, any way to lose from just the face
   - i lose from my chest first and never my legs
   - saddlebags, can i melt just those
+  - will side bends remove love handles
+  - bat wings, can tricep work burn them off
+  - does face yoga get rid of a double chin
+  - how to reduce only hips and thighs
 weight-gain:
   - people call me a stick, how do i fill out
   - can't put on weight whatever i eat
@@ -2329,6 +2720,8 @@ weight-gain:
   - want to go from 44 to 50 kg the right way
   - small appetite, how do i fit in more calories
   - how to put on some curves without junk
+  - which shakes help a thin girl bulk up
+  - dubli hu, sehat kaise banau
 recomposition:
   - lose fat and build muscle together?
   - scale is the same but clothes are looser
@@ -2368,6 +2761,9 @@ metabolism:
   - will six small meals speed up my burn
   - did years of dieting wreck my engine
   - my friend eats double and stays thin, why
+  - which foods rev up calorie burn
+  - does muscle really burn more at rest
+  - what is bmr
 maintenance:
   - reached my goal, how do i stay here
   - i always regain it
@@ -2425,3 +2821,59 @@ exercise-mood:
 mild-cramps:
   - just a light dull crampy feeling, will stretching help
   - does a hot water bag or moving work better for small cramps
+ritu-macro-water-targets:
+  - how did you arrive at my grams of protein
+  - is my hydration goal based on my body weight
+  - who decided my carb and fat split
+  - where in settings do i put my own macros
+ritu-no-deficit:
+  - chose weight loss but my budget looks like maintenance
+  - why does it not accept the goal weight i typed
+  - why is there a floor on the calorie setting
+ritu-life-stage:
+  - the ovulation marker has gone from my calendar
+  - how do i tell the app i'm on the pill
+  - can i use this if i don't menstruate anymore
+  - is there a setting for nursing mothers
+ritu-recovery:
+  - what goes into the readiness thing
+  - why is my recovery card blank
+  - what's the morning questionnaire for
+ritu-export-delete:
+  - i want a copy of everything i've logged
+  - how do i close my profile permanently
+  - if i leave, is my history wiped
+  - account kaise hatau
+ritu-offline:
+  - no signal in my gym basement, will it still save
+  - will my entries show up on my other phone
+  - can i use it in flight mode
+ritu-coach:
+  - do you change things without asking me
+  - is a real trainer reading these
+ritu-import:
+  - i have three years of dates in another tracker
+  - can i move my apple health records here
+  - switching apps and don't want to lose my history
+ritu-app-lock:
+  - my kids use my phone, can i hide this
+  - does it support fingerprint to open
+  - can i put face id on ritu
+ritu-units:
+  - i think in lbs and feet, can it show those
+  - where's the dark theme
+  - i entered my height wrong, where do i edit it
+ritu-doctor-report:
+  - gynae visit on friday, can i print my dates
+  - need a summary of my last six cycles for the clinic
+  - where can i see all my past periods
+fibroids-cysts:
+  - are fibroids common in your forties
+  - is an ovarian cyst the same as pcos
+blood-donation:
+  - blood camp at office tomorrow, can i gym after
+  - what should i eat after giving blood
+blisters-chafing:
+  - inner thighs rub on long walks in summer
+  - which socks stop shoe bites
+  - bra band rubs on long runs
