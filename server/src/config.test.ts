@@ -13,6 +13,10 @@ test.each(Object.keys(ENVIRONMENT))('requires %s', (name) => {
   expect(() => loadConfig({ ...ENVIRONMENT, [name]: undefined })).toThrow(name);
 });
 
+test('an empty variable takes its default', () => {
+  expect(loadConfig({ ...ENVIRONMENT, PORT: '' }).PORT).toBe(3000);
+});
+
 test('refuses a short SERVER_SECRET', () => {
   expect(() => loadConfig({ ...ENVIRONMENT, SERVER_SECRET: 'short' })).toThrow('SERVER_SECRET');
 });

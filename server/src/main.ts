@@ -1,7 +1,10 @@
 import { createApp } from './app.ts';
+import { runCommand } from './commands/runCommand.ts';
 import { loadConfig } from './config.ts';
 import { createDependencies } from './dependencies.ts';
 import { startServer } from './server.ts';
 
-const dependencies = createDependencies(loadConfig(process.env));
-await startServer(createApp(dependencies), dependencies);
+await runCommand('Start-up', async () => {
+  const dependencies = createDependencies(loadConfig(process.env));
+  await startServer(createApp(dependencies), dependencies);
+});

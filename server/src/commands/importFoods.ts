@@ -1,7 +1,5 @@
 import { parseArgs } from 'node:util';
 
-import { DrizzleQueryError } from 'drizzle-orm';
-
 import { loadDatabaseUrl } from '../config.ts';
 import { runWithConnection } from '../db/connection.ts';
 import {
@@ -10,6 +8,7 @@ import {
 } from '../features/foods/openFoodFacts/importProducts.ts';
 import { readProducts } from '../features/foods/openFoodFacts/readProducts.ts';
 import { resolveArgumentPath } from '../paths.ts';
+import { runCommand } from './runCommand.ts';
 
 const USAGE =
   'Usage: import:foods FILE [--country NAME]...  (FILE: .csv or .jsonl, optionally .gz)';
@@ -50,13 +49,4 @@ async function runImport(): Promise<void> {
   }
 }
 
-try {
-  await runImport();
-} catch (error) {
-  // Drizzle's own message contains the whole batch.
-  const cause = error instanceof DrizzleQueryError ? error.cause : error;
-  process.stderr.write(
-    `Import failed: ${cause instanceof Error ? cause.message : String(cause)}\n`,
-  );
-  process.exitCode = 1;
-}
+await runCommand('Import', runImport);
