@@ -3,7 +3,7 @@ import type { Logger } from 'pino';
 
 import { Problem } from './problem.ts';
 
-/** Express, its body parser and its static file server mark a client's error with `status`. */
+/** Express and its static file server mark a client's error with `status`. */
 function hasClientErrorStatus(error: unknown): error is Error & { status: number } {
   if (!(error instanceof Error && 'status' in error)) return false;
   return typeof error.status === 'number' && error.status >= 400 && error.status < 500;
@@ -11,24 +11,23 @@ function hasClientErrorStatus(error: unknown): error is Error & { status: number
 
 function convertToProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
-  if (!hasClientErrorStatus(error)) {
-    return new Problem(500, 'internal_error', 'The server failed to handle the request.');
-  }
-  if (error.status === 413 && 'limit' in error) {
-    return new Problem(413, 'body_too_large', `body exceeds ${String(error.limit)} bytes.`);
-  }
-  return new Problem(error.status, 'invalid_request', error.message);
+  if (hasClientErrorStatus(error))
+    return new Problem(error.status, 'invalid_request', error.message);
+  return new Problem(500, 'internal_error', 'The server failed to handle the request.');
 }
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
     const { details } = convertToProblem(error);
-    if (details.status >= 500) logger.error({ error }, 'request failed');
+    // The `detail` of a 5xx problem is the server's own text, and quotes no input.
+    if (details.status >= 500) logger.error({ error, detail: details.detail }, 'request failed');
     if (response.headersSent) {
       // Aborting the connection keeps a partial body from passing as a complete one.
       response.destroy();
       return;
     }
+    // A media file's year-long lifetime may already be set.
+    response.set('Cache-Control', 'no-store');
     if (details.status === 401) response.set('WWW-Authenticate', 'Bearer');
     if (details.retryAfterSeconds) response.set('Retry-After', String(details.retryAfterSeconds));
     response.status(details.status).type('application/problem+json').json(details);

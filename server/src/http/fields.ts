@@ -14,7 +14,9 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
 }
 
 /** The id of a record, food or exercise. */
-export const IdSchema = z.string().regex(/^[\w:.-]{1,128}$/);
+export const IdSchema = z
+  .string()
+  .regex(/^[\w:.-]{1,128}$/, 'must be 1 to 128 letters, digits or the characters _:.-');
 
 /** A local calendar date, `YYYY-MM-DD`, from 1900 to 2199. */
 export const LocalDateSchema = z.iso.date().refine((date) => date >= '1900' && date < '2200', {
@@ -23,7 +25,9 @@ export const LocalDateSchema = z.iso.date().refine((date) => date >= '1900' && d
 
 export const InstantSchema = z.iso.datetime({ offset: true });
 
-export const TimeOfDaySchema = z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/);
+export const TimeOfDaySchema = z
+  .string()
+  .regex(/^([01]\d|2[0-3]):[0-5]\d$/, 'must be a time, HH:mm');
 
 /** ISO weekday: 1 is Monday and 7 is Sunday. */
 export const WeekdaySchema = z.int().min(1).max(7);

@@ -2,6 +2,7 @@ import { STATUS_CODES } from 'node:http';
 
 import { z } from 'zod';
 
+import { validateInput } from '../validation.ts';
 import { InstantSchema } from './fields.ts';
 
 const MAX_FIELD_ERROR_COUNT = 20;
@@ -40,7 +41,7 @@ export class Problem extends Error {
 
 /** Parses `input`, or throws a 400 problem that names each invalid field. */
 export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): Output {
-  const result = schema.safeParse(input);
+  const result = validateInput(schema, input);
   if (result.success) return result.data;
   const errors = result.error.issues
     .slice(0, MAX_FIELD_ERROR_COUNT)

@@ -1,4 +1,4 @@
-import { getTableName } from 'drizzle-orm';
+import { getTableName, inArray } from 'drizzle-orm';
 import ipaddr from 'ipaddr.js';
 import type pg from 'pg';
 import {
@@ -8,10 +8,11 @@ import {
   RateLimiterRes,
 } from 'rate-limiter-flexible';
 
+import type { Database } from '../db/connection.ts';
 import { rateLimits } from '../db/tables.ts';
 import { Problem } from './problem.ts';
 
-const REQUEST_WINDOW_SECONDS = 60;
+export const REQUEST_RULE = { name: 'requests', windowSeconds: 60 };
 
 /** A process adds a member's requests to the shared counter in groups of this size. */
 const REQUEST_GROUP_SIZE = 50;
@@ -73,12 +74,11 @@ export function createRateLimit(pool: pg.Pool, rule: RateLimitRule): RateLimit {
  * to REQUEST_GROUP_SIZE requests beyond it.
  */
 export function createRequestRateLimit(pool: pg.Pool, maxPerMinute: number): RateLimit {
-  const local = new RateLimiterMemory({ points: maxPerMinute, duration: REQUEST_WINDOW_SECONDS });
-  const shared = createSharedLimiter(pool, {
-    name: 'requests',
-    maxCount: maxPerMinute,
-    windowSeconds: REQUEST_WINDOW_SECONDS,
+  const local = new RateLimiterMemory({
+    points: maxPerMinute,
+    duration: REQUEST_RULE.windowSeconds,
   });
+  const shared = createSharedLimiter(pool, { ...REQUEST_RULE, maxCount: maxPerMinute });
   return async (key) => {
     const { consumedPoints } = await consumePoints(local, key, 1);
     if (consumedPoints % REQUEST_GROUP_SIZE !== 0) return;
@@ -89,4 +89,14 @@ export function createRequestRateLimit(pool: pg.Pool, maxPerMinute: number): Rat
       throw error;
     }
   };
+}
+
+/** Deletes the shared counters of `key` under each of `rules`. */
+export async function deleteRateLimitCounters(
+  database: Database,
+  rules: Pick<RateLimitRule, 'name'>[],
+  key: string,
+): Promise<void> {
+  const storedKeys = rules.map(({ name }) => `${name}:${key}`);
+  await database.delete(rateLimits).where(inArray(rateLimits.key, storedKeys));
 }

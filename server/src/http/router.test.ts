@@ -6,9 +6,12 @@ import { z } from 'zod';
 import type { Dependencies } from '../dependencies.ts';
 import { createLogger } from '../logger.ts';
 import { createErrorHandler } from './errorHandler.ts';
+import { Problem } from './problem.ts';
 import { createRequestLog } from './requestLog.ts';
 import { defineRoute } from './route.ts';
 import { createRouter } from './router.ts';
+
+const MAX_BODY_BYTES = 2_000_000;
 
 const common = { operationId: 'test', summary: 'Test', method: 'post', access: 'public' } as const;
 const routes = [
@@ -16,8 +19,22 @@ const routes = [
     ...common,
     path: '/echo/{id}',
     body: z.unknown(),
+    maxBodyBytes: MAX_BODY_BYTES,
     response: z.unknown(),
     handle: async ({ body }) => body,
+  }),
+  defineRoute({
+    ...common,
+    path: '/named',
+    body: z.object({ name: z.string() }),
+    response: null,
+    handle: async () => {},
+  }),
+  defineRoute({
+    ...common,
+    path: '/unavailable',
+    response: null,
+    handle: () => Promise.reject(new Problem(503, 'mail_unavailable', 'The mail server is down.')),
   }),
   defineRoute({
     ...common,
@@ -64,7 +81,8 @@ const api = supertest(
 describe('request bodies', () => {
   test.each([
     ['malformed JSON', '{"a":', 400, 'invalid_request'],
-    ['a body over 256 KiB', JSON.stringify(['a'.repeat(256 * 1024)]), 413, 'body_too_large'],
+    ['a body over maxBodyBytes', `["${'a'.repeat(MAX_BODY_BYTES)}"]`, 413, 'body_too_large'],
+    ['over 500,000 arrays', JSON.stringify(Array(500_000).fill([])), 413, 'body_too_large'],
     ['33 levels of nesting', '['.repeat(33) + ']'.repeat(33), 400, 'body_too_deep'],
     ['100,000 levels of nesting', '['.repeat(1e5) + ']'.repeat(1e5), 400, 'body_too_deep'],
   ])('refuses %s with problem details', async (_name, text, status, code) => {
@@ -72,6 +90,34 @@ describe('request bodies', () => {
 
     expect(response.type).toBe('application/problem+json');
     expect(response.body).toMatchObject({ status, code });
+  });
+
+  test('a body is limited to 256 KiB by default', async () => {
+    await api
+      .post('/named')
+      .send({ name: 'a'.repeat(256 * 1024) })
+      .expect(413);
+  });
+
+  test('brackets and quotes inside a string are not nesting', async () => {
+    const body = ['\\', `"${'['.repeat(40)}`];
+
+    await api.post('/echo/1').send(body).expect(200, body);
+  });
+
+  test.each(['text/plain', 'application/json; charset=utf-16'])(
+    'names the required Content-Type when it is %s',
+    async (contentType) => {
+      const { body } = await api.post('/echo/1').type(contentType).send('{}').expect(400);
+
+      expect(body.detail).toContain('Content-Type: application/json');
+    },
+  );
+
+  test('says that a missing field is required', async () => {
+    const { body } = await api.post('/named').send({});
+
+    expect(body.errors).toEqual([{ field: 'name', message: 'is required' }]);
   });
 
   test('refuses a path with invalid percent-encoding', async () => {
@@ -116,6 +162,12 @@ test.each([
 
 test('a failure in the middle of a stream aborts the response', async () => {
   await expect(api.post('/partial')).rejects.toThrow(/aborted|hang up/);
+});
+
+test("the log gives a 5xx problem's detail", async () => {
+  await api.post('/unavailable').expect(503);
+
+  expect(logOutput).toContain('The mail server is down.');
 });
 
 describe('privacy', () => {

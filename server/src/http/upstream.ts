@@ -2,8 +2,12 @@ import { Problem } from './problem.ts';
 
 const UPSTREAM_TIMEOUT_MS = 10_000;
 
-function createUpstreamProblem(url: string): Problem {
-  return new Problem(503, 'upstream_unavailable', `The request to ${new URL(url).host} failed.`);
+function createUpstreamProblem(url: string, outcome: string): Problem {
+  return new Problem(
+    503,
+    'upstream_unavailable',
+    `The request to ${new URL(url).host} ${outcome}.`,
+  );
 }
 
 /**
@@ -17,8 +21,8 @@ export async function fetchUpstream(
 ): Promise<Response> {
   const signal = AbortSignal.timeout(UPSTREAM_TIMEOUT_MS);
   const response = await fetch(url, { ...options, signal }).catch(() => {
-    throw createUpstreamProblem(url);
+    throw createUpstreamProblem(url, 'got no response');
   });
   if (response.ok || expectedFailureStatuses.includes(response.status)) return response;
-  throw createUpstreamProblem(url);
+  throw createUpstreamProblem(url, `got status ${response.status}`);
 }

@@ -1,9 +1,11 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'drizzle-orm';
 import { describe, expect, test } from 'vitest';
 
 import { dumpTables } from '../../../test/dumpTables.ts';
 import { createWaterLog, pullRecords, pushRecords } from '../../../test/records.ts';
 import { createTestServer } from '../../../test/testServer.ts';
+import { rateLimits } from '../../db/tables.ts';
 import { identities } from '../auth/tables.ts';
 import { grantPremium } from '../billing/entitlements.ts';
 import { runWithQuota } from '../quotas/service.ts';
@@ -87,6 +89,15 @@ describe('DELETE /account', () => {
     expect(await dumpMemberTables()).toEqual(tablesBefore);
   });
 
+  test('removes her request counter', async () => {
+    const { api, userId } = await server.createMember();
+    await server.database.insert(rateLimits).values({ key: `requests:${userId}` });
+
+    await api.delete('/account').expect(204);
+
+    expect(JSON.stringify(await dumpTables(server.database))).not.toContain(userId);
+  });
+
   test('every table with a user_id cascades from users', async () => {
     const { rows } = await server.database.execute(sql`
       select attrelid::regclass::text as name
@@ -98,14 +109,16 @@ describe('DELETE /account', () => {
     expect(rows).toEqual([{ name: 'users' }]);
   });
 
-  test('her other phone gets account_deleted for 30 days', async () => {
+  test.each([
+    [29, 'account_deleted'],
+    [31, 'unauthorized'],
+  ])('after %i days, her other phone gets %s', async (dayCount, code) => {
     const member = await server.createMember();
     const otherPhone = await server.createMember({ email: member.email });
     await member.api.delete('/account');
+    server.clock.advance(dayCount * millisecondsInDay);
 
-    expect((await otherPhone.api.get('/sync').expect(401)).body.code).toBe('account_deleted');
-    server.clock.advance(31 * 24 * 3_600_000);
-    expect((await otherPhone.api.get('/sync').expect(401)).body.code).toBe('unauthorized');
+    expect((await otherPhone.api.get('/sync').expect(401)).body.code).toBe(code);
   });
 
   test('signing in again starts an empty account', async () => {

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 
-import { rateLimits } from '../../db/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
+import { deleteRateLimitCounters, REQUEST_RULE } from '../../http/rateLimit.ts';
 import { revokeIdentities } from '../auth/identities.ts';
 import { createAccountDeletedProblem, markSessionsDeleted } from '../auth/sessions.ts';
 import { deleteSignInState } from '../auth/signInCodes.ts';
@@ -38,6 +38,6 @@ export async function deleteAccount(dependencies: Dependencies, userId: string):
     await markSessionsDeleted(transaction, userId, getNow());
     const [user] = await transaction.delete(users).where(eq(users.userId, userId)).returning();
     if (user?.email) await deleteSignInState(transaction, config.SERVER_SECRET, user.email);
-    await transaction.delete(rateLimits).where(eq(rateLimits.key, `requests:${userId}`));
+    await deleteRateLimitCounters(transaction, [REQUEST_RULE], userId);
   });
 }

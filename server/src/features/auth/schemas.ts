@@ -7,7 +7,7 @@ export const EmailSchema = z
   .max(254)
   .check(z.email({ pattern: z.regexes.html5Email }));
 
-export const SignInCodeSchema = z.string().regex(/^\d{6}$/);
+export const SignInCodeSchema = z.string().regex(/^\d{6}$/, 'must be six digits');
 
 export const OAuthRequestSchema = z.object({
   provider: z.enum(['apple', 'google']),

@@ -1,13 +1,16 @@
 import { randomInt } from 'node:crypto';
 
 import { addMinutes } from 'date-fns';
-import { and, eq, gt, inArray, lt, sql } from 'drizzle-orm';
+import { and, eq, gt, lt, sql } from 'drizzle-orm';
 
 import type { Database } from '../../db/connection.ts';
-import { rateLimits } from '../../db/tables.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { Problem } from '../../http/problem.ts';
-import { createRateLimit, getClientNetwork } from '../../http/rateLimit.ts';
+import {
+  createRateLimit,
+  deleteRateLimitCounters,
+  getClientNetwork,
+} from '../../http/rateLimit.ts';
 import type { Mail, Mailer } from '../../mailer.ts';
 import { hashWithSecret } from './hashing.ts';
 import { signInCodes } from './tables.ts';
@@ -127,7 +130,6 @@ export async function deleteSignInState(
   email: string,
 ): Promise<void> {
   const emailHash = hashWithSecret(secret, email);
-  const keys = [SENDS_PER_EMAIL, ATTEMPTS_PER_EMAIL].map(({ name }) => `${name}:${emailHash}`);
   await database.delete(signInCodes).where(eq(signInCodes.emailHash, emailHash));
-  await database.delete(rateLimits).where(inArray(rateLimits.key, keys));
+  await deleteRateLimitCounters(database, [SENDS_PER_EMAIL, ATTEMPTS_PER_EMAIL], emailHash);
 }

@@ -9,7 +9,7 @@ import { claimPurchase, getStore, StoreNameSchema, updatePurchase } from './purc
 const ReceiptSchema = z
   .string()
   .max(32_768)
-  .regex(/^[\w-][\w.:+/=-]*$/);
+  .regex(/^[\w-][\w.:+/=-]*$/, 'must be a signed transaction or a purchase token');
 
 export const billingRoutes = [
   defineRoute({

@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { createTestServer } from '../../../test/testServer.ts';
 import { mergeSeedRows } from '../../db/mergeSeedRows.ts';
@@ -21,17 +21,17 @@ function renameExercise(id: string, name: string) {
 }
 
 describe('GET /exercises', () => {
-  it('returns exercises in the published schema', () => {
+  test('returns exercises in the published schema', () => {
     expect(ExerciseSchema.strict().array().min(2).safeParse(seededExercises).error).toBeUndefined();
   });
 
-  it('answers 304 to the current ETag', async () => {
+  test('answers 304 to the current ETag', async () => {
     const { headers } = await member.api.head('/exercises');
 
     await member.api.get('/exercises').set('If-None-Match', headers.etag).expect(304);
   });
 
-  it('returns a console edit to a client with the earlier ETag', async () => {
+  test('returns a console edit to a client with the earlier ETag', async () => {
     const { headers } = await member.api.head('/exercises');
     await renameExercise(firstExercise.id, 'Edited');
 
@@ -41,7 +41,7 @@ describe('GET /exercises', () => {
   });
 });
 
-it('gives an edited exercise its new clip at the next seed and keeps the edit', async () => {
+test('gives an edited exercise its new clip at the next seed and keeps the edit', async () => {
   const animationUrl = '/media/exercises/new.mp4';
   await renameExercise(secondExercise.id, 'Edited');
 
@@ -55,7 +55,7 @@ it('gives an edited exercise its new clip at the next seed and keeps the edit', 
   expect(body.exercises[1]).toMatchObject({ name: 'Edited', animationUrl });
 });
 
-it.each([
+test.each([
   ["level = 'expert'", 'exercises_level_check'],
   ["equipment = '{dumbell}'", 'exercises_equipment_check'],
   ["steps = '{Squat}'", 'exercises_steps_check'],
@@ -67,19 +67,25 @@ it.each([
 });
 
 describe('media', () => {
-  it('serves a poster without a token, cached as immutable', async () => {
+  test('serves a poster without a token, cached as immutable', async () => {
     const { headers } = await server.api.get(firstExercise.posterUrl).expect(200);
 
     expect(headers['cache-control']).toBe('public, max-age=31536000, immutable');
   });
 
-  it('serves a byte range of a clip', async () => {
+  test('serves a byte range of a clip', async () => {
     const request = server.api.get(firstExercise.animationUrl).set('Range', 'bytes=0-99');
 
     await request.expect(206).expect('Content-Length', '100');
   });
 
-  it('answers 404 for a missing file', async () => {
+  test('a refused range is not cached', async () => {
+    const request = server.api.get(firstExercise.animationUrl).set('Range', 'bytes=99999999-');
+
+    await request.expect(416).expect('Cache-Control', 'no-store');
+  });
+
+  test('answers 404 for a missing file', async () => {
     await server.api.get('/media/exercises/missing.mp4').expect(404);
   });
 });

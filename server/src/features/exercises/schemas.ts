@@ -173,4 +173,4 @@ export const ExerciseSchema = z
   })
   .meta({ id: 'Exercise' });
 
-export type Exercise = z.infer<typeof ExerciseSchema>;
+export type Exercise = z.output<typeof ExerciseSchema>;
