@@ -40,11 +40,11 @@ async function submitTransaction(changes = {}, submitter = member) {
   return submitReceipt(await signer.sign({ ...transaction, ...changes }), submitter);
 }
 
-async function sendNotification(changes: object, notificationSigner = signer) {
+async function sendNotification(changes: object, data = {}, notificationSigner = signer) {
   const signedTransactionInfo = await signer.sign({ ...transaction, ...changes });
   const signedPayload = await notificationSigner.sign({
     signedDate: JUNE,
-    data: { signedTransactionInfo },
+    data: { signedTransactionInfo, ...data },
   });
   return server.api.post('/billing/notifications/app-store').send({ signedPayload });
 }
@@ -160,8 +160,59 @@ describe('notifications', () => {
   });
 
   test('refuses a notification from another signer', async () => {
-    const { status } = await sendNotification(renewal, await createSigner(await createRoot()));
+    const { status } = await sendNotification(renewal, {}, await createSigner(await createRoot()));
 
     expect(status).toBe(401);
+  });
+});
+
+describe('the billing grace period', () => {
+  const GRACE_PERIOD_END = Date.parse('2026-07-17');
+  const STATUS = { active: 1, expired: 2, billingGracePeriod: 4, revoked: 5 };
+
+  async function sendStatus(status: number, changes: object) {
+    const renewalInfo = { gracePeriodExpiresDate: GRACE_PERIOD_END, signedDate: JULY };
+    await sendNotification(changes, { status, signedRenewalInfo: await signer.sign(renewalInfo) });
+  }
+
+  beforeEach(async () => {
+    await submitTransaction();
+    server.clock.set('2026-07-05T00:00:00Z');
+    await sendStatus(STATUS.billingGracePeriod, { signedDate: JULY });
+  });
+
+  test('keeps Premium after a failed renewal', async () => {
+    expect(await getPremiumUntil()).toBe(GRACE_PERIOD_END);
+  });
+
+  test('continues when the app submits the expired transaction again', async () => {
+    await submitTransaction({ signedDate: JULY + 1 });
+
+    expect(await getPremiumUntil()).toBe(GRACE_PERIOD_END);
+  });
+
+  test('continues when an earlier notification arrives late', async () => {
+    await sendStatus(STATUS.active, { signedDate: JUNE });
+
+    expect(await getPremiumUntil()).toBe(GRACE_PERIOD_END);
+  });
+
+  test('gives way to a recovered renewal', async () => {
+    await sendStatus(STATUS.active, {
+      purchaseDate: JULY,
+      expiresDate: AUGUST,
+      signedDate: JULY + 1,
+    });
+
+    expect(await getPremiumUntil()).toBe(AUGUST);
+  });
+
+  test.each([
+    ['she cancels', STATUS.expired, {}],
+    ['Apple refunds the last period', STATUS.revoked, { revocationDate: JULY + 1 }],
+  ])('ends when %s', async (_name, status, changes) => {
+    await sendStatus(status, { ...changes, signedDate: JULY + 1 });
+
+    expect(await getPremiumUntil()).toBeNull();
   });
 });

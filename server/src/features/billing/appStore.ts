@@ -7,6 +7,9 @@ import { createInvalidReceiptProblem, type Purchase, type Store } from './purcha
 /** The SHA-256 fingerprint of Apple Root CA - G3. */
 const APPLE_ROOT_FINGERPRINT = '63343abfb89a6a03ebb57e9b3f5fa7be7c4f5c756f3017b3a8c488c3653e9179';
 
+/** The `status` of a subscription whose renewal failed and that Apple says to keep providing. */
+const BILLING_GRACE_PERIOD_STATUS = 4;
+
 const EpochMillisecondsSchema = z.number().transform((time) => new Date(time));
 
 const TransactionSchema = z.object({
@@ -20,8 +23,16 @@ const TransactionSchema = z.object({
   signedDate: EpochMillisecondsSchema,
 });
 
+const RenewalInfoSchema = z.object({ gracePeriodExpiresDate: EpochMillisecondsSchema });
+
 const NotificationSchema = z.object({
-  data: z.object({ signedTransactionInfo: z.string().optional() }).optional(),
+  data: z
+    .object({
+      status: z.number().optional(),
+      signedTransactionInfo: z.string().optional(),
+      signedRenewalInfo: z.string().optional(),
+    })
+    .optional(),
 });
 
 interface AppStoreOptions {
@@ -56,6 +67,11 @@ export function createAppStore({
     };
   }
 
+  async function findGracePeriodEnd(signedRenewalInfo = ''): Promise<Date | null> {
+    const payload = await verifySignedPayload(signedRenewalInfo, rootFingerprint);
+    return RenewalInfoSchema.safeParse(payload).data?.gracePeriodExpiresDate ?? null;
+  }
+
   return {
     verifyReceipt,
 
@@ -65,8 +81,13 @@ export function createAppStore({
       if (!notification) {
         throw new Problem(401, 'unauthorized', 'signedPayload is not signed by the App Store.');
       }
-      const signedTransaction = notification.data?.signedTransactionInfo;
-      return signedTransaction ? verifyReceipt(signedTransaction) : null;
+      const { status, signedTransactionInfo, signedRenewalInfo } = notification.data ?? {};
+      if (!signedTransactionInfo) return null;
+      const isInGracePeriod = status === BILLING_GRACE_PERIOD_STATUS;
+      return {
+        ...(await verifyReceipt(signedTransactionInfo)),
+        gracePeriodEndsAt: isInGracePeriod ? await findGracePeriodEnd(signedRenewalInfo) : null,
+      };
     },
   };
 }

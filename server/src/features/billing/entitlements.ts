@@ -3,7 +3,7 @@ import { and, eq, max, sql } from 'drizzle-orm';
 import type { Database } from '../../db/connection.ts';
 import { entitlements } from './tables.ts';
 
-type Entitlement = typeof entitlements.$inferSelect;
+export type Entitlement = typeof entitlements.$inferSelect;
 
 /**
  * Stores `entitlement`; an existing one keeps its member. Statements can arrive in any order, so

@@ -86,7 +86,7 @@ function submitReceipt(receipt = purchaseToken, submitter = member) {
   return submitter.api.post('/billing/receipts').send({ store: 'google_play', receipt });
 }
 
-async function sendNotification(notification: object, email = CLIENT_EMAIL) {
+async function sendNotification(notification: object | undefined, email = CLIENT_EMAIL) {
   const claims = {
     iss: 'https://accounts.google.com',
     aud: AUDIENCE,
@@ -142,8 +142,10 @@ describe('receipts', () => {
     await submitReceipt(purchaseToken, await server.createMember()).expect(409);
   });
 
-  test('an outage is a 503', async () => {
-    await submitReceipt('outage').expect(503);
+  test("an outage is a 503 that gives Google Play's status", async () => {
+    const { body } = await submitReceipt('outage').expect(503);
+
+    expect(body.detail).toContain('status 500');
   });
 
   test('a change of plan retires the linked purchase for good', async () => {
@@ -185,6 +187,10 @@ describe('notifications', () => {
 
   test('accepts a test notification', async () => {
     expect((await sendNotification({ testNotification: {} })).status).toBe(204);
+  });
+
+  test('refuses data that is not JSON', async () => {
+    expect((await sendNotification(undefined)).status).toBe(400);
   });
 
   test('refuses a notification from another service account', async () => {

@@ -1,7 +1,7 @@
 import { max } from 'date-fns';
 import { z } from 'zod';
 
-import { parseInput, Problem } from '../../http/problem.ts';
+import { Problem } from '../../http/problem.ts';
 import {
   createTokenVerifier,
   getVerifiedEmail,
@@ -43,6 +43,14 @@ function getExpiry({ subscriptionState, lineItems }: Subscription): Date {
   return max([EPOCH, ...lineItems.map(({ expiryTime }) => expiryTime ?? EPOCH)]);
 }
 
+function decodeNotification(base64Data: string): z.output<typeof NotificationSchema> {
+  try {
+    return NotificationSchema.parse(JSON.parse(Buffer.from(base64Data, 'base64').toString()));
+  } catch {
+    throw new Problem(400, 'invalid_request', 'message.data is not a Google Play notification.');
+  }
+}
+
 export function createGooglePlay(options: GooglePlayOptions, getNow: () => Date): Store {
   const api = createGooglePlayApi(options);
   const verifyPushToken = createTokenVerifier({
@@ -78,8 +86,9 @@ export function createGooglePlay(options: GooglePlayOptions, getNow: () => Date)
   return {
     async verifyReceipt(purchaseToken) {
       const purchase = await findPurchase(purchaseToken);
-      if (!purchase)
+      if (!purchase) {
         throw createInvalidReceiptProblem('receipt is not a Google Play subscription.');
+      }
       return purchase;
     },
 
@@ -93,8 +102,7 @@ export function createGooglePlay(options: GooglePlayOptions, getNow: () => Date)
           'The bearer token is not that of the Pub/Sub subscription.',
         );
       }
-      const data: unknown = JSON.parse(Buffer.from(base64Data, 'base64').toString());
-      const notification = parseInput(NotificationSchema, data);
+      const notification = decodeNotification(base64Data);
       const reference =
         notification.subscriptionNotification ?? notification.voidedPurchaseNotification;
       return reference ? findPurchase(reference.purchaseToken) : null;

@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Database } from '../../db/connection.ts';
 import { Problem } from '../../http/problem.ts';
 import { users } from '../auth/tables.ts';
-import { findEntitlementOwner, saveEntitlement } from './entitlements.ts';
+import { type Entitlement, findEntitlementOwner, saveEntitlement } from './entitlements.ts';
 
 export const StoreNameSchema = z.enum(['app_store', 'google_play']);
 
@@ -19,6 +19,8 @@ export interface Purchase {
   purchasedAt: Date;
   expiresAt: Date;
   statedAt: Date;
+  /** The end of the billing grace period. Null if there is none; absent if the store does not say. */
+  gracePeriodEndsAt?: Date | null;
   /** The subscription that this one replaces after a change of plan. */
   replacedPurchaseId?: string;
   /** Present if the store awaits confirmation that the purchase was delivered. */
@@ -57,21 +59,31 @@ async function findPurchaseOwner(
     : undefined;
 }
 
-async function savePurchase(database: Database, purchase: Purchase, userId: string): Promise<void> {
-  const { source, purchaseId, purchasedAt, expiresAt, statedAt, replacedPurchaseId } = purchase;
-  await database.transaction(async (transaction) => {
-    await saveEntitlement(transaction, {
-      userId,
-      source,
-      purchaseId,
-      purchasedAt,
-      expiresAt,
-      statedAt,
-    });
-    if (!replacedPurchaseId) return;
+function listEntitlements(purchase: Purchase, userId: string): Entitlement[] {
+  const { source, purchaseId, purchasedAt, expiresAt, statedAt } = purchase;
+  const subscription = { userId, source, purchaseId, purchasedAt, expiresAt, statedAt };
+  const entitlements = [subscription];
+  if (purchase.replacedPurchaseId) {
     // With the newer `purchasedAt`, no later statement about the old purchase revives it.
-    const retired = { purchaseId: replacedPurchaseId, expiresAt: purchasedAt };
-    await saveEntitlement(transaction, { userId, source, purchasedAt, statedAt, ...retired });
+    const retired = { purchaseId: purchase.replacedPurchaseId, expiresAt: purchasedAt };
+    entitlements.push({ ...subscription, ...retired });
+  }
+  if (purchase.gracePeriodEndsAt !== undefined) {
+    // It has its own row, so that a later receipt, which does not state it, does not end it.
+    entitlements.push({
+      ...subscription,
+      purchaseId: `${purchaseId}/grace`,
+      expiresAt: purchase.gracePeriodEndsAt ?? purchasedAt,
+    });
+  }
+  return entitlements;
+}
+
+async function savePurchase(database: Database, purchase: Purchase, userId: string): Promise<void> {
+  await database.transaction(async (transaction) => {
+    for (const entitlement of listEntitlements(purchase, userId)) {
+      await saveEntitlement(transaction, entitlement);
+    }
   });
   await purchase.acknowledge?.();
 }

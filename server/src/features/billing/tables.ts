@@ -3,7 +3,10 @@ import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
 import { createInstantColumn } from '../../db/columns.ts';
 import { createUserIdColumn } from '../auth/tables.ts';
 
-/** One row per store subscription or operator grant. The primary key binds it to one account. */
+/**
+ * One row per store subscription, App Store grace period or operator grant. The primary key binds
+ * it to one account.
+ */
 export const entitlements = pgTable(
   'entitlements',
   {
