@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
+import { chunk } from 'es-toolkit';
+
 import type { SyncPage, WireRecord } from '../src/features/records/schemas.ts';
 
 const BATCH_SIZE = 500;
@@ -35,12 +37,10 @@ export function createRecordClient(serverUrl: string, token: string): RecordClie
 
   return {
     async pushRecords(records) {
-      for (let start = 0; start < records.length; start += BATCH_SIZE) {
-        const batch = { records: records.slice(start, start + BATCH_SIZE) };
-        const { results } = await sendRequest<{ results: { status: string }[] }>(
-          '/records/batch',
-          batch,
-        );
+      for (const batch of chunk(records, BATCH_SIZE)) {
+        const { results } = await sendRequest<{ results: { status: string }[] }>('/records/batch', {
+          records: batch,
+        });
         const rejection = results.find(({ status }) => status !== 'stored');
         if (rejection) throw new Error(`A record was rejected: ${JSON.stringify(rejection)}`);
       }

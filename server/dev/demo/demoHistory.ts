@@ -3,6 +3,7 @@ import { differenceInCalendarDays, eachDayOfInterval, format, getISODay, subDays
 import type { Dependencies } from '../../src/dependencies.ts';
 import { findFoodsByIds } from '../../src/features/foods/repository.ts';
 import { writeRecords } from '../../src/features/records/service.ts';
+import { Problem } from '../../src/http/problem.ts';
 import type { DemoDay, DemoRecord } from './demoDay.ts';
 import { createDayLogs, DEMO_HABITS } from './demoLogs.ts';
 import { createFoodLogs, DEMO_FOOD_IDS } from './demoMeals.ts';
@@ -73,9 +74,11 @@ export async function writeDemoHistory(dependencies: Dependencies, userId: strin
     ...createUndatedRecords(now),
     ...listDays(now).flatMap((day) => [...createDayLogs(day), ...createFoodLogs(day, foods)]),
   ];
-  await writeRecords(
+  const outcomes = await writeRecords(
     dependencies,
     userId,
     records.map((record) => ({ ...record, updatedAt: UPDATED_AT })),
   );
+  const rejection = outcomes.find((outcome) => outcome instanceof Problem);
+  if (rejection) throw rejection;
 }

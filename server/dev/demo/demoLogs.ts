@@ -81,8 +81,8 @@ function createHabitChecks(day: DemoDay): DemoRecord[] {
 }
 
 function createWorkoutSession(day: DemoDay): DemoRecord[] {
-  if (day.daysAgo === 0 || !TRAINING_WEEKDAYS.includes(day.weekday) || getNoise(day, 'skip') < 0.15)
-    return [];
+  const isTrainingDay = day.daysAgo > 0 && TRAINING_WEEKDAYS.includes(day.weekday);
+  if (!isTrainingDay || getNoise(day, 'skip') < 0.15) return [];
   const exercises = LIFTS.map(({ kg, ...lift }) => ({
     ...lift,
     target: { sets: 3, reps: 10 },

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { and, eq, getTableName, sql } from 'drizzle-orm';
 import type { PgColumn, PgTable } from 'drizzle-orm/pg-core';
+import { chunk } from 'es-toolkit';
 
 import type { Database } from './connection.ts';
 import { seededRows } from './tables.ts';
@@ -12,12 +13,18 @@ type SeedRow = Fields & { id: string };
 
 const BATCH_SIZE = 500;
 
+function collectUniqueIds(tableName: string, rows: SeedRow[]): Set<string> {
+  const ids = new Set<string>();
+  for (const { id } of rows) {
+    if (ids.has(id)) throw new Error(`The seed of ${tableName} has two rows with id ${id}.`);
+    ids.add(id);
+  }
+  return ids;
+}
+
 async function insertRows(database: Database, table: PgTable, rows: SeedRow[]): Promise<void> {
-  for (let start = 0; start < rows.length; start += BATCH_SIZE) {
-    await database
-      .insert(table)
-      .values(rows.slice(start, start + BATCH_SIZE))
-      .onConflictDoNothing();
+  for (const batch of chunk(rows, BATCH_SIZE)) {
+    await database.insert(table).values(batch).onConflictDoNothing();
   }
 }
 
@@ -82,11 +89,7 @@ export async function mergeSeedRows<Table extends CatalogueTable>(
     .where(eq(seededRows.tableName, tableName));
   const previousRows = new Map(seeded.map(({ id, content }) => [id, content]));
   const changedRows = rows.filter((row) => !isDeepStrictEqual(row, previousRows.get(row.id)));
-  const currentIds = new Set<string>();
-  for (const { id } of rows) {
-    if (currentIds.has(id)) throw new Error(`The seed of ${tableName} has two rows with id ${id}.`);
-    currentIds.add(id);
-  }
+  const currentIds = collectUniqueIds(tableName, rows);
 
   for (const [id, previousRow] of previousRows) {
     if (!currentIds.has(id)) await deleteUneditedRow(database, table, id, previousRow);

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { migrateDatabase } from '../../src/db/migrate.ts';
 import { createRecordClient, createWaterLog, type RecordClient } from '../recordClient.ts';
-import { createSessionTokens, startServerProcess } from '../serverProcess.ts';
+import { createSessionTokens, type ServerProcess, startServerProcess } from '../serverProcess.ts';
 import { createCluster } from './cluster.ts';
 
 const WRITER_COUNT = 8;
@@ -14,8 +14,7 @@ const RECOVERY_TIMEOUT_MS = 30_000;
 
 const cluster = await createCluster();
 const environment = { DATABASE_URL: cluster.databaseUrl };
-await migrateDatabase(cluster.databaseUrl);
-let server = await startServerProcess(environment);
+let server: ServerProcess;
 
 async function createClient(): Promise<RecordClient> {
   const [token = ''] = await createSessionTokens(cluster.databaseUrl, 1);
@@ -95,13 +94,18 @@ async function checkRestore(createBackup: () => Promise<() => Promise<void>>): P
   assert.deepEqual((await client.pullRecords()).records, [backedUp, newer]);
 }
 
-try {
-  console.log('Crashes:', await checkCrashes());
-  await checkRestore(cluster.createDump);
-  console.log('Restore from pg_dump: passed');
-  await checkRestore(cluster.createBaseBackup);
-  console.log('Restore from pg_basebackup: passed');
-} finally {
-  await server.stop();
-  await cluster.remove();
+async function runChecks(): Promise<void> {
+  await migrateDatabase(cluster.databaseUrl);
+  server = await startServerProcess(environment);
+  try {
+    console.log('Crashes:', await checkCrashes());
+    await checkRestore(cluster.createDump);
+    console.log('Restore from pg_dump: passed');
+    await checkRestore(cluster.createBaseBackup);
+    console.log('Restore from pg_basebackup: passed');
+  } finally {
+    await server.stop();
+  }
 }
+
+await runChecks().finally(cluster.remove);

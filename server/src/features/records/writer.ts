@@ -1,3 +1,5 @@
+import { partition } from 'es-toolkit';
+
 import { createBatchedFunction } from '../../db/batching.ts';
 import type { Dependencies } from '../../dependencies.ts';
 import { Problem } from '../../http/problem.ts';
@@ -48,12 +50,10 @@ export function createRecordWriter({
     const writtenKeys = new Set(
       (await upsertRecords(pool, candidates, maxRecordCount)).map(formatKey),
     );
-    const isWritten = (record: MemberRecord): boolean => writtenKeys.has(formatKey(record));
-    const keptRecords = await findRecords(
-      database,
-      candidates.filter((record) => !isWritten(record)),
+    const [writtenRecords, unwrittenRecords] = partition(candidates, (record) =>
+      writtenKeys.has(formatKey(record)),
     );
-    const winners = [...candidates.filter(isWritten), ...keptRecords];
+    const winners = [...writtenRecords, ...(await findRecords(database, unwrittenRecords))];
     return new Map(winners.map((winner) => [formatKey(winner), winner]));
   }
 
@@ -62,7 +62,7 @@ export function createRecordWriter({
       return new Problem(
         409,
         'record_limit_reached',
-        `The account holds ${maxRecordCount} records.`,
+        `The account is at its limit of ${maxRecordCount} records.`,
       );
     }
     if (winner.date !== record.date) {
@@ -72,14 +72,14 @@ export function createRecordWriter({
     return wireRecord;
   }
 
-  const writeBatch: RecordWriter['writeBatch'] = async (inputs) => {
+  async function writeBatch(inputs: readonly (MemberRecord | Problem)[]): Promise<WriteOutcome[]> {
     const winners = await storeRecords(
       inputs.filter((input): input is MemberRecord => !(input instanceof Problem)),
     );
     return inputs.map((input) =>
       input instanceof Problem ? input : getOutcome(input, winners.get(formatKey(input))),
     );
-  };
+  }
 
   return { writeBatch, writeRecord: createBatchedFunction<MemberRecord, WireRecord>(writeBatch) };
 }
