@@ -1,8 +1,10 @@
 import { describe, expect, test } from 'vitest';
+
 import { EquipmentSchema } from '../../src/features/exercises/schemas.ts';
 import type { Entry } from './catalogue/entry.ts';
 import { resolveEntry } from './catalogue/entryResolution.ts';
-import { findDuplicateClips, findDuplicateTexts } from './checks/catalogueChecks.ts';
+import { findDuplicateClips } from './checks/duplicateClips.ts';
+import { findDuplicateTexts } from './checks/duplicateTexts.ts';
 import { checkMovement } from './checks/movementChecks.ts';
 import { alternateSides, ARMS, holdPose, POSE, type Pose, PROP, repeatPoses } from './kit.ts';
 import { getBodyClearance } from './motion/clearance.ts';
@@ -61,6 +63,10 @@ describe('timelines', () => {
   test('a repetition returns through the frames by which it left', () => {
     const keys = solveFrames(createEntry().movement).map(getFrameKey);
     expect(keys.at(-5)).toBe(keys[5]);
+  });
+
+  test('a repetition of one pose is rejected', () => {
+    expect(() => repeatPoses([POSE.stand])).toThrow('holdPose');
   });
 
   test('alternateSides mirrors the pose onto the other side', () => {

@@ -3,7 +3,7 @@ import { ACCESSORIES } from './props/accessories.ts';
 import { ACTIVITY_PROPS } from './props/activities.ts';
 import { CARDIO_MACHINES } from './props/cardioMachines.ts';
 import { FREE_WEIGHTS } from './props/freeWeights.ts';
-import { FURNITURE } from './props/furniture.ts';
+import { createSeat, FURNITURE } from './props/furniture.ts';
 import { LEG_MACHINES } from './props/legMachines.ts';
 import { MACHINES } from './props/machines.ts';
 import {
@@ -27,9 +27,13 @@ export {
   repeatPoses,
 } from './authoring/timelines.ts';
 export { defineFamily } from './catalogue/entry.ts';
-export type { Pose } from './motion/pose.ts';
+export { SIDE_SIGNS, SIDES } from './figure/rig.ts';
+export type { Timeline } from './motion/movement.ts';
+export type { Coordinates, Pose, PoseLayer } from './motion/pose.ts';
 export { mirrorPose } from './motion/poseLayers.ts';
-export type { Prop } from './props/shapes.ts';
+export { getBarPoint } from './props/grips.ts';
+export { createMachine } from './props/machines.ts';
+export type { Point, Prop, Shape } from './props/shapes.ts';
 
 export const PROP = {
   ...FREE_WEIGHTS,
@@ -48,5 +52,6 @@ export const SHAPE = {
   tube: createTube,
   pipe: createPipe,
   post: createPost,
+  seat: createSeat,
   weightStack: createWeightStack,
 };

@@ -4,6 +4,7 @@ import {
   defineFamily,
   holdPose,
   mirrorPose,
+  type Point,
   POSE,
   type Pose,
   PROP,
@@ -11,7 +12,6 @@ import {
   repeatPoses,
   SHAPE,
 } from '../../../tools/animation/kit.ts';
-import type { Point } from '../../../tools/animation/props/shapes.ts';
 import { HEAVY_LOAD_CAUTION } from './shared/cautions.ts';
 import { KNEE_BALL } from './shared/props.ts';
 

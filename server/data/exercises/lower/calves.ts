@@ -9,6 +9,7 @@ import {
   type Prop,
   repeatPoses,
   SHAPE,
+  type Timeline,
 } from '../../../tools/animation/kit.ts';
 import {
   ARMS_AT_SIDES,
@@ -19,8 +20,6 @@ import {
   TIPTOE,
 } from './shared/poses.ts';
 import { CHAIR_IN_FRONT, createAnchoredBand } from './shared/props.ts';
-
-import type { Timeline } from '../../../tools/animation/motion/movement.ts';
 
 const STEP = PROP.box(0.31, 0.16);
 const HEELS_BELOW_STEP: Pose = [

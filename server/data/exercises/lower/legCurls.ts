@@ -1,6 +1,7 @@
 import {
   ARMS,
   defineFamily,
+  type Point,
   POSE,
   type Pose,
   PROP,
@@ -8,7 +9,6 @@ import {
   repeatPoses,
   SHAPE,
 } from '../../../tools/animation/kit.ts';
-import type { Point } from '../../../tools/animation/props/shapes.ts';
 import { HEAVY_LOAD_CAUTION } from './shared/cautions.ts';
 import { HANDS_ON_CHAIR, LEFT_LEG_STANCE, SEAT_GRIP } from './shared/poses.ts';
 import { CHAIR_IN_FRONT, createAnchoredBand, createDumbbellAlong } from './shared/props.ts';

@@ -11,7 +11,6 @@ import {
   repeatPoses,
   SHAPE,
 } from '../../../tools/animation/kit.ts';
-import { createSeat } from '../../../tools/animation/props/furniture.ts';
 import { createCablePair, EZ_BAR, SHORT_BARBELL } from './shared/props.ts';
 import { CHEST_SUPPORTED, leanBack, SHOULDER_WIDTH, STAGGERED } from './shared/stances.ts';
 
@@ -30,7 +29,7 @@ const PREACHER_BENCH: Prop = {
   equipment: 'bench',
   isSupport: true,
   shapes: [
-    ...createSeat(),
+    ...SHAPE.seat(),
     SHAPE.box(
       { on: 'rightElbow', keyframe: 0, offset: [0, 0.01, -0.1], x: 0 },
       [0.52, 0.05, 0.24],

@@ -10,7 +10,6 @@ import {
   repeatPoses,
   SHAPE,
 } from '../../../tools/animation/kit.ts';
-import { createSeat } from '../../../tools/animation/props/furniture.ts';
 import { HIGH_EFFORT_CAUTION } from './shared/cautions.ts';
 import { createLeverMachine, HAND_BAND } from './shared/props.ts';
 
@@ -39,7 +38,7 @@ const PULLDOWN_SEAT: Prop = {
   isSupport: true,
   heldBy: ['left', 'right'],
   shapes: [
-    ...createSeat(),
+    ...SHAPE.seat(),
     ...SHAPE.weightStack(0, 0.85, 1.95),
     SHAPE.tube([0, 1.95, 0.85], [0, 1.95, 0.12]),
     SHAPE.disc([0, 1.95, 0.12], 0.04, 0.03, 'dark'),

@@ -22,6 +22,9 @@ function spaceEvenly(poses: Pose[], seconds: number): Timeline {
 }
 
 function createRoundTrip(poses: Pose[], seconds: number, pauseFraction: number): Timeline {
+  if (poses.length < 2) {
+    throw new Error(`poses needs 2 or more elements and has ${poses.length}; use holdPose for one`);
+  }
   const phaseStep = (1 - pauseFraction) / 2 / (poses.length - 1);
   const outbound = inheritFirstPose(poses).map((pose, i) => ({ phase: i * phaseStep, pose }));
   const inbound = outbound.slice(1).map(({ phase, pose }) => ({ phase: 1 - phase, pose }));

@@ -1,6 +1,8 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
+
 import { expect, test } from 'vitest';
+
 import { checkCatalogue } from '../checks/catalogueChecks.ts';
 import { MANIFEST_DIRECTORY, MEDIA_DIRECTORY } from '../paths.ts';
 import { loadFamilies } from './families.ts';

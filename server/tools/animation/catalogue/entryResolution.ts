@@ -1,6 +1,9 @@
 // Applies the defaults of a catalogue entry.
 import { createHash } from 'node:crypto';
+
+import { uniq } from 'es-toolkit';
 import { z } from 'zod';
+
 import { type Exercise, ExerciseSchema } from '../../../src/features/exercises/schemas.ts';
 import { BODY_SHAPES } from '../figure/bodyShapes.ts';
 import type { Muscle } from '../materials/muscleRegions.ts';
@@ -27,6 +30,20 @@ const HIGH_IMPACT_CAUTION =
   'High impact. If you have cramps or a heavy flow, choose a gentler option today.';
 const INVERSION_CAUTION =
   'Some women prefer to skip inversions during their period. Go by how you feel.';
+
+/** An exercise with any of these gets no mat. */
+const FURNITURE: Exercise['equipment'] = [
+  'bench',
+  'box',
+  'cable',
+  'cardio_machine',
+  'chair',
+  'dip_bars',
+  'machine',
+  'pull_up_bar',
+  'stability_ball',
+  'wall',
+];
 
 const BODY_PARTS: Record<Muscle, Exercise['bodyParts'][number]> = {
   glutes: 'glutes',
@@ -72,9 +89,7 @@ function resolveMovement(entry: Entry): Movement {
   const { props = [], motion, type } = entry;
   const holdingSides = props.flatMap(({ heldBy = [] }) => heldBy);
   const isUpright = ['standing', 'hanging'].includes(getPosition(entry));
-  const hasFurniture = props.some(({ equipment }) =>
-    /bench|machine|cable|chair|box|bar(s|$)|wall|stability_ball/.test(equipment ?? ''),
-  );
+  const hasFurniture = props.some(({ equipment }) => equipment && FURNITURE.includes(equipment));
   const hasMat = entry.hasMat ?? (!hasFurniture && (!isUpright || type === 'yoga'));
   const idDigest = createHash('sha256').update(getEntryId(entry)).digest();
   return {
@@ -110,12 +125,10 @@ export function resolveEntry(entry: Entry): ResolvedEntry {
     entry.defaultSeconds != null || (entry.defaultReps == null && type !== 'strength');
   const result = ExerciseSchema.safeParse({
     aliases: [],
-    bodyParts: [
-      ...new Set(
-        targetMuscles.slice(0, BODY_PART_MUSCLE_COUNT).map((muscle) => BODY_PARTS[muscle]),
-      ),
-    ],
-    equipment: [...new Set(movement.props.flatMap(({ equipment }) => equipment ?? []))],
+    bodyParts: uniq(
+      targetMuscles.slice(0, BODY_PART_MUSCLE_COUNT).map((muscle) => BODY_PARTS[muscle]),
+    ),
+    equipment: uniq(movement.props.flatMap(({ equipment }) => equipment ?? [])),
     level: 'beginner',
     met: DEFAULT_METS[type],
     tier: 2,

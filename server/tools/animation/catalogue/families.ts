@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { pathToFileURL } from 'node:url';
+
+import { getErrorMessage } from '../errorMessage.ts';
 import { CATALOGUE_DIRECTORY } from '../paths.ts';
 import type { Entry } from './entry.ts';
 import { getEntryId, type ResolvedEntry, resolveEntry } from './entryResolution.ts';
@@ -19,13 +21,9 @@ function listFamilyNames(): string[] {
     .flatMap(({ name: group }) =>
       readdirSync(join(CATALOGUE_DIRECTORY, group)).map((file) => `${group}/${file}`),
     )
-    .filter((path) => /^\w+\/[a-zA-Z0-9]+\.ts$/.test(path))
+    .filter((path) => path.endsWith('.ts'))
     .map((path) => path.replace(/\.ts$/, ''))
     .sort();
-}
-
-export function getErrorMessage(error: unknown): string {
-  return error instanceof Error ? error.message : String(error);
 }
 
 async function loadFamily(name: string): Promise<Family> {
@@ -74,8 +72,9 @@ export function selectFamilies(families: Family[], filters: string[]): Family[] 
           matchesFamily(name, filter) || entries.some(({ exercise }) => exercise.id === filter),
       ),
   );
-  if (unmatched.length > 0)
+  if (unmatched.length > 0) {
     throw new Error(`No group, family or valid exercise matches ${unmatched.join(', ')}`);
+  }
   return families.flatMap((family) => {
     if (filters.some((filter) => matchesFamily(family.name, filter))) return [family];
     const entries = family.entries.filter(({ exercise }) => filters.includes(exercise.id));

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+
 import type { Movement } from '../motion/movement.ts';
 
 /** Increment after a change to the renderer that alters its output; every clip is then stale. */

@@ -1,5 +1,6 @@
 import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
+
 import type { Exercise } from '../../../src/features/exercises/schemas.ts';
 import { MANIFEST_DIRECTORY, MEDIA_DIRECTORY } from '../paths.ts';
 

@@ -1,22 +1,24 @@
 import type { ResolvedEntry } from '../catalogue/entryResolution.ts';
-import { getErrorMessage } from '../catalogue/families.ts';
+import { getErrorMessage } from '../errorMessage.ts';
 import { sampleSkeleton, solveKeyframes } from '../motion/frames.ts';
 import { checkBalance, checkFloor, checkJoints, checkReach, checkSlide } from './poseChecks.ts';
 
 const MAX_LOOP_SECONDS = 10;
 const INTERMEDIATE_FRACTIONS = [1 / 3, 2 / 3];
 
-function listFailures({ movement, isDynamic }: Omit<ResolvedEntry, 'exercise'>): string[] {
-  if (movement.seconds > MAX_LOOP_SECONDS)
+function listFailures({ movement, isDynamic }: ResolvedEntry): string[] {
+  if (movement.seconds > MAX_LOOP_SECONDS) {
     return [`the loop lasts ${movement.seconds} s; the limit is ${MAX_LOOP_SECONDS} s`];
+  }
   const keyframes = solveKeyframes(movement);
   const needsBalance = !isDynamic && !movement.props.some(({ isSupport }) => isSupport);
   const failuresByCheck = new Map<string, string>();
 
   function recordFailures(location: string, messages: Record<string, string | undefined>): void {
     for (const [check, message] of Object.entries(messages)) {
-      if (message && !failuresByCheck.has(check))
+      if (message && !failuresByCheck.has(check)) {
         failuresByCheck.set(check, `${location}: ${message}`);
+      }
     }
   }
 
@@ -46,7 +48,7 @@ function listFailures({ movement, isDynamic }: Omit<ResolvedEntry, 'exercise'>):
 }
 
 /** Returns the first failure of each check. */
-export function checkMovement(entry: Omit<ResolvedEntry, 'exercise'>): string[] {
+export function checkMovement(entry: ResolvedEntry): string[] {
   try {
     return listFailures(entry);
   } catch (error) {

@@ -1,6 +1,8 @@
 // Each check returns a message, or undefined when the skeleton passes.
+import { round } from 'es-toolkit';
 import { Box3, MathUtils, Vector3 } from 'three';
-import { type BoneName, SIDES } from '../figure/rig.ts';
+
+import { type BoneName, type Side, SIDES } from '../figure/rig.ts';
 import { rotateVector, Y_AXIS, Z_AXIS } from '../math/transform.ts';
 import { getBodyClearance } from '../motion/clearance.ts';
 import type { GroundedSkeleton } from '../motion/grounding.ts';
@@ -16,7 +18,13 @@ const LIMITS_M = {
   balance: 0.05,
   slide: 0.05,
 };
-const LIMITS_DEGREES = { knee: 168, elbow: 165, hyperextension: -6, dorsiflexion: 55 };
+const LIMITS_DEGREES = {
+  knee: 168,
+  elbow: 165,
+  hyperextension: -6,
+  plantarFlexion: -90,
+  dorsiflexion: 55,
+};
 const TORSO_LIMITS_DEGREES = { curl: 100, twist: 90, side: 60, nod: 85, look: 90, tilt: 50 };
 /** A landmark below this height bears weight; the limbs and torso are about this thick. */
 const MAX_SUPPORT_Y_M = 0.16;
@@ -39,10 +47,8 @@ const MASS_FRACTIONS: [BoneName, number][] = [
 ];
 
 function formatVector(vector: Vector3): string {
-  return `[${vector
-    .toArray()
-    .map((value) => Number(value.toFixed(2)))
-    .join(', ')}]`;
+  const components = vector.toArray().map((value) => round(value, 2));
+  return `[${components.join(', ')}]`;
 }
 
 export function checkFloor(skeleton: Skeleton): string | undefined {
@@ -54,7 +60,9 @@ export function checkFloor(skeleton: Skeleton): string | undefined {
   clearances.push(['body', getBodyClearance(skeleton)]);
   // The negated comparison also catches NaN, which indicates a degenerate pose.
   const failure = clearances.find(([, clearance]) => !(clearance > -LIMITS_M.penetration));
-  return failure && `${failure[0]} is ${(-failure[1]).toFixed(2)} m below the floor`;
+  if (!failure) return undefined;
+  const [name, clearance] = failure;
+  return `${name} is ${(-clearance).toFixed(2)} m below the floor`;
 }
 
 export function checkReach({ pose, legs, arms, reachShift }: GroundedSkeleton): string | undefined {
@@ -74,44 +82,64 @@ export function checkReach({ pose, legs, arms, reachShift }: GroundedSkeleton): 
   return `an unreachable target drags the body by ${formatVector(reachShift)}`;
 }
 
-export function checkJoints({ pose, legs, arms }: Skeleton): string | undefined {
-  const angles = SIDES.flatMap((side): [string, number, number, number][] => {
-    const { end, lower, bendDegrees } = legs[side];
-    const ankleRadians = rotateVector(end.rotation, Z_AXIS).angleTo(
-      rotateVector(lower.rotation, Y_AXIS),
-    );
-    return [
-      [`${side} knee bend`, bendDegrees, LIMITS_DEGREES.hyperextension, LIMITS_DEGREES.knee],
-      [
-        `${side} elbow bend`,
-        arms[side].bendDegrees,
-        LIMITS_DEGREES.hyperextension,
-        LIMITS_DEGREES.elbow,
-      ],
-      [
-        `${side} ankle dorsiflexion`,
-        90 - MathUtils.radToDeg(ankleRadians),
-        -90,
-        LIMITS_DEGREES.dorsiflexion,
-      ],
-    ];
-  });
-  for (const [name, limit] of Object.entries(TORSO_LIMITS_DEGREES)) {
-    angles.push([name, pose.torso[name as keyof typeof TORSO_LIMITS_DEGREES], -limit, limit]);
-  }
-  const failure = angles.find(([, degrees, min, max]) => degrees < min || degrees > max);
-  return (
-    failure &&
-    `${failure[0]} is ${Math.round(failure[1])}°, outside ${failure[2]}° to ${failure[3]}°`
+interface JointAngle {
+  name: string;
+  degrees: number;
+  min: number;
+  max: number;
+}
+
+function listLimbAngles({ legs, arms }: Skeleton, side: Side): JointAngle[] {
+  const { knee, elbow, hyperextension, plantarFlexion, dorsiflexion } = LIMITS_DEGREES;
+  const leg = legs[side];
+  const ankleRadians = rotateVector(leg.end.rotation, Z_AXIS).angleTo(
+    rotateVector(leg.lower.rotation, Y_AXIS),
   );
+  const ankleDegrees = 90 - MathUtils.radToDeg(ankleRadians);
+  return [
+    { name: `${side} knee bend`, degrees: leg.bendDegrees, min: hyperextension, max: knee },
+    {
+      name: `${side} elbow bend`,
+      degrees: arms[side].bendDegrees,
+      min: hyperextension,
+      max: elbow,
+    },
+    {
+      name: `${side} ankle dorsiflexion`,
+      degrees: ankleDegrees,
+      min: plantarFlexion,
+      max: dorsiflexion,
+    },
+  ];
+}
+
+function listTorsoAngles({ pose }: Skeleton): JointAngle[] {
+  return Object.entries(TORSO_LIMITS_DEGREES).map(([name, limit]) => ({
+    name,
+    degrees: pose.torso[name as keyof typeof TORSO_LIMITS_DEGREES],
+    min: -limit,
+    max: limit,
+  }));
+}
+
+export function checkJoints(skeleton: Skeleton): string | undefined {
+  const angles = [
+    ...SIDES.flatMap((side) => listLimbAngles(skeleton, side)),
+    ...listTorsoAngles(skeleton),
+  ];
+  const failure = angles.find(({ degrees, min, max }) => degrees < min || degrees > max);
+  if (!failure) return undefined;
+  const { name, degrees, min, max } = failure;
+  return `${name} is ${Math.round(degrees)}°, outside ${min}° to ${max}°`;
 }
 
 export function checkBalance({ bones }: Skeleton): string | undefined {
   const supportPoints = SINGLE_LANDMARKS.map(
     (landmark) => getLandmark(bones, landmark).position,
   ).filter(({ y }) => y < MAX_SUPPORT_Y_M);
-  if (supportPoints.length === 0)
+  if (supportPoints.length === 0) {
     return 'nothing touches the floor; lower the body or set isDynamic';
+  }
   const support = new Box3().setFromPoints(supportPoints).expandByScalar(SUPPORT_MARGIN_M);
   const centerOfMass = MASS_FRACTIONS.reduce(
     (sum, [bone, fraction]) => sum.addScaledVector(bones[bone].position, fraction),
@@ -126,8 +154,11 @@ export function checkBalance({ bones }: Skeleton): string | undefined {
 /** A foot slides when its heel and its ball both move while it stays on the floor. */
 export function checkSlide(previous: Skeleton, current: Skeleton): string | undefined {
   for (const side of SIDES) {
-    if ([previous, current].some(({ legs }) => getFootClearance(legs[side].end) > MAX_CONTACT_Y_M))
+    if (
+      [previous, current].some(({ legs }) => getFootClearance(legs[side].end) > MAX_CONTACT_Y_M)
+    ) {
       continue;
+    }
     const distances = (['Foot', 'Heel'] as const).map((point) =>
       getLandmark(current.bones, `${side}${point}`)
         .position.sub(getLandmark(previous.bones, `${side}${point}`).position)
@@ -135,8 +166,9 @@ export function checkSlide(previous: Skeleton, current: Skeleton): string | unde
         .length(),
     );
     const distance = Math.min(...distances);
-    if (distance > LIMITS_M.slide)
+    if (distance > LIMITS_M.slide) {
       return `${side} foot slides ${distance.toFixed(2)} m; plant it with "at", lift it or set canSlide`;
+    }
   }
   return undefined;
 }

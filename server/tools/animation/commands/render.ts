@@ -1,14 +1,11 @@
 import { fork } from 'node:child_process';
-import { mkdirSync, readdirSync, rmSync } from 'node:fs';
 import { availableParallelism } from 'node:os';
-import { basename, join } from 'node:path';
 import { parseArgs } from 'node:util';
-import { z } from 'zod';
+
 import type { ResolvedEntry } from '../catalogue/entryResolution.ts';
-import { type Family, loadFamilies, selectFamilies } from '../catalogue/families.ts';
-import { getManifestPath, getMediaPaths, hasCurrentMedia } from '../catalogue/publishedFiles.ts';
-import { writeFileAtomically } from '../output/atomicWrite.ts';
-import { MANIFEST_DIRECTORY, MEDIA_DIRECTORY } from '../paths.ts';
+import { loadFamilies, selectFamilies } from '../catalogue/families.ts';
+import { hasCurrentMedia } from '../catalogue/publishedFiles.ts';
+import { publishFamily, removeOrphans } from '../output/publishing.ts';
 
 /** Takes entries from the shared `queue` until it is empty. */
 function runWorker(queue: ResolvedEntry[]): Promise<void> {
@@ -32,44 +29,14 @@ function runWorker(queue: ResolvedEntry[]): Promise<void> {
   });
 }
 
-function removeFiles(directory: string, isStale: (path: string) => boolean): void {
-  mkdirSync(directory, { recursive: true });
-  const paths = readdirSync(directory).map((file) => join(directory, file));
-  for (const path of paths.filter(isStale)) rmSync(path, { force: true });
-}
-
-/** Writes the family's manifest and removes earlier renders of its exercises. */
-function publishFamily({ name, entries }: Family): void {
-  const exercises = entries.map(({ exercise }) => exercise);
-  writeFileAtomically(getManifestPath(name), `${JSON.stringify(exercises, null, 2)}\n`);
-  const ids = new Set(exercises.map(({ id }) => id));
-  const currentPaths = new Set(exercises.flatMap(getMediaPaths));
-  removeFiles(
-    MEDIA_DIRECTORY,
-    (path) => ids.has(basename(path).split('.')[0]!) && !currentPaths.has(path),
-  );
-}
-
-function removeOrphans(families: Family[]): void {
-  const currentPaths = new Set(
-    families.flatMap(({ name, entries }) => [
-      getManifestPath(name),
-      ...entries.flatMap(({ exercise }) => getMediaPaths(exercise)),
-    ]),
-  );
-  for (const directory of [MEDIA_DIRECTORY, MANIFEST_DIRECTORY])
-    removeFiles(directory, (path) => !currentPaths.has(path));
-}
-
 const { values, positionals: filters } = parseArgs({
   allowPositionals: true,
   options: { jobs: { type: 'string' } },
 });
-const jobCount = z.coerce
-  .number()
-  .int()
-  .positive()
-  .parse(values.jobs ?? availableParallelism());
+const jobCount = Number(values.jobs ?? availableParallelism());
+if (!Number.isInteger(jobCount) || jobCount < 1) {
+  throw new Error(`--jobs must be a positive integer, not ${values.jobs}`);
+}
 const families = await loadFamilies(filters);
 const selected = selectFamilies(families, filters);
 const errors = selected.flatMap((family) => family.errors);

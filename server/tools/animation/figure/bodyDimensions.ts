@@ -1,4 +1,5 @@
 import { Vector3 } from 'three';
+
 import type { CrossSection } from '../geometry/loft.ts';
 
 /** `axial` is the height above the floor. */

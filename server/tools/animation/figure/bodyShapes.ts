@@ -1,5 +1,6 @@
 // Every body shape shares one skeleton, so any movement fits any shape.
 import { Vector3 } from 'three';
+
 import { writeVector } from '../geometry/mesh.ts';
 import { sampleRamp } from '../math/scalar.ts';
 import type { Meshes } from './meshes.ts';

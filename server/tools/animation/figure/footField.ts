@@ -1,5 +1,6 @@
 // The bare left foot. The origin is the ankle joint.
 import { Vector3 } from 'three';
+
 import {
   blendIntersection,
   blendUnion,

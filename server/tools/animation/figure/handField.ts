@@ -1,5 +1,6 @@
 // The origin is the wrist. The fingers point along -y, the palm faces +z, the thumb is at +x.
 import { MathUtils, Vector3 } from 'three';
+
 import {
   blendUnion,
   type Capsule,

@@ -1,5 +1,6 @@
 // The origin is the head joint, at the height of the mouth.
 import { MathUtils, Vector3 } from 'three';
+
 import { blendUnion, sampleCapsule, sampleEllipsoid } from '../geometry/distanceFields.ts';
 import { type Ramp, sampleRamp } from '../math/scalar.ts';
 

@@ -2,7 +2,9 @@ import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { deserialize, serialize } from 'node:v8';
+
 import { Vector3, type Vector3Tuple } from 'three';
+
 import type { Mesh } from '../geometry/mesh.ts';
 import { extractMesh, type SamplingGrid } from '../geometry/surfaceNets.ts';
 import { writeFileAtomically } from '../output/atomicWrite.ts';

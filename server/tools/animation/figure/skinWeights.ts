@@ -1,5 +1,6 @@
 // Skin weights are analytic functions of the bind-pose position.
 import { Vector3 } from 'three';
+
 import type { Mesh } from '../geometry/mesh.ts';
 import { type Ramp, sampleRamp } from '../math/scalar.ts';
 import { ARM_COORDINATES, type BoneName, LEG, LEG_COORDINATES, type Side } from './rig.ts';

@@ -1,4 +1,5 @@
 import { MathUtils, Vector3 } from 'three';
+
 import { getLength } from '../math/scalar.ts';
 
 /** Approximate signed distance to a surface in meters; negative inside. */

@@ -1,5 +1,13 @@
-import { type BufferGeometry, CylinderGeometry, SphereGeometry, type Vector3 } from 'three';
+import { memoize } from 'es-toolkit';
+import {
+  type BufferGeometry,
+  CylinderGeometry,
+  SphereGeometry,
+  type Vector3,
+  type Vector3Tuple,
+} from 'three';
 import { RoundedBoxGeometry } from 'three/addons/geometries/RoundedBoxGeometry.js';
+
 import { X_AXIS, Y_AXIS } from '../math/transform.ts';
 import { appendQuad, createMesh, type Mesh } from './mesh.ts';
 
@@ -25,18 +33,12 @@ export const UNIT_CYLINDER = convertGeometry(new CylinderGeometry(1, 1, 1, 28));
 export const UNIT_HEXAGONAL_PRISM = createHexagonalPrism();
 export const UNIT_SPHERE = convertGeometry(new SphereGeometry(1, 36, 20));
 
-const boxesBySize = new Map<string, Mesh>();
-
-export function getRoundedBox(size: [number, number, number]): Mesh {
-  const key = size.join();
-  const box =
-    boxesBySize.get(key) ??
-    convertGeometry(
-      new RoundedBoxGeometry(...size, 1, Math.min(MAX_CORNER_RADIUS_M, Math.min(...size) / 3)),
-    );
-  boxesBySize.set(key, box);
-  return box;
+function createRoundedBox(size: Vector3Tuple): Mesh {
+  const cornerRadius = Math.min(MAX_CORNER_RADIUS_M, Math.min(...size) / 3);
+  return convertGeometry(new RoundedBoxGeometry(...size, 1, cornerRadius));
 }
+
+export const getRoundedBox = memoize(createRoundedBox, { getCacheKey: String });
 
 /** Sweeps a circle along `points`. Texture coordinates are the fractions around and along it. */
 export function sweepTube(

@@ -1,6 +1,7 @@
 // Naive surface nets: one vertex per grid cell that the surface crosses, and one quad per
 // grid edge whose endpoints differ in sign.
 import { MathUtils, Vector3 } from 'three';
+
 import { type DistanceField, estimateGradient } from './distanceFields.ts';
 import { appendQuad, createMesh, type Mesh } from './mesh.ts';
 

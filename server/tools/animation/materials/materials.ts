@@ -1,5 +1,6 @@
 // Materials are functions of the bind-pose position, so they follow the surface without UV maps.
 import type { Color, Vector3 } from 'three';
+
 import { getHeightAboveHairline } from '../figure/headField.ts';
 import type { Part } from '../scene/part.ts';
 import { getClothingColor, getShoeColor } from './clothing.ts';

@@ -1,4 +1,5 @@
 import { type Color, MathUtils } from 'three';
+
 import { type Ramp, sampleRamp } from '../math/scalar.ts';
 import { getWaistY } from './clothing.ts';
 import { type MuscleRegion, sampleMuscle } from './muscleRegions.ts';

@@ -1,4 +1,5 @@
 import { MathUtils, type Quaternion, Vector3 } from 'three';
+
 import { ARM, JOINT_OFFSETS_M, mirrorForSide, type Side, SIDE_SIGNS } from '../figure/rig.ts';
 import { type Ramp, sampleRamp } from '../math/scalar.ts';
 import {

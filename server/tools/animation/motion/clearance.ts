@@ -1,5 +1,6 @@
 // Heights above the floor, measured on spheres that approximate the body.
 import { Vector3 } from 'three';
+
 import { type Side, SIDES, type SpineBoneName } from '../figure/rig.ts';
 import { transformPoint } from '../math/transform.ts';
 import { getLandmark } from './landmarks.ts';

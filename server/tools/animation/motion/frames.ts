@@ -1,4 +1,5 @@
 import type { Vector3 } from 'three';
+
 import { getAnchorOffset, type GroundedSkeleton, groundPose } from './grounding.ts';
 import { interpolateArm, interpolateLeg } from './limbInterpolation.ts';
 import type { Movement } from './movement.ts';

@@ -1,6 +1,7 @@
 // Places a pose in the world: pins its anchor, moves it within reach of its planted limbs and lifts
 // it out of the floor.
 import { MathUtils, Vector3 } from 'three';
+
 import { ARM, LEG, SIDES } from '../figure/rig.ts';
 import { rotateVector, Y_AXIS, Z_AXIS } from '../math/transform.ts';
 import { getBodyClearance, getHeadClearance, getRigidClearance } from './clearance.ts';

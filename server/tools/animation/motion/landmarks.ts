@@ -1,5 +1,6 @@
 // Named points on the body, to which anchors, hands and props refer.
 import { Vector3 } from 'three';
+
 import { type BoneName, type Bones, JOINT_OFFSETS_M, type Side, SIDES } from '../figure/rig.ts';
 import { createChildTransform, type Transform } from '../math/transform.ts';
 import type { LegLandmark } from './pose.ts';
@@ -21,7 +22,7 @@ function listSideAttachments(side: Side): [SideLandmark, Attachment][] {
     [`${side}Knee`, [`${side}Shank`, ORIGIN]],
     [`${side}Shin`, [`${side}Shank`, new Vector3(0, -0.2, 0)]],
     [`${side}Ankle`, [`${side}Foot`, ORIGIN]],
-    [`${side}Heel`, [`${side}Foot`, new Vector3(0, -0.075, -0.04)]],
+    [`${side}Heel`, [`${side}Foot`, JOINT_OFFSETS_M.heelFromAnkle]],
     [`${side}Foot`, [`${side}Foot`, JOINT_OFFSETS_M.ballFromAnkle]],
     [`${side}Shoulder`, [`${side}UpperArm`, ORIGIN]],
     [`${side}Elbow`, [`${side}Forearm`, ORIGIN]],

@@ -1,4 +1,5 @@
 import { MathUtils, type Quaternion, Vector3 } from 'three';
+
 import { JOINT_OFFSETS_M, LEG, mirrorForSide, type Side, SIDE_SIGNS } from '../figure/rig.ts';
 import { type Ramp, sampleRamp } from '../math/scalar.ts';
 import {
@@ -30,7 +31,6 @@ export interface LegSolution extends LimbSolution {
 const TOE_CONTACT_Y_M: Ramp = { from: 0.1, to: 0.03 };
 /** Maps the y component of the foot's up axis to 1 when the foot rests on its instep. */
 const INSTEP_DOWN: Ramp = { from: 0, to: -0.6 };
-const HEEL_M = new Vector3(0, -0.075, -0.04);
 const TOE_TIP_M = new Vector3(0, -0.045, 0.175);
 const ANKLE_RADIUS_M = 0.033;
 
@@ -43,7 +43,7 @@ export function getFootClearance(foot: Transform): number {
   const toe = JOINT_OFFSETS_M.ballFromAnkle.clone().lerp(TOE_TIP_M, getInstepWeight(foot.rotation));
   return Math.min(
     transformPoint(foot, toe).y,
-    transformPoint(foot, HEEL_M).y,
+    transformPoint(foot, JOINT_OFFSETS_M.heelFromAnkle).y,
     foot.position.y - ANKLE_RADIUS_M,
   );
 }
@@ -72,7 +72,7 @@ function solvePlantedLeg(pose: ResolvedLeg, side: Side, hip: Transform): LegSolu
   return { ...limb, end, toeBendDegrees: getToeBendDegrees(end, ball.y) };
 }
 
-function solveFreeLimb(
+function solveFreeLeg(
   pose: ResolvedLeg,
   side: Side,
   pelvis: Transform,
@@ -105,7 +105,7 @@ export function solveLeg(
   const hip = createChildTransform(pelvis, mirrorForSide(JOINT_OFFSETS_M.hipFromPelvis, side));
   if (isPlanted(pose)) return solvePlantedLeg(pose, side, hip);
 
-  let limb = solveFreeLimb(pose, side, pelvis, hip, heading);
+  let limb = solveFreeLeg(pose, side, pelvis, hip, heading);
   const ankleRotation = pose.joints?.end ?? createRotation(X_AXIS, pose.point);
   const rotation = composeRotations(limb.lower.rotation, ankleRotation);
   const clearance = getFootClearance({ position: limb.endPosition, rotation });

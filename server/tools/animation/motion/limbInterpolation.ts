@@ -1,4 +1,5 @@
 import { MathUtils, type Quaternion } from 'three';
+
 import type { Side } from '../figure/rig.ts';
 import { composeRotations, type Transform } from '../math/transform.ts';
 import type { LimbSolution } from './limbKinematics.ts';
@@ -66,7 +67,7 @@ function selectCompatibleLimbs<Limb extends ResolvedLimb>(
   return { ...segment, values: [before, start, end, after] };
 }
 
-/** A planted limb that moves to or from a spot on the floor travels in an arc, like a step. */
+/** A planted limb that moves to or from a point on the floor travels in an arc, like a step. */
 function getStepHeight({ values: [, start, end], fraction }: Segment<ResolvedLimb>): number {
   const distance = Math.hypot(end.vector[0] - start.vector[0], end.vector[2] - start.vector[2]);
   const touchesFloor = Math.min(start.vector[1], end.vector[1]) <= STEP_M.maxSurfaceY;

@@ -1,4 +1,5 @@
 import { MathUtils, type Quaternion, Vector3 } from 'three';
+
 import { type Limb, mirrorForSide, type Side, SIDE_SIGNS } from '../figure/rig.ts';
 import {
   composeRotations,

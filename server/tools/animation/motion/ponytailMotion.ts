@@ -1,9 +1,10 @@
 // Each segment blends the head's backward axis, gravity and a delayed head velocity. No state
 // is carried between frames, so the motion loops exactly.
 import { MathUtils, Vector3 } from 'three';
+
+import type { Bones } from '../figure/rig.ts';
 import { type Ramp, sampleRamp } from '../math/scalar.ts';
 import { rotateVector, transformPoint, Y_AXIS } from '../math/transform.ts';
-import type { Bones } from '../figure/rig.ts';
 import type { Skeleton } from './skeleton.ts';
 
 /** The two points that are fixed in the head frame. */

@@ -1,5 +1,6 @@
 // Converts the catalogue's notation to the complete numeric form that the solvers interpolate.
 import type { Quaternion } from 'three';
+
 import type { HandShape } from '../figure/handField.ts';
 import { LEG, type Side } from '../figure/rig.ts';
 import {

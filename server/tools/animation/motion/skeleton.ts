@@ -1,4 +1,5 @@
 import type { Quaternion, Vector3 } from 'three';
+
 import { type Bones, JOINT_OFFSETS_M, type Side, type SpineBoneName } from '../figure/rig.ts';
 import {
   composeRotations,

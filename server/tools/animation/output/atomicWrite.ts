@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
+
 import { CACHE_DIRECTORY } from '../paths.ts';
 
 export function createTemporaryPath(): string {

@@ -1,12 +1,14 @@
 import { spawnSync } from 'node:child_process';
-import sharp, { type Sharp } from 'sharp';
+
+import { memoize } from 'es-toolkit';
+
 import { FRAME_RATE_HZ, getFrameKey, solveFrames } from '../motion/frames.ts';
 import type { Movement } from '../motion/movement.ts';
-import { CHANNEL_COUNT, type Image } from '../render/image.ts';
+import { type Image, openImage } from '../render/image.ts';
 import { createRenderer } from '../render/renderer.ts';
 import { dependsOnPhase } from '../scene/propParts.ts';
 import { createTemporaryPath, moveFile, writeFileAtomically } from './atomicWrite.ts';
-import { selectKeyPoses } from './keyPoses.ts';
+import { selectPosterFrame } from './keyPoses.ts';
 
 const CLIP_SIZE_PIXELS = 480;
 const POSTER = { sizePixels: 360, quality: 78 };
@@ -38,12 +40,6 @@ const FFMPEG_ARGUMENTS = [
   ['-f', 'mp4'],
 ].flat();
 
-export function openImage({ size, pixels }: Image): Sharp {
-  return sharp(pixels, {
-    raw: { width: size, height: size, channels: CHANNEL_COUNT, premultiplied: true },
-  });
-}
-
 function encodeClip(images: Image[], outputPath: string): void {
   const temporaryPath = createTemporaryPath();
   const result = spawnSync('ffmpeg', [...FFMPEG_ARGUMENTS, temporaryPath], {
@@ -57,27 +53,24 @@ function encodeClip(images: Image[], outputPath: string): void {
   moveFile(temporaryPath, outputPath);
 }
 
-/** Writes one loop as an H.264 MP4, and the pose that differs most from the start as its poster. */
+/** Writes one loop as an H.264 MP4, and its poster as a WebP. */
 export async function writeClip(
   movement: Movement,
   clipPath: string,
   posterPath: string,
 ): Promise<void> {
   const frames = solveFrames(movement);
-  const renderFrame = createRenderer(movement, frames, {
-    sizePixels: CLIP_SIZE_PIXELS,
-    supersampling: 2,
+  const options = { sizePixels: CLIP_SIZE_PIXELS, supersampling: 2 };
+  const isPhaseDependent = dependsOnPhase(movement.props);
+  const renderFrame = memoize(createRenderer(movement, frames, options), {
+    getCacheKey: (frame) => (isPhaseDependent ? frame.phase : getFrameKey(frame)),
   });
-  const imagesByKey = new Map<string, Image>();
-  const images = frames.map((frame) => {
-    const key = dependsOnPhase(movement.props) ? String(frame.phase) : getFrameKey(frame);
-    if (!imagesByKey.has(key)) imagesByKey.set(key, renderFrame(frame));
-    return imagesByKey.get(key)!;
-  });
-  encodeClip(images, clipPath);
+  encodeClip(
+    frames.map((frame) => renderFrame(frame)),
+    clipPath,
+  );
 
-  const posterImage = images[frames.indexOf(selectKeyPoses(frames, 2).at(-1)!)]!;
-  const poster = openImage(posterImage)
+  const poster = openImage(renderFrame(selectPosterFrame(frames)))
     .removeAlpha()
     .resize(POSTER.sizePixels)
     .webp({ quality: POSTER.quality });

@@ -1,4 +1,5 @@
 import sharp, { type OverlayOptions } from 'sharp';
+
 import type { ResolvedEntry } from '../catalogue/entryResolution.ts';
 import { solveStillFrames } from '../motion/frames.ts';
 import { CHANNEL_COUNT } from '../render/image.ts';

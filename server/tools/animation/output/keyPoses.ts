@@ -1,5 +1,9 @@
 import type { Frame } from '../motion/frames.ts';
 
+const EFFORT_DIVISOR = 100;
+/** Distances within this ratio of the largest count as equal, so the earliest such frame wins. */
+const TIE_RATIO = 0.98;
+
 /** Sum of squared joint displacements; the cues and the effort break ties. */
 function getPoseDistance(first: Frame, second: Frame): number {
   const secondBones = Object.values(second.bones);
@@ -11,7 +15,9 @@ function getPoseDistance(first: Frame, second: Frame): number {
   const cueDistance =
     Math.abs(firstTorso.breath - secondTorso.breath) +
     Math.abs(firstTorso.squeeze - secondTorso.squeeze);
-  return jointDistance + cueDistance + Math.abs(firstTorso.effort - secondTorso.effort) / 100;
+  return (
+    jointDistance + cueDistance + Math.abs(firstTorso.effort - secondTorso.effort) / EFFORT_DIVISOR
+  );
 }
 
 /** The first frame and the `count - 1` frames that differ most from those before, in loop order. */
@@ -23,7 +29,12 @@ export function selectKeyPoses(frames: Frame[], count: number): Frame[] {
     );
     const maxDistance = Math.max(...distances);
     if (!(maxDistance > 0)) break;
-    selected.push(frames[distances.findIndex((distance) => distance > maxDistance * 0.98)]!);
+    selected.push(frames[distances.findIndex((distance) => distance > maxDistance * TIE_RATIO)]!);
   }
   return selected.sort((first, second) => first.phase - second.phase);
+}
+
+/** The frame that differs most from the first. */
+export function selectPosterFrame(frames: Frame[]): Frame {
+  return selectKeyPoses(frames, 2).at(-1)!;
 }

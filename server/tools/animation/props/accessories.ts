@@ -1,7 +1,7 @@
 import { SIDES } from '../figure/rig.ts';
 import type { Landmark } from '../motion/landmarks.ts';
 import type { Coordinates } from '../motion/pose.ts';
-import { type Hands, listSides } from './freeWeights.ts';
+import { type Hands, listSides } from './grips.ts';
 import {
   createBall,
   createBox,

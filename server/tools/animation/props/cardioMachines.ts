@@ -1,13 +1,13 @@
 import { SIDE_SIGNS, SIDES } from '../figure/rig.ts';
 import type { Coordinates } from '../motion/pose.ts';
-import { createBar } from './freeWeights.ts';
-import { fixPoint } from './machines.ts';
+import { createBar } from './grips.ts';
 import {
   createBox,
   createDisc,
   createPipe,
   createPost,
   createTube,
+  fixPoint,
   offsetPoint,
   type Point,
   type Prop,

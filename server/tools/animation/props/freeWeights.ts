@@ -1,6 +1,7 @@
-import { type Side, SIDES } from '../figure/rig.ts';
+import { SIDES } from '../figure/rig.ts';
 import type { Landmark } from '../motion/landmarks.ts';
 import type { Coordinates } from '../motion/pose.ts';
+import { createBar, getGripLandmark, type Hands, listSides } from './grips.ts';
 import {
   createBall,
   createDisc,
@@ -10,16 +11,6 @@ import {
   type Prop,
   type Shape,
 } from './shapes.ts';
-
-export type Hands = Side | 'both';
-
-export function listSides(hands: Hands): Side[] {
-  return hands === 'both' ? [...SIDES] : [hands];
-}
-
-export function getGripLandmark(hands: Hands): Landmark {
-  return hands === 'both' ? 'hands' : `${hands}Hand`;
-}
 
 /** `getPoint` maps a signed distance along the handle to a point. */
 function createDumbbell(getPoint: (distance: number) => Point): Shape[] {
@@ -32,24 +23,6 @@ function createDumbbell(getPoint: (distance: number) => Point): Shape[] {
     color: 'iron',
   }));
   return [createTube(getPoint(-0.07), getPoint(0.07), 0.014, 'steel'), ...heads];
-}
-
-/** A point on the line through both hands, `distance` meters to the left of their midpoint. */
-export function getBarPoint(distance: number): Point {
-  return { on: 'hands', toward: 'leftHand', distance };
-}
-
-export function createBar(halfLength: number, plateRadius: number): Shape[] {
-  const plates = [-1, 1].map((sign) =>
-    createTube(
-      getBarPoint((halfLength - 0.17) * sign),
-      getBarPoint((halfLength - 0.12) * sign),
-      plateRadius,
-      'iron',
-    ),
-  );
-  const bar = createTube(getBarPoint(-halfLength), getBarPoint(halfLength), 0.014, 'steel');
-  return plateRadius > 0 ? [bar, ...plates] : [bar];
 }
 
 function createKettlebell(grip: Landmark, getPoint: (distance: number) => Point): Shape[] {

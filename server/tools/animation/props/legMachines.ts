@@ -1,6 +1,6 @@
 import { SIDE_SIGNS, SIDES } from '../figure/rig.ts';
 import { createSeat, createTorsoPad } from './furniture.ts';
-import { createMachine, fixPoint } from './machines.ts';
+import { createMachine } from './machines.ts';
 import {
   createBox,
   createDisc,
@@ -8,6 +8,7 @@ import {
   createPost,
   createTube,
   createWeightStack,
+  fixPoint,
   offsetPoint,
   type Point,
   type Prop,

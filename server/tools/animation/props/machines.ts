@@ -1,9 +1,8 @@
-// Pads and pivots take their places from the first keyframe, so a machine fits any start pose.
+// Pads and pivots take their positions from the first keyframe, so a machine fits any start pose.
 import { type Side, SIDE_SIGNS, SIDES } from '../figure/rig.ts';
-import type { Landmark } from '../motion/landmarks.ts';
 import type { Coordinates } from '../motion/pose.ts';
-import { createBar, getBarPoint, getGripLandmark, type Hands, listSides } from './freeWeights.ts';
 import { createArch, createSeat, createTorsoPad } from './furniture.ts';
+import { createBar, getBarPoint, getGripLandmark, type Hands, listSides } from './grips.ts';
 import {
   createBox,
   createDisc,
@@ -11,6 +10,7 @@ import {
   createPost,
   createTube,
   createWeightStack,
+  fixPoint,
   offsetPoint,
   type Point,
   type Prop,
@@ -22,10 +22,6 @@ const CABLE_TOWER_HEIGHT_M = 2.05;
 
 export function createMachine(shapes: Shape[], heldBy: Side[] = []): Prop {
   return { equipment: 'machine', isSupport: true, heldBy, shapes };
-}
-
-export function fixPoint(on: Landmark, offset: Coordinates = [0, 0, 0]): Point {
-  return { on, keyframe: 0, offset };
 }
 
 function createHandle(side: Side): Shape {

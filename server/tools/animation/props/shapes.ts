@@ -94,6 +94,11 @@ export function offsetPoint(on: Point, offset: Coordinates): Point {
   return { on, offset };
 }
 
+/** A point that stays where the landmark `on` is in the first keyframe. */
+export function fixPoint(on: Landmark, offset: Coordinates = [0, 0, 0]): Point {
+  return { on, keyframe: 0, offset };
+}
+
 /** A cylinder along world x: a roller pad, a crossbar, a wheel or a weight plate. */
 export function createDisc(
   at: Point,

@@ -1,5 +1,7 @@
 // The background, the mat and the floor shadows are 2D shapes drawn behind the figure.
+import { memoize } from 'es-toolkit';
 import { Box2, type Box3, type Color, MathUtils, Matrix3, Vector2, Vector3 } from 'three';
+
 import { PALETTE } from '../materials/palette.ts';
 import { getLength } from '../math/scalar.ts';
 import { X_AXIS, Z_AXIS } from '../math/transform.ts';
@@ -18,12 +20,7 @@ const SHADOW = {
   fadePerMeter: 7,
 };
 
-const backgroundsBySize = new Map<number, Image>();
-
-/** The result is shared; copy it before drawing. */
-export function getBackground(size: number): Image {
-  const cached = backgroundsBySize.get(size);
-  if (cached) return cached;
+function drawBackground(size: number): Image {
   const image = createImage(size);
   const { background, disc } = PALETTE;
   for (let y = 0; y < size; y++) {
@@ -33,9 +30,11 @@ export function getBackground(size: number): Image {
       blendPixel(image, x, y, disc.r, disc.g, disc.b, MathUtils.clamp(depth, 0, 1));
     }
   }
-  backgroundsBySize.set(size, image);
   return image;
 }
+
+/** The result is shared; copy it before drawing. */
+export const getBackground = memoize(drawBackground);
 
 /** Maps world x and z at the given height to pixels. `scale` is pixels per camera sample. */
 export function createFloorProjection(camera: Camera, scale: number, height = 0): Matrix3 {

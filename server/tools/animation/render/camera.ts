@@ -1,4 +1,5 @@
 import { Box3, Matrix4, type Quaternion, Vector3 } from 'three';
+
 import { composeRotations, createRotation, X_AXIS, Y_AXIS } from '../math/transform.ts';
 import type { Movement } from '../motion/movement.ts';
 

@@ -1,4 +1,5 @@
 import { Box3, Vector3 } from 'three';
+
 import type { Frame } from '../motion/frames.ts';
 import { getLandmark, SINGLE_LANDMARKS } from '../motion/landmarks.ts';
 import type { Part } from '../scene/part.ts';

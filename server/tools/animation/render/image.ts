@@ -1,3 +1,5 @@
+import sharp, { type Sharp } from 'sharp';
+
 /** A square RGBA image with premultiplied alpha. */
 export interface Image {
   size: number;
@@ -28,4 +30,10 @@ export function blendPixel(
   pixels[offset + 1] = green * gain + pixels[offset + 1]! * transparency;
   pixels[offset + 2] = blue * gain + pixels[offset + 2]! * transparency;
   pixels[offset + 3] = gain + pixels[offset + 3]! * transparency;
+}
+
+export function openImage({ size, pixels }: Image): Sharp {
+  return sharp(pixels, {
+    raw: { width: size, height: size, channels: CHANNEL_COUNT, premultiplied: true },
+  });
 }

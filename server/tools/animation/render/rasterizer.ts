@@ -1,6 +1,7 @@
 // Depth-buffered rasterizer for deferred shading. Culling uses the vertex normals, because
 // extractMesh does not produce a consistent triangle winding.
 import { Vector3 } from 'three';
+
 import { writeVector } from '../geometry/mesh.ts';
 import { rotateVector, Z_AXIS } from '../math/transform.ts';
 import type { Part } from '../scene/part.ts';
@@ -74,11 +75,9 @@ function rasterizePart(
   const { size, depths, partIndices, triangleOffsets, weights, rowStarts, rowEnds } = buffer;
   const { screenPositions, visibility } = projection;
   for (let i = 0; i < indices.length; i += 3) {
-    if (
-      visibility[indices[i]!]! + visibility[indices[i + 1]!]! + visibility[indices[i + 2]!]! ===
-      0
-    )
-      continue;
+    const isVisible =
+      visibility[indices[i]!] || visibility[indices[i + 1]!] || visibility[indices[i + 2]!];
+    if (!isVisible) continue;
     const offsetA = indices[i]! * 3;
     const offsetB = indices[i + 1]! * 3;
     const offsetC = indices[i + 2]! * 3;

@@ -1,6 +1,8 @@
+import { memoize } from 'es-toolkit';
 import { Box3, Vector3 } from 'three';
+
 import { applyBodyShape, BODY_SHAPES } from '../figure/bodyShapes.ts';
-import { loadMeshes, type Meshes } from '../figure/meshes.ts';
+import { loadMeshes } from '../figure/meshes.ts';
 import { SIDES } from '../figure/rig.ts';
 import { MUSCLE_REGIONS } from '../materials/muscleRegions.ts';
 import { APPEARANCES } from '../materials/palette.ts';
@@ -16,7 +18,7 @@ import { fitCamera } from './camera.ts';
 import { getMatBounds, listFloorCorners, sampleFigureOutline, sampleVertices } from './framing.ts';
 import { createImage, type Image } from './image.ts';
 import { createLighting } from './lighting.ts';
-import { createGeometryBuffer, type GeometryBuffer, rasterizeScene } from './rasterizer.ts';
+import { createGeometryBuffer, rasterizeScene } from './rasterizer.ts';
 import { shadeScene } from './shading.ts';
 
 interface RenderOptions {
@@ -30,21 +32,11 @@ const CUES: Cue[] = ['breath', 'squeeze'];
 const MAX_FRAMING_FRAME_COUNT = 16;
 const MAX_SHADOW_CASTER_Y_M = 0.03;
 
-let shapedMeshes: Meshes[] | undefined;
-let sharedBuffer: GeometryBuffer | undefined;
-
-function getShapedMeshes(bodyShapeIndex: number): Meshes {
-  if (!shapedMeshes) {
-    const meshes = loadMeshes();
-    shapedMeshes = BODY_SHAPES.map((shape) => applyBodyShape(meshes, shape));
-  }
-  return shapedMeshes[bodyShapeIndex]!;
-}
-
-function getGeometryBuffer(size: number): GeometryBuffer {
-  if (sharedBuffer?.size !== size) sharedBuffer = createGeometryBuffer(size);
-  return sharedBuffer;
-}
+const getShapedMeshes = memoize((bodyShapeIndex: number) =>
+  applyBodyShape(loadMeshes(), BODY_SHAPES[bodyShapeIndex]!),
+);
+/** Frames are drawn one at a time, so all renderers of one size share a buffer. */
+const getGeometryBuffer = memoize(createGeometryBuffer);
 
 function listShadowCasters({ bones }: Frame, propParts: Part[]): Vector3[] {
   const floorProps = propParts

@@ -1,4 +1,5 @@
 import { Color, Vector3 } from 'three';
+
 import { type MaterialSettings, paintMaterial } from '../materials/materials.ts';
 import type { Part } from '../scene/part.ts';
 import { blendPixel, CHANNEL_COUNT, type Image } from './image.ts';

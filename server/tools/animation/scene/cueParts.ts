@@ -1,5 +1,6 @@
 // Cues show work that has no visible joint motion.
 import { MathUtils, type Quaternion, Vector3 } from 'three';
+
 import { sweepTube } from '../geometry/primitives.ts';
 import { PROP_COLORS } from '../materials/palette.ts';
 import { rotateVector, transformPoint, Y_AXIS, Z_AXIS } from '../math/transform.ts';

@@ -1,4 +1,5 @@
 import { MathUtils, Vector3 } from 'three';
+
 import { applyBreath } from '../figure/bodyShapes.ts';
 import type { Meshes } from '../figure/meshes.ts';
 import { JOINT_OFFSETS_M, SIDE_SIGNS, SIDES } from '../figure/rig.ts';

@@ -1,4 +1,5 @@
 import { MathUtils, type Vector3 } from 'three';
+
 import { sweepTube } from '../geometry/primitives.ts';
 import { type Ramp, sampleRamp } from '../math/scalar.ts';
 import type { Part } from './part.ts';

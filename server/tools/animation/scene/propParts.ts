@@ -1,4 +1,5 @@
 import { Quaternion, Vector3 } from 'three';
+
 import { appendQuad, createMesh } from '../geometry/mesh.ts';
 import {
   getRoundedBox,
@@ -36,15 +37,17 @@ function resolvePoint(point: Point, skeleton: Skeleton, keyframes: Skeleton[]): 
   if (typeof point === 'string') return getLandmark(skeleton.bones, point).position;
 
   const source = point.keyframe === undefined ? skeleton : keyframes[point.keyframe];
-  if (!source)
+  if (!source) {
     throw new Error(`Prop point refers to keyframe ${point.keyframe} of ${keyframes.length}`);
+  }
   const { on, local, toward, distance = 0, offset, travel } = point;
   const position =
     local && typeof on === 'string'
       ? transformPoint(getLandmark(source.bones, on), new Vector3(...local))
       : resolvePoint(on, source, keyframes);
-  if (toward)
+  if (toward) {
     position.add(resolvePoint(toward, source, keyframes).sub(position).setLength(distance));
+  }
   if (offset) position.add(new Vector3(...offset));
   if (travel) position.addScaledVector(new Vector3(...travel), source.pose.torso.effort);
   return position.set(point.x ?? position.x, point.y ?? position.y, point.z ?? position.z);

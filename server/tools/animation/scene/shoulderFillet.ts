@@ -1,6 +1,7 @@
 // The body and arms are separate meshes. To hide their intersection, vertices near the shoulder
 // are offset onto the smooth union of the posed arm and torso fields.
 import { Vector3 } from 'three';
+
 import { sampleArmLoft, sampleTorsoLoft } from '../figure/bodyFields.ts';
 import { type Bones, SIDES } from '../figure/rig.ts';
 import { type DistanceField, estimateGradient } from '../geometry/distanceFields.ts';

@@ -4,10 +4,10 @@ import {
   ARMS,
   POSE,
   type Pose,
+  type PoseLayer,
   repeatPoses,
+  type Timeline,
 } from '../../../../tools/animation/kit.ts';
-import type { Timeline } from '../../../../tools/animation/motion/movement.ts';
-import type { PoseLayer } from '../../../../tools/animation/motion/pose.ts';
 
 type ArmLayer = PoseLayer['arms'];
 

@@ -1,7 +1,11 @@
 // Props that several lower-body families use. Family discovery ignores this directory.
-import { PROP, type Prop, SHAPE } from '../../../../tools/animation/kit.ts';
-import type { Coordinates } from '../../../../tools/animation/motion/pose.ts';
-import type { Point } from '../../../../tools/animation/props/shapes.ts';
+import {
+  type Coordinates,
+  type Point,
+  PROP,
+  type Prop,
+  SHAPE,
+} from '../../../../tools/animation/kit.ts';
 
 /** The backrest is nearest to the figure, at z 0.33. */
 export const CHAIR_IN_FRONT = PROP.chair(0.53, 1);

@@ -1,10 +1,15 @@
-import { PROP, type Prop, SHAPE } from '../../../../tools/animation/kit.ts';
-import { SIDE_SIGNS, SIDES } from '../../../../tools/animation/figure/rig.ts';
-import type { Coordinates } from '../../../../tools/animation/motion/pose.ts';
-import { createSeat } from '../../../../tools/animation/props/furniture.ts';
-import { createMachine } from '../../../../tools/animation/props/machines.ts';
-import type { Point, Shape } from '../../../../tools/animation/props/shapes.ts';
-import { getBarPoint } from '../../../../tools/animation/props/freeWeights.ts';
+import {
+  type Coordinates,
+  createMachine,
+  getBarPoint,
+  type Point,
+  PROP,
+  type Prop,
+  type Shape,
+  SHAPE,
+  SIDE_SIGNS,
+  SIDES,
+} from '../../../../tools/animation/kit.ts';
 
 export const SHOULDER_BALL = PROP.stabilityBall([0, 0.28, -0.45], 0.28);
 
@@ -76,7 +81,7 @@ export function createLeverMachine(stackZ: number, [x, y, z]: Coordinates, pads:
     ];
   });
   return createMachine(
-    [...createSeat(), ...pads, ...SHAPE.weightStack(0, stackZ, Math.max(y, 1.2)), ...levers],
+    [...SHAPE.seat(), ...pads, ...SHAPE.weightStack(0, stackZ, Math.max(y, 1.2)), ...levers],
     [...SIDES],
   );
 }
