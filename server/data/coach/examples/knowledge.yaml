@@ -12,6 +12,8 @@ cardio-or-weights:
   - pehle treadmill karu ya dumbbell
   - how do i divide my week between running and lifting
   - which changes body shape more, aerobics or iron
+  - can i do both on the same day
+  - do i need any cardio if i lift four times a week
 walking:
   - my watch says 3k steps on office days
   - is a brisk evening round of the park proper exercise
@@ -91,6 +93,8 @@ stamina:
   - jaldi thak jati hu, dum kaise badhau
   - trek in two months, how do i build my wind
   - want to last a full game of badminton
+  - how do i stop needing breaks in aerobics
+  - what builds lung power for sports
 heart-rate-zones:
   - what is zone 2
   - my watch shows 150 bpm on the cross trainer, good?
@@ -187,6 +191,8 @@ workout-time:
   - do i burn more at dawn
   - subah karu ya shaam ko exercise
   - is it okay if my timing changes every day
+  - does exercising right before bed matter
+  - is lunchtime training as effective
 pcos-basics:
   - scan showed polycystic ovaries, what does that mean
   - chin hair and irregular cycles, is that what pcos is
@@ -218,6 +224,8 @@ pcos-diet:
   - what's a good indian plate for pcos
   - is sugar completely banned with pcos
   - should pcos women go low carb
+  - is roti okay or only millets with pcod
+  - what should a vegetarian with pcos eat for dinner
 pcos-exercise:
   - heard intense workouts worsen pcod
   - is lifting good with polycystic ovaries
@@ -374,6 +382,8 @@ cycle-phases:
   - what happens in my body through the month
   - what actually happens across the month with hormones
   - why do i feel like four different people each month
+  - what are oestrogen and progesterone doing each week
+  - teach me the four parts of the month
 cycle-syncing:
   - reels say i should plan training around my hormones
   - do i really need different workouts each week of the month
@@ -383,6 +393,8 @@ cycle-syncing:
   - am i weaker on some days of my cycle
   - is planning workouts around hormones backed by science
   - influencers say only lift in certain weeks, true?
+  - do i really need a different routine for each phase
+  - is eating by cycle phase proven
 period-training:
   - aunt flo is here, gym or not
   - can i lift on day two
@@ -405,6 +417,9 @@ period-training:
   - during menses gym is allowed or not
   - workout in perods ok?
   - should i go lighter when i'm bleeding or train as usual
+  - is it better to push through or pause the gym during my period
+  - are there any moves to leave out while on my period
+  - can i do skipping in periods
 period-food:
   - what to put on my plate while bleeding
   - is curd or pickle banned during periods
@@ -434,6 +449,8 @@ period-rest:
   - first day i only want to lie around, is that lazy
   - energy dips whenever i'm bleeding
   - is taking two days off each month fine
+  - do i lose fitness if i sit out my period
+  - why do i want to sleep so much on day two
 period-yoga:
   - teacher says no upside down poses on those days
   - which asanas feel nice while menstruating
@@ -505,6 +522,8 @@ luteal-food:
   - i could eat the house the week before my period
   - do i burn extra in the second half of my cycle
   - date se pehle bahut bhook lagti hai
+  - is it okay to eat a bit more in pms week
+  - what keeps me full in the days before my period
 luteal-rest:
   - tossing and turning in the nights before i'm due
   - i run hot and sleep badly premenstrually
@@ -718,6 +737,8 @@ fasted-training:
   - khali pet exercise kar sakte hai
   - i walk before eating anything, is that better for fat
   - can i lift first thing with only water
+  - 6 am class and no time to eat, is that okay
+  - do you lose muscle exercising before breakfast
 skipping-breakfast:
   - i just have chai till noon
   - is breakfast really the most important meal
@@ -728,6 +749,8 @@ skipping-breakfast:
   - i only have chai till noon, problem?
   - is the morning meal really the most important
   - food doesn't appeal to me before 11
+  - will missing my morning meal slow my metabolism
+  - subah nashta na karu to chalega
 contraception-training:
   - does the pill blunt my gains
   - working out with an iud
@@ -831,6 +854,8 @@ roti-gluten:
   - is atta making me puffy
   - gehu chhodna zaroori hai kya
   - are chapatis okay every night
+  - multigrain atta versus plain, any real difference
+  - is bread worse than chapati
 millets:
   - is ragi better than wheat
   - jowar bajra worth switching to
@@ -851,6 +876,8 @@ ghee:
   - should i stop smearing it on my phulkas
   - ghee khane se mote hote hai kya
   - clarified butter in coffee, any benefit
+  - how many teaspoons of desi ghee are okay while dieting
+  - butter or ghee, which is the better one
 cooking-oil:
   - olive or groundnut for tadka
   - is cold pressed worth the price
@@ -873,6 +900,8 @@ sugar-jaggery:
   - are date sweetened laddoos guilt free
   - brown or white, is there any difference in sugar
   - shakkar ki jagah shahad theek hai?
+  - is coconut sugar any healthier
+  - how many spoons of sugar a day is the limit
 sweeteners:
   - is stevia safe
   - is diet soda ok
@@ -911,6 +940,8 @@ detox:
   - cucumber mint infused water for cleansing, real?
   - influencer is selling a liver reset
   - body ko andar se saaf karne wali diet
+  - is a fruit only day good for cleansing
+  - do green juices clean the gut
 morning-drinks:
   - apple cider vinegar shots
   - warm lemon honey on waking
@@ -1037,6 +1068,8 @@ restarting:
   - haven't exercised since before covid, how to ease in
   - do i go back to my old weights after three months off
   - lambe gap ke baad kaise shuru karu
+  - was regular two years ago, will it come back quickly
+  - first week back after holiday, how hard should i go
 no-time:
   - kids and job leave no room for me to exercise
   - office, cooking, kids, repeat, where does exercise fit
@@ -1154,6 +1187,8 @@ water-needs:
   - do tea and buttermilk count towards fluids
   - is 4 litres overdoing it
   - do i need more in summer
+  - should a heavier person drink more
+  - how much extra on workout days
 water-habit:
   - my bottle comes home full
   - plain water is so boring
@@ -1220,6 +1255,8 @@ alcohol:
   - which drink is lightest at a party
   - does beer go to the belly
   - can i train the morning after a few drinks
+  - gin and tonic or wine when watching calories
+  - does drinking slow muscle gain
 perimenopause-basics:
   - 44 and my body feels different
   - what happens in the years before menopause
@@ -1305,6 +1342,8 @@ iron-foods:
   - i don't eat red meat, where do i get iron
   - hb badhane wale foods
   - does cooking in a cast iron kadai help
+  - what should women with monthly periods eat for iron
+  - are dates and raisins good for blood
 iron-absorption:
   - does chai after meals block iron
   - why squeeze lemon on dal
@@ -1344,6 +1383,8 @@ vitamin-d:
   - how many minutes of dhoop do i need
   - can food alone give enough d3
   - does sunscreen block the sunshine vitamin
+  - why are so many indians low in vitamin d
+  - is morning or noon sun better
 vitamin-b12:
   - pure veg, will i run low on b12
   - sources of b12
@@ -1417,6 +1458,8 @@ warm-up:
   - can i just go straight into the first set
   - what to do in the five minutes before lifting
   - should i hold stretches before a run
+  - is five minutes on the treadmill enough to get ready
+  - what are dynamic stretches
 cool-down:
   - stretches to do at the end of a session
   - how should i close out my workout
@@ -1478,6 +1521,8 @@ balanced-plate:
   - what should go on my plate at each meal
   - santulit khana kaisa hota hai
   - i just want to eat properly without rules, what does that look like
+  - how do i make idli sambar a complete meal
+  - half plate vegetables, is that the rule
 portions:
   - how many rotis is right
   - i don't own a kitchen scale
@@ -1517,6 +1562,9 @@ carbs:
   - which are the good and bad kinds of carbohydrate
   - can i get lean while still eating bread and pasta
   - kya carbs band karne padenge
+  - are oats and dalia better carbs than bread
+  - do i need starch to have energy for the gym
+  - is a no carb dinner useful
 healthy-fats:
   - which fats are good
   - does eating fat make you fat
@@ -1533,6 +1581,8 @@ fibre:
   - is isabgol a good way to top up
   - i barely reach 12 g, what adds bulk
   - fibre kis cheez me zyada hota hai
+  - which everyday indian foods have the most roughage
+  - can you have too much fibre
 snacks:
   - 5 pm is when the biscuit tin calls
   - what to keep in my desk drawer
@@ -1573,6 +1623,8 @@ meal-prep:
   - i reach home at 9 and end up ordering
   - which things can i chop and freeze ahead
   - mornings are chaos, how do i get tiffin ready faster
+  - batch cooking ideas for a working woman
+  - which breakfasts can be made the night before
 hunger:
   - stomach growls an hour after lunch
   - how do i feel full on fewer calories
@@ -1641,6 +1693,8 @@ overeating:
   - how much damage does one buffet do
   - is a weekly treat day a bad idea
   - what's the sensible thing the morning after a feast
+  - should i cut back tomorrow after today's party or eat normally
+  - does one day over wipe out the week's deficit
 workout-food-before:
   - what should i nibble before aerobics
   - is a banana enough before yoga
@@ -2000,6 +2054,8 @@ vegan-protein:
   - no dairy and no meat, where do the grams come from
   - is tempeh or seitan better for building muscle
   - hitting 80 g without any animal foods
+  - what can replace curd and paneer for protein
+  - are peanuts and lentils enough without dairy
 complete-protein:
   - do i need to pair dal with rice
   - is plant protein incomplete
@@ -2014,6 +2070,8 @@ protein-breakfast:
   - how to get 25 g in before work
   - nashte me protein kaise badhau
   - eggless morning meal that keeps me full
+  - besan chilla or oats, which has a better protein start
+  - how do i make dosa mornings higher in protein
 protein-safety:
   - papa says protein ruins kidneys
   - is a high protein diet hard on the liver
@@ -2024,6 +2082,8 @@ protein-safety:
   - dad says all this protein will spoil my kidneys
   - is 100 g daily dangerous for a healthy woman
   - does high protein cause heat in the body
+  - will eating more protein raise uric acid
+  - can extra protein make me gain
 protein-timing:
   - is the 30 minute window real
   - all my protein is at dinner, ok?
@@ -2031,6 +2091,8 @@ protein-timing:
   - most of my protein lands at dinner, does it matter
   - is there really a 30 minute window
   - can the body use only 30 g at once
+  - shake before or after lifting
+  - is protein at bedtime useful
 soya-safety:
   - do soya chunks disturb hormones
   - is daily soy milk ok for women
@@ -2231,6 +2293,8 @@ sleep-needs:
   - i manage on five hours, does it affect my weight
   - can i catch up on weekends
   - do active women need longer in bed
+  - does short sleep make you hungrier
+  - is nine hours too much
 better-sleep:
   - mind races when i lie down
   - staring at the ceiling past midnight
@@ -2312,6 +2376,8 @@ strength-benefits:
   - my mom says weights are for men
   - what do i get from lifting that yoga doesn't give
   - why does everyone tell women to pick up dumbbells
+  - is lifting useful if i only want to lose fat
+  - does resistance work help women as they age
 strength-start:
   - never touched a dumbbell
   - first day at the gym, what do i do
@@ -2366,6 +2432,8 @@ progressive-overload:
   - do i add reps or load first
   - same routine same weights since june, is that bad
   - how big should each jump in load be
+  - how do i keep progressing with only one pair of dumbbells
+  - should every week be heavier than the last
 sets-reps:
   - 3 sets of 10 or 15
   - should i go until i can't do another rep
@@ -2376,6 +2444,8 @@ sets-reps:
   - fewer heavy or more light repetitions
   - ek exercise kitni baar karni chahiye
   - how many exercises in one session
+  - what does 3 sets of 10 mean
+  - how many reps to get strong rather than big
 choosing-weight:
   - which dumbbells should i buy
   - how heavy is heavy enough
@@ -2401,6 +2471,8 @@ training-frequency:
   - hafte me kitne din gym jana chahiye
   - is six days too many for a beginner
   - how often should each muscle be trained
+  - alternate days or daily, which is better
+  - are two sessions a week worth doing
 home-workouts:
   - no gym nearby, can i get results in my bedroom
   - are resistance bands enough
@@ -2492,6 +2564,8 @@ posture:
   - getting a hump at the base of my neck from the phone
   - how do i stand taller
   - jhuk ke baithne ki aadat kaise sudhare
+  - can exercise fix a forward head
+  - my lower back arches a lot when i stand, what to strengthen
 creatine:
   - will creatine bloat me
   - is creatine for women too
@@ -2526,6 +2600,8 @@ multivitamin:
   - do i need any tablets if i eat well
   - is a daily women's tablet worth it if i eat well
   - those hair and nail gummies, useful?
+  - do i need any tablets at all if i'm healthy
+  - what vitamins should a woman in her thirties think about
 fat-burners:
   - do slimming capsules work
   - l carnitine for fat loss
@@ -2595,6 +2671,9 @@ weight-loss-basics:
   - how to become slim naturally
   - i'm short so it feels harder to lose, any approach
   - weight loos tips
+  - do i have to exercise to get lighter or will food changes do
+  - what small swaps add up to losing a few kilos
+  - i've never dieted before, how does one do it properly
 weight-loss-rate:
   - is half a kilo a week too slow
   - how much can i safely drop in a month
@@ -2640,6 +2719,9 @@ weight-plateau:
   - would a diet break get things moving
   - three weeks no change, is that a real stall
   - from two months weight is same only
+  - lost ten and the last three won't shift
+  - could hidden oil and bites be why i've stalled
+  - is it normal for loss to pause after two months
 scale-fluctuations:
   - up a kilo overnight
   - heavier after starting gym, why
@@ -2659,6 +2741,9 @@ scale-fluctuations:
   - why am i up the day after leg day
   - the number bounces around so much i can't read it
   - can salt really add that much by morning
+  - which number is my true weight if it changes all day
+  - weekend added two kilos, is that real fat
+  - does being constipated show on the scale
 weighing-frequency:
   - daily or weekly weigh ins
   - best time to step on the scale
@@ -2668,6 +2753,8 @@ weighing-frequency:
   - wajan kab check karna chahiye
   - is once a month enough to check my kilos
   - does it matter what time i stand on the machine
+  - daily weigh ins or a weekly average
+  - should i use a tape instead of the scale
 belly-fat:
   - how do i get rid of this pooch
   - i want my tummy gone
@@ -2690,6 +2777,9 @@ belly-fat:
   - how to reduce lower abdomen
   - do planks flatten the stomach
   - my waist is 36 inches, how do i bring it down
+  - tummy pops out in fitted kurtas, what works
+  - is stomach fat different from the rest
+  - will walking bring my waist in
 spot-reduction:
   - only my thighs need to shrink
   - can i target bingo wings
@@ -2734,6 +2824,8 @@ recomposition:
   - inches going down, scale not, what's happening
   - should i slim first or build first
   - i'm skinny fat, what's the approach
+  - look slimmer in photos but weigh the same
+  - can a beginner add muscle in a deficit
 bmi:
   - is bmi meaningful for indians
   - what's a healthy weight for my height
@@ -2743,6 +2835,8 @@ bmi:
   - are the cutoffs different for indians
   - height ke hisab se kitna wajan hona chahiye
   - chart says overweight but i'm muscular
+  - my bmi says 26, what does that mean
+  - is waist size a better measure than the height weight chart
 body-fat:
   - what body fat percent is healthy for women
   - are smart scales accurate
@@ -2773,6 +2867,8 @@ maintenance:
   - how do i come out of a deficit without rebounding
   - kam kiya hua wajan wapas na aaye iske liye kya karu
   - do i need to track forever to stay here
+  - how many calories do i add back after the diet
+  - what do people who keep it off do differently
 crash-diets:
   - is the gm diet any good
   - do military or soup diets work
