@@ -8,16 +8,17 @@ import { readImportFiles } from '@/core/import/readImportFiles';
 import type { PickedFile } from '@/core/services/filePicker';
 import { listPeriodStarts } from '@/domain/cycle/periods';
 import { toLocalDate } from '@/domain/dates';
-import { AmbiguousInputError } from '@/domain/import/errors';
+import { MissingAnswerError } from '@/domain/import/errors';
 import { listCycleEntries } from '@/domain/import/summary';
 import type { RecordChange } from '@/domain/records';
 
 const USAGE =
-  'usage: npm run eval:import -- FILE... [--weight-unit kg|lb] [--date-order day-first|month-first]';
+  'usage: npm run eval:import -- FILE... [--weight-unit kg|lb] [--date-order day-first|month-first] [--password TEXT]';
 
 const OptionsSchema = z.object({
   'weight-unit': z.enum(['kg', 'lb']).optional(),
   'date-order': z.enum(['day-first', 'month-first']).optional(),
+  password: z.string().optional(),
 });
 
 /** The descriptor stays open until the process exits. */
@@ -51,7 +52,11 @@ function sumByDate(
 async function printEvaluation(): Promise<void> {
   const { values, positionals: paths } = parseArgs({
     allowPositionals: true,
-    options: { 'weight-unit': { type: 'string' }, 'date-order': { type: 'string' } },
+    options: {
+      'weight-unit': { type: 'string' },
+      'date-order': { type: 'string' },
+      password: { type: 'string' },
+    },
   });
   const options = OptionsSchema.safeParse(values).data;
   if (!options || paths.length === 0) throw new Error(USAGE);
@@ -60,7 +65,11 @@ async function printEvaluation(): Promise<void> {
     paths.map(openFile),
     {
       today: toLocalDate(new Date()),
-      answers: { weightUnit: options['weight-unit'], dateOrder: options['date-order'] },
+      answers: {
+        weightUnit: options['weight-unit'],
+        dateOrder: options['date-order'],
+        password: options.password,
+      },
       reportProgress: async () => {},
     },
   );
@@ -89,11 +98,16 @@ async function printEvaluation(): Promise<void> {
 }
 
 function describeError(error: Error): string {
-  if (!(error instanceof AmbiguousInputError)) return error.message;
+  if (!(error instanceof MissingAnswerError)) return error.message;
   const { question } = error;
-  return question.kind === 'weightUnit'
-    ? `weight ${question.value} has no unit; pass --weight-unit kg or lb`
-    : `date ${question.text} is ambiguous; pass --date-order day-first or month-first`;
+  switch (question.kind) {
+    case 'password':
+      return 'password_protected: the ZIP is encrypted; pass its password with --password';
+    case 'weightUnit':
+      return `weight ${question.value} has no unit; pass --weight-unit kg or lb`;
+    case 'dateOrder':
+      return `date ${question.text} is ambiguous; pass --date-order day-first or month-first`;
+  }
 }
 
 printEvaluation().catch((error: Error) => {

@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 
 import { createProfileRecord } from '../../test/createProfile';
 import {
+  createEncryptedZip,
   createFlowSample,
   createHealthHistory,
   createHealthXml,
@@ -10,9 +11,10 @@ import {
   createWeightSample,
   createZip,
   STEP_SAMPLE,
+  ZIP_PASSWORD,
 } from '../../test/fixtures/imports';
 import { createSampleRecord, RECORD_TYPES } from '../../test/sampleRecords';
-import { openMemberApp, openTab, tap, test } from '../support/app';
+import { openMemberApp, openTab, tap, test, typeText } from '../support/app';
 import { captureScreen, captureTallScreen } from '../support/captureScreen';
 import { chooseFile, openImport } from '../support/imports';
 
@@ -26,7 +28,6 @@ const HEALTH_ZIP = createZip({
 });
 
 const FAILURES = {
-  password: [createPatchedZip('[]', 'flags', 1), 'has a password'],
   compression: [createPatchedZip('[]', 'method', 12), 'can’t unpack'],
   unknown: ['Shopping list', 'doesn’t know'],
   'newer-version': [createRituExport([], 2), 'newer Ritu'],
@@ -100,7 +101,13 @@ test('import from Apple Health', async ({ page }) => {
 test('import questions and failures', async ({ page }) => {
   await openMemberApp(page);
   await openImport(page);
-  await chooseFile(page, 'Date,Weight\n03/02/2026,150.5\n03/09/2026,149');
+  await chooseFile(page, await createEncryptedZip('Date,Weight\n03/02/2026,150.5\n03/09/2026,149'));
+  await captureState(page, 'has a password', 'password');
+  await typeText(page, 'ZIP password', 'correct house');
+  await tap(page, 'Continue');
+  await captureState(page, 'didn’t open it', 'password-wrong');
+  await typeText(page, 'ZIP password', ZIP_PASSWORD);
+  await tap(page, 'Continue');
   await captureState(page, 'Which date is', 'date-order');
   await tap(page, /Month, then day/, 'radio');
   await tap(page, 'Continue');

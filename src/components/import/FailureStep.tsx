@@ -17,12 +17,6 @@ function formatLimit(format: keyof typeof MAX_BYTES_BY_FORMAT): string {
 }
 
 const CONTENT: Record<ImportFailure, ComponentProps<typeof EmptyState>> = {
-  password_protected: {
-    icon: 'lock-closed',
-    title: 'This ZIP has a password',
-    message:
-      'Unzip it with the password in Files or an unzip app, then choose the files inside. From Clue, that’s measurements.json.',
-  },
   unsupported_compression: {
     icon: 'archive',
     title: 'Ritu can’t unpack this ZIP',

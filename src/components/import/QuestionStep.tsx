@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { formatDate } from '@/domain/dateFormats';
 import type { ImportQuestion } from '@/domain/import/errors';
-import type { ImportAnswers } from '@/domain/import/types';
+import type { DateOrder, ImportAnswers, WeightUnit } from '@/domain/import/types';
 import { formatNumber } from '@/domain/numbers';
 
 import { Button } from '../Button';
@@ -12,14 +12,16 @@ import { StackScreen } from '../StackScreen';
 
 const DATE_PATTERN = 'd\u00a0MMMM yyyy';
 
-type Answer = NonNullable<ImportAnswers[keyof ImportAnswers]>;
+type ChoiceQuestion = Exclude<ImportQuestion, { kind: 'password' }>;
+
+type Answer = DateOrder | WeightUnit;
 
 interface Props {
-  question: ImportQuestion;
+  question: ChoiceQuestion;
   onAnswer: (answers: ImportAnswers) => void;
 }
 
-function describeQuestion(question: ImportQuestion): {
+function describeQuestion(question: ChoiceQuestion): {
   title: string;
   text: string;
   options: Option<Answer>[];

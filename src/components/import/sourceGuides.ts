@@ -20,8 +20,8 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: 'Periods, symptoms, notes and weight',
     steps: [
       'In Clue, open Settings and choose Download my data. Keep the password it shows you.',
-      'Save the ZIP from Clue’s email, then unzip it with that password.',
-      'Choose measurements.json here. Select cycle_attributes.json with it to keep your hidden cycles.',
+      'Save the ZIP from Clue’s email to your phone.',
+      'Choose the ZIP here, and enter that password.',
     ],
     note: 'An older .cluedata backup works too.',
   },
@@ -32,8 +32,8 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: 'Periods, symptoms, moods and notes',
     steps: [
       'In Flo, open Help, choose Contact us and ask for your data as JSON.',
-      'Save the file from Flo’s email. If it has a password, unzip it first.',
-      'Choose the .json file here, not the .txt one.',
+      'Save the file from Flo’s email to your phone.',
+      'Choose the ZIP or the .json file here, not the .txt one.',
     ],
     note: 'Periods that Flo predicts for the future are left out.',
   },
@@ -79,7 +79,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     tone: 'primary',
     contents: 'Everything in an earlier export',
     steps: [
-      'In the account you’re moving from, open Settings and find Export my data.',
+      'In the account you’re moving from, open Settings, then Privacy and data, and choose Export my data.',
       'Save the file to your phone.',
       'Choose the .json file here.',
     ],

@@ -9,13 +9,13 @@ export interface ByteSource {
   readChunks(): AsyncGenerator<Uint8Array>;
 }
 
-export async function* readRange(
-  file: PickedFile,
-  start: number,
-  length: number,
-  chunkBytes = CHUNK_BYTES,
-): AsyncGenerator<Uint8Array> {
-  for (let offset = 0; offset < length; offset += chunkBytes) {
-    yield await file.readBytes(start + offset, Math.min(chunkBytes, length - offset));
-  }
+export function createFileSource(file: PickedFile): ByteSource {
+  return {
+    size: file.size,
+    async *readChunks() {
+      for (let offset = 0; offset < file.size; offset += CHUNK_BYTES) {
+        yield await file.readBytes(offset, CHUNK_BYTES);
+      }
+    },
+  };
 }

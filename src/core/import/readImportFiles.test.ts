@@ -1,5 +1,8 @@
+import { isEqual, range, uniqWith } from 'es-toolkit';
+
 import { createMemoryFile } from '../../../test/fakes/fakeFilePicker';
 import {
+  createEncryptedZip,
   createFlowSample,
   createHealthXml,
   createPatchedZip,
@@ -8,6 +11,7 @@ import {
   NUTRITION_CSV,
   STEP_SAMPLE,
   WEIGHTS_CSV,
+  ZIP_PASSWORD,
 } from '../../../test/fixtures/imports';
 import { IMPORT_DATE, readImport } from '../../../test/readImport';
 import { createProgressReporter } from './progressReporter';
@@ -28,6 +32,13 @@ test.each([0, 6] as const)(
     expect(await readImport(createZip(files, level))).toEqual(await readImport(HEALTH_XML));
   },
 );
+
+test('large unknown entries before the export do not stall the reader', async () => {
+  const others = range(20).map((index) => [`${index}.xml`, '<other/>'.repeat(50_000)]);
+  const zip = createZip({ ...Object.fromEntries(others), 'Nutrition.csv': NUTRITION_CSV });
+
+  expect(await readImport(zip)).toEqual(await readImport(NUTRITION_CSV));
+});
 
 test('every export within a ZIP is read', async () => {
   const zip = createZip({ 'Nutrition.csv': NUTRITION_CSV, 'Measurement.csv': WEIGHTS_CSV });
@@ -56,7 +67,6 @@ test.each([
   ['deeply nested XML', 'damaged', createHealthXml('<a>'.repeat(200))],
   ['a truncated ZIP', 'damaged', createZip({ 'export.xml': HEALTH_XML }).slice(0, -30)],
   ['a ZIP entry above its declared size', 'damaged', createPatchedZip(RITU_EXPORT, 'size', 10)],
-  ['an encrypted ZIP', 'password_protected', createPatchedZip(RITU_EXPORT, 'flags', 1)],
   ['a bzip2 ZIP', 'unsupported_compression', createPatchedZip(RITU_EXPORT, 'method', 12)],
   [
     'a ZIP entry above the limit',
@@ -65,6 +75,54 @@ test.each([
   ],
 ])('%s is refused as %s', async (_, code, content) => {
   await expect(readImport(content)).rejects.toMatchObject({ code });
+});
+
+test.each([
+  ['a short CSV', NUTRITION_CSV, '400.5'],
+  ['a streamed XML', HEALTH_XML, '2026-02-03 23:30'],
+])('a ZIP with one changed digit in %s is refused as damaged', async (_, text, value) => {
+  const zip = Buffer.from(createZip({ 'export.txt': text }, 0));
+  zip[zip.indexOf(value)] += 1;
+
+  await expect(readImport(new Uint8Array(zip))).rejects.toMatchObject({ code: 'damaged' });
+});
+
+test('no changed byte of a deflated ZIP gives other records', async () => {
+  const zip = createZip({ 'Nutrition.csv': NUTRITION_CSV });
+  const expected = await readImport(zip);
+
+  const outcomes = await Promise.allSettled(
+    [...zip].map((byte, index) => readImport(zip.with(index, byte ^ 0x11))),
+  );
+
+  const results = outcomes.flatMap((outcome) =>
+    outcome.status === 'fulfilled' ? outcome.value : [],
+  );
+  expect(uniqWith(results, isEqual)).toEqual([expected]);
+});
+
+test('a ZIP with more than 20,000 entries is refused as too large', async () => {
+  const files = Object.fromEntries(range(20_001).map((index) => [`${index}.gpx`, '']));
+
+  await expect(readImport(createZip(files, 0))).rejects.toMatchObject({ code: 'too_large' });
+});
+
+describe('an encrypted ZIP', () => {
+  test.each(['AES', 'ZipCrypto'] as const)('opens with its %s password', async (cipher) => {
+    const zip = await createEncryptedZip(NUTRITION_CSV, cipher);
+
+    expect(await readImport(zip, { password: ZIP_PASSWORD })).toEqual(
+      await readImport(NUTRITION_CSV),
+    );
+  });
+
+  test.each([undefined, 'wrong'])('with the password %s needs an answer', async (password) => {
+    const zip = await createEncryptedZip(NUTRITION_CSV);
+
+    await expect(readImport(zip, { password })).rejects.toMatchObject({
+      question: { kind: 'password' },
+    });
+  });
 });
 
 test('cancelling stops the reading', async () => {

@@ -14,9 +14,9 @@ import { AppleHealthParser } from '@/domain/import/sources/appleHealth';
 import type { ImportAnswers, ParsedImport } from '@/domain/import/types';
 
 import type { PickedFile } from '../services/filePicker';
-import { type ByteSource, readRange } from './byteSource';
+import { type ByteSource, createFileSource } from './byteSource';
 import type { ProgressReporter } from './progressReporter';
-import { isZipFile, listZipEntries } from './zipEntries';
+import { isZipFile, iterateZipEntries } from './zipEntries';
 
 /** The number of characters by which a document's format is detected. */
 const HEAD_LENGTH = 16 * 1024;
@@ -37,11 +37,17 @@ interface ReadOptions {
   reportProgress: ProgressReporter;
 }
 
-async function listByteSources(file: PickedFile): Promise<ByteSource[]> {
-  if (!(await isZipFile(file)))
-    return [{ size: file.size, readChunks: () => readRange(file, 0, file.size) }];
-  const entries = await listZipEntries(file);
-  return entries.filter(({ name }) => DOCUMENT_NAME.test(name) && !MACOS_METADATA_NAME.test(name));
+async function listByteSources(
+  file: PickedFile,
+  { answers, reportProgress }: ReadOptions,
+): Promise<ByteSource[]> {
+  if (!(await isZipFile(file))) return [createFileSource(file)];
+  const sources: ByteSource[] = [];
+  for await (const { name, ...source } of iterateZipEntries(file, answers.password)) {
+    await reportProgress(0);
+    if (DOCUMENT_NAME.test(name) && !MACOS_METADATA_NAME.test(name)) sources.push(source);
+  }
+  return sources;
 }
 
 async function* readText(source: ByteSource): AsyncGenerator<{ text: string; byteCount: number }> {
@@ -61,14 +67,11 @@ async function readHead(source: ByteSource): Promise<string> {
 }
 
 /** Detects formats and checks the size limits, reading only the start of each document. */
-async function listDocuments(
-  files: PickedFile[],
-  reportProgress: ProgressReporter,
-): Promise<ImportDocument[]> {
+async function listDocuments(files: PickedFile[], options: ReadOptions): Promise<ImportDocument[]> {
   const documents: ImportDocument[] = [];
   for (const file of files) {
-    for (const source of await listByteSources(file)) {
-      await reportProgress(0);
+    for (const source of await listByteSources(file, options)) {
+      await options.reportProgress(0);
       const format = detectFormat(await readHead(source));
       if (format) documents.push({ ...source, format });
     }
@@ -111,14 +114,15 @@ async function parseDocument(
 
 /**
  * Parses every recognized document among `files` and within the ZIPs among them, and writes nothing.
- * Throws `ImportError`, or `AmbiguousInputError` if `answers` lacks one that a file needs.
+ * Throws `ImportError`, or `MissingAnswerError` if `answers` lacks one that a file needs.
  */
 export async function readImportFiles(
   files: PickedFile[],
-  { today, answers, reportProgress }: ReadOptions,
+  options: ReadOptions,
 ): Promise<ParsedImport> {
+  const { today, answers, reportProgress } = options;
   if (files.every(({ size }) => size === 0)) throw new ImportError('empty', 'the file has 0 bytes');
-  const documents = await listDocuments(files, reportProgress);
+  const documents = await listDocuments(files, options);
   const history = new HistoryBuilder(today, answers);
   const totalByteCount = sumBy(documents, ({ size }) => size);
   let readByteCount = 0;

@@ -6,7 +6,7 @@ import { type LocalDate, toDayNumber } from '../dates';
 import type { RecordChange, RecordData } from '../records';
 import { toMetricValue, UNITS } from '../units';
 import { CycleDayBuilder } from './CycleDayBuilder';
-import { AmbiguousInputError } from './errors';
+import { MissingAnswerError } from './errors';
 import { parseRecord } from './recordValidation';
 import type {
   ImportAnswers,
@@ -127,7 +127,7 @@ export class HistoryBuilder {
       ({ date }) => toDayNumber(date),
     );
     if (example && !defaultUnit) {
-      throw new AmbiguousInputError({
+      throw new MissingAnswerError({
         kind: 'weightUnit',
         date: example.date,
         value: example.value,

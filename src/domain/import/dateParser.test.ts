@@ -1,5 +1,5 @@
 import { createDateParser, parseDate } from './dateParser';
-import { AmbiguousInputError } from './errors';
+import { MissingAnswerError } from './errors';
 
 test.each([
   '2026-03-01',
@@ -30,7 +30,7 @@ test('one unambiguous date determines the order for the file', () => {
 });
 
 test('a file with only ambiguous dates needs an answer', () => {
-  expect(() => createDateParser(['3/1/2026', '3/2/2026'])).toThrow(AmbiguousInputError);
+  expect(() => createDateParser(['3/1/2026', '3/2/2026'])).toThrow(MissingAnswerError);
 });
 
 test('the answer determines the order of ambiguous dates', () => {

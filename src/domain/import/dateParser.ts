@@ -1,5 +1,5 @@
 import { fromDayNumber, type LocalDate, toDayNumber } from '../dates';
-import { AmbiguousInputError } from './errors';
+import { MissingAnswerError } from './errors';
 import type { DateOrder } from './types';
 
 const MONTH_NAMES = 'jan feb mar apr may jun jul aug sep oct nov dec'.split(' ');
@@ -60,14 +60,14 @@ export function parseDate(input: string, order: DateOrder = 'day-first'): LocalD
  */
 export function createDateParser(texts: readonly string[], answer?: DateOrder): DateParser {
   const provenOrders = new Set<DateOrder>();
-  let ambiguity: AmbiguousInputError | undefined;
+  let ambiguity: MissingAnswerError | undefined;
   for (const text of texts.filter((candidate) => YEAR_LAST.test(candidate.trim()))) {
     const dayFirst = parseDate(text, 'day-first');
     const monthFirst = parseDate(text, 'month-first');
     if (dayFirst === monthFirst) continue;
     if (dayFirst && monthFirst) {
       const dates = { 'day-first': dayFirst, 'month-first': monthFirst };
-      ambiguity ??= new AmbiguousInputError({ kind: 'dateOrder', text, dates });
+      ambiguity ??= new MissingAnswerError({ kind: 'dateOrder', text, dates });
     } else {
       provenOrders.add(dayFirst ? 'day-first' : 'month-first');
     }

@@ -2,7 +2,6 @@ import type { LocalDate } from '../dates';
 import type { DateOrder } from './types';
 
 export type ImportErrorCode =
-  | 'password_protected'
   | 'unsupported_compression'
   | 'unknown_format'
   | 'newer_version'
@@ -21,12 +20,13 @@ export class ImportError extends Error {
 }
 
 export type ImportQuestion =
+  | { kind: 'password' }
   | { kind: 'weightUnit'; date: LocalDate; value: number }
   | { kind: 'dateOrder'; text: string; dates: Record<DateOrder, LocalDate> };
 
 /** Parsing needs the answer to `question`, and must be repeated with it. */
-export class AmbiguousInputError extends Error {
+export class MissingAnswerError extends Error {
   constructor(readonly question: ImportQuestion) {
-    super(`the file does not determine ${question.kind}`);
+    super(`the file needs an answer for ${question.kind}`);
   }
 }

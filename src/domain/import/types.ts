@@ -6,8 +6,9 @@ export type DateOrder = 'day-first' | 'month-first';
 
 export type WeightUnit = 'kg' | 'lb';
 
-/** The member's answers to what a file leaves ambiguous. */
+/** The member's answers to what a file leaves open. */
 export interface ImportAnswers {
+  password?: string;
   dateOrder?: DateOrder;
   weightUnit?: WeightUnit;
 }

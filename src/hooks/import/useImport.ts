@@ -8,10 +8,10 @@ import { readImportFiles } from '@/core/import/readImportFiles';
 import type { PickedFile } from '@/core/services/filePicker';
 import { useServices } from '@/core/services/ServicesProvider';
 import {
-  AmbiguousInputError,
   ImportError,
   type ImportErrorCode,
   type ImportQuestion,
+  MissingAnswerError,
 } from '@/domain/import/errors';
 import type { ImportPlan } from '@/domain/import/importPlan';
 import type { ImportAnswers } from '@/domain/import/types';
@@ -88,7 +88,7 @@ export function useImport(): ImportFlow {
     return readImportFiles(files, { today, answers, reportProgress }).then(
       async (parsed) => ({ step: 'preview', plan: await loadImportPlan(records, parsed, today) }),
       (error: unknown) => {
-        if (!(error instanceof AmbiguousInputError)) throw error;
+        if (!(error instanceof MissingAnswerError)) throw error;
         return { step: 'question', question: error.question, files, answers };
       },
     );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 
 import { DoneStep } from '@/components/import/DoneStep';
 import { FailureStep } from '@/components/import/FailureStep';
+import { PasswordStep } from '@/components/import/PasswordStep';
 import { PreviewStep } from '@/components/import/PreviewStep';
 import { ProgressStep } from '@/components/import/ProgressStep';
 import { QuestionStep } from '@/components/import/QuestionStep';
@@ -24,6 +25,9 @@ export function ImportScreen(): ReactNode {
     case 'importing':
       return <ProgressStep task={state.step} progress={progress} onCancel={cancelStep} />;
     case 'question':
+      if (state.question.kind === 'password') {
+        return <PasswordStep rejectedPassword={state.answers.password} onAnswer={answerQuestion} />;
+      }
       return (
         <QuestionStep
           key={state.question.kind}
