@@ -48,7 +48,7 @@
     - interval training for fat loss
     - hiit kya hota hai
   answer: >-
-    HIIT alternates short hard efforts with recovery, and it builds fitness in little time. Fat loss is about the same as with steady cardio. One to three sessions of 10 to 20 minutes a week is enough, with easy days between. Try 20 seconds hard and 40 seconds easy. With a heart condition, ask your doctor first.
+    HIIT, or high-intensity interval training, alternates short hard efforts with recovery, and it builds fitness in little time. Fat loss is about the same as with steady cardio. One to three sessions of 10 to 20 minutes a week is enough, with easy days between. Try 20 seconds hard and 40 seconds easy. With a heart condition, ask your doctor first.
   variants:
     - when: { fitnessLevel: [beginner] }
       text: >-
@@ -134,7 +134,7 @@
     - are stairs good exercise
     - jhadu pocha exercise hai kya
   answer: >-
-    Housework, stairs and errands all count as movement, and together they often use more energy than a workout. Anything that makes you breathe faster, like brisk mopping, adds to your 150 weekly minutes. At a desk, take calls on your feet and move for a few minutes each hour. Strength training adds what chores cannot: gradually increasing load.
+    Housework, stairs and errands all count. This everyday movement, called NEAT, often uses more energy than a workout. Anything that makes you breathe faster, like brisk mopping, adds to your 150 weekly minutes. At a desk, take calls on your feet and move for a few minutes each hour. Strength training adds what chores cannot: gradually increasing load.
 
 - id: sweating
   topic: cardio

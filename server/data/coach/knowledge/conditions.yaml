@@ -8,7 +8,7 @@
     - can pcod be cured
     - pcod kya hota hai
   answer: >-
-    PCOS, often called PCOD, is a common hormonal condition affecting about 1 in 10 women. It can bring irregular periods, acne, extra hair growth and insulin resistance, at any body size. It is not your fault, and although there is no cure, it responds well to treatment, movement and regular meals. A gynaecologist can check for it.
+    PCOS, or polycystic ovary syndrome, often called PCOD, is a common hormonal condition affecting about 1 in 10 women. It can bring irregular periods, acne, extra hair growth and insulin resistance, at any body size. It is not your fault, and although there is no cure, it responds well to treatment, movement and regular meals. A gynaecologist can check for it.
 
 - id: pcos-diet
   topic: conditions
@@ -20,7 +20,7 @@
     - insulin resistance food
     - pcod me kya khana chahiye
   answer: >-
-    With PCOS, no single diet is best, so choose balanced meals you can keep up. Fill half your plate with vegetables, add protein such as dal, tofu or beans, and pick high-fibre carbs like whole-wheat roti, oats or millets. Keep sugary drinks occasional. There is no good evidence that you must give up dairy, gluten or rice.
+    With PCOS or PCOD, no single diet plan is best, so choose balanced meals you can keep up. Fill half your plate with vegetables, add protein such as dal, tofu or beans, and pick high-fibre carbs like whole-wheat roti, oats or millets. Keep sugary drinks occasional. There is no good evidence that you must give up dairy, gluten or rice.
 
 - id: pcos-exercise
   topic: conditions
@@ -112,7 +112,7 @@
     - my hb is low what to do
     - khoon ki kami ke lakshan
   answer: >-
-    Anaemia and low iron commonly show up as tiredness, pale skin, hair shedding, cold hands and getting puffed easily. Heavy periods make them more likely. Only a blood test can tell, so ask a doctor about haemoglobin and ferritin. Haemoglobin under 12 g/dL is generally low outside pregnancy. Food helps, but a true deficiency usually needs treatment.
+    Anaemia is low haemoglobin, often from low iron, and commonly shows up as tiredness, pale skin, hair shedding, cold hands and getting puffed easily. Heavy periods make it more likely. Only a blood test can tell, so ask a doctor about haemoglobin and ferritin, your iron store. Haemoglobin under 12 g/dL is generally low outside pregnancy. Food helps, but a true deficiency usually needs treatment.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -152,7 +152,7 @@
     - diabetes runs in my family what to eat
     - sugar control kaise kare
   answer: >-
-    To keep blood sugar steadier, pair carbs with protein and vegetables, and walk for 10 to 15 minutes after meals. Rajma, chana, oats, barley and whole fruit digest more slowly than juice or maida. A rise after eating is normal. If you have diabetes or prediabetes, plan changes with your doctor, especially when taking medicine.
+    To keep blood sugar steadier, pair carbs with protein and vegetables, and walk for 10 to 15 minutes after meals. Rajma, chana, oats, barley and whole fruit are low GI, meaning that they raise it more slowly than juice or maida. A rise after eating is normal. If you have diabetes or prediabetes, plan changes with your doctor, especially when taking medicine.
 
 - id: cholesterol
   topic: conditions
@@ -210,4 +210,4 @@
     - is an ovarian cyst common
     - diet for fibroids
   answer: >-
-    Fibroids and simple ovarian cysts are common and usually harmless. Most women can exercise as usual, and no diet shrinks them, though iron-rich food helps if your periods are heavy. Ask your gynaecologist whether yours sets any limits, and get care at once for sudden or severe pain.
+    Fibroids are non-cancerous growths in the wall of the womb, and simple ovarian cysts are fluid-filled sacs; both are common and usually harmless. Most women can exercise as usual, and no diet shrinks them, though iron-rich food helps if your periods are heavy. Ask your gynaecologist whether yours sets any limits, and get care at once for sudden or severe pain.

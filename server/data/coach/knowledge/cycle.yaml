@@ -24,7 +24,7 @@
     - do i need different exercise each phase
     - cycle ke hisab se workout kare kya
   answer: >-
-    Cycle syncing is not necessary, because research finds only a trivial average effect of cycle phase on strength and endurance. Consistent training matters much more. Individual symptoms are real, though, so keep your usual plan and ease off on days you feel rough. Logging energy for three cycles will show whether you have a pattern of your own.
+    Cycle syncing, or matching workouts to your phases, is not necessary, because research finds only a trivial average effect of cycle phase on strength and endurance. Consistent training matters much more. Individual symptoms are real, though, so keep your usual plan and ease off on days you feel rough. Logging energy for three cycles will show whether you have a pattern of your own.
 
 - id: period-training
   topic: cycle
@@ -168,7 +168,7 @@
     - appetite increase pre period
     - period se pehle bhook zyada lagti hai
   answer: >-
-    Feeling hungrier in the luteal phase is normal, and many women eat around 100 to 300 kcal more a day before a period. Energy use rises slightly too. Plan a satisfying extra snack, such as a banana with peanut butter or roasted chana, and keep protein and fibre in your meals. It evens out over the month.
+    Feeling hungrier in the luteal phase is normal, and many women eat around 100 to 300 kcal more a day before a period. Energy use rises slightly too. In this phase, eat a satisfying extra snack, such as a banana with peanut butter or roasted chana, and keep protein and fibre in your meals. It evens out over the month.
 
 - id: luteal-rest
   topic: cycle
@@ -192,7 +192,7 @@
     - what is premenstrual syndrome
     - pms me kya kare
   answer: >-
-    PMS often eases with regular exercise, steady sleep and regular meals, along with less alcohol and salt. It covers mood and body changes in the days before a period that lift once bleeding starts. Getting enough calcium may help a little. Log symptoms for two or three cycles, and see a doctor if they affect work or relationships.
+    PMS, or premenstrual syndrome, is the mood and body changes in the days before a period that lift once bleeding starts. It often eases with regular exercise, steady sleep and regular meals, along with less alcohol and salt. Getting enough calcium may help a little. Log symptoms for two or three cycles, and see a doctor if they affect work or relationships.
 
 - id: pms-mood
   topic: cycle
@@ -204,7 +204,7 @@
     - pms anxiety
     - period se pehle gussa aata hai
   answer: >-
-    Mood changes before a period are real, and come from your brain's sensitivity to normal hormone shifts. Movement, sleep and a lighter schedule can soften them. A few women in every hundred have PMDD, a severe and treatable form. If low mood or anger disrupts your life, take two months of logs to a doctor; if you feel unsafe, seek help now.
+    Mood changes before a period are real, and come from your brain's sensitivity to normal hormone shifts. Movement, sleep and a lighter schedule can soften them. A few women in every hundred have PMDD, or premenstrual dysphoric disorder, a severe and treatable form. If low mood or anger disrupts your life, take two months of logs to a doctor; if you feel unsafe, seek help now.
 
 - id: period-cravings
   topic: cycle
@@ -252,7 +252,7 @@
     - periods not coming on time every month
     - periods regular kaise kare
   answer: >-
-    Irregular periods can come from stress, under-eating, hard training, PCOS, thyroid changes, breastfeeding or perimenopause. Eating enough and sleeping regularly help, but no home remedy reliably regulates a cycle. Keep logging your dates, and see a gynaecologist if cycles are repeatedly under 21 or over 35 to 45 days, or you go 90 days without a period.
+    Irregular periods can come from stress, under-eating, hard training, PCOS, thyroid changes, breastfeeding or perimenopause. Eating enough and sleeping regularly help, but no home remedy reliably regulates a cycle. Keep logging your dates, and see a gynaecologist if cycles are repeatedly under 21 or over 35 days, or you go 90 days without a period.
   variants:
     - when: { lifeStage: [perimenopause] }
       text: >-
@@ -284,7 +284,7 @@
     - period changed after joining gym
     - gym se periods ruk sakte hai kya
   answer: >-
-    Periods can stop when you eat too little for the exercise you do, at any body size. It is a sign that your body needs more fuel, and over time it weakens bones. Add food, especially carbs around training, and reduce intense sessions. Please see a doctor if you miss three periods, so other causes can be checked too.
+    Periods can stop when you eat too little for the exercise you do, at any body size. This is hypothalamic amenorrhoea, part of RED-S, or relative energy deficiency in sport. It is a sign that your body needs more fuel, and over time it weakens bones. Add food, especially carbs around training, and reduce intense sessions. Please see a doctor if you miss three periods, so other causes can be checked too.
 
 - id: spotting
   topic: cycle
@@ -300,7 +300,7 @@
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
-        In pregnancy, report any bleeding to your maternity team the same day.
+        In pregnancy, report any bleeding to your maternity team straight away.
 
 - id: period-flow
   topic: cycle
@@ -348,7 +348,7 @@
     - how to balance hormones naturally
     - hormones balance kaise kare
   answer: >-
-    Seed cycling has no good evidence for balancing hormones or regulating periods. Flax, pumpkin, sesame and sunflower seeds are still nourishing, so enjoy 1 to 2 tablespoons on any day. Hormone health is best supported by enough food, sleep and movement. If you have irregular periods, acne or unusual hair growth, a doctor can look for the cause.
+    Seed cycling, or eating different seeds in each half of your cycle, has no good evidence for balancing hormones or regulating periods. Flax, pumpkin, sesame and sunflower seeds are still nourishing, so enjoy 1 to 2 tablespoons on any day. Hormone health is best supported by enough food, sleep and movement. If you have irregular periods, acne or unusual hair growth, a doctor can look for the cause.
 
 - id: mild-cramps
   topic: cycle

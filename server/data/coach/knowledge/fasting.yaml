@@ -8,7 +8,7 @@
     - should i try an eating window
     - intermittent fasting karu kya
   answer: >-
-    Intermittent fasting works about as well as other ways of eating a little less, with no special fat-burning advantage. If it appeals, start with 12 hours overnight and keep meals nourishing. Stop if your periods, sleep or mood change. It is unsuitable if you are pregnant, breastfeeding, under 18, on diabetes medicine or have had an eating disorder.
+    Intermittent fasting means eating only within set hours, such as eight a day. It works about as well as other ways of eating a little less, with no special fat-burning advantage. If it appeals, start with 12 hours overnight and keep meals nourishing. Stop if your periods, sleep or mood change. It is unsuitable if you are pregnant, breastfeeding, under 18, on diabetes medicine or have had an eating disorder.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -43,7 +43,7 @@
     - gym during ramzan
     - roze me workout kab kare
   answer: >-
-    In Ramadan, train lightly just before iftar or more fully 1 to 2 hours after it, aiming to maintain your fitness. At suhoor, choose oats or roti with protein, fruit and water. Break the fast with water and dates, then a balanced meal, and sip through the evening. Seek medical advice first if pregnant, breastfeeding or taking regular medicine.
+    In Ramadan, train lightly just before iftar or more fully 1 to 2 hours after it, aiming to maintain your fitness. At suhoor, choose oats or roti with protein, fruit and water. Break the fast with water and dates, then a balanced meal, and sip through the evening. Seek medical advice first if you are pregnant, breastfeeding, have diabetes or take regular medicine.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-

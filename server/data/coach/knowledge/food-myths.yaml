@@ -72,7 +72,7 @@
     - is brown sugar healthy
     - gud ya cheeni kya behtar hai
   answer: >-
-    Jaggery, honey and brown sugar affect your body much like white sugar, with similar calories and only small amounts of minerals. Use whichever tastes best, and aim for around 25 g, or six teaspoons, of added sugar a day. You do not need to quit it. Sweet drinks and several cups of sugary chai are the easiest places to trim.
+    Jaggery, honey and brown sugar affect your body much like white sugar, with similar calories and only small amounts of minerals. Use whichever tastes best, and keep added sugar under about 25 g, or six teaspoons, a day. You do not need to quit it. Sweet drinks and several cups of sugary chai are the easiest places to trim.
 
 - id: sweeteners
   topic: food-myths
@@ -144,7 +144,7 @@
     - paleo or keto
     - keto diet karu kya
   answer: >-
-    Keto can reduce weight, but after a year results are similar to other diets, and the fast early drop is water. It cuts out dal, roti, rice and most fruit, and may cause constipation, higher cholesterol and flat workouts. Avoid it while pregnant or breastfeeding, and speak to a doctor first if you have diabetes or kidney disease.
+    Keto is a very low-carb, high-fat diet. It can reduce weight, but after a year results are similar to other diets, and the fast early drop is water. It cuts out dal, roti, rice and most fruit, and may cause constipation, higher cholesterol and flat workouts. Avoid it while pregnant or breastfeeding, and speak to a doctor first if you have diabetes or kidney disease.
 
 - id: dairy
   topic: food-myths

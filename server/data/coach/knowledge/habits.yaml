@@ -8,7 +8,7 @@
     - i start and quit every time
     - aadat kaise banaye
   answer: >-
-    To build a habit, make it tiny and attach it to something you already do, like ten squats while the chai boils. Repeat it in the same place and tick it off. Habits take about two months on average to feel automatic, and missing a day makes no real difference. Start with one or two, then grow them.
+    To build a habit, make it tiny and stack it on something you already do, like ten squats while the chai boils. Repeat it in the same place and tick it off. Habits take about two months on average to feel automatic, and missing a day makes no real difference. Start with one or two, then grow them.
 
 - id: low-motivation
   topic: habits
@@ -56,7 +56,7 @@
     - fit exercise around kids and job
     - exercise ke liye time nahi milta
   answer: >-
-    Ten minutes of exercise is worthwhile, and short bouts add up through the day. Try three rounds of squats, push-ups and rows, or a brisk walk during a call. Two 20-minute strength sessions a week are enough to get stronger. Put them in your calendar and ask for cover at home, because your health deserves that time.
+    Ten minutes of exercise is enough to be worthwhile, and short bouts add up through the day. Try three rounds of squats, push-ups and rows, or a brisk walk during a call. Two 20-minute strength sessions a week are enough to get stronger. Put them in your calendar and ask for cover at home, because your health deserves that time.
 
 - id: goal-setting
   topic: habits

@@ -48,7 +48,7 @@
     - natural remedies for menopause
     - menopause me garmi lagti hai
   answer: >-
-    Hot flushes are often easier with light layers, a cool bedroom and fewer triggers such as alcohol, caffeine and spicy food. Cognitive behavioural therapy reduces how much they bother you, while evidence for soya and herbs is mixed. Hormone therapy is the most effective treatment and non-hormonal medicines exist too, so ask your doctor which suits you.
+    Hot flushes are sudden waves of heat around menopause, and are often easier with light layers, a cool bedroom and fewer triggers such as alcohol, caffeine and spicy food. Cognitive behavioural therapy reduces how much they bother you, while evidence for soya and herbs is mixed. Hormone therapy is the most effective treatment and non-hormonal medicines exist too, so ask your doctor which suits you.
 
 - id: menopause-food
   topic: menopause
@@ -84,4 +84,4 @@
     - do i need a dexa scan
     - haddiyan mazboot kaise kare
   answer: >-
-    Bones stay strong with strength training twice a week, some impact such as stairs, dancing or hops, and enough calcium, vitamin D and food overall. Bone loss speeds up around menopause. Ask a doctor about a scan after early menopause, long gaps in periods or a fracture from a minor fall. With osteoporosis, get a physiotherapist's advice before jumping.
+    Bones stay strong with strength training twice a week, some impact such as stairs, dancing or hops, and enough calcium, vitamin D and food overall. Bone density falls faster around menopause. Ask a doctor about a scan after early menopause, long gaps in periods or a fracture from a minor fall. With osteoporosis, get a physiotherapist's advice before jumping.

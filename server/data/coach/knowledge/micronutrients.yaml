@@ -8,14 +8,14 @@
     - is beetroot or jaggery good for iron
     - khoon badhane ke liye kya khaye
   answer: >-
-    Good iron foods include dal, rajma, chana, tofu, bajra, sesame, pumpkin seeds and leafy greens. Women who menstruate need about 18 mg a day, and more on plant-based diets; a cup of cooked lentils gives around 6 mg. Add lemon, amla or guava to absorb more. Beetroot and pomegranate contain less iron than their reputation suggests.
+    Good iron foods include dal, rajma, chana, tofu, bajra, sesame, pumpkin seeds and leafy greens. Women who menstruate need about 18 mg a day, or 29 mg by Indian guidelines, as plant iron is harder to absorb; a cup of cooked lentils gives around 6 mg. Add lemon, amla or guava to absorb more. Beetroot and pomegranate contain less iron than their reputation suggests.
   variants:
     - when: { diet: [non_veg] }
       text: >-
         Red meat, sardines and chicken thigh provide iron that is easier to absorb.
     - when: { lifeStage: [pregnant] }
       text: >-
-        Pregnancy needs about 27 mg, so follow your antenatal supplement advice.
+        Iron matters even more in pregnancy, so follow your antenatal supplement advice.
 
 - id: iron-absorption
   topic: micronutrients
@@ -89,7 +89,7 @@
     - should i take a b12 supplement
     - b12 ki kami me kya khaye
   answer: >-
-    Vitamin B12 comes reliably only from animal foods, fortified foods and supplements, and adults need about 2.4 micrograms a day. Fermented foods and spirulina are not dependable sources. Low B12 can cause tiredness, a sore tongue or tingling, so ask a doctor for a test if you notice these or take metformin or antacids long term.
+    Vitamin B12 comes reliably only from animal foods, fortified foods and supplements, and adults need about 2.4 micrograms a day. Fermented foods and spirulina are not dependable sources. Low B12 can cause tiredness, a sore tongue or tingling, so ask a doctor for a test if you notice these or take metformin or acid-reducing medicines long term.
   variants:
     - when: { diet: [vegan] }
       text: >-

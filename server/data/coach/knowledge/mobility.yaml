@@ -24,7 +24,7 @@
     - sun salutations daily
     - surya namaskar kitne kare
   answer: >-
-    Surya namaskar is a good whole-body mobility and light cardio routine. Start with 3 to 4 slow rounds and build towards 12, moving with your breath. Fifteen minutes uses roughly 60 to 100 kcal, less than is often claimed. Step back instead of jumping and lower your knees if needed. It has no pulling movement, so add rows.
+    Surya namaskar, or sun salutation, is a flow of 12 yoga poses that gives whole-body mobility and light cardio. Start with 3 to 4 slow rounds and build towards 12, moving with your breath. Fifteen minutes uses roughly 60 to 100 kcal, less than is often claimed. Step back instead of jumping and lower your knees if needed. It has no pulling movement, so add rows.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
@@ -40,7 +40,7 @@
     - pilates or yoga
     - pilates kya hota hai
   answer: >-
-    Pilates builds core strength, control and flexibility with little impact, and mat classes work well without a reformer. Two or three sessions a week bring noticeable changes in about eight weeks. It cannot lengthen muscles or target fat. For the most muscle and bone benefit, combine it with progressively heavier resistance training and some brisk walking.
+    Pilates is a low-impact method of slow, controlled exercises that builds core strength and flexibility, and mat classes work well without a reformer. Two or three sessions a week bring noticeable changes in about eight weeks. It cannot lengthen muscles or target fat. For the most muscle and bone benefit, combine it with progressively heavier resistance training and some brisk walking.
 
 - id: warm-up
   topic: mobility

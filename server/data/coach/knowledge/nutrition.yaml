@@ -20,7 +20,7 @@
     - simple diet for working women
     - santulit khana kaisa ho
   answer: >-
-    A balanced plate is about half vegetables, a quarter protein and a quarter grains, with a little fat. As a thali, that is sabzi and salad, a generous katori of dal or chana, and two rotis or a cup of rice. A tofu stir-fry with noodles works the same way. Add fruit daily, and aim for most meals, not all.
+    To eat healthy, build a balanced plate of about half vegetables, a quarter protein and a quarter grains, with a little fat. As a thali, that is sabzi and salad, a generous katori of dal or chana, and two rotis or a cup of rice. A tofu stir-fry with noodles works the same way. Add fruit daily, and aim for most meals, not all.
 
 - id: portions
   topic: nutrition
@@ -80,7 +80,7 @@
     - how to eat more roughage
     - fibre kisme hota hai
   answer: >-
-    Aim for about 25 to 30 g of fibre a day for digestion, heart health and fullness. A cup of rajma gives around 11 g, a guava 5 g, a bowl of oats 4 g and a whole-wheat roti 3 g. Increase over a few weeks and drink more water, so that your gut has time to adjust.
+    Fibre is the part of plant foods that you cannot digest. Aim for about 25 to 30 g a day for digestion, heart health and fullness. A cup of rajma gives around 11 g, a guava 5 g, a bowl of oats 4 g and a whole-wheat roti 3 g. Increase over a few weeks and drink more water, so that your gut has time to adjust.
 
 - id: snacks
   topic: nutrition
@@ -119,6 +119,9 @@
   questions:
     - how to meal prep
     - no time to cook
+    - batch cooking on sunday
+    - what can i cook ahead for the week
+    - hafte bhar ka khana pehle kaise banaye
     - healthy tiffin ideas
     - office lunch box
     - weekly meal planning
@@ -239,7 +242,7 @@
     - foods for regular bowels
     - kabz ke liye kya kare
   answer: >-
-    Constipation usually improves with more fibre, fluid and movement. Try two kiwis, a guava, a few prunes or a spoon of ground flaxseed daily, with about two litres of fluid and a walk. Raising your feet on a stool in the toilet helps. See a doctor if it lasts over two weeks or comes with blood, pain or weight loss.
+    Constipation, or trouble passing a motion, usually improves with more fibre, fluid and movement. Try two kiwis, a guava, a few prunes or a spoon of ground flaxseed daily, with about two litres of fluid and a walk. Raising your feet on a stool in the toilet helps. See a doctor if it lasts over two weeks or comes with blood, pain or weight loss.
 
 - id: acidity
   topic: nutrition
@@ -345,7 +348,7 @@
     - are food intolerance tests reliable
     - how do i find which food upsets me
   answer: >-
-    Most foods have a good substitute: curd, lactose-free or fortified soy milk for milk, and roasted chana or seeds for nuts. To spot an intolerance, keep a food and symptom diary for two weeks, as home test kits are unreliable. With a true allergy, avoid the food fully and read labels; my meal ideas do not check for allergens.
+    An intolerance upsets digestion, and a two-week food and symptom diary finds it better than home test kits. Curd and lactose-free milk suit lactose intolerance, but not a milk allergy. With an allergy, avoid the food fully and ask your doctor which swaps, such as soya or seeds, are safe; my meal ideas do not check for allergens. Throat swelling or trouble breathing is an emergency.
 
 - id: immunity-skin
   topic: nutrition

@@ -108,7 +108,7 @@
     - mula bandha
     - kegel exercise kaise kare
   answer: >-
-    To train your pelvic floor, squeeze and lift as if holding in wind and urine, then relax fully. Build up to ten holds of 5 to 10 seconds and ten quick squeezes, three times a day, breathing normally. Expect results in about three months. If it hurts or you cannot feel the lift, see a pelvic health physiotherapist.
+    Kegels train your pelvic floor, the muscles that support your bladder, womb and bowel. Squeeze and lift as if holding in wind and urine, then relax fully. Build up to ten holds of 5 to 10 seconds and ten quick squeezes, three times a day, breathing normally. Expect results in about three months. If it hurts or you cannot feel the lift, see a pelvic health physiotherapist.
 
 - id: exercise-leaking
   topic: postpartum

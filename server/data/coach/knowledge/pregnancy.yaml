@@ -8,7 +8,7 @@
     - i am expecting can i do yoga
     - pregnancy me exercise kar sakte hai
   answer: >-
-    Exercise is safe and beneficial in most pregnancies, once your clinician agrees. Build towards 150 minutes a week of walking, swimming, prenatal yoga or light strength work, at a pace where you can talk. Stop and seek care for bleeding, leaking fluid, dizziness, chest pain, calf swelling or regular contractions. On tired days, ten minutes counts.
+    Exercise is safe and beneficial in most pregnancies, once your clinician agrees. Build towards 150 minutes a week of walking, swimming, prenatal yoga or light strength work, at a pace where you can talk. Stop and seek urgent care for bleeding, leaking fluid, dizziness, chest pain, calf swelling or regular contractions. On tired days, ten minutes counts.
 
 - id: pregnancy-exercise-limits
   topic: pregnancy
@@ -84,4 +84,4 @@
     - can i eat rice with gdm
     - pregnancy me sugar badh gayi
   answer: >-
-    Gestational diabetes is driven by pregnancy hormones and is not your fault. It helps to spread carbs over three meals and 2 to 3 snacks, pair roti or rice with dal and vegetables, skip juice and walk for 15 minutes after eating. Do not cut out carbs. Your maternity team should set your glucose targets and any treatment.
+    Gestational diabetes is high blood sugar that starts in pregnancy. It is driven by hormones and is not your fault. It helps to spread carbs over three meals and 2 to 3 snacks, pair roti or rice with dal and vegetables, skip juice and walk for 15 minutes after eating. Do not cut out carbs. Your maternity team should set your glucose targets and any treatment.

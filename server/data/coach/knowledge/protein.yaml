@@ -8,7 +8,7 @@
     - is 60g protein enough
     - roz kitna protein lena chahiye
   answer: >-
-    Active women do well on about 1.2 to 1.6 g of protein per kg of body weight a day, or 72 to 96 g at 60 kg. The basic minimum is about 0.8 g per kg. Protein repairs muscle and keeps you full, so build up gradually with a source such as dal, tofu or soya at each meal.
+    Active women do well on about 1.2 to 1.6 g of protein per kg of body weight a day, or 72 to 96 g at 60 kg. The basic minimum is about 0.8 g per kg. Protein repairs muscle and keeps you full, so build up gradually with a source such as dal, tofu or soya at each meal. With kidney disease, ask your doctor first.
   variants:
     - when: { goal: [lose_weight, strength, tone] }
       text: >-

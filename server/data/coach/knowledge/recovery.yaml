@@ -8,7 +8,7 @@
     - stiff two days after leg day
     - workout ke baad body akad gayi
   answer: >-
-    Muscle soreness after new or harder exercise is normal, peaks at 24 to 72 hours and lessens as you adapt. Gentle walking, a warm shower, protein and sleep help recovery. If it is mild, train lightly or work other muscles; if it changes how you move, rest. Sharp or joint pain, marked swelling or dark urine needs medical attention.
+    Muscle soreness after new or harder exercise, called DOMS, is normal, peaks at 24 to 72 hours and lessens as you adapt. Gentle walking, a warm shower, protein and sleep help recovery. If it is mild, train lightly or work other muscles; if it changes how you move, rest. Sharp or joint pain needs a check, and marked swelling or cola-coloured urine needs urgent care.
 
 - id: no-soreness
   topic: recovery
@@ -60,7 +60,7 @@
     - training with a cough
     - sardi zukam me exercise kare kya
   answer: >-
-    With a mild cold, easy exercise such as a walk is fine if you feel like it. Rest completely with a fever, body aches, a chesty cough or an upset stomach. Once recovered, restart at half your usual effort and build over 1 to 2 weeks. After dengue or a severe infection, ask your doctor first; chest pain or palpitations need urgent care.
+    With a mild cold, an easy workout or a walk is fine if you feel like it. Rest completely when you are sick with a fever, body aches, a chesty cough or an upset stomach. Once recovered, restart at half your usual effort and build over 1 to 2 weeks. After dengue or a severe infection, ask your doctor first; chest pain or palpitations need urgent care.
 
 - id: recovery-tools
   topic: recovery
@@ -96,7 +96,7 @@
     - legs like jelly after training
     - daudte waqt stitch se kaise bache
   answer: >-
-    A side stitch, shaky muscles or mild queasiness usually means that you started too fast, worked near your limit or ate too recently. Slow down, breathe deeply and sip water, and it should pass in a few minutes. Next time, leave two hours after a large meal and warm up gradually. Symptoms that persist or involve your chest need medical care.
+    A side stitch, shaky muscles or mild queasiness usually means that you started too fast, worked near your limit or ate too recently. Slow down, breathe deeply and sip water, and it should pass in a few minutes. Next time, leave two hours after a large meal and warm up gradually. See a doctor if symptoms persist, and treat chest pain as an emergency.
 
 - id: tiredness
   topic: recovery

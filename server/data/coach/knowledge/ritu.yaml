@@ -116,7 +116,7 @@
     - why is recovery empty
     - recovery level kaise banta hai
   answer: >-
-    Ritu estimates recovery from your daily check-in of sleep hours and soreness, your logged energy, and your training load over the last 7 days compared with the last 28. It gives one of three levels with the reasons, and shows nothing until there is data. Treat it as a suggestion, since how you feel always has the final say.
+    Ritu estimates recovery from your daily check-in of sleep hours and soreness, your logged energy, and your training load, which is effort times minutes, over the last 7 days compared with the last 28. It gives one of three levels with the reasons, and shows nothing until there is data. Treat it as a suggestion, since how you feel always has the final say.
 
 - id: ritu-privacy
   topic: ritu

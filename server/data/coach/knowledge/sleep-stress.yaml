@@ -24,7 +24,7 @@
     - i keep waking at night
     - neend nahi aati kya karu
   answer: >-
-    To sleep better, get up at the same time daily, see morning light and stop caffeine after lunch. Keep the room cool and dark, and wind down without your phone for 30 minutes. If you are awake for 20 minutes, get up and do something calm. See a doctor if it lasts over a month; therapy for insomnia works well.
+    To sleep better, get up at the same time daily, see morning light and stop caffeine after lunch. Keep the room cool and dark, with a 30-minute bedtime routine away from your phone. If you are awake for 20 minutes, get up and do something calm. See a doctor if it lasts over a month; therapy for insomnia works well.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -60,11 +60,11 @@
     - how to manage stress
     - feeling stressed with work
     - relaxation tips
-    - does exercise help anxiety
+    - how to feel calmer
     - too much on my plate
     - tension kaise kam kare
   answer: >-
-    Stress eases with small, regular breaks for your body: a ten-minute walk, five minutes of slow breathing, a talk with someone you trust and a steady bedtime. Exercise reliably improves mood, and gentle sessions count. In hard weeks, make your goals smaller. If worry or low mood lasts over two weeks, a doctor or counsellor can really help.
+    Stress and tension ease with small, regular breaks for your body: a ten-minute walk, five minutes of slow breathing, a talk with someone you trust and a steady bedtime. Exercise reliably improves mood, and gentle sessions count. In hard weeks, make your goals smaller. If worry or low mood lasts over two weeks, a doctor or counsellor can really help.
 
 - id: cortisol
   topic: sleep-stress

@@ -115,6 +115,9 @@
   topic: strength
   questions:
     - how heavy should i lift
+    - how do i know a weight is too light
+    - are 2 kg dumbbells enough
+    - starting weight for a beginner
     - which dumbbell weight to start with
     - what is rpe
     - should i train to failure

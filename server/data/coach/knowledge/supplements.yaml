@@ -8,7 +8,7 @@
     - does creatine cause hair loss
     - creatine lena chahiye kya
   answer: >-
-    Creatine monohydrate is well studied and gives a small boost to strength when you also lift. It appears safe for healthy adults, and there is no good evidence that it causes hair loss. Expect up to 1 kg of extra water inside your muscles. Choose a third-party tested product, and ask a doctor first if you have kidney disease.
+    Creatine helps fuel short, hard efforts, and as a monohydrate supplement it gives a small boost to strength when you also lift. It appears safe for healthy adults, and there is no good evidence that it causes hair loss. Expect up to 1 kg of extra water inside your muscles. Choose a third-party tested product, and ask a doctor first if you have kidney disease.
   variants:
     - when: { diet: [veg, vegan, eggetarian] }
       text: >-
@@ -27,7 +27,7 @@
     - does whey have side effects for ladies
     - protein powder lena sahi hai kya
   answer: >-
-    Protein powder is a convenient food, useful only if meals leave you short of protein. One scoop gives about 20 to 25 g. Whey, soya and pea blends all work, and none makes you bulky. Choose a third-party tested brand with a short ingredient list, and check with a clinician if you are pregnant or have kidney disease.
+    Protein powder is concentrated protein from milk (whey) or plants, useful only if meals leave you short of protein. One scoop gives about 20 to 25 g. Whey, soya and pea blends all work, and none makes you bulky. Choose a third-party tested brand with a short ingredient list, and check with a clinician if you are pregnant or have kidney disease.
   variants:
     - when: { diet: [vegan] }
       text: >-
@@ -59,7 +59,7 @@
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
-        As you are pregnant, do not take these unless your clinician advises it.
+        As you are pregnant, do not take these.
 
 - id: collagen
   topic: supplements
@@ -71,7 +71,7 @@
     - veg collagen
     - collagen lene se fayda hota hai
   answer: >-
-    Collagen supplements have weak evidence: some studies show small skin or joint benefits, but many are industry funded. Collagen is also a poor protein for building muscle. Your body makes its own from ordinary protein and vitamin C, so dal with lemon, tofu and guava all contribute. Daily sunscreen does far more for your skin.
+    Collagen is the main protein in skin and tendons, but supplements have weak evidence: some studies show small skin or joint benefits, but many are industry funded. Collagen is also a poor protein for building muscle. Your body makes its own from ordinary protein and vitamin C, so dal with lemon, tofu and guava all contribute. Daily sunscreen does far more for your skin.
   variants:
     - when: { diet: [veg, vegan, eggetarian] }
       text: >-
@@ -87,11 +87,11 @@
     - herbs to balance hormones
     - ashwagandha le sakti hu kya
   answer: >-
-    Ashwagandha may ease stress or sleep a little in short studies, while evidence for shatavari and other hormone herbs is thin. Natural does not always mean safe: ashwagandha can affect the thyroid and, rarely, the liver, and some products contain heavy metals. Avoid it in pregnancy and breastfeeding, and tell your doctor about any herbs you use.
+    Ashwagandha is an Ayurvedic herb that may ease stress or sleep a little in short studies, while evidence for shatavari and other hormone herbs is thin. Natural does not always mean safe: ashwagandha can affect the thyroid and, rarely, the liver, and some products contain heavy metals. Avoid it in pregnancy and breastfeeding, and tell your doctor about any herbs you use.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
-        As you are pregnant, do not take these unless your clinician advises it.
+        As you are pregnant, avoid ashwagandha and ask your clinician before any other herb.
 
 - id: workout-supplements
   topic: supplements
@@ -103,7 +103,7 @@
     - gym trainer is suggesting supplements
     - pre workout lena zaruri hai kya
   answer: >-
-    You do not need pre-workout powders or BCAAs. BCAAs add little when you eat enough protein, and most of a pre-workout's effect is caffeine, sometimes 300 mg a scoop, which can upset sleep and cause jitters. A banana and a coffee do a similar job. Skip stimulant products if you are pregnant, breastfeeding or have a heart condition.
+    You do not need pre-workout powders or BCAAs. BCAAs, three of the amino acids in protein, add little when you eat enough protein, and most of a pre-workout's effect is caffeine, sometimes 300 mg a scoop, which can upset sleep and cause jitters. A banana and a coffee do a similar job. Skip stimulant products if you are pregnant, breastfeeding or have a heart condition.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -119,4 +119,4 @@
     - food for good digestion
     - pet ki sehat kaise sudhare
   answer: >-
-    Gut health depends more on varied, fibre-rich food than on probiotic capsules. Eat a mix of pulses, whole grains, fruit, vegetables, nuts and seeds, and add live fermented foods such as kanji, kimchi or dairy or soya yoghurt. Probiotic benefits depend on the strain and condition. See a doctor for bowel changes lasting over three weeks.
+    Gut health depends more on varied, fibre-rich food than on probiotics, which are live, helpful bacteria. Eat a mix of pulses, whole grains, fruit, vegetables, nuts and seeds, and add live fermented foods such as kanji, kimchi or dairy or soya yoghurt. Probiotic benefits depend on the strain and condition. See a doctor for bowel changes lasting over three weeks.

@@ -8,7 +8,7 @@
     - i want to reduce 10 kgs kindly guide
     - wajan kaise kam kare
   answer: >-
-    Weight loss comes from eating a little less energy than you use, in a way you can live with. A gap of about 300 to 500 kcal a day is plenty. Fill half your plate with vegetables, include protein at each meal, measure cooking oil and walk daily. Strength training twice a week protects muscle, and no food needs banning.
+    To lose weight and reduce fat, eat a little less energy than you use, called a calorie deficit, in a way you can live with. A gap of about 300 to 500 kcal a day is plenty for steady weight loss. Fill half your plate with vegetables, include protein at each meal, measure cooking oil and walk daily. Strength training twice a week protects muscle, and no food needs banning.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -27,7 +27,7 @@
     - can i lose 5 kg in a month
     - ek mahine me kitna wajan kam hoga
   answer: >-
-    A realistic rate of weight loss is about 0.25 to 0.75 kg a week, or 1 to 3 kg a month. The first week is often faster because of water. Rushing for a date tends to cost muscle, hair and energy, and the weight often returns. Judge progress over four weeks, and tell a doctor about any unexplained loss.
+    A realistic rate of weight loss is about 0.25 to 0.75 kg a week, so you can safely lose 1 to 3 kg a month. The first week is often faster because of water. Rushing for a date tends to cost muscle, hair and energy, and the weight often returns. Judge progress over four weeks, and tell a doctor about any unexplained loss.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
@@ -43,7 +43,7 @@
     - weight is not reducing at all
     - wajan atak gaya hai
   answer: >-
-    A weight plateau is normal, and only counts as one after 3 to 4 weeks with no change in your average. A lighter body uses less energy, and portions drift. Log carefully for a week, including oil, drinks and weekends, then try 2,000 more steps a day. Check your waist too, since water can hide fat loss.
+    A weight plateau is 3 to 4 weeks with no change in your average, and it is normal. A lighter body uses less energy, and portions drift. Log carefully for a week, including oil, drinks and weekends, then try 2,000 more steps a day. Check your waist too, since water can hide fat loss.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
@@ -118,7 +118,7 @@
     - cant gain weight
     - wajan kaise badhaye
   answer: >-
-    To gain weight healthily, add about 300 to 500 kcal a day and strength train 2 to 3 times a week. Easy extras include nuts, peanut butter, banana smoothies, dates, another roti and a spoon more oil. Aim for around 1 kg a month. See a doctor if your BMI is under 18.5, periods stop or you lose weight without trying.
+    To gain weight healthily, add about 300 to 500 kcal a day and strength train 2 to 3 times a week. Good foods for putting on weight include nuts, peanut butter, banana smoothies, dates, another roti and a spoon more oil. Aim for around 1 kg a month. See a doctor if your BMI is under 18.5, periods stop or you lose weight without trying.
 
 - id: recomposition
   topic: weight
@@ -130,7 +130,7 @@
     - gained weight after starting gym
     - inch loss ho raha hai wajan nahi
   answer: >-
-    You can lose fat and gain muscle together, especially when new to strength training, so inches may drop while weight stays put. New training also makes muscles hold a little water. Lift 2 to 4 times a week, eat about 1.6 g of protein per kg and keep calories near maintenance. Check measurements and strength monthly.
+    You can lose fat and gain muscle together, which is called recomposition, especially when new to strength training, so inches may drop while weight stays put. New training also makes muscles hold a little water. Lift 2 to 4 times a week, eat about 1.6 g of protein per kg and keep calories near maintenance. Check measurements and strength monthly.
   variants:
     - when: { fitnessLevel: [advanced] }
       text: >-
@@ -149,7 +149,7 @@
     - healthy waist size
     - height ke hisab se wajan kitna ho
   answer: >-
-    BMI is a rough screening tool, with 18.5 to 24.9 the usual healthy range and 23 often used as the upper limit for South Asians. It cannot tell muscle from fat, and there is no single ideal weight. A waist under half your height is another useful guide. Blood pressure, blood tests and fitness complete the picture.
+    BMI is your weight in kg divided by your height in metres squared. It is a rough screening tool, with 18.5 to 24.9 the usual healthy range and 23 often used as the upper limit for South Asians. It cannot tell muscle from fat, and there is no single ideal weight. A waist under half your height is another useful guide. Blood pressure, blood tests and fitness complete the picture.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -205,7 +205,7 @@
     - are meal replacement shakes good
     - crash diet sahi hai kya
   answer: >-
-    Crash diets give a quick drop that is largely water and muscle, and it usually returns. They can also bring hair loss, gallstones and missed periods. Most active women need well over 1,200 kcal, and Ritu never sets a target below that. A modest change lasts longer. If eating feels stressful or rule-bound, a doctor or dietitian can help.
+    Crash diets give a quick drop that is largely water and muscle, and it usually returns. They can also bring hair loss, gallstones and missed periods. Most active women find that 1,200 calories is not enough, and Ritu never sets a target below that. A modest change lasts longer. If eating feels stressful or rule-bound, a doctor or dietitian can help.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -233,4 +233,4 @@
     - weight loss medicine
     - wajan ghatane ki dawai
   answer: >-
-    Weight-loss medicines can help some people, but whether one suits you is a decision for your doctor, and they should never be bought without a prescription. If you take one, protect muscle with two strength sessions a week and protein at every meal, and drink regularly. They are not for pregnancy. Severe stomach pain or persistent vomiting needs urgent care.
+    Weight-loss medicines can help some people, but whether one suits you is a decision for your doctor, and they should never be bought without a prescription. If you take one, protect muscle with two strength sessions a week and protein at every meal, and drink regularly. They are not for pregnancy or breastfeeding, and some make the pill less reliable. Severe stomach pain or persistent vomiting needs urgent care.
