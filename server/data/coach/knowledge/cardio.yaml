@@ -44,7 +44,6 @@
     - is hiit good for women
     - how often should i do hiit
     - hiit vs steady cardio
-    - what is tabata
     - interval training for fat loss
     - hiit kya hota hai
   answer: >-
@@ -63,7 +62,6 @@
     - how to start running
     - couch to 5k
     - jogging for beginners
-    - train for a 10k
     - is running bad for knees
     - running kaise shuru kare
   answer: >-
@@ -118,8 +116,6 @@
     - is zumba a good workout
     - does dancing count as exercise
     - swimming or cycling for fitness
-    - is badminton good cardio
-    - is skipping rope good
     - dance se wajan kam hota hai kya
   answer: >-
     Dancing, Zumba, swimming, cycling, skipping and badminton all count as cardio, and enjoying them makes you far more likely to continue. A lively half hour uses roughly 150 to 300 kcal and counts towards your 150 weekly minutes. Build up jumping gradually in supportive shoes, and add two strength sessions a week for muscle and bone.

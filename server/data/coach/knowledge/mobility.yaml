@@ -99,7 +99,6 @@
   questions:
     - how to choose a sports bra
     - what to wear for workouts
-    - which shoes for gym
     - exercise with a large bust
     - can i work out in a salwar
     - gym me kya pehne

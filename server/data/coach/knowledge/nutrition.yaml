@@ -296,7 +296,6 @@
   topic: nutrition
   questions:
     - how to stay fit while travelling
-    - hotel room workout
     - healthy travel food
     - eating on a train journey
     - exercise on holiday

@@ -42,7 +42,6 @@
   topic: recovery
   questions:
     - am i overtraining
-    - what is a deload week
     - signs i need a break from gym
     - workouts getting harder and always drained
     - exercise burnout

@@ -119,9 +119,6 @@
     - are 2 kg dumbbells enough
     - starting weight for a beginner
     - which dumbbell weight to start with
-    - what is rpe
-    - should i train to failure
-    - reps in reserve
     - kitne kg ka dumbbell lu
   answer: >-
     Choose a weight that leaves you about 2 to 3 good repetitions in reserve, which is an effort of 7 or 8 out of 10. Many women start with 2 to 5 kg dumbbells for arms and shoulders and 5 to 10 kg for legs. If your form changes, go lighter. You do not need to train to failure.
@@ -133,7 +130,6 @@
     - rest time in gym
     - are short breaks better
     - gap between exercises
-    - what are supersets
     - set ke beech kitna rest le
   answer: >-
     Rest about 60 to 90 seconds between sets of smaller exercises and 2 to 3 minutes after heavy squats, deadlifts or presses. You are ready when your breathing has settled and you can repeat the set with good form. Shorter rests do not burn meaningfully more fat. To save time, alternate two exercises for different muscles as a superset.
@@ -143,7 +139,6 @@
   questions:
     - how many days a week should i work out
     - is 3 days enough
-    - full body or split
     - how long should a workout be
     - weekly exercise schedule
     - hafte me kitne din exercise kare
@@ -160,7 +155,6 @@
     - can i get fit at home
     - no equipment workout
     - is home workout as good as gym
-    - are resistance bands effective
     - what equipment should i buy
     - ghar par exercise kaise kare
   answer: >-
@@ -171,7 +165,6 @@
   questions:
     - machines or free weights
     - are dumbbells better than machines
-    - compound vs isolation
     - is the smith machine ok
     - barbell or dumbbell
     - machine ya dumbbell kya better hai
