@@ -1,4 +1,4 @@
-# More ways to reach each knowledge entry, by its id: mostly situations rather than questions.
+# More messages that each knowledge entry answers, by entry id. Model-written and model-labelled.
 cardio-or-weights:
   - do i lift before or after my run
   - is the elliptical enough or do i need the iron too
@@ -14,6 +14,20 @@ cardio-or-weights:
   - which changes body shape more, aerobics or iron
   - can i do both on the same day
   - do i need any cardio if i lift four times a week
+  - which is better cardio or weights
+  - cardio vs strength training
+  - should i do cardio or lift to lose weight
+  - weights first or cardio first
+  - is cardio necessary
+  - how many minutes of cardio per week
+  - will cardio make me lose muscle
+  - can i skip cardio and only lift
+  - how to combine cardio and strength
+  - is it ok to do only cardio
+  - how often should i do cardio
+  - cardio or wieghts whats best
+  - fat loss ke liye cardio accha hai ya weights
+  - cardio pehle karna chahiye ya baad me
 walking:
   - my watch says 3k steps on office days
   - is a brisk evening round of the park proper exercise
@@ -33,6 +47,21 @@ walking:
   - do slow steps around the house count
   - how many minutes of brisk pace to see a change
   - does a weighted vest make walks better
+  - is walking good for weight loss
+  - benefits of walking
+  - how much should i walk daily
+  - is walking a good workout
+  - what is a good daily step count
+  - how many steps to lose weight
+  - is 5000 steps enough
+  - how to increase my steps
+  - how long should i walk every day
+  - does walking count as cardio
+  - how many calories does a brisk walk use
+  - walking tips
+  - is waking 30 mins a day enuf
+  - paidal chalne ke fayde
+  - walk karne se wajan ghatega kya
 walking-after-meals:
   - shatapavali after dinner, any science
   - stroll right after eating or wait a bit
@@ -43,6 +72,17 @@ walking-after-meals:
   - ten minutes around the block once i've eaten, worth it?
   - is vajrasana or a stroll better post dinner
   - does moving after food lower the sugar spike
+  - is it good to walk after eating
+  - benefits of walking after dinner
+  - how long to walk after a meal
+  - how soon after food can i walk
+  - walk before or after dinner
+  - is a post lunch walk useful
+  - 100 steps after meals, does it work
+  - should the walk after food be slow or fast
+  - walkng after diner good?
+  - khana khakar kitni der baad chalna chahiye
+  - raat ke khane ke baad walk ke fayde
 hiit:
   - how many interval or tabata workouts a week
   - tabata for beginners
@@ -62,6 +102,20 @@ hiit:
   - is twenty minutes all out equal to an hour of jogging
   - how long should an interval session be
   - is afterburn real
+  - what is high intensity interval training
+  - benefits of hiit
+  - is hiit good for weight loss
+  - is daily hiit ok
+  - hiit or walking for fat loss
+  - can beginners do hiit
+  - how many minutes of hiit is enough
+  - is hiit better than normal cardio
+  - how to start hiit
+  - what does hiit stand for
+  - is circuit style interval training effective
+  - is hitt good for fat los
+  - hiit hafte me kitni baar kare
+  - hiit se wajan jaldi ghatta hai kya
 running:
   - couch potato here, i'd love to run one day
   - i can't jog more than a minute
@@ -79,6 +133,21 @@ running:
   - what pace should a beginner jog at
   - treadmill or road for a new runner
   - how many runs a week when starting
+  - running tips for beginners
+  - how to train for a 5k
+  - how do i begin jogging
+  - how to run faster
+  - is running good for me
+  - how often should i run
+  - how long to get to 5 km
+  - what is the run walk method
+  - how to prepare for my first race
+  - is it ok to run every day
+  - how far should a beginner run
+  - how to get better at running
+  - how to strat runing
+  - jogging shuru karne ka tarika
+  - 5 km daudne ki taiyari kaise kare
 stamina:
   - two flights of stairs and i'm huffing
   - i run out of gas halfway through class
@@ -95,6 +164,19 @@ stamina:
   - want to last a full game of badminton
   - how do i stop needing breaks in aerobics
   - what builds lung power for sports
+  - how to build stamina
+  - tips to improve stamina
+  - how to get better endurance
+  - best way to improve cardio fitness
+  - my stamina is very low
+  - how long does it take to build endurance
+  - how to not get tired so fast while exercising
+  - how to improve aerobic fitness
+  - what increases stamina
+  - how to raise vo2 max
+  - incrase stamna
+  - stamina bahut kam hai kya karu
+  - exercise me jaldi na thakne ke liye kya kare
 heart-rate-zones:
   - what is zone 2
   - my watch shows 150 bpm on the cross trainer, good?
@@ -107,6 +189,19 @@ heart-rate-zones:
   - my watch shows orange most of the run, what does it mean
   - what bpm should i aim for on the bike
   - is slow cardio better for using fat
+  - what are heart rate zones
+  - ideal heart rate for exercise
+  - best heart rate for fat burning
+  - how to calculate max heart rate
+  - what is the talk test
+  - benefits of zone 2 cardio
+  - what is moderate intensity
+  - target heart rate for women
+  - is a resting pulse of 70 good
+  - does fitness lower resting heart rate
+  - hart rate zone for cardio
+  - workout me pulse kitni honi chahiye
+  - zone 2 ka matlab kya hai
 low-impact:
   - downstairs neighbours complain when i jump
   - cardio that's kind to the joints
@@ -119,6 +214,18 @@ low-impact:
   - i'm heavy and don't want to bounce, how to get my heart going
   - bina koode cardio kaise kare
   - something sweaty that's gentle on joints
+  - what is low impact exercise
+  - is low impact cardio effective
+  - can i lose weight without jumping
+  - which cardio is easiest on the joints
+  - best cardio for overweight beginners
+  - how should an obese person start exercising
+  - is the cross trainer low impact
+  - low impact vs high impact
+  - what kind of cardio is gentle on knees
+  - low impct cardio any good
+  - bina jumping ke wajan kam hoga kya
+  - bhari sharir walo ke liye kaunsa cardio theek hai
 dance-sport:
   - does garba night count as a workout
   - i play badminton twice a week, enough?
@@ -133,6 +240,20 @@ dance-sport:
   - does an hour of garba count
   - i play pickleball on weekends, enough?
   - is cycling to work a proper workout
+  - is zumba good for weight loss
+  - is swimming good exercise
+  - is cycling good for weight loss
+  - benefits of skipping rope
+  - can i lose weight by dancing
+  - is aerobics a good workout
+  - does playing a sport count as cardio
+  - is tennis good exercise
+  - swimming vs cycling
+  - is jump rope good for fat loss
+  - is bollywood dance enough exercise
+  - is zumbaa effective
+  - cycle chalane se wajan kam hota hai kya
+  - rassi koodne ke fayde
 daily-movement:
   - glued to a chair ten hours a day
   - does jhadu pocha count
@@ -144,6 +265,19 @@ daily-movement:
   - jhadu pocha karne se exercise ho jati hai kya
   - i train an hour but sit for the other twelve
   - little ways to move more at a desk job
+  - how to stay active with a sitting job
+  - does cleaning the house burn calories
+  - are household chores enough exercise
+  - is climbing stairs good for fitness
+  - how to move more during the day
+  - is sitting all day bad
+  - tips for a sedentary lifestyle
+  - what is non exercise activity
+  - does gardening count as activity
+  - how often should i get up from my desk
+  - is house work excercise
+  - ghar ka kaam exercise me ginta hai kya
+  - office me active kaise rahe
 sweating:
   - i hardly perspire in class
   - is perspiration a sign of a good session
@@ -159,6 +293,18 @@ sweating:
   - should i switch off the ac to lose more
   - pasina zyada matlab fat zyada kam?
   - does the steam room take off weight
+  - is sweating good for weight loss
+  - why don't i sweat when i exercise
+  - does no sweat mean a bad workout
+  - is it normal to sweat a lot during exercise
+  - does steam bath reduce fat
+  - do sauna suits work
+  - does sweating burn calories
+  - why do some people sweat more
+  - do i need to sweat to lose weight
+  - is swetting a sign of fat burn
+  - zyada pasina aana accha hai kya
+  - steam lene se wajan ghatta hai kya
 hot-weather:
   - it's 42 degrees outside, how do i keep training
   - humid mumbai afternoons wipe me out on runs
@@ -168,6 +314,18 @@ hot-weather:
   - garmi me workout kaise karu
   - it's 42 degrees here, how do i keep training
   - mumbai is so sticky my runs feel awful
+  - how to exercise in hot weather
+  - summer workout tips
+  - is it safe to walk in the heat
+  - best time to run in summer
+  - how to stay cool while exercising
+  - should i train in a heatwave
+  - how to keep exercising in the rainy season
+  - does humidity make workouts harder
+  - how to get used to running in heat
+  - exersise in sumer tips
+  - tez dhoop me walk karna theek hai kya
+  - barish ke mausam me workout kaise kare
 air-pollution:
   - aqi is 300, should i still jog
   - smog season workouts
@@ -178,6 +336,16 @@ air-pollution:
   - delhi smog is bad, should i still walk outside
   - does a mask help for jogging in bad air
   - after diwali the air is awful, indoor or outdoor workout
+  - is it safe to run in polluted air
+  - what aqi is ok for exercise
+  - should i walk outside when air quality is poor
+  - how to work out in smog
+  - best time to walk when pollution is high
+  - does pollution cancel the benefit of exercise
+  - is a winter morning walk bad because of smog
+  - runing in polution ok?
+  - hawa kharab ho to bahar exercise kare kya
+  - aqi kitna ho to walk kar sakte hai
 workout-time:
   - only free after 9 pm, is that too late to train
   - is the 5am club better than evenings
@@ -193,6 +361,19 @@ workout-time:
   - is it okay if my timing changes every day
   - does exercising right before bed matter
   - is lunchtime training as effective
+  - when is the best time to exercise
+  - is morning workout better
+  - is evening workout ok
+  - what time should i go to the gym
+  - morning walk or evening walk
+  - is late night exercise bad
+  - best time of day to train for weight loss
+  - can i work out in the afternoon
+  - is it ok to work out after work
+  - should i exercise at the same time daily
+  - best tym for workout
+  - exercise ka sahi samay kya hai
+  - raat ko workout kar sakte hai kya
 pcos-basics:
   - scan showed polycystic ovaries, what does that mean
   - chin hair and irregular cycles, is that what pcos is
@@ -207,6 +388,21 @@ pcos-basics:
   - pcod hota kya hai
   - can thin women have pcos
   - what causes pcod in young girls
+  - what is pcod
+  - explain pcos
+  - what are the signs of pcos
+  - difference between pcos and pcod
+  - what causes pcos
+  - is pcos curable
+  - how is pcos diagnosed
+  - how common is pcos
+  - can pcos be reversed
+  - what is polycystic ovary syndrome
+  - how to manage pcos
+  - is pcos permanent
+  - wat is pcoss
+  - pcos ke lakshan kya hote hai
+  - pcod theek ho sakta hai kya
 pcos-diet:
   - is rice off the table with pcod
   - breakfast for someone with polycystic ovaries
@@ -226,6 +422,21 @@ pcos-diet:
   - should pcos women go low carb
   - is roti okay or only millets with pcod
   - what should a vegetarian with pcos eat for dinner
+  - best diet for pcos
+  - pcos diet tips
+  - what not to eat in pcod
+  - good foods for pcos
+  - is milk ok in pcos
+  - is gluten bad for pcos
+  - can women with pcos eat rice
+  - pcos friendly foods
+  - indian diet for pcod
+  - does diet help pcos
+  - is low gi eating good for pcos
+  - which fruits are good in pcod
+  - pcos deit
+  - pcos me doodh pee sakte hai kya
+  - pcod walo ka khana kaisa ho
 pcos-exercise:
   - heard intense workouts worsen pcod
   - is lifting good with polycystic ovaries
@@ -240,6 +451,19 @@ pcos-exercise:
   - how many days should a pcos girl train
   - is walking enough to manage pcod
   - will weights raise testosterone if i have pcos
+  - which workout is best for pcos
+  - does exercise help pcos
+  - is strength training good for pcos
+  - is cardio ok with pcod
+  - how much exercise for pcos
+  - pcos workout tips
+  - is running good for pcos
+  - should women with pcos do only low intensity
+  - is gym good for pcod
+  - exercises to avoid in pcos
+  - excersise for pcos
+  - pcos me gym kar sakte hai kya
+  - pcod me yoga se fayda hota hai kya
 pcos-weight:
   - the scale won't budge because of my pcod
   - why is it so much harder to slim down with pcos
@@ -254,6 +478,18 @@ pcos-weight:
   - why is slimming slower with polycystic ovaries
   - does a calorie deficit even work for pcod
   - cravings with pcos make dieting hard
+  - pcos weight loss tips
+  - can you lose weight with pcod
+  - does pcos cause weight gain
+  - how to reduce belly fat with pcos
+  - best way to lose fat with pcos
+  - does losing weight help pcos
+  - why does pcod make you gain
+  - is weight loss slower with pcos
+  - how to control weight in pcod
+  - pcos wieght loss
+  - pcos se motapa badhta hai kya
+  - pcod ke saath patli kaise ho
 pcos-supplements:
   - is myo inositol worth trying
   - spearmint tea or berberine for pcod
@@ -263,6 +499,17 @@ pcos-supplements:
   - is berberine useful in pcos
   - is spearmint tea useful for pcod
   - what about berberine or myo inositol sachets
+  - what is inositol
+  - best supplements for pcos
+  - does spearmint tea help pcos
+  - is cinnamon good for pcod
+  - home remedies for pcod
+  - inositol benefits
+  - do pcos gummies work
+  - are herbal pcos teas any use
+  - inositole for pcos
+  - pcod ka gharelu upay
+  - pcos me inositol kaam karta hai kya
 thyroid-weight:
   - underactive thyroid and the kilos keep creeping
   - is my thyroid why i can't slim down
@@ -275,6 +522,18 @@ thyroid-weight:
   - levels are controlled but the kilos are slow to go
   - how much of my gain can i blame on hypothyroidism
   - do i need fewer calories with a sluggish thyroid
+  - how to lose weight with thyroid
+  - does thyroid cause weight gain
+  - hypothyroidism weight loss tips
+  - is it hard to lose weight with hypothyroidism
+  - how much weight does thyroid add
+  - does hypothyroid slow fat loss
+  - can thyroid patients reduce weight
+  - link between tsh and weight
+  - does weight drop once thyroid is treated
+  - thyriod and weight
+  - thyroid se wajan badhta hai kya
+  - thyroid wale patle kaise ho
 thyroid-food:
   - which foods clash with thyroxine
   - i'm on thyronorm, anything to avoid eating
@@ -289,6 +548,17 @@ thyroid-food:
   - how long after my thyronorm can i have tea
   - are millets and soy okay for hypothyroid people
   - is there a food that boosts the thyroid
+  - best diet for hypothyroidism
+  - good foods for thyroid
+  - is soya bad for thyroid
+  - what should thyroid patients avoid eating
+  - can diet cure thyroid
+  - is broccoli ok in hypothyroidism
+  - is iodine good for thyroid
+  - gap between thyroid tablet and breakfast
+  - thyriod diet tips
+  - thyroid me kya khana chahiye
+  - thyroid me gobhi kha sakte hai kya
 thyroid-exercise:
   - hypothyroid and sluggish, what training suits
   - is gym ok with thyroid
@@ -296,6 +566,17 @@ thyroid-exercise:
   - doctor says my thyroid is under control, can i join a gym
   - is the gym okay with hashimoto's
   - which workouts suit a slow thyroid
+  - best exercise for thyroid
+  - is exercise good for hypothyroidism
+  - can thyroid patients lift weights
+  - does yoga help thyroid
+  - is walking good for thyroid
+  - how to start working out with hypothyroidism
+  - is cardio safe with an overactive thyroid
+  - can exercise improve thyroid function
+  - thyrod workout tips
+  - thyroid ke liye kaunsa yoga kare
+  - thyroid wale gym ja sakte hai kya
 anaemia-signs:
   - pale and always cold, could it be iron
   - how would i know if i'm anaemic
@@ -306,12 +587,36 @@ anaemia-signs:
   - how would i know if my iron is low
   - khoon ki kami ke lakshan kya hai
   - what's a normal hb for women
+  - what is anaemia
+  - symptoms of iron deficiency
+  - anemia symptoms
+  - normal haemoglobin level for women
+  - what causes low iron
+  - which test shows iron deficiency
+  - can periods cause anemia
+  - does low iron make you tired
+  - why is anaemia common in women
+  - ferritin vs hemoglobin
+  - signs of low hemoglobin
+  - anemea signs
+  - hb kitna hona chahiye
+  - khoon ki kami kyu hoti hai
 anaemia-exercise:
   - mildly anaemic, can i still go to the gym
   - does low haemoglobin affect my running
   - mildly anaemic, is it okay to keep running
   - my ferritin came low, should i ease off training
   - hb is slightly under, can i keep going to the gym
+  - is exercise safe with anemia
+  - does low iron affect workouts
+  - best exercise for anaemic women
+  - can you lift weights with low haemoglobin
+  - is walking ok with low iron
+  - does anemia reduce stamina
+  - should anaemic people avoid hiit
+  - workout with anemea
+  - hb kam ho to gym kar sakte hai kya
+  - anemia me kaunsi exercise theek hai
 endometriosis:
   - does movement help with endo
   - what is adenomyosis or endometriosis
@@ -320,6 +625,16 @@ endometriosis:
   - does any food help with endo
   - my friend has endo, what is it exactly
   - is there a way of eating that helps endometriosis
+  - explain endometriosis
+  - is exercise safe with endometriosis
+  - best workout for endo
+  - how common is endometriosis
+  - what is adenomyosis
+  - lifestyle tips for endometriosis
+  - does an anti inflammatory diet help endo
+  - endometrosis meaning
+  - endometriosis kya hota hai
+  - endometriosis me yoga kar sakte hai kya
 blood-sugar:
   - hba1c is borderline, what to change in meals
   - how do i avoid glucose spikes
@@ -331,6 +646,19 @@ blood-sugar:
   - diabetes runs in my family, how should i eat
   - does eating salad first reduce the glucose spike
   - hba1c is borderline, which food swaps help
+  - how to control blood sugar naturally
+  - what is glycemic index
+  - best foods for blood sugar
+  - how to prevent diabetes
+  - how to reduce sugar spikes
+  - diet tips for diabetics
+  - can prediabetes be reversed with lifestyle
+  - how to improve insulin sensitivity
+  - which carbs raise sugar slowly
+  - does exercise lower blood sugar
+  - diabetis diet tips
+  - diabetes se kaise bache
+  - sugar na badhe iske liye kya khaye
 cholesterol:
   - ldl came a bit high in the office checkup
   - foods that keep the heart healthy
@@ -344,6 +672,18 @@ cholesterol:
   - lipid profile was a bit off, what to change in the kitchen
   - which foods raise the good hdl
   - triglycerides kam karne ke liye kya khaye
+  - foods to reduce cholesterol
+  - cholesterol diet tips
+  - how to lower ldl naturally
+  - how to increase good cholesterol
+  - what to avoid for high cholesterol
+  - does exercise lower cholesterol
+  - how to reduce triglycerides
+  - how to keep my heart healthy
+  - is saturated fat bad for the heart
+  - colesterol lowering foods
+  - cholesterol me kya nahi khana chahiye
+  - dil ki sehat ke liye kya khaye
 salt-blood-pressure:
   - how much namak is too much
   - is pink salt better
@@ -353,6 +693,17 @@ salt-blood-pressure:
   - is pink salt any better
   - is pink himalayan better than regular namak
   - are papad and pickle too much sodium
+  - is salt bad for me
+  - how to reduce salt
+  - which salt is healthiest
+  - daily sodium intake
+  - high sodium foods
+  - is rock salt better than table salt
+  - foods to avoid for hypertension
+  - does salt raise bp
+  - how much sodum is ok
+  - bp me kya parhez kare
+  - sendha namak accha hai ya safed
 hair-shedding:
   - my ponytail is half as thick since dieting
   - what to eat for stronger hair
@@ -364,6 +715,19 @@ hair-shedding:
   - is biotin the answer for thinning
   - can low protein make hair thin
   - ponytail is thinner after losing weight
+  - how to stop hair fall
+  - best foods for hair
+  - what causes hair loss in women
+  - does weight loss cause hair fall
+  - which vitamin is good for hair
+  - does low iron cause hair loss
+  - is hair fall after delivery normal
+  - can stress cause hair shedding
+  - should i take biotin
+  - hair thinning tips
+  - hairfal reasons
+  - baal girna kaise roke
+  - baalo ke liye kya khana chahiye
 acne:
   - breaking out along my jaw every month
   - does milk or whey give pimples
@@ -374,6 +738,19 @@ acne:
   - chin breaks out every month
   - can whey or milk give me spots
   - sweaty workouts and bumps on my back
+  - how to reduce acne
+  - what causes pimples
+  - does diet affect acne
+  - does sugar cause breakouts
+  - period pimples tips
+  - does whey cause acne
+  - how to prevent gym acne
+  - foods to avoid for pimples
+  - does oily food cause acne
+  - why does skin break out with my cycle
+  - pimpels before periods
+  - muhase kaise kam kare
+  - period se pehle daane kyu nikalte hai
 cycle-phases:
   - explain the four seasons of the cycle
   - what do oestrogen and progesterone do through the month
@@ -384,6 +761,16 @@ cycle-phases:
   - why do i feel like four different people each month
   - what are oestrogen and progesterone doing each week
   - teach me the four parts of the month
+  - what are the four phases of the menstrual cycle
+  - how does the menstrual cycle work
+  - stages of the period cycle
+  - what does estrogen do
+  - difference between follicular and luteal
+  - how long is each phase
+  - why do periods happen
+  - menstural cycle phases
+  - masik chakra ke charan samjhao
+  - cycle me kitne phase hote hai
 cycle-syncing:
   - reels say i should plan training around my hormones
   - do i really need different workouts each week of the month
@@ -395,6 +782,18 @@ cycle-syncing:
   - influencers say only lift in certain weeks, true?
   - do i really need a different routine for each phase
   - is eating by cycle phase proven
+  - what is cycle syncing
+  - is cycle syncing real
+  - should workouts change with the menstrual cycle
+  - do hormones affect workout performance
+  - is cycle based training necessary
+  - does the menstrual cycle affect muscle gain
+  - can i do the same workout all month
+  - how to sync exercise with my cycle
+  - evidence for cycle syncing
+  - cycle synching worth it?
+  - har phase me alag workout zaruri hai kya
+  - cycle syncing sach me kaam karta hai kya
 period-training:
   - aunt flo is here, gym or not
   - can i lift on day two
@@ -420,6 +819,22 @@ period-training:
   - is it better to push through or pause the gym during my period
   - are there any moves to leave out while on my period
   - can i do skipping in periods
+  - can i work out on my period
+  - is it safe to exercise while menstruating
+  - can i run during periods
+  - is walking ok during periods
+  - should i avoid the gym on my period
+  - best exercise during periods
+  - which exercises to avoid in periods
+  - is hiit ok on my period
+  - benefits of exercising on your period
+  - can i do abs during periods
+  - is it bad to lift on my period
+  - period workout tips
+  - can i dance during my periods
+  - excercise in peroids safe?
+  - period me walk kar sakte hai kya
+  - periods me weight uthana theek hai kya
 period-food:
   - what to put on my plate while bleeding
   - is curd or pickle banned during periods
@@ -436,6 +851,19 @@ period-food:
   - is cold food bad during menses
   - what should i cook for myself on day one
   - does dark chocolate help in those days
+  - best foods during periods
+  - what not to eat in periods
+  - what should i drink during my period
+  - is coffee ok during periods
+  - can i eat spicy food on my period
+  - is ice cream bad during periods
+  - good fruits for period days
+  - period nutrition tips
+  - are sour foods bad in periods
+  - what to eat when menstruating
+  - food for peroids
+  - period me khatta kha sakte hai kya
+  - mahwari me kya nahi khana chahiye
 period-rest:
   - no pep when my flow starts
   - flat as a pancake on day one
@@ -451,6 +879,18 @@ period-rest:
   - is taking two days off each month fine
   - do i lose fitness if i sit out my period
   - why do i want to sleep so much on day two
+  - is it normal to feel tired during periods
+  - why do periods make you tired
+  - should i rest during my period
+  - how to get energy during periods
+  - is it ok to not exercise on my period
+  - how many days to rest in periods
+  - why is energy low while menstruating
+  - period tiredness tips
+  - is sleeping more on your period normal
+  - tierd during periods why
+  - period me aaram karna chahiye kya
+  - periods me susti kyu aati hai
 period-yoga:
   - teacher says no upside down poses on those days
   - which asanas feel nice while menstruating
@@ -460,6 +900,17 @@ period-yoga:
   - teacher says no headstand while menstruating, why
   - is kapalbhati okay in those days
   - which asanas are soothing on day one
+  - is yoga safe during periods
+  - best yoga for periods
+  - which asanas to avoid in periods
+  - can i do surya namaskar on my period
+  - are inversions bad during menstruation
+  - is stretching ok during periods
+  - can i do pranayama in periods
+  - is child's pose good on period days
+  - yoga in perods ok
+  - period me kaunsa aasan kare
+  - mahwari me surya namaskar karna chahiye kya
 period-products:
   - scared of staining my leggings in class
   - cup or tampon for swimming
@@ -470,6 +921,18 @@ period-products:
   - pads shift when i run, what else can i use
   - worried about leaking in leggings
   - can i get in the pool with a cup
+  - is swimming ok during periods
+  - what is a menstrual cup
+  - tampon vs cup
+  - best period product for exercise
+  - how to avoid period leaks at the gym
+  - are period panties good for workouts
+  - how long can i wear a tampon
+  - can i run with a menstrual cup
+  - are tampons safe
+  - menstural cup for gym
+  - pad kitne ghante me badalna chahiye
+  - cup lagakar exercise kar sakte hai kya
 follicular-training:
   - can i lift heavy once the bleeding is done
   - period just finished and i feel unstoppable
@@ -479,17 +942,46 @@ follicular-training:
   - good time for a personal best after my period?
   - i feel strongest the week after my period, should i use it
   - bleeding just ended, time to go heavy?
+  - is the follicular phase good for strength training
+  - are women stronger after their period
+  - can you do hiit in the follicular phase
+  - does rising estrogen improve workouts
+  - follicular phase exercise tips
+  - should training be harder in the first half of the cycle
+  - why do workouts feel easier after a period
+  - folicular phase training
+  - period ke baad heavy workout kar sakte hai kya
+  - follicular phase me gym kaisa kare
 follicular-food:
   - what to eat in the week after bleeding stops
   - meals for the first half of the cycle
   - what should meals look like in the week after bleeding stops
   - what's good to eat in the week after bleeding stops
   - how to replenish after my period is over
+  - does the follicular phase need a special diet
+  - what to eat after periods
+  - best foods after menstruation ends
+  - follicular phase nutrition
+  - is appetite lower in the follicular phase
+  - how to rebuild iron after a period
+  - should women eat more carbs in the follicular phase
+  - folicular diet
+  - periods ke baad kya khana accha hai
+  - follicular phase ka khana kaisa ho
 follicular-rest:
   - do i still need days off when energy is high after my period
   - period is over but still a bit flat
   - feel great after my period, can i train every day that week
   - still a bit flat on day six, should i rest
+  - is it normal to be tired after your period
+  - why no energy boost after my period
+  - is rest important in the follicular phase
+  - low energy in the first half of the cycle
+  - how much sleep in the follicular phase
+  - does everyone feel energetic in follicular
+  - tired in folicular phase why
+  - period khatam hone ke baad susti kyu rehti hai
+  - follicular me rest day chahiye kya
 ovulation-training:
   - mid cycle i feel so strong
   - are ligaments looser around ovulation
@@ -497,12 +989,32 @@ ovulation-training:
   - is injury risk higher around ovulation
   - is mid cycle the best time for a pr
   - are ligaments looser around day 14
+  - is it ok to exercise during ovulation
+  - can i lift heavy while ovulating
+  - does ovulation affect performance
+  - is running safe around ovulation
+  - ovulation workout tips
+  - is strength highest at ovulation
+  - is hiit fine on ovulation day
+  - exercise in ovulaton
+  - ovulation ke din gym ja sakte hai kya
+  - ovulation me taakat zyada hoti hai kya
 ovulation-food:
   - anything special to eat mid cycle
   - appetite dips around ovulation
   - not hungry around mid cycle, what to have
   - any special foods for the middle of the cycle
   - appetite drops around day 14, what to eat
+  - best foods for the ovulatory phase
+  - which foods support ovulation
+  - can diet trigger ovulation
+  - does ovulation change appetite
+  - ovulation diet tips
+  - foods to avoid around ovulation
+  - what helps mid cycle bloating
+  - ovulaton foods
+  - ovulation ke liye kaunsa khana accha hai
+  - ovulation ke dino me diet kaisi ho
 luteal-training:
   - weights feel twice as heavy the week before i'm due
   - my runs are slow in the second half of my cycle
@@ -513,6 +1025,17 @@ luteal-training:
   - weights feel heavier the week before i'm due
   - why is my run slower late in my cycle
   - should i back off in the days leading up to my period
+  - is it ok to work out before my period
+  - why do i feel weaker before my period
+  - can you lift heavy in the luteal phase
+  - does the luteal phase affect performance
+  - should exercise be lighter the week before a period
+  - is cardio harder in luteal
+  - luteal phase exercise tips
+  - why do i feel hotter training before my period
+  - lutel phase workouts harder?
+  - period aane se pehle exercise bhari kyu lagti hai
+  - luteal me heavy workout theek hai kya
 luteal-food:
   - bottomless pit in the days before i'm due
   - i could empty the fridge in pms week
@@ -524,6 +1047,17 @@ luteal-food:
   - date se pehle bahut bhook lagti hai
   - is it okay to eat a bit more in pms week
   - what keeps me full in the days before my period
+  - is it normal to eat more before periods
+  - why does appetite increase before a period
+  - how many extra calories in the luteal phase
+  - how to manage pms hunger
+  - luteal phase diet tips
+  - what to eat the week before my period
+  - does metabolism rise before periods
+  - does progesterone make you hungry
+  - hungrey before periods why
+  - period se pehle kya khana chahiye
+  - periods aane se pehle zyada kyu khati hu
 luteal-rest:
   - tossing and turning in the nights before i'm due
   - i run hot and sleep badly premenstrually
@@ -531,6 +1065,16 @@ luteal-rest:
   - so sleepy in the days leading up to my period
   - i sleep hot and restless just before i'm due
   - the last week of my cycle i'm always sleepy
+  - why am i tired before my period
+  - why is sleep bad before periods
+  - is fatigue normal in the luteal phase
+  - how to sleep better during pms
+  - do women need more sleep before a period
+  - low energy before periods
+  - does the cycle affect sleep
+  - sleepy befor period
+  - period se pehle thakan kyu hoti hai
+  - date aane se pehle bahut neend aati hai
 pms:
   - the days before my period are rough, what helps
   - natural ways to ease premenstrual symptoms
@@ -543,6 +1087,20 @@ pms:
   - period se pehle wali pareshani kaise kam kare
   - how many days before does pms start
   - does cutting salt and coffee help premenstrual days
+  - what is pms
+  - pms tips
+  - how to reduce pms
+  - what are common pms symptoms
+  - does exercise help pms
+  - how long does pms last
+  - what causes pms
+  - best foods for pms
+  - how to deal with pms
+  - is pms normal
+  - does calcium help pms
+  - premenstral syndrome help
+  - pms kya hota hai
+  - pms se rahat kaise mile
 pms-mood:
   - i turn into a monster right before i'm due
   - crying at ads a few days before bleeding
@@ -557,6 +1115,18 @@ pms-mood:
   - periods se pehle chidchidapan kyu hota hai
   - little things annoy me so much in the week before
   - how to stay even tempered premenstrually
+  - why do i get moody before my period
+  - how to handle pms mood swings
+  - is it normal to cry before periods
+  - pms vs pmdd
+  - why do i get angry before my period
+  - do hormones affect mood
+  - how to control irritability in pms
+  - why am i emotional around my period
+  - what helps period mood swings
+  - mood swngs in periods
+  - period se pehle rona kyu aata hai
+  - periods me mood kyu badalta hai
 period-cravings:
   - all i want is chocolate and chips when i'm due
   - why the sweet tooth around my period
@@ -569,6 +1139,17 @@ period-cravings:
   - salty food obsession right before i'm due, why
   - why do i want only carbs before i bleed
   - periods me junk khane ka mann kyu karta hai
+  - how to control period cravings
+  - why do i crave sweets during periods
+  - are cravings normal before a period
+  - is it ok to eat chocolate on my period
+  - what to eat for pms cravings
+  - why do i crave salty food on my period
+  - do period cravings mean a deficiency
+  - how to stop craving junk before periods
+  - period cravngs help
+  - period me chocolate ki craving kyu hoti hai
+  - periods ki craving kaise control kare
 period-bloating:
   - i puff up two kilos every month
   - my waistband digs in the week i'm due
@@ -583,6 +1164,19 @@ period-bloating:
   - rings and bra feel tight before my period
   - should i even weigh myself that week
   - how to feel less puffy around my period
+  - is it normal to gain weight during periods
+  - how to reduce period bloating
+  - why do i weigh more before my period
+  - how much weight do you gain on your period
+  - how long does period bloat last
+  - why is my belly bigger during periods
+  - what helps pms water retention
+  - does the menstrual cycle affect weight
+  - is period weight real fat
+  - does luteal phase cause bloating
+  - bloting in periods
+  - period me wajan badh jata hai kya
+  - period se pehle sharir phoola kyu lagta hai
 cycle-length:
   - mine comes every 24 days, too short?
   - is a 34 day gap fine
@@ -596,6 +1190,18 @@ cycle-length:
   - do i count from the first or last day
   - my friend's is 26 and mine's 32, who's normal
   - is a few days' variation each month fine
+  - how long is a normal menstrual cycle
+  - how many days between periods is normal
+  - is a 21 day cycle ok
+  - how to calculate cycle length
+  - is a 7 day period normal
+  - what is the average period length
+  - what counts as day 1 of the cycle
+  - is a 30 day cycle normal
+  - what is a short cycle
+  - normal cycle lenght
+  - periods kitne din chalne chahiye
+  - cycle ke din kaise ginte hai
 irregular-periods:
   - it never arrives on the same date
   - my gaps are all over the place
@@ -611,6 +1217,19 @@ irregular-periods:
   - can weight change throw off my dates
   - does shift work make cycles unpredictable
   - can yoga make periods come on schedule
+  - what causes irregular periods
+  - how to get regular periods
+  - are irregular periods normal
+  - home remedies for irregular periods
+  - what counts as an irregular cycle
+  - which foods regulate periods
+  - can stress make periods irregular
+  - why do periods come early sometimes
+  - when to see a doctor for irregular cycles
+  - does exercise help regulate periods
+  - irreguler periods reason
+  - periods aniyamit kyu hote hai
+  - mahwari time par laane ke liye kya kare
 late-period:
   - four days overdue and test is negative
   - can exam stress or travel delay it
@@ -626,6 +1245,19 @@ late-period:
   - started a new diet and now it's delayed by four days
   - how many days past counts as late
   - why my periods are delayed this month
+  - reasons for a late period
+  - how late can a period be
+  - is a 5 day delay normal
+  - what can delay periods
+  - how to get periods to come faster
+  - does papaya bring on periods
+  - late period but not pregnant
+  - when to take a test after a missed period
+  - can poor sleep delay a period
+  - is it normal for a period to be a few days late
+  - period dealyed why
+  - period late kyu hota hai
+  - period jaldi laane ke liye kya kare
 exercise-missed-periods:
   - can hard training make periods vanish
   - does dieting affect my cycle
@@ -634,6 +1266,17 @@ exercise-missed-periods:
   - can too much gym affect my period
   - can too much training mess with a cycle
   - why do some athletes stop menstruating
+  - can working out delay periods
+  - does heavy exercise affect periods
+  - can weight loss stop periods
+  - what is amenorrhea
+  - can a calorie deficit affect the menstrual cycle
+  - does low body fat stop periods
+  - what is the female athlete triad
+  - can running make you miss a period
+  - can gym efect periods
+  - zyada exercise se period late hota hai kya
+  - dieting se periods par asar padta hai kya
 spotting:
   - tiny pink smear mid month
   - does light staining count as day one
@@ -643,6 +1286,17 @@ spotting:
   - what does a bit of brown before the real flow mean
   - is a tiny pink mark around ovulation common
   - does a light stain count as day one
+  - is spotting normal
+  - spotting vs period
+  - what causes spotting
+  - what is ovulation spotting
+  - what does brown discharge mean
+  - is spotting common on the pill
+  - can exercise cause spotting
+  - how long does spotting last
+  - spoting before period
+  - spotting aur period me kya farak hai
+  - period se pehle halke daag kyu aate hai
 period-flow:
   - how much blood is normal
   - it only lasts two days now
@@ -654,6 +1308,16 @@ period-flow:
   - mine only lasts three days, fine?
   - how many pads a day is typical
   - are small clots usual
+  - what is a normal period flow
+  - is a light period normal
+  - are clots in periods normal
+  - how much blood is lost in a period
+  - how to tell light, medium and heavy flow apart
+  - why is my flow less this month
+  - does flow change from month to month
+  - normal perod flow
+  - periods me flow kam kyu aata hai
+  - din me kitne pad normal hai
 period-digestion:
   - why do i poop so much on my period
   - constipated before and loose during
@@ -662,6 +1326,16 @@ period-digestion:
   - why do i poop more on my period
   - why do i run to the toilet more on day one
   - tummy gets sluggish just before i'm due
+  - is diarrhea normal during periods
+  - why do periods cause constipation
+  - why more gas during periods
+  - do hormones affect digestion
+  - what helps period poop
+  - is an upset tummy common on period days
+  - why do bowel habits change around periods
+  - constipaton in pms
+  - period me kabz kyu hoti hai
+  - periods me loose motion normal hai kya
 breast-tenderness:
   - jumping is uncomfortable for my chest in pms week
   - breasts are tender when my period is due
@@ -669,6 +1343,16 @@ breast-tenderness:
   - boobs feel fuller and sensitive before my date
   - my bra feels tighter the week before my period
   - why do boobs get sensitive each month
+  - why do breasts get tender before periods
+  - are sore breasts a pms symptom
+  - what helps premenstrual breast tenderness
+  - do breasts swell before a period
+  - how to exercise with tender breasts in pms
+  - how long does pms breast heaviness last
+  - do hormones cause breast sensitivity
+  - brest tenderness pms
+  - period se pehle breast me bharipan normal hai kya
+  - periods se pehle bra tight kyu lagti hai
 seed-cycling:
   - should i eat sesame and sunflower in the second half
   - do seed laddoos balance hormones
@@ -676,6 +1360,18 @@ seed-cycling:
   - how do i balance my hormones naturally
   - flax and pumpkin first half, sesame and sunflower second, legit?
   - do those hormone laddoos do anything
+  - what is seed cycling
+  - seed cycling benefits
+  - how to do seed cycling
+  - which seeds are good for hormones
+  - foods for hormonal balance
+  - can diet fix hormonal imbalance
+  - does seed cycling regulate periods
+  - are pumpkin seeds good for women
+  - is seed cycling useful for pcos
+  - seed cyling real?
+  - seed cycling kaise karte hai
+  - hormone theek karne ke liye kya khaye
 intermittent-fasting:
   - is a 16 hour eating gap ok for women
   - my colleague swears by an 8 hour window
@@ -692,6 +1388,20 @@ intermittent-fasting:
   - can an eating window upset my cycle
   - can i have chai during the fasting hours
   - i train at 7 am but my window opens at noon
+  - what is intermittent fasting
+  - is intermittent fasting good for weight loss
+  - how to start intermittent fasting
+  - benefits of intermittent fasting
+  - what is 16 8
+  - best fasting window for women
+  - intermittent fasting side effects
+  - who should not do intermittent fasting
+  - fasting vs calorie counting
+  - is a 12 hour fast useful
+  - does intermittent fasting affect periods
+  - intermitent fasting ok?
+  - intermittent fasting kaise karte hai
+  - intermittent fasting se wajan ghatta hai kya
 navratri-fasting:
   - sabudana and kuttu all week, how to get protein
   - nine day vrat without feeling weak
@@ -704,6 +1414,18 @@ navratri-fasting:
   - kuttu and samak only, where do i get protein
   - upvas me healthy kya kha sakte hai
   - can i keep training through the navratras
+  - navratri diet tips
+  - how to fast healthily in navratri
+  - can i exercise in navratri
+  - high protein vrat foods
+  - is kuttu atta healthy
+  - how to avoid weight gain in navratri
+  - is rajgira good during a fast
+  - healthy snacks for upvas
+  - how to keep energy up in a nine day fast
+  - navratra fast food tips
+  - navratri me gym kar sakte hai kya
+  - vrat me protein kaise le
 ramadan-fasting:
   - what should sehri include
   - best suhoor and iftar meals
@@ -717,6 +1439,18 @@ ramadan-fasting:
   - what sehri keeps me going all day
   - roze me workout kab karu
   - iftar is all fried stuff, how to balance
+  - ramadan fitness tips
+  - can i work out while fasting in ramadan
+  - best time to exercise in ramadan
+  - what to eat for iftar
+  - best foods for sehri
+  - how to avoid weight gain in ramadan
+  - how to get enough protein in ramzan
+  - how to keep muscle during ramadan
+  - how to avoid thirst in roza
+  - ramdan diet
+  - sehri me kya khana chahiye
+  - ramzan me fit kaise rahe
 one-day-fast:
   - nirjala karwa chauth tips
   - i fast every thursday, should i work out that day
@@ -729,6 +1463,18 @@ one-day-fast:
   - keeping ekadashi tomorrow, gym or not
   - teej ka vrat hai, kaise taiyari karu
   - how to break a day long puja fast gently
+  - can i exercise on a fasting day
+  - how to prepare for karva chauth
+  - what to eat before a one day fast
+  - what to eat after a fast
+  - tips for a waterless fast
+  - is walking ok on a vrat day
+  - how to manage a janmashtami fast
+  - best food to open a fast
+  - chhath fasting tips
+  - karwachauth tips pls
+  - vrat kholte samay kya khaye
+  - somvar ke vrat me gym jau kya
 fasted-training:
   - empty stomach cardio burns more?
   - khali pet workout theek hai?
@@ -739,6 +1485,17 @@ fasted-training:
   - can i lift first thing with only water
   - 6 am class and no time to eat, is that okay
   - do you lose muscle exercising before breakfast
+  - is fasted cardio better
+  - can i exercise before breakfast
+  - should i walk on an empty stomach
+  - is it bad to lift without eating
+  - benefits of fasted workouts
+  - can i run in the morning without food
+  - should yoga be done on an empty stomach
+  - fasted or fed workout for fat loss
+  - workout on emty stomach
+  - subah bina khaye gym ja sakte hai kya
+  - khali pet walk se zyada fat jalta hai kya
 skipping-breakfast:
   - i just have chai till noon
   - is breakfast really the most important meal
@@ -751,6 +1508,18 @@ skipping-breakfast:
   - food doesn't appeal to me before 11
   - will missing my morning meal slow my metabolism
   - subah nashta na karu to chalega
+  - is it ok to skip breakfast
+  - do i have to eat breakfast
+  - does skipping breakfast cause weight gain
+  - is breakfast important for weight loss
+  - how often should i eat in a day
+  - should i eat every 2 hours
+  - are two meals a day ok
+  - 3 meals or 6 meals
+  - is a late breakfast bad
+  - skiping brekfast ok
+  - nashta karna zaruri hai kya
+  - din me do baar khana theek hai kya
 contraception-training:
   - does the pill blunt my gains
   - working out with an iud
@@ -761,6 +1530,17 @@ contraception-training:
   - can i build muscle normally on the pill
   - is running fine with a mirena
   - does cycle based training apply on contraceptives
+  - can i exercise on birth control
+  - does birth control affect fitness
+  - is it safe to lift with an iud
+  - can exercise move a copper t
+  - do you ovulate on the pill
+  - does the pill reduce strength
+  - does cycle syncing work on the pill
+  - does the implant affect training
+  - workout on contraceptve pills
+  - copper t ke saath exercise kar sakte hai kya
+  - garbh nirodhak goli se workout par asar hota hai kya
 contraception-weight:
   - gained a bit since starting the pill
   - will the implant or injection make me heavier
@@ -770,6 +1550,16 @@ contraception-weight:
   - thinking of the depo shot but worried about kilos
   - garbh nirodhak goli se motapa aata hai kya
   - does the hormonal coil cause water retention
+  - does the pill make you gain weight
+  - do contraceptives make you fat
+  - does an iud cause weight gain
+  - is it harder to lose weight on birth control
+  - which contraceptive causes weight gain
+  - does the pill cause bloating
+  - does the pill increase appetite
+  - birth contol weight gain
+  - copper t se motapa aata hai kya
+  - contraceptive injection se wajan badhta hai kya
 stopping-contraception:
   - came off the pill, when will my cycle settle
   - what to expect after removing my iud
@@ -778,6 +1568,16 @@ stopping-contraception:
   - planning to go off the pill, what will my body do
   - how soon does ovulation restart without the tablets
   - will my skin and weight change when i quit birth control
+  - what happens when you stop birth control
+  - how long for periods to return after the pill
+  - is an irregular cycle normal after the pill
+  - how soon can you conceive after stopping contraception
+  - when do periods return after the injection
+  - does birth control cause infertility
+  - does acne return after the pill
+  - periods after stoping pills
+  - goli chhodne ke baad cycle kab normal hoti hai
+  - copper t nikalne ke baad period kab aata hai
 emergency-contraception-cycle:
   - took an ipill and my dates shifted
   - does the morning after pill delay periods
@@ -785,6 +1585,16 @@ emergency-contraception-cycle:
   - how does plan b affect my next period
   - can the emergency tablet make the next one come early
   - how long do dates stay off after an ipill
+  - how does the ipill affect periods
+  - when do periods come after emergency contraception
+  - is spotting normal after the morning after pill
+  - can ipill make periods early
+  - does unwanted 72 change the cycle
+  - how many days can plan b delay a period
+  - when to test after an emergency pill
+  - i pill efect on cycle
+  - ipill se period late hota hai kya
+  - emergency goli se date badal jati hai kya
 fertile-window:
   - which days are best for conceiving
   - how many days a month can a woman get pregnant
@@ -794,6 +1604,18 @@ fertile-window:
   - with a 30 day cycle when are the good days
   - bachche ke liye kaunse din sahi hote hai
   - how long do sperm live inside
+  - what is the fertile window
+  - how to calculate fertile days
+  - best time to get pregnant
+  - how many days after a period is ovulation
+  - which day of the cycle is ovulation
+  - how long does the fertile period last
+  - is ovulation always on day 14
+  - how to calculate ovulation
+  - most fertile days of the cycle
+  - fertil window explained
+  - ovulation kab hota hai
+  - conceive karne ka sahi samay kya hai
 ovulation-signs:
   - egg white like mucus, what's that
   - how can i tell i'm ovulating
@@ -804,6 +1626,17 @@ ovulation-signs:
   - what does the body do when the egg is released
   - how does basal temperature charting work
   - is higher libido mid month a clue
+  - what are the signs of ovulation
+  - how to track ovulation
+  - what does ovulation discharge look like
+  - how to use an ovulation kit
+  - what is bbt
+  - is white discharge normal mid cycle
+  - can you ovulate without symptoms
+  - what is an lh surge
+  - ovulaton symptoms
+  - ovulation ka pata kaise chalta hai
+  - ovulation me discharge kaisa hota hai
 safe-days:
   - can i count on the non fertile days to avoid pregnancy
   - can i use the calendar instead of condoms
@@ -816,6 +1649,17 @@ safe-days:
   - can i skip protection when the app shows low fertility
   - safe period pe bharosa kar sakte hai kya
   - is counting days good enough as birth control
+  - what are safe days
+  - is the safe period really safe
+  - which days can you not get pregnant
+  - can you get pregnant right after a period
+  - is natural family planning reliable
+  - can period tracking prevent pregnancy
+  - is pregnancy possible just before a period
+  - can ritu be used as contraception
+  - safe dayz to avoid pregnancy
+  - period ke turant baad pregnant ho sakte hai kya
+  - pregnancy se bachne ke safe din batao
 trying-to-conceive:
   - we're planning a baby, how should i eat and train
   - does lifting lower my chances of conceiving
@@ -827,6 +1671,18 @@ trying-to-conceive:
   - baby plan kar rahe hai, diet kaisi ho
   - does my weight affect my chances
   - do i need to give up coffee when ttc
+  - tips for getting pregnant
+  - how to improve fertility naturally
+  - best foods for fertility
+  - is exercise safe when trying for a baby
+  - how long does it take to conceive
+  - preconception health tips
+  - what to avoid when trying to conceive
+  - does running affect implantation
+  - how to get my body ready for a baby
+  - tryng to concieve tips
+  - conceive karne ke liye kya khaye
+  - pregnancy plan karte samay gym kar sakte hai kya
 rice:
   - bengali household, rice twice a day, problem?
   - is brown really better than white
@@ -843,6 +1699,20 @@ rice:
   - is basmati better than sona masoori for dieting
   - does cooled leftover rice have fewer calories
   - raat ko chawal kha sakte hai kya
+  - is rice bad for weight loss
+  - can i eat rice daily
+  - is white rice unhealthy
+  - is brown rice better
+  - can i lose weight eating rice
+  - is rice fattening
+  - should i avoid rice at dinner
+  - how much rice is ok on a diet
+  - which rice is healthiest
+  - is red rice better than white
+  - does rice cause belly fat
+  - is rise bad for diet
+  - diet me chawal kha sakte hai kya
+  - chawal chhodna zaruri hai kya
 roti-gluten:
   - should i go gluten free
   - is wheat making me fat
@@ -856,6 +1726,19 @@ roti-gluten:
   - are chapatis okay every night
   - multigrain atta versus plain, any real difference
   - is bread worse than chapati
+  - is gluten bad
+  - what is gluten
+  - does gluten free help weight loss
+  - is chapati good for weight loss
+  - is maida unhealthy
+  - is brown bread better than white
+  - which atta is healthiest
+  - should i stop eating wheat
+  - does roti make you fat
+  - can i eat bread on a diet
+  - is glutan harmful
+  - roti se wajan badhta hai kya
+  - maida nuksan karta hai kya
 millets:
   - is ragi better than wheat
   - jowar bajra worth switching to
@@ -866,6 +1749,19 @@ millets:
   - is foxtail really better than rice
   - everyone's into siridhanya, worth it?
   - bajre ki roti roz kha sakte hai
+  - benefits of millets
+  - which millet is best
+  - are millets good for weight loss
+  - is jowar roti better than wheat roti
+  - is ragi healthy
+  - can i eat millets daily
+  - should i replace rice with millets
+  - are oats good for weight loss
+  - is quinoa healthy
+  - what are whole grains
+  - milets benefits
+  - ragi khane ke fayde
+  - jowar ki roti gehu se acchi hai kya
 ghee:
   - dadi insists on a spoon of ghee
   - is desi ghee fattening
@@ -878,6 +1774,18 @@ ghee:
   - clarified butter in coffee, any benefit
   - how many teaspoons of desi ghee are okay while dieting
   - butter or ghee, which is the better one
+  - is ghee good for weight loss
+  - benefits of ghee
+  - can i eat ghee daily
+  - is ghee bad for cholesterol
+  - is ghee better than oil
+  - does ghee burn fat
+  - is ghee on roti ok
+  - is butter unhealthy
+  - is a2 cow ghee better
+  - is gheee good or bad
+  - roz kitna ghee kha sakte hai
+  - khali pet ghee ke fayde
 cooking-oil:
   - olive or groundnut for tadka
   - is cold pressed worth the price
@@ -889,6 +1797,18 @@ cooking-oil:
   - kaunsa tel sabse accha hai
   - is refined sunflower harmful
   - how many spoons of oil a day per person
+  - healthiest oil for cooking
+  - best oil for weight loss
+  - is refined oil bad
+  - is mustard oil good
+  - is olive oil better than sunflower
+  - is it ok to reuse frying oil
+  - how to use less oil in cooking
+  - is rice bran oil healthy
+  - is palm oil bad
+  - best cookng oil
+  - sarso ka tel accha hai ya refined
+  - din me kitna tel khana chahiye
 sugar-jaggery:
   - is gud better than cheeni
   - i swapped sugar for honey
@@ -902,6 +1822,19 @@ sugar-jaggery:
   - shakkar ki jagah shahad theek hai?
   - is coconut sugar any healthier
   - how many spoons of sugar a day is the limit
+  - is jaggery healthy
+  - is honey good for weight loss
+  - is sugar bad for me
+  - jaggery vs sugar
+  - daily added sugar limit
+  - what happens if i stop sugar
+  - do i need to cut out sugar to lose weight
+  - is honey better than jaggery
+  - is sugar in tea ok
+  - is mishri better than sugar
+  - jagery or suger
+  - gud khane se wajan badhta hai kya
+  - din me kitni cheeni theek hai
 sweeteners:
   - is stevia safe
   - is diet soda ok
@@ -913,6 +1846,18 @@ sweeteners:
   - is coke zero fine every day
   - does aspartame make you gain
   - monk fruit drops, okay to use?
+  - is sugar free safe
+  - which sweetener is best
+  - is diet coke bad
+  - stevia vs sugar
+  - is sucralose harmful
+  - do sweeteners help weight loss
+  - are zero calorie drinks ok
+  - are sugar free sweets healthy
+  - are sugar substitutes good
+  - artifical sweetner safe?
+  - chai me stevia daal sakte hai kya
+  - diet cold drink nuksan karti hai kya
 fruit:
   - are bananas and chikoo too sugary
   - i ate six mangoes in two days, bad?
@@ -930,6 +1875,19 @@ fruit:
   - which fruits are best while slimming
   - how many servings of fruit is too many
   - should fruit be eaten only on an empty stomach
+  - is fruit good for weight loss
+  - can i eat fruit at night
+  - how much fruit per day
+  - is fruit juice healthy
+  - does banana cause weight gain
+  - is mango bad for weight loss
+  - does fruit have too much sugar
+  - can i eat fruit after meals
+  - which fruits should i avoid on a diet
+  - benefits of eating fruit
+  - are friuts fattening
+  - phal kab khana chahiye
+  - raat ko phal kha sakte hai kya
 detox:
   - need a cleanse after diwali
   - do liquid only resets flush toxins
@@ -942,6 +1900,18 @@ detox:
   - body ko andar se saaf karne wali diet
   - is a fruit only day good for cleansing
   - do green juices clean the gut
+  - how to detox my body
+  - is detox water good for weight loss
+  - what is a detox diet
+  - are juice cleanses healthy
+  - do i need a detox
+  - does detox tea work
+  - best detox drink
+  - how to cleanse the liver
+  - is a 3 day cleanse useful
+  - detoxx drinks work?
+  - detox water peene se kya hota hai
+  - sharir ke toxins kaise nikale
 morning-drinks:
   - apple cider vinegar shots
   - warm lemon honey on waking
@@ -956,6 +1926,19 @@ morning-drinks:
   - is chia water a slimming trick
   - does dalchini water reduce tummy
   - methi dana soaked overnight, any real effect
+  - is lemon water good for weight loss
+  - does apple cider vinegar work
+  - best morning drink for weight loss
+  - benefits of jeera water
+  - is green tea good for weight loss
+  - what to drink on an empty stomach
+  - do fat cutter drinks work
+  - is ajwain water useful
+  - is acv safe daily
+  - does ginger lemon water cut fat
+  - aple cider vinger for fat
+  - jeera pani se wajan kam hota hai kya
+  - subah khali pet kya peena chahiye
 late-eating:
   - we have dinner at 10:30, is that why i gain
   - do carbs after 7 turn into fat
@@ -970,6 +1953,18 @@ late-eating:
   - is a glass of milk at bedtime fattening
   - how big a gap between dinner and sleep
   - do calories count more at night
+  - is late dinner bad
+  - is it ok to eat at night
+  - best time for dinner
+  - should i stop eating after 7
+  - does eating before bed make you fat
+  - how many hours before sleep should i eat
+  - is early dinner better for weight loss
+  - does meal timing matter
+  - is eating at 10 pm unhealthy
+  - late nite eating bad?
+  - raat ka khana kitne baje khana chahiye
+  - khakar turant sona theek hai kya
 keto:
   - thinking of going zero carb
   - is keto doable for a vegetarian
@@ -979,6 +1974,18 @@ keto:
   - thinking of going very low carb with lots of butter and cheese
   - can a vegetarian get into ketosis
   - my cousin dropped loads on atkins, should i try
+  - what is keto
+  - is the keto diet safe
+  - does keto work for weight loss
+  - pros and cons of keto
+  - what is ketosis
+  - is keto healthy long term
+  - keto vs a normal diet
+  - does keto affect workouts
+  - can indians follow keto
+  - ketogenic deit good?
+  - keto diet kya hoti hai
+  - keto ke nuksan kya hai
 dairy:
   - is milk inflammatory
   - toned or full cream
@@ -991,6 +1998,19 @@ dairy:
   - is almond milk healthier than cow's
   - reels say milk is bad for women
   - roz dahi khana theek hai kya
+  - is dairy bad for you
+  - is milk good for weight loss
+  - should i drink milk daily
+  - can i eat curd at night
+  - which milk is healthiest
+  - does milk cause weight gain
+  - benefits of curd
+  - can i eat paneer every day
+  - skimmed or whole milk
+  - is cheese ok on a diet
+  - is diary inflamatory
+  - raat ko dahi khana chahiye kya
+  - doodh se motapa badhta hai kya
 nuts:
   - how many badam a day
   - is peanut butter fattening
@@ -1001,6 +2021,19 @@ nuts:
   - do badam need soaking
   - how big a handful of dry fruits is okay
   - peanuts versus walnuts for dieting
+  - are nuts good for weight loss
+  - how many nuts per day
+  - benefits of almonds
+  - which dry fruit is best
+  - are cashews bad for you
+  - how many walnuts should i eat
+  - should almonds be soaked
+  - are peanuts as good as almonds
+  - do dry fruits increase weight
+  - how much peanut butter a day
+  - soked almonds good?
+  - bheege badam ke fayde
+  - dry fruits se wajan badhta hai kya
 potatoes:
   - is aloo the enemy
   - sweet potato vs regular
@@ -1009,6 +2042,16 @@ potatoes:
   - aloo is in every sabzi at home
   - is shakarkandi really the healthier one
   - do i need to quit spuds to slim
+  - is potato bad for weight loss
+  - does potato make you gain weight
+  - is sweet potato better
+  - can i eat potatoes daily
+  - are potatoes unhealthy
+  - healthiest way to cook potato
+  - does potato count as a vegetable
+  - potatos ok on diet?
+  - diet me aloo kha sakte hai kya
+  - shakarkand aloo se behtar hai kya
 superfoods:
   - are chia and moringa magic
   - do i need imported berries and kale
@@ -1019,6 +2062,17 @@ superfoods:
   - do i need quinoa and berries or is local food fine
   - does turmeric calm inflammation
   - amla shots every morning, hype?
+  - what are superfoods
+  - benefits of turmeric
+  - is moringa good for women
+  - amla benefits
+  - which foods reduce inflammation
+  - is spirulina worth it
+  - best indian superfoods
+  - what are antioxidants good for
+  - super foods realy work?
+  - haldi doodh ke fayde
+  - amla roz khane se kya hota hai
 habit-building:
   - how do i build discipline
   - willpower never lasts
@@ -1038,6 +2092,20 @@ habit-building:
   - how do i become a morning exerciser
   - what is habit stacking
   - how to stay regular when my days are unpredictable
+  - how to stay consistent with exercise
+  - tips for building healthy habits
+  - how to stick to a routine
+  - how many days to form a habit
+  - how to make working out a habit
+  - how to stick to my diet
+  - consistency tips
+  - how to break a bad habit
+  - how many habits should i start with
+  - what are tiny habits
+  - how to create a morning routine
+  - how to be consistant
+  - aadat banne me kitne din lagte hai
+  - routine kaise follow kare
 low-motivation:
   - zero drive lately
   - i know what to do but can't make myself
@@ -1047,6 +2115,18 @@ low-motivation:
   - zero willpower this evening
   - what do people do on days they don't feel like it
   - is discipline more useful than feeling inspired
+  - how to get motivated to work out
+  - workout motivation tips
+  - how to stay motivated
+  - how to beat laziness
+  - why does motivation fade
+  - how to exercise when you don't want to
+  - what is the five minute rule
+  - is it normal to lose motivation
+  - how to stop procrastinating on exercise
+  - motivaton tips
+  - aalas kaise door kare
+  - motivation kaise banaye rakhe
 missed-workouts:
   - skipped the whole week, is it all lost
   - does one missed session set me back
@@ -1057,6 +2137,17 @@ missed-workouts:
   - do i need to make up the sessions i didn't do
   - will i lose muscle after one week off
   - should i double up tomorrow since i didn't go today
+  - is it ok to miss a workout
+  - what happens if i skip a week of gym
+  - will missing a few days ruin my progress
+  - what to do after missing a workout
+  - how quickly do you lose fitness
+  - should i do two workouts to catch up
+  - does a broken streak matter
+  - is one week without exercise bad
+  - missd a workout does it matter
+  - ek din gym na jau to kya hoga
+  - chhoota hua workout agle din karna chahiye kya
 restarting:
   - haven't trained since last winter
   - coming back after a long layoff
@@ -1966,27 +3057,27 @@ exercise-leaking:
   - i cross my legs when i sneeze, can training fix it
   - koodne pe thoda peshab nikal jata hai
 pregnancy-exercise:
-  - expecting, may i carry on with my classes
-  - 18 weeks and want to stay active
-  - is lifting ok with a bump
-  - 14 weeks pregnant and all is well, can i continue the gym
-  - just found out i am expecting, is yoga fine
+  - can expecting mothers carry on with fitness classes
+  - how do women stay active in mid pregnancy
+  - is lifting ok for women with a baby bump
+  - is the gym fine in a healthy second trimester
+  - is yoga fine in early pregnancy
   - can women keep going to the gym while expecting
   - how much walking is advised during the nine months
   - is swimming good for mums to be
   - garbhavastha me vyayam kar sakte hai kya
 pregnancy-exercise-limits:
   - which moves to avoid while expecting
-  - can i lie on my back or plank in pregnancy
+  - can pregnant women lie on their back or plank
   - are planks and crunches okay in second trimester
-  - what moves should i drop now that i have a bump
+  - which moves should women drop once the bump shows
   - which yoga poses are off limits for expecting mothers
   - what sports should a pregnant woman stop
   - is hot yoga ruled out in pregnancy
 pregnancy-nutrition:
-  - do i really eat for two
+  - is eating for two a myth
   - what nutrients does the baby need
-  - do i really need to eat for two
+  - do pregnant women really need to eat for two
   - protein needs in third trimester
   - what should a vegetarian mum to be focus on
   - how much more food does the second trimester need
@@ -1994,25 +3085,25 @@ pregnancy-nutrition:
 pregnancy-food-safety:
   - papaya and pineapple while expecting
   - is sushi or coffee ok in pregnancy
-  - can i have sushi or pineapple while expecting
+  - can expecting women have sushi or pineapple
   - what shouldn't i serve my pregnant sister
   - are runny eggs and soft cheese a risk for expecting women
   - how much chai is allowed in pregnancy
 pregnancy-weight:
-  - how many kilos should i put on over nine months
-  - gained 6 kg by month five, is that on track
+  - how many kilos do women put on over nine months
+  - is 6 kg by the fifth month of pregnancy a typical gain
   - what's the usual gain per trimester
   - do heavier women need to put on less in pregnancy
 pregnancy-nausea:
-  - queasy all first trimester, what stays down
-  - smells put me off food since conceiving
-  - 8 weeks along and the smell of food puts me off
+  - which foods suit a queasy first trimester
+  - why do smells put pregnant women off food
+  - are food aversions common around week 8 of pregnancy
   - does ginger work for first trimester queasiness
   - which bland foods help with morning sickness
 gestational-diabetes:
   - meal tips for gdm
-  - sugar was a bit high in my pregnancy test
-  - failed my glucose test at 26 weeks, what do i eat
+  - what does high sugar in a pregnancy screening mean
+  - what diet is advised after a high glucose test in pregnancy
   - what is the sugar problem some women get in pregnancy
   - are rice and fruit allowed with gdm
 protein-needs:
@@ -2917,6 +4008,17 @@ exercise-mood:
 mild-cramps:
   - just a light dull crampy feeling, will stretching help
   - does a hot water bag or moving work better for small cramps
+  - is exercise good for period cramps
+  - does yoga help with mild cramps
+  - natural remedies for light cramps
+  - does a heating pad help cramps
+  - does walking reduce cramps
+  - why do periods cause mild cramps
+  - is ginger tea good for light cramps
+  - is it ok to train with slight cramps
+  - mild crmps tips
+  - halke cramps me walk theek hai kya
+  - garam pani ki thaili se cramps me aaram milta hai kya
 ritu-macro-water-targets:
   - how did you arrive at my grams of protein
   - is my hydration goal based on my body weight
@@ -2966,6 +4068,16 @@ ritu-doctor-report:
 fibroids-cysts:
   - are fibroids common in your forties
   - is an ovarian cyst the same as pcos
+  - what is an ovarian cyst
+  - is exercise safe with an ovarian cyst
+  - can food shrink fibroids
+  - are uterine fibroids harmless
+  - can women with fibroids lift weights
+  - difference between a cyst and a fibroid
+  - is yoga ok with fibroids
+  - what are fibriods
+  - fibroid kya hota hai
+  - ovary me cyst ho to exercise kar sakte hai kya
 blood-donation:
   - blood camp at office tomorrow, can i gym after
   - what should i eat after giving blood
