@@ -93,7 +93,6 @@
     - fat burning zone
     - what heart rate should i train at
     - how hard should cardio be
-    - normal resting heart rate
     - exercise me heart rate kitna ho
   answer: >-
     Heart rate zones are a rough guide to effort, and the talk test works just as well. Zone 2, around 60 to 70% of your maximum, is a pace at which you can speak in sentences, and suits most cardio. The fat-burning zone gives no extra fat loss. A resting rate of 60 to 100 is typical, often lower with fitness.
@@ -150,7 +149,6 @@
     - exercising in summer
     - workout in heat and humidity
     - is it too hot to run
-    - monsoon workout
     - hot weather training tips
     - garmi me exercise kaise kare
   answer: >-

@@ -81,7 +81,6 @@
     - menstrual cup for workouts
     - pad or tampon for gym
     - worried about leaks while exercising
-    - how often to change pad
     - periods me swimming kar sakte hai
   answer: >-
     You can swim and train on your period with whichever product feels comfortable. Tampons, cups and period swimwear work in water, while pads and period pants suit other workouts. Change pads or tampons every 4 to 8 hours and empty a cup as its instructions say. A sudden fever or rash while using an internal product needs urgent care.
@@ -93,7 +92,6 @@
     - follicular workout
     - exercise the week after period
     - is follicular best for heavy lifting
-    - what is the follicular phase
     - period ke baad kaunsa workout kare
   answer: >-
     In the follicular phase, between your period and ovulation, train as normal and push a little if you feel good. Some women notice more energy as oestrogen rises, though the average performance difference is trivial. On a strong day, add a rep or a small amount of weight. Keep your usual warm-up and one or two rest days.
@@ -153,7 +151,6 @@
     - luteal workout
     - workouts feel harder before my period
     - should i avoid hiit in luteal
-    - what is the luteal phase
     - period se pehle workout kaisa ho
   answer: >-
     In the luteal phase, the two weeks or so before your period, you can keep your normal training. Body temperature is about 0.3 degrees higher, and some women find effort feels harder in the last few days. If so, use about 10% less weight or rest longer between sets. There is no need to avoid intense exercise.
@@ -360,3 +357,247 @@
     - are light cramps normal
   answer: >-
     Mild cramps in the first day or two of a period are common. Heat, a walk, gentle yoga and regular exercise all ease them, and it is fine to train if you feel up to it. Cramps that keep you from your usual day are not something to put up with, so see a doctor about those.
+
+- id: cycle-tracking
+  topic: cycle
+  questions:
+    - why should i track my cycle
+    - benefits of period tracking
+    - what is the point of logging periods
+    - which symptoms are worth tracking
+    - my periods are regular, do i still need to track
+    - what can my cycle tell me about my health
+    - how many months before i see a pattern
+    - is tracking mood and energy useful
+    - never tracked my dates before, why start
+    - how does cycle tracking help fitness
+    - why track menstural cycle
+    - period track karna kyu zaruri hai
+  answer: >-
+    Tracking your cycle shows what is normal for you, so you can plan for your period and notice changes early. Log the first day of bleeding and your flow, and add mood, energy and symptoms if you like. About three cycles begin to reveal patterns, and the record is useful to a doctor. Tracking alone is not contraception.
+
+- id: menstrual-phase
+  topic: cycle
+  questions:
+    - what is the menstrual phase
+    - why do we get periods
+    - what happens in the body during a period
+    - what is menstruation
+    - is period blood impure
+    - which day counts as day 1
+    - what do hormones do while i bleed
+    - what is period blood made of
+    - menstrual phase meaning
+    - does a period flush out toxins
+    - explain menstration simply
+    - periods kyu aate hai
+  answer: >-
+    The menstrual phase is your period, when the lining of the womb is shed because no pregnancy began. It starts on day 1, the first day of real bleeding, and lasts about 2 to 7 days. Oestrogen and progesterone are low, and mild cramps or tiredness are common. Period blood is ordinary blood and tissue, with nothing toxic or impure in it.
+  variants:
+    - when: { lifeStage: [hormonal_contraception] }
+      text: >-
+        Bleeding in a pill-free week is a withdrawal bleed, which is often lighter.
+
+- id: follicular-phase
+  topic: cycle
+  questions:
+    - what is the follicular phase
+    - follicular meaning
+    - what happens after my period ends
+    - how long is the follicular phase
+    - why does the first half vary in length
+    - what is a follicle
+    - what does oestrogen do in the first half
+    - what goes on in the ovary before the egg is ready
+    - the app says follicular, what does that mean
+    - what does fsh do
+    - folicular phase explained
+    - follicular phase kya hota hai
+  answer: >-
+    The follicular phase is the part of your cycle before ovulation, when the hormone FSH ripens an egg inside a follicle and rising oestrogen rebuilds the womb lining. Strictly it begins on day 1, but Ritu shows it from the end of your period. It lasts about two weeks in all and varies more than any other phase. Some women feel brighter now.
+  variants:
+    - when: { lifeStage: [hormonal_contraception] }
+      text: >-
+        Many hormonal methods stop ovulation, so these phases may not apply to you.
+
+- id: ovulatory-phase
+  topic: cycle
+  questions:
+    - what is ovulation
+    - ovulatory phase meaning
+    - what happens when an egg is released
+    - how long does ovulation last
+    - what is the lh surge
+    - does everyone ovulate on day 14
+    - can i have a period without ovulating
+    - the app says ovulatory, what does that mean
+    - how long does the egg live
+    - do we ovulate every month
+    - explain ovulaton simply
+    - ovulation kya hota hai
+  answer: >-
+    Ovulation is the release of an egg from an ovary, triggered by a surge of the hormone LH, and the ovulatory phase is the few days around it. It happens roughly 14 days before your next period, which is not always day 14, and the egg lives for about a day. An occasional cycle without ovulation is normal, and bleeding can still follow.
+  variants:
+    - when: { lifeStage: [hormonal_contraception] }
+      text: >-
+        Many hormonal methods stop ovulation.
+
+- id: luteal-phase
+  topic: cycle
+  questions:
+    - what is the luteal phase
+    - luteal meaning
+    - what happens after ovulation
+    - how long is the luteal phase
+    - what does progesterone do
+    - which days come after the egg is released
+    - what is the corpus luteum
+    - the app says luteal, what does that mean
+    - why am i warmer in the second half of my cycle
+    - is luteal the same as pms
+    - leuteal phase explained
+    - luteal phase kya hota hai
+  answer: >-
+    The luteal phase runs from ovulation to your next period and usually lasts 11 to 17 days. The corpus luteum, left behind by the egg, makes progesterone to prepare the womb lining, which lifts your temperature slightly and can increase appetite. Without a pregnancy, hormones fall and your period starts. PMS, if you get it, comes in the last several days, and many women notice little change.
+  variants:
+    - when: { lifeStage: [hormonal_contraception] }
+      text: >-
+        Many hormonal methods stop ovulation, so these phases may not apply to you.
+
+- id: period-travel
+  topic: cycle
+  questions:
+    - can travel affect my period
+    - does jet lag shift your cycle
+    - how to manage periods on a trip
+    - period due during my holiday
+    - what to pack for periods while travelling
+    - periods on a long train journey
+    - trekking on my period
+    - changing pads on a long flight
+    - does moving to a new city change cycle dates
+    - no clean toilets on the way, how to manage my period
+    - travelling during chums tips
+    - safar me periods kaise manage kare
+  answer: >-
+    Travel can shift your period by a few days, as jet lag, stress and lost sleep affect ovulation. Pack supplies even if it is not due, with spare underwear, disposal bags, soap and wipes. Cups and period pants last longer between toilets on journeys and treks; wash your hands with safe water first. Keep drinking normally, even when toilets are scarce.
+  variants:
+    - when: { lifeStage: [hormonal_contraception] }
+      text: >-
+        Ask a pharmacist how to time your pill across time zones.
+
+- id: period-hygiene
+  topic: cycle
+  questions:
+    - period hygiene tips
+    - how often to change pad
+    - can i wash my hair during periods
+    - is it ok to bathe on my period
+    - do i need intimate wash
+    - are cloth pads safe
+    - how to dispose of pads
+    - how to avoid pad rash
+    - are scented pads ok
+    - can i wear one pad all night
+    - menstrual hygeine basics
+    - periods me baal dho sakte hai kya
+  answer: >-
+    For period hygiene, change pads every 4 to 6 hours, or use a fresh night pad for sleep, and wrap and bin them. Bathing and washing your hair are safe on any day. Rinse the outside with plain water, as intimate washes and scented products can irritate. Cloth pads are fine when washed with soap and dried fully. See a doctor for lasting itching or odour.
+
+- id: menstrual-cup
+  topic: cycle
+  questions:
+    - how to use a menstrual cup
+    - which cup size should i get
+    - are menstrual cups safe
+    - how do i clean my cup
+    - can a cup get lost inside
+    - can unmarried girls use a cup
+    - can i sleep with a cup in
+    - my cup keeps leaking
+    - how to remove a period cup
+    - what is a menstrual disc
+    - menstural cup for beginners
+    - menstrual cup kaise use kare
+  answer: >-
+    A menstrual cup is a reusable silicone cup that collects flow, is safe whether or not you have had sex, and cannot get lost inside. With clean hands, fold it, insert it and let it open. Empty it within 8 to 12 hours, pinching the base first, and boil it between periods. Ask a clinician if you have an IUD; sudden fever or rash needs urgent care.
+  variants:
+    - when: { lifeStage: [postpartum] }
+      text: >-
+        Use pads until after your postnatal check.
+
+- id: period-blood-colour
+  topic: cycle
+  questions:
+    - what does period blood colour mean
+    - is brown period blood normal
+    - why is period blood dark at the end
+    - black blood on the first day
+    - bright red vs dark red period
+    - is pink period blood ok
+    - does colour show hormone levels
+    - why does period blood look different each day
+    - is old blood brown
+    - is it normal for periods to have a smell
+    - period color chart true or not
+    - period ka khoon kala kyu hota hai
+  answer: >-
+    Period blood is normally anything from pink or bright red to brown or almost black. It darkens when it leaves the body slowly, usually at the start and end, and the colour says nothing about your hormones or fertility. A mild metallic smell is normal too. See a doctor for grey discharge, a strong odour or fever.
+
+- id: discharge
+  topic: cycle
+  questions:
+    - is white discharge normal
+    - why does discharge change through the month
+    - what is cervical mucus
+    - does white discharge cause weakness
+    - creamy discharge before period
+    - how much discharge is normal
+    - what is leucorrhoea
+    - should i wear panty liners daily
+    - why does discharge bleach underwear
+    - what does healthy discharge look like
+    - white dischage reason
+    - safed pani aana normal hai kya
+  answer: >-
+    Clear or white discharge is normal and keeps the vagina healthy; it does not cause weakness. It tends to be wet and stretchy before ovulation and thicker or creamy afterwards, and its natural acidity can fade underwear. Wash only the outside, with water. See a doctor if it turns green, grey or lumpy, smells strong, or comes with itching or pain.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        More is usual in pregnancy, but report watery or bloody discharge straight away.
+
+- id: moving-period
+  topic: cycle
+  questions:
+    - can i postpone my period naturally
+    - how to prepone periods
+    - period falls on my wedding date
+    - can i make my period come early
+    - do foods delay periods
+    - does papaya bring periods sooner
+    - is it possible to shift my period for a puja
+    - can i make my period end faster
+    - home remedy to delay menses
+    - period clashes with race day
+    - postpond periods for function
+    - period aage kaise badhaye
+  answer: >-
+    No food or home remedy, including papaya, vinegar or jaggery, reliably delays a period, brings it early or shortens it. A doctor can prescribe hormones to postpone one, so ask a few weeks ahead; they do not suit everyone, so avoid buying them on your own. If it does arrive on the day, it is safe to take part in anything you wish.
+
+- id: period-myths
+  topic: cycle
+  questions:
+    - do periods sync with friends
+    - does the moon affect my cycle
+    - common period myths
+    - can i enter the kitchen during periods
+    - does touching pickle in periods spoil it
+    - my roommate and i get periods together
+    - does cold water stop period flow
+    - my grandmother says not to do anything on those days
+    - are period taboos scientific
+    - should my cycle match the full moon
+    - period superstitons true or false
+    - periods me achar chhu sakte hai kya
+  answer: >-
+    Most period myths have no scientific basis. Menstruating does not spoil pickle or other food, cold water does not stop your flow, and cooking, bathing and exercise are all safe. Cycles do not truly sync with friends, and there is no good evidence that the moon controls them; different lengths simply overlap sometimes. Which customs you follow is your choice.

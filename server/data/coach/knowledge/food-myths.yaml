@@ -197,3 +197,151 @@
     - immunity kaise badhaye
   answer: >-
     No single superfood transforms health or boosts immunity, but a varied diet does support both. Amla, moringa, turmeric, berries and greens are all good as part of about 400 g of vegetables and fruit a day. Add pulses, nuts, sleep and movement. Concentrated extracts are different from food, and turmeric capsules have occasionally been linked to liver injury.
+
+- id: mediterranean-diet
+  topic: food-myths
+  questions:
+    - what is the mediterranean diet
+    - which diet is the healthiest
+    - mediterranean diet with indian food
+    - what is the dash diet
+    - best diet to follow long term
+    - can a vegetarian eat mediterranean
+    - what does flexitarian mean
+    - so many diets, which one do i pick
+    - what do people in blue zones eat
+    - diet for a long life
+    - mediteranean diet benefits
+    - sabse achhi diet kaunsi hai
+  answer: >-
+    The Mediterranean diet is built on vegetables, fruit, pulses, whole grains, nuts and unsaturated oil, with some fish and little red meat or sugar. Along with the similar, lower-salt DASH and mostly vegetarian flexitarian diets, it has the best evidence for long-term health. An Indian version is dal, sabzi, roti or millets, nuts and mustard or groundnut oil.
+
+- id: fad-diets
+  topic: food-myths
+  questions:
+    - does the blood type diet work
+    - what is the alkaline diet
+    - is the carnivore diet healthy
+    - raw food diet
+    - are dna diet tests useful
+    - should i eat for my body type
+    - is food combining real
+    - endomorph diet
+    - what is whole30
+    - how to spot a fad diet
+    - blood grup diet true or false
+    - blood group ke hisab se diet sahi hai kya
+  answer: >-
+    Blood type, alkaline, body type, DNA and food-combining diets have no good evidence behind their rules. Carnivore, raw and Whole30 plans cut out nourishing foods and are hard to sustain. Any weight change comes from eating less overall. Be wary of a diet that bans food groups, promises quick results or sells products, and choose one you could keep for years.
+
+- id: clean-eating
+  topic: food-myths
+  questions:
+    - what is clean eating
+    - do i have to eat clean
+    - what is flexible dieting
+    - iifym meaning
+    - are all calories the same
+    - what are empty calories
+    - is there good food and bad food
+    - does food quality matter if calories fit
+    - can i eat anything within my calories
+    - must i eat only boiled food to be fit
+    - eating cleen necessary or not
+    - kya sirf ubla khana khana padega
+  answer: >-
+    Clean eating loosely means choosing minimally processed food, while flexible dieting, or IIFYM, allows anything that fits your calories and macros. Calories decide weight change, and food quality shapes fullness and health, so use both ideas. Eat mostly home-style meals, with room for treats. No food is dirty or needs to be plain boiled, and rigid rules tend to backfire.
+
+- id: label-claims
+  topic: food-myths
+  questions:
+    - what does no added sugar mean
+    - is low fat on the packet healthier
+    - are baked chips better
+    - is brown bread really whole wheat
+    - are muesli and granola healthy
+    - hidden names for sugar
+    - is diet namkeen actually diet
+    - can i trust high protein claims on packs
+    - does natural on a label mean anything
+    - are cornflakes a healthy breakfast
+    - zero cholestrol oil claim
+    - packet par sugar free likha hai to healthy hai kya
+  answer: >-
+    Claims on the front of a packet are marketing, so check the back. "No added sugar" can still mean dates or juice concentrate, "low fat" may be sugary, and baked or diet snacks often have similar calories. Syrup, dextrose and jaggery are all sugar, common in cereals and granola. In bread, look for whole wheat as the first ingredient.
+
+- id: seeds
+  topic: food-myths
+  questions:
+    - are chia seeds good for me
+    - chia vs sabja
+    - how to eat flax seeds
+    - pumpkin seeds benefits
+    - how many spoons of seeds a day
+    - should seeds be soaked or roasted
+    - which seeds are healthiest
+    - is a seed mix worth buying
+    - do chia seeds help weight loss
+    - are sunflower and sesame seeds good
+    - chiya seeds daily ok
+    - chia seeds kaise khaye
+  answer: >-
+    Seeds add fibre, minerals and healthy fat, and 1 to 2 tablespoons a day is plenty, at about 50 kcal each. Chia and flax give omega-3, pumpkin gives zinc, and sesame gives calcium. Grind flax, and soak chia or sabja before eating, as they swell. Sprinkle them on oats, salad or chutney. They help fullness but do not burn fat.
+
+- id: sprouts
+  topic: food-myths
+  questions:
+    - are sprouts healthy
+    - raw or boiled sprouts
+    - how much protein do sprouts really have
+    - can i eat sprouts every day
+    - does sprouting increase protein
+    - is moong sprout salad enough as a meal
+    - how to sprout safely at home
+    - sprouts or dal which is better
+    - can i have sprouts at night
+    - soaked chana in the morning benefits
+    - sprots good or bad
+    - ankurit moong ke fayde
+  answer: >-
+    Sprouts are a good source of fibre and folate, and sprouting makes their iron easier to absorb. It does not add protein: a katori of home-sprouted moong has about 5 to 7 g, so pair it with another source. Raw sprouts can carry bacteria, so rinse, refrigerate and cook them until steaming hot. Any time of day is fine.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        In pregnancy, eat them only thoroughly cooked.
+
+- id: leftovers
+  topic: food-myths
+  questions:
+    - is it safe to eat leftovers
+    - how long does cooked food last in the fridge
+    - can i reheat rice
+    - does reheating destroy nutrients
+    - can i freeze dal and rotis
+    - is yesterdays food unhealthy
+    - does cooled rice have fewer calories
+    - what is resistant starch
+    - food was left out overnight, can i eat it
+    - how long can i keep dosa batter
+    - left overs ok or not
+    - basi khana kha sakte hai kya
+  answer: >-
+    Leftovers are safe and still nutritious if refrigerated within two hours, or one in hot weather. Use most within three days and rice within one, and reheat once until steaming. Discard food left out overnight. Dal and rotis freeze well for two months. Cooling rice or potatoes forms some resistant starch, a kind of fibre, but barely changes the calories.
+
+- id: spicy-food
+  topic: food-myths
+  questions:
+    - is spicy food bad for me
+    - does chilli burn fat
+    - are indian masalas healthy
+    - is pickle ok daily
+    - do heaty and cooling foods exist
+    - does spicy food cause ulcers
+    - is achar unhealthy
+    - should i eat bland food to get fit
+    - do spices have calories
+    - does cinnamon or ginger help slimming
+    - too much mirchi side efects
+    - teekha khana nuksan karta hai kya
+  answer: >-
+    Spicy food is fine for most people and does not cause ulcers, although it can worsen reflux. Spices add flavour for almost no calories, but chilli, ginger and cinnamon do not burn meaningful fat. Pickle is salty and oily, so a teaspoon is enough. Heating and cooling foods are a tradition without good evidence, so go by what suits you.

@@ -39,7 +39,6 @@
   questions:
     - how to restart after a long break
     - back to gym after months
-    - will i lose muscle if i stop
     - lost all my fitness
     - starting again
     - gap ke baad dobara kaise shuru kare
@@ -153,3 +152,205 @@
     - kaunse test karwane chahiye
   answer: >-
     Useful health checks for women include blood pressure, blood sugar, cholesterol and haemoglobin, with thyroid, B12 or vitamin D when symptoms suggest them. Ask when cervical screening starts for you, usually at 25 to 30, and breast screening, from 40 to 50. Most people can begin gentle exercise straight away; check first if you have heart, kidney or metabolic disease.
+
+- id: cold-mornings
+  topic: habits
+  questions:
+    - too cold to get out of bed and exercise
+    - how to stay active in winter
+    - cant leave my blanket for a morning walk
+    - dark mornings kill my motivation
+    - winter workout tips
+    - i stop exercising every december
+    - what to wear for a cold weather run
+    - is it ok to exercise in the cold
+    - i keep snoozing my workout alarm
+    - foggy and freezing outside, dont feel like going
+    - wintr laziness
+    - thand me exercise ka mann nahi karta
+  answer: >-
+    Cold, dark mornings are hard for everyone, so make starting easier. Lay out warm layers the night before, put the alarm across the room and switch on a bright light. Promise yourself just five minutes indoors, and warm up for longer than usual. Moving your workout to lunchtime or the evening for the winter is just as good.
+
+- id: rainy-days
+  topic: habits
+  questions:
+    - it is raining so i cant go for my walk
+    - how to get steps indoors
+    - monsoon workout
+    - rainy day exercise ideas
+    - does walking inside the house count
+    - stuck at home, how to stay active
+    - rains always break my routine
+    - is spot marching useful
+    - indoor alternative to my run
+    - roads are waterlogged, no gym today
+    - indor walking workout
+    - barish me walk kaise kare
+  answer: >-
+    On rainy days, indoor movement counts just as much. Walk the corridor or a mall, march on the spot during a show, climb dry stairs or dance to five songs; ten minutes gives about 1,000 steps. Keep your usual time so that the habit survives the monsoon. Stay in during lightning, and avoid wading through flood water.
+
+- id: after-work
+  topic: habits
+  questions:
+    - no energy to exercise after work
+    - once i sit on the sofa i never get up
+    - i plan evening gym and always cancel
+    - long commute leaves nothing for workouts
+    - how to make myself train after office
+    - mentally drained by 7 pm, should i still go
+    - evening workouts never happen
+    - by the time i reach home i dont feel like it
+    - meetings run late and i skip the gym
+    - how to get going after a long workday
+    - to tired after ofice for gym
+    - office ke baad gym jane ki himmat nahi hoti
+  answer: >-
+    After office hours, tiredness is often more mental than physical, and moving usually lifts it. Have a snack around 4 or 5 pm, change before you sit down and commit to only ten minutes. If you still feel flat, stop with a clear conscience. When evenings keep falling through, try lunchtime, the weekend or walking part of your commute.
+
+- id: comparison
+  topic: habits
+  questions:
+    - everyone in class is fitter than me
+    - my friend lifts more than i do
+    - i am the slowest in my running group
+    - why do others progress faster
+    - transformation photos make me feel behind
+    - how to stop comparing my fitness
+    - my husband loses weight faster than me
+    - my sister eats anything and stays slim
+    - strava makes me feel slow
+    - i used to be so much fitter in college
+    - always compairing with gym girls
+    - sab mujhse zyada fit hai
+  answer: >-
+    Comparing is natural, but you cannot see other people's genes, years of practice, free time or edited photos. Bodies respond at different speeds to the same plan, and yours benefits even if you finish last. Pick one measure of your own, such as push-ups or a walk time, and compare it with last month. Mute any feed that discourages you.
+
+- id: rewards
+  topic: habits
+  questions:
+    - how should i reward myself
+    - non food rewards for fitness
+    - is it ok to treat myself after a workout
+    - reward ideas for hitting my goal
+    - do rewards help build habits
+    - how to celebrate a milestone
+    - what is temptation bundling
+    - i always reward gym with dessert
+    - small incentives to keep going
+    - what are non scale victories
+    - rewrad system for workouts
+    - khud ko kya reward du
+  answer: >-
+    Rewards work best when they are small, immediate and tied to showing up, not to the scale. Save a favourite show or podcast for workouts, tick a calendar, or put money in a jar towards new kit or a massage. Celebrate wins such as easier stairs, too. Enjoy dessert when you want it, as food never has to be earned.
+
+- id: not-sporty
+  topic: habits
+  questions:
+    - i am not a sporty person
+    - i was always bad at pt in school
+    - fitness is not for people like me
+    - i have no coordination
+    - never played any sport in my life
+    - i am too unfit to even begin
+    - i feel clumsy when i exercise
+    - not the gym type at all
+    - can a total couch potato get fit
+    - do i need to be athletic to work out
+    - im just not atheletic
+    - main sporty nahi hu
+  answer: >-
+    You do not need to be sporty to get fit, and school games say little about what you can do now. Walking, strength training and yoga need no talent or competition, and coordination comes with practice. Start with ten minutes, three times a week, in private if you prefer. The least active people gain the most from a small start.
+
+- id: first-class
+  topic: habits
+  questions:
+    - nervous about my first fitness class
+    - what to expect in a first yoga class
+    - what if i cant keep up in class
+    - first zumba class tomorrow, any tips
+    - where should i stand in a group class
+    - is it ok to take breaks during a class
+    - joining a class alone
+    - i wont know any of the steps
+    - what should i bring to a trial class
+    - do i need to be fit before joining a batch
+    - frist spin class advice
+    - pehli baar class ja rahi hu
+  answer: >-
+    For your first class, choose a beginner session, arrive ten minutes early and tell the instructor that you are new, along with any health needs. Bring water and a towel, and stand where you can see. Take easier options or a break whenever you like. Everyone misses steps at first, so give it three visits before you decide.
+  variants:
+    - when: { lifeStage: [pregnant, postpartum] }
+      text: >-
+        Tell the instructor about your pregnancy or recent birth, or choose a specialist class.
+
+- id: accountability
+  topic: habits
+  questions:
+    - how do i stay accountable
+    - does a workout buddy help
+    - my gym partner quit
+    - i cant exercise alone
+    - how to find a fitness friend
+    - should i tell people my goals
+    - i only show up if someone is waiting
+    - is a walking group a good idea
+    - how to be disciplined without a trainer
+    - motivation vs discipline
+    - need acountability partner
+    - akele exercise nahi hoti
+  answer: >-
+    Accountability makes exercise easier than relying on discipline alone. Fix a time with a friend, book a class or join a walking group, or simply message someone after each session. Tell them the specific plan, such as Monday and Thursday at seven, and review your log weekly. Keep a short solo version ready for days when your partner cancels.
+
+- id: unsupportive-family
+  topic: habits
+  questions:
+    - my family doesnt support my fitness
+    - in laws think gym is a waste of time
+    - i feel guilty taking time for myself
+    - mom guilt about working out
+    - friends tease me for eating healthy
+    - how to get my husband on board
+    - parents say girls shouldnt go to the gym
+    - is it selfish to exercise when there is housework
+    - people at home make fun of my workouts
+    - how to ask family for workout time
+    - no suport at home for exercise
+    - ghar wale gym jane nahi dete
+  answer: >-
+    Looking after your health is not selfish, and it is hard when people close to you do not see that. Explain why it matters to you, and ask for one specific thing, such as 30 minutes on three mornings. Inviting them on a walk often softens doubts. Home workouts or a women's class can be a start, and one supportive friend helps.
+
+- id: busy-periods
+  topic: habits
+  questions:
+    - how to stay fit during exams
+    - deadline week, routine has collapsed
+    - guests at home and no time for myself
+    - how to keep habits when life is hectic
+    - shifting house, cant follow my plan
+    - what is the bare minimum on crazy days
+    - studying all day for upsc, how to stay active
+    - should i pause workouts in a busy month
+    - caring for a parent and my routine is gone
+    - new job has thrown off my schedule
+    - exam time fitnes tips
+    - exam ke time exercise kaise kare
+  answer: >-
+    In exams, deadlines and other hectic weeks, shrink your routine instead of dropping it. Choose a minimum, such as a ten-minute walk, regular meals and a protected bedtime. One short strength session a week holds most of your progress, and movement breaks help concentration. Pick a date to return to your usual plan, with nothing to make up.
+
+- id: wedding-fitness
+  topic: habits
+  questions:
+    - how to get fit for my wedding
+    - bridal fitness plan
+    - wedding in three months, where do i start
+    - want to look good in my lehenga
+    - pre wedding workout routine
+    - what to do in the week before a big event
+    - getting in shape for a beach holiday
+    - cousins marriage is coming, want to feel fit
+    - bride to be diet tips
+    - how early should i start before the big day
+    - briadal glow up plan
+    - shaadi se pehle fit kaise ho
+  answer: >-
+    For a wedding or other big event, three months is enough to feel stronger and see some change. Do three strength sessions a week, walk daily, eat regular meals with protein and protect your sleep. Have your outfit fitted to you, not the other way round. In the final week, try nothing new, and skip cleanses and crash diets.

@@ -99,3 +99,113 @@
     - when: { lifeStage: [postpartum] }
       text: >-
         If breastfeeding, wait at least two hours per drink before feeding.
+
+- id: smoothies
+  topic: hydration
+  questions:
+    - are smoothies healthy
+    - smoothie vs juice
+    - can a smoothie be my breakfast
+    - how to make a filling smoothie
+    - is banana shake fattening
+    - are green juices worth it
+    - does blending destroy fibre
+    - homemade protein smoothie without powder
+    - is abc juice good
+    - are cold pressed juices better
+    - smoothy for weight loss
+    - banana shake peena sahi hai kya
+  answer: >-
+    Smoothies keep the fibre that juicing removes, so they are the better choice, though drinks fill you less than food. For a breakfast of about 350 kcal, blend one fruit, a glass of soya milk, two spoons of oats and one of peanut butter. Green and cold-pressed juices have no special powers. Never drink lauki juice that tastes bitter, as it is toxic.
+  variants:
+    - when: { diet: [veg, eggetarian, non_veg] }
+      text: >-
+        Milk or curd works just as well as the base.
+
+- id: soft-drinks
+  topic: hydration
+  questions:
+    - are cold drinks bad
+    - what can i drink instead of cola
+    - how do i give up soft drinks
+    - is sparkling water healthy
+    - do sugary drinks count as liquid calories
+    - are energy drinks safe
+    - is packaged juice better than soda
+    - healthiest thing to order at a cafe
+    - are frappes and bubble tea fattening
+    - does plain soda harm bones
+    - softdrinks daily ok or not
+    - cold drink ki jagah kya piye
+  answer: >-
+    Soft drinks and packaged juices have about 7 to 9 teaspoons of sugar per 330 ml, and frappes or bubble tea often more, without filling you up. Keep them occasional and small. Plain soda with lime, unsweetened iced tea or a simple coffee are good swaps, and sparkling water does not harm bones. Energy drinks add a lot of caffeine too.
+  variants:
+    - when: { lifeStage: [pregnant, postpartum] }
+      text: >-
+        Avoid energy drinks while pregnant or breastfeeding.
+
+- id: summer-drinks
+  topic: hydration
+  questions:
+    - best drinks for summer
+    - is buttermilk good daily
+    - chaas or lassi
+    - can i have coconut water every day
+    - is sugarcane juice healthy
+    - sattu drink benefits
+    - what to drink in hot weather
+    - is aam panna or jaljeera ok
+    - which foods keep you hydrated
+    - is nimbu pani good for me
+    - healthy cooling drinks for sumer
+    - garmi me kya peena chahiye
+  answer: >-
+    The best summer drinks are water, buttermilk if you take dairy, lightly sweetened nimbu pani, jaljeera and coconut water, which has about 45 kcal a glass. A sattu drink adds around 6 g of protein. Sugarcane juice, aam panna and sherbets are high in sugar, so enjoy a small glass, made with safe ice. Watermelon and cucumber add fluid too.
+  variants:
+    - when: { diet: [veg, eggetarian, non_veg] }
+      text: >-
+        Chaas is a light daily choice, while sweet lassi is more of a dessert.
+
+- id: herbal-tea
+  topic: hydration
+  questions:
+    - are herbal teas good for you
+    - is chamomile tea good at night
+    - what is matcha
+    - how many cups of green tea are safe
+    - caffeine free alternatives to chai
+    - is tulsi or ginger tea healthy
+    - does green tea have caffeine
+    - is decaf ok
+    - green tea or black tea
+    - is kombucha healthy
+    - hibiscus and pepermint tea benefits
+    - herbal chai ke fayde
+  answer: >-
+    Herbal teas such as chamomile, tulsi, ginger and peppermint are caffeine-free and count towards your fluids, though their health effects are small. Green tea has about 30 mg of caffeine a cup and matcha, its powdered form, about double; kombucha and decaf have a little. Two or three cups a day are fine. Skip slimming blends and concentrated extracts.
+  variants:
+    - when: { lifeStage: [pregnant, postpartum] }
+      text: >-
+        Keep to one or two cups, avoid kombucha and check herbs with your clinician.
+
+- id: milk-types
+  topic: hydration
+  questions:
+    - which milk is best
+    - toned or full cream milk
+    - almond milk vs cow milk
+    - is oat milk healthy
+    - cow or buffalo milk
+    - is a2 milk better
+    - which plant milk has the most protein
+    - is skimmed milk less nutritious
+    - what does double toned mean
+    - do i need horlicks or bournvita
+    - soya milk or almnd milk
+    - kaunsa doodh peena chahiye
+  answer: >-
+    Toned, skimmed and full-cream milk all have about 8 g of protein per 250 ml and differ mainly in fat, from roughly 90 kcal skimmed to 150 toned and 220 or more for buffalo. Fortified soya is the closest plant milk, as almond and oat have little protein. Evidence for A2 milk is weak, and malt powders often add sugar.
+  variants:
+    - when: { diet: [vegan] }
+      text: >-
+        Choose unsweetened soya with added calcium and B12.

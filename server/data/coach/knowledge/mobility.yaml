@@ -114,3 +114,44 @@
     - i feel creaky when i get up in the morning
   answer: >-
     Stiffness from sitting eases with frequent movement. Stand up every 30 to 60 minutes, and stretch for two minutes with shoulder rolls, slow neck turns, a chest opener and a hip flexor stretch. Strength work for your back and glutes twice a week helps it stay away.
+
+- id: yoga-styles
+  topic: mobility
+  questions:
+    - types of yoga
+    - hatha vs vinyasa
+    - what is power yoga
+    - what is yin yoga
+    - is hot yoga better
+    - what is ashtanga
+    - iyengar yoga meaning
+    - which style of yoga is the most intense
+    - what is restorative yoga
+    - do i need to be flexible to start yoga
+    - is aerial yoga worth trying
+    - vinyasa or ashtang for me
+    - kaunsa yoga style sahi hai
+  answer: >-
+    Yoga styles differ mainly in pace. Hatha is steady and suits beginners, Iyengar uses props for alignment, and yin and restorative hold gentle poses for minutes. Vinyasa, ashtanga and power yoga flow quickly and build more strength. Hot yoga adds sweat but little extra benefit. You do not need to be flexible to begin any of them.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Choose prenatal classes and avoid hot yoga.
+
+- id: mobility-vs-flexibility
+  topic: mobility
+  questions:
+    - what is mobility training
+    - mobility vs flexibility
+    - static vs dynamic stretching
+    - what are mobility drills
+    - is it ok to stretch every day
+    - how to improve ankle mobility
+    - how do i learn to sit in a deep squat
+    - shoulder mobility work
+    - want to sit cross legged on the floor easily
+    - do i need a separate mobility day
+    - mobilty meaning in fitness
+    - mobility kya hoti hai
+  answer: >-
+    Flexibility is how far a muscle can stretch, and mobility is how far you can move a joint under your own control. Dynamic stretches keep moving and suit warm-ups, while static ones are held and suit afterwards. For mobility, do five minutes on most days of ankle rocks, supported deep squats, hip rotations and wall slides, within a comfortable range.

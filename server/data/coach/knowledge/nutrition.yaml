@@ -122,10 +122,7 @@
     - batch cooking on sunday
     - what can i cook ahead for the week
     - hafte bhar ka khana pehle kaise banaye
-    - healthy tiffin ideas
-    - office lunch box
     - weekly meal planning
-    - tiffin me kya le jau
   answer: >-
     Meal prep works best when you prepare a few building blocks twice a week. Boil chana or rajma, make chilla batter, chop vegetables and cook one base masala. Then lunch is a ten-minute wrap, pulao or grain bowl. Cooked food keeps about three days in the fridge; cool rice quickly and use it within a day.
 
@@ -214,7 +211,6 @@
     - should i eat back exercise calories
     - are smartwatch calories accurate
     - how many calories does a workout burn
-    - eat less on rest days
     - diet or exercise which matters more
     - workout se kitni calorie jalti hai
   answer: >-
@@ -284,7 +280,6 @@
   topic: nutrition
   questions:
     - how to eat healthy with family food
-    - hostel mess diet
     - mother in law cooks oily food
     - cant cook separately
     - relatives force me to eat
@@ -359,3 +354,351 @@
     - diet for strong nails
   answer: >-
     No single food boosts immunity or skin, but a varied diet supports both. Get vitamin C from amla, guava, oranges and other fruit, eat colourful vegetables, nuts and enough protein, and keep up your water and sleep. Supplements add little unless you are deficient.
+
+- id: weight-loss-meals
+  topic: nutrition
+  questions:
+    - what to eat to lose weight
+    - indian diet plan for weight loss
+    - sample day of eating for fat loss
+    - veg diet chart to slim down
+    - which foods should i eat while slimming
+    - what should breakfast lunch and dinner be on a diet
+    - foods to avoid for weight loss
+    - can i slim down on normal home food
+    - kindly share one diet chart
+    - simple menu for slimming
+    - wieght loss meal plan
+    - wajan kam karne ke liye kya khaye
+  answer: >-
+    For slimming, choose filling home food, built on protein and vegetables. A sample day is moong chillas for breakfast, two rotis with dal, sabzi and salad for lunch, fruit and roasted chana at teatime, and tofu curry with rice and vegetables for dinner. Size portions to your calorie target. Nothing is banned, but oil, fried snacks and sweet drinks are easiest to trim.
+  variants:
+    - when: { diet: [veg] }
+      text: >-
+        Curd and low-fat paneer are easy extra protein.
+    - when: { diet: [eggetarian] }
+      text: >-
+        Eggs and curd are easy extra protein.
+    - when: { diet: [non_veg] }
+      text: >-
+        Eggs, chicken or fish can replace the tofu.
+    - when: { lifeStage: [pregnant, postpartum] }
+      text: >-
+        While pregnant or breastfeeding, eat to your appetite and ask your clinician before eating less.
+
+- id: muscle-gain-meals
+  topic: nutrition
+  questions:
+    - what to eat to build muscle
+    - diet for muscle gain
+    - indian gym diet for women
+    - how do i reach 100 g protein in a day
+    - sample high protein day
+    - veg meal plan for lifting
+    - what should i eat to get toned
+    - foods for strength training
+    - full day of eating for gains
+    - i always fall short of protein by dinner
+    - mucsle building foods
+    - muscle banane ke liye kya khaye
+  answer: >-
+    To build muscle, eat enough overall, with about 25 g of protein four times a day. Try oats with soya milk and peanut butter, rajma rice with tofu, a sattu drink with roasted chana, and soya chunk curry with rotis and dal. Generous portions of these give roughly 90 to 100 g. Keep the carbs, as they fuel your lifting.
+  variants:
+    - when: { diet: [veg, eggetarian] }
+      text: >-
+        Paneer, hung curd and milk make the total easier.
+    - when: { diet: [non_veg] }
+      text: >-
+        A palm-sized piece of chicken or fish covers one meal's protein.
+
+- id: rest-day-food
+  topic: nutrition
+  questions:
+    - what to eat on rest days
+    - eat less on rest days
+    - do i need protein on days i dont train
+    - should i cut carbs on off days
+    - why am i hungrier on my rest day
+    - same calories on non workout days
+    - is a shake needed when i skip gym
+    - what is carb cycling
+    - no workout today so should i change my meals
+    - rest day diet
+    - restday nutriton
+    - rest day par kya khaye
+  answer: >-
+    On rest days, eat about the same as on training days, because muscle repairs and refuels between sessions. Keep protein at each meal and keep your carbs; just leave out any training fuel you do not fancy. Feeling hungrier the day after hard training is normal. Carb cycling, or varying carbs by day, has no proven advantage for most people.
+
+- id: tiffin
+  topic: nutrition
+  questions:
+    - healthy tiffin ideas
+    - office lunch box
+    - what to pack for lunch
+    - high protein dabba ideas
+    - lunch that stays good without a fridge
+    - no microwave at work, what can i carry
+    - bored of roti sabzi in my tiffin
+    - college lunchbox options
+    - dry lunch that wont leak
+    - healthy packed lunch
+    - tifin recipes for working women
+    - tiffin me kya le jau
+  answer: >-
+    A good tiffin has a protein, a vegetable and a grain. Try rotis with dry chana and sabzi, a tofu roll, soya pulao, moong chilla with chutney, or idlis with sundal, plus fruit. Without a fridge, choose freshly cooked dry dishes, use an insulated box and eat within about four hours. Rice, coconut chutney and dairy spoil fastest in the heat.
+  variants:
+    - when: { diet: [veg, eggetarian] }
+      text: >-
+        Paneer bhurji makes a good roll, packed with an ice pack in summer.
+    - when: { diet: [non_veg] }
+      text: >-
+        An egg or chicken roll works too, packed with an ice pack.
+
+- id: hostel-food
+  topic: nutrition
+  questions:
+    - hostel mess diet
+    - how to eat healthy in a hostel
+    - protein in pg food
+    - no kitchen, what can i eat
+    - healthy food with only a kettle
+    - what to stock in my hostel room
+    - mess dal is like water
+    - no cook meals for students
+    - college canteen healthy choices
+    - living on maggi in my pg
+    - hostle diet for girls
+    - hostel me healthy kaise khaye
+  answer: >-
+    In a hostel or PG, take extra dal, chana or rajma and salad at the mess, and leave oily gravy behind. Stock your room with roasted chana, peanuts, sattu, oats, peanut butter and fruit. A kettle is enough for oats, poha or soya granules, which also make instant noodles more filling. Keep a snack for missed mess timings.
+  variants:
+    - when: { diet: [veg] }
+      text: >-
+        Packets of milk and curd are cheap extra protein.
+    - when: { diet: [eggetarian, non_veg] }
+      text: >-
+        Boiled eggs, milk and curd are cheap extra protein.
+
+- id: shift-work-meals
+  topic: nutrition
+  questions:
+    - what to eat on night shift
+    - night shift diet and exercise
+    - meal timing for rotating shifts
+    - i am a nurse on 12 hour duties, when do i eat
+    - working us shift, how to plan meals
+    - snacks for 3 am at work
+    - should i eat before sleeping after night duty
+    - call centre job and eating healthy
+    - odd working hours mess up my meals
+    - graveyard shift food
+    - nite shift meal plan
+    - night shift me kya khaye
+  answer: >-
+    On night shifts, eat your main meal before work, a light one around midnight and only a small snack in the early hours, when your body handles food least well. Pack khichdi, a chilla, fruit or nuts. Stop caffeine about six hours before you sleep, and have a small breakfast so hunger does not wake you. Exercise fits best after waking.
+
+- id: bedtime-snack
+  topic: nutrition
+  questions:
+    - hungry at bedtime, what can i have
+    - healthy midnight snack
+    - is it ok to snack after dinner
+    - light snack before sleeping
+    - studying late, what to munch
+    - which foods help you sleep
+    - does warm milk help sleep
+    - should i go to bed hungry
+    - i wake up hungry at 2 am
+    - is haldi doodh at night good
+    - late nite snack options
+    - sone se pehle bhook lage to kya khaye
+  answer: >-
+    If you are hungry at bedtime, have a small snack, as hunger disturbs sleep too. A banana, a kiwi, a few nuts, toast with peanut butter or a little porridge is easy to digest. No food reliably brings on sleep, but fried food, chocolate and caffeine can spoil it. If this happens most nights, make dinner a little bigger.
+  variants:
+    - when: { diet: [veg, eggetarian, non_veg] }
+      text: >-
+        Warm milk, with or without haldi, is a soothing choice.
+
+- id: desserts
+  topic: nutrition
+  questions:
+    - healthy dessert ideas
+    - can i eat ice cream and still be fit
+    - is dark chocolate healthy
+    - which mithai is lightest
+    - can i have a treat every day
+    - how to fit cake into my diet
+    - low calorie sweet options
+    - are date and nut laddoos better
+    - rasgulla or gulab jamun
+    - how much chocolate is ok
+    - healthy desert for after dinner
+    - diet me mithai kha sakte hai kya
+  answer: >-
+    A small daily treat of about 100 to 200 kcal fits a healthy diet. That is two or three squares of dark chocolate, a scoop of ice cream, a rasgulla or a small laddoo. Fried and syrupy sweets are richer, and date or jaggery versions have similar calories to the originals. Fruit, frozen banana or a little chikki also make good desserts.
+
+- id: street-food
+  topic: nutrition
+  questions:
+    - can i eat pani puri on a diet
+    - healthiest street food
+    - is chaat unhealthy
+    - are momos ok
+    - how often can i have samosa
+    - is vada pav very bad
+    - can i eat pizza and burgers sometimes
+    - is biryani ok once a week
+    - is maggi bad for me
+    - pakoras in the rains, ok or not
+    - steet food better options
+    - golgappe kha sakti hu kya
+  answer: >-
+    Street food and takeaways can fit once or twice a week. Bhel, chana chaat, bhutta, idli, pani puri and steamed momos are lighter, while a samosa or vada pav has about 250 to 300 kcal. Treat biryani, pizza or instant noodles as the meal, and add protein or salad. Choose busy stalls with hot food and safe water.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        In pregnancy, skip raw chutneys, pani and cut fruit from stalls.
+
+- id: lighter-cooking
+  topic: nutrition
+  questions:
+    - how to cook with less oil
+    - is an air fryer healthier
+    - make indian food healthier
+    - healthy swaps in cooking
+    - creamy gravy without cream
+    - does pressure cooking destroy nutrients
+    - is microwaving food safe
+    - steamed vs fried
+    - how to make paratha lighter
+    - healthy food tastes bland, any tricks
+    - airfryer worth it or not
+    - kam tel me khana kaise banaye
+  answer: >-
+    To make cooking lighter, measure oil with a spoon and add splashes of water as the masala fries. Thicken gravies with onion, tomato or blended dal, and lean on spices, herbs and lemon. An air fryer uses far less oil than deep-frying. Steaming, pressure cooking and microwaving are all safe and keep most nutrients.
+
+- id: vegetables
+  topic: nutrition
+  questions:
+    - how to eat more vegetables
+    - i dont like veggies
+    - how many servings of vegetables a day
+    - raw or cooked vegetables
+    - are frozen peas and veg as good as fresh
+    - is salad compulsory
+    - which leafy greens are best
+    - how to hide veg in meals
+    - fussy eater, hate lauki and karela
+    - does sabzi count as my five a day
+    - vegitables intake tips
+    - sabzi zyada kaise khaye
+  answer: >-
+    Aim for about 300 g of veggies a day, or three katoris, in a mix of colours with leafy greens often. Cooked sabzi, frozen vegetables and raw salad all count. Grate or blend them into dal, chilla, paratha and pasta sauce, or roast them with spices. Skip the ones you dislike, and add one extra serving of those you enjoy.
+
+- id: grocery-list
+  topic: nutrition
+  questions:
+    - healthy grocery list
+    - what should i keep in my kitchen
+    - pantry staples for fitness
+    - what to buy at the supermarket
+    - weekly shopping list for one
+    - healthy things to order on blinkit
+    - fridge essentials for eating well
+    - just moved out, what ration to stock
+    - is organic food worth the price
+    - how to shop so i eat better
+    - grocerry list indian veg
+    - ghar me kya saman rakhe healthy khane ke liye
+  answer: >-
+    A healthy grocery list covers protein, such as dals, chana, rajma, soya and tofu, and grains, such as atta, rice, oats and a millet. Add seasonal vegetables and fruit, frozen peas, peanuts, seeds, cooking oil and iodised salt. Plan three or four meals before you shop. Organic food is optional, as ordinary produce, washed well, is just as nourishing.
+  variants:
+    - when: { diet: [veg] }
+      text: >-
+        Add milk, curd and paneer.
+    - when: { diet: [eggetarian, non_veg] }
+      text: >-
+        Add eggs, milk and curd.
+
+- id: south-indian-food
+  topic: nutrition
+  questions:
+    - is idli dosa healthy
+    - south indian diet for weight loss
+    - how to add protein to south indian meals
+    - is dosa fattening
+    - we eat rice three times a day in chennai
+    - idli or dosa which is better
+    - is coconut chutney ok daily
+    - is curd rice healthy
+    - healthy kerala meals
+    - are appam and puttu good
+    - sauth indian healthy options
+    - idli dosa roz kha sakte hai
+  answer: >-
+    South Indian food is healthy, though idli, dosa and rice meals are often light on protein. Take plenty of thick sambar, add sundal or kadala curry, and rotate in pesarattu or adai. Fill half the plate with poriyal, kootu or avial. Coconut chutney and dosa oil add up quickly, so keep to about two tablespoons and one teaspoon.
+  variants:
+    - when: { diet: [veg, eggetarian] }
+      text: >-
+        A bowl of curd adds protein too.
+    - when: { diet: [non_veg] }
+      text: >-
+        Fish curry or egg roast is an easy way to add protein.
+
+- id: slow-eating
+  topic: nutrition
+  questions:
+    - how to eat more slowly
+    - i finish my food in five minutes
+    - what is intuitive eating
+    - how do i know when i am full
+    - does chewing more help
+    - is eating in front of the tv bad
+    - i always finish my kids leftovers
+    - how to listen to hunger cues
+    - eat till 80 percent full
+    - i feel i must clear my plate
+    - eating too fast habbit
+    - jaldi jaldi khane ki aadat
+  answer: >-
+    Eating slowly helps you notice fullness, which takes about 15 to 20 minutes to register. Sit down without a screen, start with a smaller serving and pause halfway to check your hunger. Stop when comfortable, and put leftovers in the fridge instead of finishing them. Intuitive eating builds on this, using hunger and satisfaction in place of diet rules.
+
+- id: calories-basics
+  topic: nutrition
+  questions:
+    - what is a calorie
+    - difference between kcal and calories
+    - what are maintenance calories
+    - how many calories does an average woman need
+    - what does kcal stand for
+    - kilojoules to kcal
+    - what are calorie dense foods
+    - calories in calories out explained
+    - is 2000 kcal right for everyone
+    - do negative calorie foods exist
+    - calaries meaning
+    - calorie kya hoti hai
+  answer: >-
+    A calorie, written kcal on labels, is a unit of energy equal to about 4.2 kilojoules. Maintenance is the intake that keeps your weight steady, about 1,600 to 2,400 kcal a day for most women, depending on size and activity. Vegetables give few per bite and oil many, but no food has negative calories.
+  variants:
+    - when: { lifeStage: [pregnant, postpartum] }
+      text: >-
+        Later pregnancy and breastfeeding add several hundred a day.
+
+- id: small-appetite
+  topic: nutrition
+  questions:
+    - not hungry after a workout
+    - i get full very fast on high protein meals
+    - cant finish my calorie target
+    - is it ok to be under my calories some days
+    - i forget to eat lunch when busy
+    - appetite drops in summer
+    - should i eat if i am not hungry
+    - how to eat enough with a small appetite
+    - too much food in my plan to finish
+    - easy ways to make small meals count
+    - low apetite after gym
+    - workout ke baad bhook nahi lagti
+  answer: >-
+    Appetite often dips after hard exercise, in heat or on busy days, and one lighter day does no harm. Regularly falling short slows recovery and can disturb periods, so eat smaller meals at set times. Smoothies, nuts, dates and peanut butter add a lot in little space. See a doctor if poor appetite or early fullness lasts two weeks, or you lose weight without trying.

@@ -127,3 +127,141 @@
     - new shoes rub my heel
   answer: >-
     Blisters, chafing and calluses come from friction. Wear well-fitting shoes, moisture-wicking socks and longer shorts, and put petroleum jelly where skin rubs. When lifting, hold the bar at the base of your fingers. Keep broken skin clean and covered.
+
+- id: active-recovery
+  topic: recovery
+  questions:
+    - what is active recovery
+    - active recovery ideas
+    - active rest vs complete rest
+    - is a walk ok as recovery
+    - how easy should a recovery session be
+    - does yoga count as active recovery
+    - light movement the day after a hard workout
+    - what is a recovery run
+    - how long should active recovery be
+    - i feel restless on off days, what gentle thing can i do
+    - activ recovery meaning
+    - active recovery kya hoti hai
+  answer: >-
+    Active recovery is easy movement on a day off or after hard training, such as a walk, gentle yoga, a swim or relaxed cycling. Keep it to 15 to 30 minutes at an effort of about 3 out of 10, so that you finish fresher than you began. It eases stiffness for a while, but complete rest restores you just as well.
+
+- id: hrv
+  topic: recovery
+  questions:
+    - what is hrv
+    - heart rate variability meaning
+    - what is a good hrv
+    - my watch shows low hrv
+    - how to improve hrv
+    - should i train when hrv is down
+    - does hrv drop before periods
+    - my friend has a higher hrv than me
+    - why does my hrv change every night
+    - can i trust hrv on my ring
+    - heart rate variabilty explained
+    - hrv kya hota hai
+  answer: >-
+    HRV, or heart rate variability, is the small variation in time between heartbeats, and a rough sign of recovery. It differs widely between people, so compare only with your own weekly average. Poor sleep, stress, alcohol, hard training and the luteal phase all lower it. One low reading means little; if it stays down and you feel tired, take easier days.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        HRV normally falls during pregnancy.
+
+- id: resting-heart-rate
+  topic: recovery
+  questions:
+    - normal resting heart rate
+    - what is a good resting pulse for women
+    - how to lower resting heart rate
+    - how do i measure my pulse
+    - does resting heart rate rise before periods
+    - what does rhr mean
+    - do fit people have a slower pulse
+    - is 75 bpm at rest fine
+    - what does morning pulse say about recovery
+    - why does resting pulse vary day to day
+    - resting hart rate range
+    - normal pulse kitni honi chahiye
+  answer: >-
+    A normal resting heart rate is about 60 to 100 beats a minute, and often lower in fit people. Count your pulse for a minute before getting up. Regular cardio lowers it over months, while poor sleep, heat, alcohol and the luteal phase add a few beats. See a doctor if it stays above 100 or is irregular, and urgently with faintness or chest pain.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        A rise of 10 to 20 beats is usual in pregnancy.
+
+- id: time-off
+  topic: recovery
+  questions:
+    - will i lose progress if i take a week off
+    - how fast do you lose fitness
+    - is a two week break from gym ok
+    - will i lose muscle if i stop
+    - does muscle turn into fat
+    - what is muscle memory
+    - gym is closed for ten days
+    - what is detraining
+    - going on vacation, will my gains go
+    - will i gain weight if i pause gym
+    - taking a brake from workouts
+    - gym chhodne se wajan badhta hai kya
+  answer: >-
+    A week or two off costs very little, and you may come back fresher. Stamina starts to dip after about two weeks and strength after three or four. Muscle never turns into fat, and it returns faster than it first came, which is called muscle memory. For a longer break, walking, enough protein and one short weekly session keep most of it.
+
+- id: sauna-steam
+  topic: recovery
+  questions:
+    - is a steam bath good after gym
+    - sauna benefits
+    - sauna vs steam room
+    - how long should i sit in the sauna
+    - does sauna help recovery
+    - steam before or after workout
+    - can i use the sauna on my period
+    - is infrared sauna better
+    - how often can i take steam
+    - do epsom salt baths work
+    - suana safe for women
+    - steam lene ke fayde
+  answer: >-
+    A sauna, steam room or warm bath is relaxing and may ease stiffness, but it does not burn fat or remove toxins, and Epsom salts add little. Use it after training for 10 to 15 minutes, drink water and leave if you feel light-headed. Skip it when unwell or after alcohol, and ask your doctor if you have heart or blood pressure problems.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Avoid saunas, steam rooms and hot tubs in pregnancy.
+
+- id: workout-hygiene
+  topic: recovery
+  questions:
+    - should i shower right after a workout
+    - do i need to wash my hair after every workout
+    - is it ok to exercise with makeup
+    - how to manage sweaty hair
+    - gym clothes smell even after washing
+    - can i rewear my leggings
+    - bath before or after exercise
+    - do i need sunscreen for morning walks
+    - how to avoid body odour at the gym
+    - no shower at office after gym
+    - skincare for work outs
+    - exercise ke baad kab nahana chahiye
+  answer: >-
+    You can shower as soon as you have cooled down after a workout. If you cannot, wipe down and change into dry clothes and underwear. Hair needs no daily wash: let it dry, and shampoo when your scalp feels oily. Remove heavy makeup first, wear sunscreen outdoors in daylight, and wash sweaty kit after each use.
+
+- id: muscle-cramps
+  topic: recovery
+  questions:
+    - what causes muscle cramps in exercise
+    - how to prevent calf cramps
+    - do bananas stop leg cramps
+    - why do feet cramp in pilates
+    - how to avoid cramping while swimming
+    - what is a charley horse
+    - are night leg cramps from low magnesium
+    - does salt prevent muscle cramp
+    - best stretch for a calf cramp
+    - why do runners cramp late in a race
+    - mucle cramp prevention
+    - nas chadhne se kaise bache
+  answer: >-
+    Muscle cramps mostly come from tired muscles doing more than they are used to, sometimes with heavy sweating. Stretch gently until it releases; for a calf, pull your toes towards you. Build training gradually, and replace fluid and salt on long, hot sessions. Evidence for bananas and magnesium is weak. Frequent cramps need a doctor, and one swollen, warm calf needs urgent care.

@@ -192,3 +192,21 @@
     - youtube dekh kar exercise kare kya
   answer: >-
     Fitness challenges and online videos can start a habit, but they will not transform your body in a few weeks. Choose ones with rest days, easier options and gradual progress, and repeat workouts so that you can see improvement. Skip all-or-nothing rules like 75 Hard, and distrust anyone who promises spot reduction or sells a quick fix.
+
+- id: teen-fitness
+  topic: routines
+  questions:
+    - is gym safe for teenagers
+    - does lifting weights stunt height
+    - right age to join a gym
+    - can exercise increase height
+    - i am 16, how should i get fit
+    - do hanging exercises make you taller
+    - should teens take protein powder
+    - fitness tips for school girls
+    - what should a teenage athlete eat
+    - can i grow taller after 20
+    - gym for teenagres
+    - gym se height ruk jati hai kya
+  answer: >-
+    Supervised strength training is safe for teenagers and does not stunt growth. No exercise adds height either, which is mostly genetic. Aim for an hour of activity a day, learn technique with light weights and sleep 8 to 10 hours. Growing bodies need regular meals, with calcium and iron, instead of diets or supplements. Ritu sets no calorie deficit under 18.

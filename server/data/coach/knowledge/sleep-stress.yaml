@@ -47,7 +47,6 @@
   questions:
     - are naps good
     - how long should i nap
-    - night shift diet and exercise
     - does afternoon sleep cause weight gain
     - shift work sleep tips
     - dopahar me sona theek hai kya
@@ -100,3 +99,119 @@
     - had a rough day, should i still train
   answer: >-
     Yes, movement lifts mood and eases anxiety, and even a 10-minute walk outdoors can help. Choose something gentle that you enjoy, and count it as a win. If low mood or worry lasts more than two weeks, talk to a doctor or counsellor, as exercise supports treatment but does not replace it.
+
+- id: yoga-nidra
+  topic: sleep-stress
+  questions:
+    - what is yoga nidra
+    - does yoga nidra replace sleep
+    - what is nsdr
+    - how to do a body scan
+    - progressive muscle relaxation
+    - is it ok to doze off in yoga nidra
+    - yoga nidra vs meditation
+    - benefits of shavasana
+    - best time for yog nidra
+    - guided deep rest, does it work
+    - yoga nindra for beginners
+    - yog nidra kaise kare
+  answer: >-
+    Yoga nidra, also called non-sleep deep rest or NSDR, is guided relaxation done lying down. For 10 to 30 minutes, you move your attention slowly through your body, much like a body scan in shavasana. Small studies suggest that it eases stress and helps sleep, though it does not replace sleep. Try it in the afternoon or at bedtime; dozing off is fine.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        After about 16 weeks, lie on your side or propped up.
+
+- id: screens-sleep
+  topic: sleep-stress
+  questions:
+    - does using my phone at night affect sleep
+    - how to stop scrolling in bed
+    - is blue light bad
+    - do blue light glasses work
+    - i watch reels till 1 am
+    - how long before bed should i stop screens
+    - what is revenge bedtime procrastination
+    - netflix keeps me up late
+    - does night mode help
+    - how to cut my screen time
+    - doomscroling at night
+    - raat ko phone chalane ki aadat
+  answer: >-
+    Screens harm sleep mainly by keeping you engaged and pushing bedtime later; blue light plays a smaller part, and special glasses show little benefit. Set a stopping alarm 30 minutes before bed, turn off autoplay and charge your phone out of reach. If late scrolling is your only time to yourself, plan some earlier, or swap it for a book or audio.
+
+- id: sleep-schedule
+  topic: sleep-stress
+  questions:
+    - how to fix my sleep schedule
+    - how do i become a morning person
+    - i am a night owl, is that bad
+    - can i catch up on sleep at the weekend
+    - what is the best time to go to bed
+    - how to wake up early
+    - how to reset my body clock
+    - what is circadian rhythm
+    - how to get over jet lag
+    - i sleep at 2 and get up at 10
+    - sleep cycle is totaly upside down
+    - subah jaldi kaise uthe
+  answer: >-
+    To reset your body clock, move your waking time 15 to 30 minutes earlier every few days, get outdoor light soon after and dim the lights at night. Regular hours matter more than an early bedtime, and some people are naturally night owls. Keep weekend lie-ins to about an hour. For jet lag, follow local daylight and mealtimes, allowing a day per time zone.
+
+- id: sleep-stages
+  topic: sleep-stress
+  questions:
+    - what is deep sleep
+    - how to get more deep sleep
+    - what is rem sleep
+    - my watch says only 40 minutes deep sleep
+    - how long is one sleep cycle
+    - light sleep vs deep sleep
+    - is dreaming a sign of bad sleep
+    - why am i groggy when the alarm rings
+    - how much rem do i need
+    - does quality matter more than hours
+    - sleep stagse explained
+    - gehri neend kaise aaye
+  answer: >-
+    The night moves through light, deep and dreaming REM stages in cycles of roughly 90 minutes. Deep sleep, about 10 to 20% of the total, restores your body, while REM supports memory and mood. Enough hours, regular times, exercise and less alcohol help both. Watches only guess at stages, and some grogginess on waking is normal, so judge by how you feel mid-morning.
+
+- id: racing-thoughts
+  topic: sleep-stress
+  questions:
+    - my mind wont switch off at night
+    - how to stop overthinking in bed
+    - i keep planning tomorrow when i should sleep
+    - does journaling help
+    - what is a brain dump
+    - how to unwind after work
+    - does a gratitude diary work
+    - work thoughts keep me awake
+    - how to quiet a busy mind
+    - what is worry time
+    - over thinking at bedtime tips
+    - raat ko dimag shant kaise kare
+  answer: >-
+    To quiet a busy mind, spend ten minutes in the evening journaling: write down what is on it, one next step for each item and something that went well. In bed, lengthen your out-breath or picture unrelated everyday objects one by one. Get up for a while if thoughts keep circling. If worry fills most days for weeks, a counsellor or doctor can help.
+
+- id: sleep-aids
+  topic: sleep-stress
+  questions:
+    - does melatonin work
+    - are sleep gummies safe
+    - natural sleep aids
+    - does white noise help sleep
+    - are weighted blankets worth it
+    - does lavender oil help you sleep
+    - best room temperature for sleeping
+    - do eye masks and earplugs help
+    - is melatonin habit forming
+    - too hot to sleep in summer
+    - melatonine good or bad
+    - neend ke liye melatonin sahi hai kya
+  answer: >-
+    Melatonin mainly helps jet lag and a shifted body clock, and does little for ordinary poor sleep; ask a doctor or pharmacist before using it or any sleep gummy. A cool, dark, quiet room helps more, so try a fan, light bedding, an eye mask or earplugs. White noise, lavender and weighted blankets have limited evidence but are fine if soothing.
+  variants:
+    - when: { lifeStage: [pregnant, postpartum] }
+      text: >-
+        Take no sleep remedy while pregnant or breastfeeding unless your clinician advises it.

@@ -282,3 +282,21 @@
     - how to keep joints healthy as i age
   answer: >-
     Squats, lifting and running do not wear out healthy joints; built up gradually, they make them stronger. Train your thighs, glutes and core twice a week with moves such as squats, step-ups and bridges. Warm up, add weight slowly and keep good form. It is fine for your knees to pass your toes.
+
+- id: checking-form
+  topic: strength
+  questions:
+    - how do i know if my form is correct
+    - no trainer to check my technique
+    - should i film my lifts
+    - do i need a mirror to exercise
+    - does form have to be perfect
+    - common beginner mistakes in the gym
+    - form or heavier weight, what matters more
+    - what is ego lifting
+    - what does neutral spine mean
+    - how to learn a new exercise by myself
+    - am i doing excercises the right way
+    - form sahi hai ya nahi kaise pata kare
+  answer: >-
+    To check your form, film a light set from the side and compare it with a demonstration. Look for a controlled pace, a full range and a neutral spine, meaning its natural curve. Your last repetition should resemble the first; swinging a weight that is too heavy is ego lifting. Fix one thing at a time, as form needs to be steady, not perfect.

@@ -161,8 +161,6 @@
     - what is a healthy body fat percentage
     - are smart scales accurate
     - inbody reading
-    - how to measure progress without the scale
-    - how to take body measurements
     - body fat kitna hona chahiye
   answer: >-
     Healthy body fat for women spans roughly 21 to 35%, varying with age and build. Smart scales can be out by several points and shift with hydration, so take single readings lightly. A monthly tape measurement at the waist and hips, how clothes fit and what you can lift are more useful ways to see your progress.
@@ -234,3 +232,47 @@
     - wajan ghatane ki dawai
   answer: >-
     Weight-loss medicines can help some people, but whether one suits you is a decision for your doctor, and they should never be bought without a prescription. If you take one, protect muscle with two strength sessions a week and protein at every meal, and drink regularly. They are not for pregnancy or breastfeeding, and some make the pill less reliable. Severe stomach pain or persistent vomiting needs urgent care.
+
+- id: progress-photos
+  topic: weight
+  questions:
+    - how to take progress photos
+    - how to take body measurements
+    - where do i measure my waist
+    - how to measure progress without the scale
+    - how often should i use the tape
+    - what is waist to hip ratio
+    - i cant see any change in the mirror
+    - best way to track inches
+    - before and after pictures tips
+    - how to measure hips and thighs
+    - body mesurements guide
+    - kamar kaise nape
+  answer: >-
+    To track progress beyond the scale, measure once a month, in the morning and at the same point of your cycle. Hold the tape level, midway between your lowest rib and hip bone for the waist, and at the widest part for hips. Take photos in the same light, clothes and pose. If either upsets you, follow your strength and energy instead.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Body measurements are not a useful guide during pregnancy.
+
+- id: visceral-fat
+  topic: weight
+  questions:
+    - what is visceral fat
+    - visceral vs subcutaneous fat
+    - my scan shows high visceral fat
+    - is fat around the organs dangerous
+    - apple or pear body shape
+    - why do indians store fat at the waist
+    - can slim people have hidden fat
+    - how to lower visceral fat level
+    - what does thin outside fat inside mean
+    - is hip fat healthier than waist fat
+    - viseral fat meaning
+    - andar ki charbi kya hoti hai
+  answer: >-
+    Visceral fat lies deep around your organs and is more closely linked to diabetes and heart disease than the subcutaneous fat you can pinch. South Asians tend to store more at a lower weight. A waist over 80 cm is a better clue than a smart scale, and a reason to check blood sugar. Regular exercise lowers it even when weight stays the same.
+  variants:
+    - when: { lifeStage: [pregnant] }
+      text: >-
+        Waist guides do not apply during pregnancy.
