@@ -16,7 +16,7 @@ import {
 test('food diary', async ({ page }) => {
   await openDiary(page);
   await captureScreen(page, 'food-diary');
-  await captureTallScreen(page, 'food-diary-tall', 1250);
+  await captureTallScreen(page, 'food-diary-tall', 1320);
   await captureNarrowScreen(page, 'food-diary-320');
 
   await tap(page, /^Dal tadka, /);

@@ -1,6 +1,7 @@
 import { runInThisContext } from 'node:vm';
 
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import type { RecordChange } from '@/domain/records';
 
@@ -161,6 +162,28 @@ describe('diary', () => {
     expect(firstButton).toHaveAccessibleName('Add Dal tadka');
   });
 
+  test('a new search scrolls its results to the top', async () => {
+    await openDiary();
+    await press('Search');
+    const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+    await typeText('Search foods', 'dal');
+    expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: false });
+  });
+
+  test('a missing ingredient is created without leaving the recipe', async () => {
+    await openDiary();
+    await press(/^My foods/);
+    await press('Recipes', 'radio');
+    await press('New recipe');
+    await press('Add an ingredient');
+    await typeText('Search foods', 'Goda masala');
+    await press('Create a food');
+    await typeText('Calories', '380');
+    await press('Save food');
+    await press('Add Goda masala');
+    expect(await findButton('Remove Goda masala')).toBeVisible();
+  });
+
   test('a saved meal logs all of its foods', async () => {
     await openDiary([DAL, RAJMA].map((food) => createFoodLog(TODAY, 'lunch', food)));
     await press(/^Lunch options/);
@@ -268,6 +291,13 @@ describe('barcodes', () => {
     await showBarcode(BARCODE);
     await act(() => jest.advanceTimersByTimeAsync(1000));
     expect(screen.queryByRole('heading', { name: 'Dal tadka' })).toBeNull();
+  });
+
+  test('a camera that fails to start leaves typing the code', async () => {
+    await openDiary();
+    await press('Scan barcode');
+    fireEvent(await screen.findByTestId('barcode-camera'), 'mountError', { nativeEvent: {} });
+    expect(await screen.findByText(/You can still type the barcode/)).toBeVisible();
   });
 
   test('an uncached code needs a connection and is kept for a retry', async () => {

@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 
 import { useServices } from '@/core/services/ServicesProvider';
 import { createEditChanges, toPortion } from '@/domain/food/foodLogs';
+import { shortenName } from '@/domain/food/labels';
 import { restoreChoice } from '@/domain/food/portions';
 import type { FoodLog, FoodPortion } from '@/domain/food/types';
 import { createDeletion } from '@/domain/records';
@@ -26,11 +27,13 @@ export function EntrySheet({ log, onClose }: { log: FoodLog; onClose: () => void
     const changes = createEditChanges(log, portion, { date, meal }, () =>
       cryptography.createUuid(),
     );
-    if (await saveRecords(changes, `${portion.name} ${isMoved ? 'moved' : 'updated'}`)) onClose();
+    const confirmation = `${shortenName(portion.name)} ${isMoved ? 'moved' : 'updated'}`;
+    if (await saveRecords(changes, confirmation)) onClose();
   }
 
   async function deleteEntry(): Promise<void> {
-    if (await saveRecords([createDeletion(log)], `${log.data.name} deleted`)) onClose();
+    if (await saveRecords([createDeletion(log)], `${shortenName(log.data.name)} deleted`))
+      onClose();
   }
 
   const sheetProps = {

@@ -1,9 +1,10 @@
-import { usePreventRemove } from '@react-navigation/native';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import type { FoodChoice, FoodPortion } from '@/domain/food/types';
 import { useFoodLibrary } from '@/hooks/food/useFoodLibrary';
 
+import { Button } from '../Button';
 import { Skeleton } from '../Skeleton';
 import { StackScreen } from '../StackScreen';
 import { PortionSheet } from './PortionSheet';
@@ -18,6 +19,7 @@ interface Props {
 
 /** Replaces an editor's screen while she searches for one food to add to it. */
 export function FoodPicker({ title, onFinish }: Props): ReactNode {
+  const navigation = useNavigation();
   const library = useFoodLibrary();
   const [text, setText] = useState('');
   const [choice, setChoice] = useState<FoodChoice | null>(null);
@@ -37,6 +39,12 @@ export function FoodPicker({ title, onFinish }: Props): ReactNode {
         ) : (
           <Skeleton height={52} count={5} />
         )}
+        <Button
+          variant="link"
+          icon="add"
+          label="Create a food"
+          onPress={() => navigation.navigate('CustomFood', { name: text.trim() })}
+        />
       </SearchLayout>
       {choice && (
         <PortionSheet

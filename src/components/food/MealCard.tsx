@@ -106,7 +106,7 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  entryName: { flex: 1 },
+  entryName: { flex: 1, minWidth: 0 },
   macros: {
     gap: SPACING.sm,
     paddingLeft: MEAL_TITLE_INDENT,

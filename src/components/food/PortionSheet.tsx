@@ -1,7 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 
-import { describeFood, formatGrams } from '@/domain/food/labels';
+import { describeFood, formatGrams, shortenName } from '@/domain/food/labels';
 import { GRAM_LIMITS, hasEnergy } from '@/domain/food/portions';
 import type { FoodChoice, FoodPortion, ServingUnit } from '@/domain/food/types';
 import { usePortionInput } from '@/hooks/food/usePortionInput';
@@ -58,7 +58,7 @@ export function PortionSheet(props: PortionFormProps & { choice: FoodChoice }): 
   if (isAddingUnit) {
     return (
       <ServingSizeSheet
-        foodName={food.name}
+        foodName={shortenName(food.name)}
         initialGrams={amount.value?.grams}
         onSave={addUnit}
         onClose={() => setIsAddingUnit(false)}
@@ -74,7 +74,7 @@ export function PortionSheet(props: PortionFormProps & { choice: FoodChoice }): 
   );
   return (
     <Sheet
-      title={food.name}
+      title={shortenName(food.name)}
       subtitle={describeFood(food)}
       footer={footer}
       isDirty={isDirty || input.isDirty}

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 import { QUICK_ADD_NAME } from '@/domain/food/foodLogs';
+import { shortenName } from '@/domain/food/labels';
 import { createQuickAddForm, validateQuickAdd } from '@/domain/food/quickAdd';
 import type { FoodPortion } from '@/domain/food/types';
 import { useForm } from '@/hooks/food/useForm';
@@ -36,7 +37,7 @@ export function QuickAddSheet(props: Props): ReactNode {
   );
   return (
     <Sheet
-      title={portion?.name ?? QUICK_ADD_NAME}
+      title={shortenName(portion?.name ?? QUICK_ADD_NAME)}
       subtitle={portion ? undefined : 'For when you only know the calories'}
       footer={footer}
       isDirty={isDirty || form.isDirty}

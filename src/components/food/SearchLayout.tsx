@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -16,6 +16,13 @@ interface Props {
 
 /** A focused search field above scrolling results, for a screen that does not scroll itself. */
 export function SearchLayout({ text, filters, children, onChangeText }: Props): ReactNode {
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The best match of a new search is at the top.
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [text]);
+
   return (
     <>
       <Column gap="xs" style={styles.header}>
@@ -23,6 +30,7 @@ export function SearchLayout({ text, filters, children, onChangeText }: Props): 
         {filters}
       </Column>
       <ScrollView
+        ref={scrollViewRef}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.results}

@@ -1,4 +1,5 @@
 import { formatCount, formatNumber } from '../numbers';
+import { QUICK_ADD_NAME } from './foodLogs';
 import { type Nutrients, sumNutrients } from './nutrients';
 import { getQuantity } from './portions';
 import type { Amount, Food, FoodPortion } from './types';
@@ -6,6 +7,14 @@ import type { Amount, Food, FoodPortion } from './types';
 const DIET_LABELS = { vegan: 'vegan', veg: 'vegetarian', egg: 'has egg', non_veg: 'non-veg' };
 
 const MAX_LISTED_NAME_COUNT = 3;
+const MAX_SHORT_NAME_LENGTH = 60;
+
+/** Shortens a name for a title or a snackbar, which cannot scroll. */
+export function shortenName(name: string): string {
+  const characters = Array.from(name);
+  if (characters.length <= MAX_SHORT_NAME_LENGTH) return name;
+  return `${characters.slice(0, MAX_SHORT_NAME_LENGTH).join('').trimEnd()}…`;
+}
 
 export function formatGrams(grams: number): string {
   return `${formatNumber(grams, 1)} g`;
@@ -33,6 +42,14 @@ export function formatPortionAmount({ grams, unit }: FoodPortion): string | unde
 export function summarizePortions(portions: readonly FoodPortion[]): string {
   const { kcal } = sumNutrients(portions);
   return `${formatCount(portions.length, 'food')} · ${formatNumber(kcal)} kcal`;
+}
+
+/** The subject of a confirmation: `Poha`, `3 foods`, or `250 kcal` for an unnamed quick add. */
+export function describePortions(portions: readonly FoodPortion[]): string {
+  const [portion] = portions;
+  if (!portion || portions.length > 1) return formatCount(portions.length, 'food');
+  const { name, kcal } = portion;
+  return name === QUICK_ADD_NAME ? `${formatNumber(kcal)} kcal` : shortenName(name);
 }
 
 /** `Roti, Dal, Curd and 2 more`. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@/core/services/ServicesProvider';
+import { shortenName } from '@/domain/food/labels';
 import type { RecordChange, RecordData } from '@/domain/records';
 
 import { useRecords } from '../useRecords';
@@ -34,7 +35,7 @@ export function useLibraryRecord<T extends LibraryType>(
   return {
     id,
     data,
-    save: (newData) => writeRecord(newData, `${newData.name} saved`),
-    remove: data && (() => writeRecord(null, `${data.name} deleted`)),
+    save: (newData) => writeRecord(newData, `${shortenName(newData.name)} saved`),
+    remove: data && (() => writeRecord(null, `${shortenName(data.name)} deleted`)),
   };
 }

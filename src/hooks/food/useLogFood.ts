@@ -1,7 +1,7 @@
 import { useServices } from '@/core/services/ServicesProvider';
 import { createFoodLogChanges } from '@/domain/food/foodLogs';
+import { describePortions } from '@/domain/food/labels';
 import type { FoodPortion, LogMethod, MealTarget } from '@/domain/food/types';
-import { formatCount } from '@/domain/numbers';
 
 import { useSaveRecords } from '../useSaveRecords';
 
@@ -18,11 +18,9 @@ export function useLogFood(): LogFood {
 
   return (portions, { date, meal }, method) => {
     const context = { now: clock.now(), createId: () => cryptography.createUuid() };
-    const subject =
-      portions.length === 1 ? portions[0]!.name : formatCount(portions.length, 'food');
     return saveRecords(
       createFoodLogChanges(portions, { date, meal, method }, context),
-      `${subject} added to ${meal}`,
+      `${describePortions(portions)} added to ${meal}`,
     );
   };
 }
