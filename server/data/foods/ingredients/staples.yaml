@@ -325,7 +325,7 @@
   cookedGrams: 100
   servings: { serving: 30, tablespoon: 12 }
   popularity: 3
-  aliases: [raw chana dal, split Bengal gram]
+  aliases: [dry chana dal, raw chana dal, split Bengal gram]
 
 - name: 'Moong dal, uncooked'
   source: 'USDA 16080 whole dry mung beans, which have more fibre than the split dal.'
@@ -333,7 +333,7 @@
   cookedGrams: 100
   servings: { serving: 30, tablespoon: 12 }
   popularity: 3
-  aliases: [raw moong dal, split green gram]
+  aliases: [dry moong dal, raw moong dal, split green gram]
 
 - name: Dry dates
   source: 'USDA 09087 dates, less the water lost in further drying.'
