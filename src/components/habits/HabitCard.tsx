@@ -76,11 +76,6 @@ export function HabitCard({ status, reminder, week, onEdit, onEditReminder }: Pr
               {streakDays > 0 ? `${streakDays}-day streak` : invitation}
             </Text>
           </Row>
-          {hasReminder && (
-            <Text variant="caption" color="textSecondary">
-              Reminder at {formatTimeOfDay(reminder.time)} · {describeDays(reminder)}
-            </Text>
-          )}
         </Column>
         <IconButton
           icon={hasReminder ? 'notifications' : 'notifications-outline'}
@@ -96,6 +91,11 @@ export function HabitCard({ status, reminder, week, onEdit, onEditReminder }: Pr
         />
       </Row>
       <Row>{listDates(week).map(renderDay)}</Row>
+      {hasReminder && (
+        <Text variant="caption" color="textSecondary" style={styles.reminder}>
+          Reminder at {formatTimeOfDay(reminder.time)} · {describeDays(reminder)}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -103,5 +103,6 @@ export function HabitCard({ status, reminder, week, onEdit, onEditReminder }: Pr
 const styles = StyleSheet.create({
   card: { paddingHorizontal: SPACING.xs, paddingVertical: SPACING.md },
   header: { paddingLeft: SPACING.md },
+  reminder: { paddingHorizontal: SPACING.md },
   day: { flex: 1, minWidth: 0, alignItems: 'center' },
 });

@@ -97,11 +97,13 @@ export function describeProposal(proposal: Proposal, formatting: Formatting): Pr
       };
     case 'add_habit':
       return { title: `Add the habit “${proposal.name}”`, details: [] };
-    case 'set_reminder':
-      return {
-        title: `${REMINDER_LABELS[proposal.kind]} reminder at ${formatTimeOfDay(proposal.time)}`,
-        details: [describeDays(proposal)],
-      };
+    case 'set_reminder': {
+      const { kind, time, habitName } = proposal;
+      const subject = habitName
+        ? `Reminder for “${habitName}”`
+        : `${REMINDER_LABELS[kind]} reminder`;
+      return { title: `${subject} at ${formatTimeOfDay(time)}`, details: [describeDays(proposal)] };
+    }
     case 'change_plan':
       return describePlanChange(proposal.change, formatting);
   }

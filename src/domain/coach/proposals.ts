@@ -2,7 +2,7 @@ import { FIELD_LIMITS } from '@/constants/generated/limits';
 
 import { toLocalDate } from '../dates';
 import { createFoodLogChanges } from '../food/foodLogs';
-import { validateHabit } from '../habits/habits';
+import { findHabitByName, validateHabit } from '../habits/habits';
 import type { Validation } from '../numbers';
 import { validateWeight } from '../profile/measurements';
 import {
@@ -34,6 +34,22 @@ function mapValue<T>(
   createChanges: (value: T) => RecordChange[],
 ): Validation<RecordChange[]> {
   return validation.error === undefined ? { value: createChanges(validation.value) } : validation;
+}
+
+/** A reminder with a `habitName` belongs to that habit, which is created if she lacks it. */
+function buildReminderChanges(
+  { kind, time, days, habitName }: Extract<Proposal, { type: 'set_reminder' }>,
+  { replyId, now, habits, reminders }: ProposalInput,
+): Validation<RecordChange[]> {
+  const validateForHabit = (habitId?: string): Validation<RecordChange> =>
+    validateReminder(replyId, { kind, time, days, enabled: true, habitId }, reminders);
+  const habit = habitName === undefined ? undefined : findHabitByName(habits, habitName);
+  if (habitName === undefined || habit)
+    return mapValue(validateForHabit(habit?.id), (change) => [change]);
+
+  const newHabit = validateHabit(replyId, habitName, habits, now);
+  if (newHabit.error !== undefined) return newHabit;
+  return mapValue(validateForHabit(replyId), (change) => [newHabit.value, change]);
 }
 
 /** The records that apply `proposal`, through the same validators as the forms. */
@@ -75,13 +91,8 @@ export function buildProposalChanges(
       return mapValue(validateHabit(replyId, proposal.name, input.habits, now), (change) => [
         change,
       ]);
-    case 'set_reminder': {
-      const { kind, time, days } = proposal;
-      return mapValue(
-        validateReminder(replyId, { kind, time, days, enabled: true }, input.reminders),
-        (change) => [change],
-      );
-    }
+    case 'set_reminder':
+      return buildReminderChanges(proposal, input);
     case 'change_plan':
       return mapValue(input.buildPlanChanges(proposal.change, replyId), (changes) => [
         ...changes,

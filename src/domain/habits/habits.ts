@@ -48,12 +48,16 @@ export function listHabitStatuses(
     });
 }
 
-function hasHabitNamed(habits: readonly StoredRecord<'habit'>[], name: string): boolean {
-  return habits.some((habit) => habit.data.name.toLowerCase() === name.toLowerCase());
+/** Ignores case. */
+export function findHabitByName(
+  habits: readonly StoredRecord<'habit'>[],
+  name: string,
+): StoredRecord<'habit'> | undefined {
+  return habits.find((habit) => habit.data.name.toLowerCase() === name.toLowerCase());
 }
 
 export function listHabitSuggestions(habits: readonly StoredRecord<'habit'>[]): string[] {
-  return SUGGESTIONS.filter((name) => !hasHabitNamed(habits, name));
+  return SUGGESTIONS.filter((name) => !findHabitByName(habits, name));
 }
 
 /** The change that creates the habit `id`, or renames it if it is among `habits`. */
@@ -68,7 +72,7 @@ export function validateHabit(
   if (name === '') return { error: 'Give your habit a name.' };
   if (name.length > max) return { error: `Keep the name to ${max} characters.` };
   const otherHabits = habits.filter((habit) => habit.id !== id);
-  if (hasHabitNamed(otherHabits, name)) return { error: 'You already have that habit.' };
+  if (findHabitByName(otherHabits, name)) return { error: 'You already have that habit.' };
   const createdAt = habits.find((habit) => habit.id === id)?.data.createdAt ?? now.toISOString();
   return { value: { type: 'habit', id, date: null, data: { name, target: 'daily', createdAt } } };
 }

@@ -28,8 +28,11 @@ export function HabitsScreen({ navigation, route }: ScreenProps<'Habits'>): Reac
     route.params?.isAdding ? { kind: 'habit' } : undefined,
   );
   const closeSheet = (): void => setSheet(undefined);
-  const findReminder = (habitId: string): StoredRecord<'reminder'> | undefined =>
-    reminders?.find(({ data }) => data.habitId === habitId);
+
+  function findReminder(habitId: string): StoredRecord<'reminder'> | undefined {
+    const habitReminders = reminders?.filter(({ data }) => data.habitId === habitId) ?? [];
+    return habitReminders.find(({ data }) => data.enabled) ?? habitReminders[0];
+  }
 
   return (
     <StackScreen
