@@ -10,7 +10,7 @@ test('progress and habits with history', async ({ page }) => {
   await captureScreen(page, 'progress-two-months');
   await tap(page, 'Year', 'radio');
   await captureScreen(page, 'progress-year');
-  await page.getByText('Workouts per week').scrollIntoViewIfNeeded();
+  await page.getByText('Water · daily average').scrollIntoViewIfNeeded();
   await captureNarrowScreen(page, 'progress-year-narrow');
   await tap(page, 'All entries');
   await captureScreen(page, 'weight-entries');
@@ -54,7 +54,6 @@ test('progress, habits and recovery without history', async ({ page }) => {
 
   await tap(page, 'Recovery trend');
   await captureTallScreen(page, 'recovery-empty', 1100);
-  await page.getByText('Each check-in adds a bar here.').scrollIntoViewIfNeeded();
   await captureNarrowScreen(page, 'recovery-empty-narrow');
   await tap(page, 'Back');
 

@@ -1,6 +1,6 @@
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { type ColorName, FONTS } from '@/constants/theme';
@@ -14,6 +14,7 @@ import { ChartFrame, TOP_PADDING } from './ChartFrame';
 
 const CHART_HEIGHT = 84;
 const BAR_GAP = 7;
+const MAX_WIDE_BAR_COUNT = 9;
 
 interface Props {
   title: string;
@@ -56,43 +57,48 @@ export function BarChartCard(props: Props): ReactNode {
       </Row>
       <ChartFrame height={CHART_HEIGHT + TOP_PADDING} summary={`${title}: ${summary}`}>
         {(width) => (
-          <BarChart
-            data={bars.map(({ value }) => ({ value: value ?? 0 }))}
-            width={width}
-            height={CHART_HEIGHT}
-            maxValue={Math.max(target ?? 0, ...bars.map(({ value }) => value ?? 0))}
-            barWidth={width / bars.length - BAR_GAP}
-            spacing={BAR_GAP}
-            initialSpacing={BAR_GAP / 2}
-            endSpacing={0}
-            frontColor={colors[color]}
-            barBorderTopLeftRadius={6}
-            barBorderTopRightRadius={6}
-            disableScroll
-            disablePress
-            hideRules
-            hideYAxisText
-            yAxisLabelWidth={0}
-            yAxisThickness={0}
-            xAxisColor={colors.outline}
-            xAxisLabelsHeight={0}
-            showReferenceLine1={target !== undefined}
-            referenceLine1Position={target}
-            referenceLine1Config={{
-              color: colors.textSecondary,
-              width,
-              dashWidth: 3,
-              dashGap: 3,
-              thickness: 1,
-              zIndex: 1,
-            }}
-          />
+          <View style={styles.bars}>
+            <BarChart
+              data={bars.map(({ value }) => ({ value: value ?? 0 }))}
+              width={width - BAR_GAP}
+              height={CHART_HEIGHT}
+              maxValue={Math.max(target ?? 0, ...bars.map(({ value }) => value ?? 0))}
+              barWidth={width / bars.length - BAR_GAP}
+              spacing={BAR_GAP}
+              initialSpacing={0}
+              endSpacing={0}
+              frontColor={colors[color]}
+              barBorderTopLeftRadius={6}
+              barBorderTopRightRadius={6}
+              disableScroll
+              disablePress
+              hideRules
+              hideYAxisText
+              yAxisLabelWidth={0}
+              yAxisThickness={0}
+              xAxisColor={colors.outline}
+              xAxisLabelsHeight={0}
+              showReferenceLine1={target !== undefined}
+              referenceLine1Position={target}
+              referenceLine1Config={{
+                color: colors.textSecondary,
+                width: width - BAR_GAP,
+                dashWidth: 3,
+                dashGap: 3,
+                thickness: 1,
+                zIndex: 1,
+              }}
+            />
+          </View>
         )}
       </ChartFrame>
       <Row aria-hidden>
         {bars.map(({ label, value }, index) => (
           <Column key={index} fill align="center">
-            <Text maxScale={1} style={styles.value}>
+            <Text
+              maxScale={1}
+              style={[styles.value, bars.length > MAX_WIDE_BAR_COUNT && styles.narrowValue]}
+            >
               {value === null ? '–' : formatValue(value)}
             </Text>
             <Text variant="caption" color="textSecondary" maxScale={1} style={styles.label}>
@@ -106,7 +112,10 @@ export function BarChartCard(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  // Centres each bar above its label.
+  bars: { paddingLeft: BAR_GAP / 2 },
+  value: { fontFamily: FONTS.condensedSemiBold, fontSize: 13, lineHeight: 16 },
   // Twelve columns of "2,500" must fit in 320 pt.
-  value: { fontFamily: FONTS.condensedSemiBold, fontSize: 11, lineHeight: 14 },
+  narrowValue: { fontSize: 10 },
   label: { fontSize: 11, lineHeight: 14 },
 });

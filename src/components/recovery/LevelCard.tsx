@@ -28,7 +28,7 @@ export function LevelCard({ recovery }: { recovery: Recovery | null }): ReactNod
     return (
       <Card>
         <FeatureRow
-          icon="battery-charging"
+          icon="battery-half"
           tone="success"
           title="How ready are you today?"
           text="Answer the three questions below to see how hard to train."

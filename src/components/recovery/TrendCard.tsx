@@ -11,7 +11,6 @@ import type { RecoveryDay } from '@/domain/recovery/history';
 
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
-import { Statistic } from '../Statistic';
 import { Text } from '../Text';
 
 /** Height carries the level too, so colour is not the only signal. */
@@ -47,17 +46,20 @@ export function TrendCard({ days }: { days: RecoveryDay[] }): ReactNode {
           );
         })}
       </Row>
-      <Row>
-        {LEVELS.map((level) => (
-          <Statistic
-            key={level}
-            value={String(countLevel(level))}
-            label={RECOVERY_LABELS[level]}
-            dotColor={LEVEL_BARS[level].color}
-          />
-        ))}
-      </Row>
-      <Text variant="caption" color="textSecondary" align="center">
+      {days.some(({ recovery }) => recovery) && (
+        <Column gap="xs" aria-hidden>
+          {LEVELS.map((level) => (
+            <Row key={level} gap="sm">
+              <View style={[styles.swatch, { backgroundColor: colors[LEVEL_BARS[level].color] }]} />
+              <Text variant="bodySmall" style={styles.levelLabel}>
+                {RECOVERY_LABELS[level]}
+              </Text>
+              <Text variant="label">{formatCount(countLevel(level), 'day')}</Text>
+            </Row>
+          ))}
+        </Column>
+      )}
+      <Text variant="caption" color="textSecondary">
         {sleepHours.length > 0
           ? `You slept ${formatNumber(mean(sleepHours), 1)} hours on average, over ${formatCount(sleepHours.length, 'check-in')}.`
           : 'Each check-in adds a bar here.'}
@@ -68,4 +70,6 @@ export function TrendCard({ days }: { days: RecoveryDay[] }): ReactNode {
 
 const styles = StyleSheet.create({
   bar: { borderRadius: SPACING.xs },
+  swatch: { width: 10, height: 10, borderRadius: 3 },
+  levelLabel: { flex: 1 },
 });

@@ -5,13 +5,13 @@ import { useTheme } from '@/core/preferences/ThemeProvider';
 import { formatDate } from '@/domain/dateFormats';
 import type { ProgressSeries } from '@/domain/workouts/loadProgress';
 
-import { Column, Row } from '../../Layout';
+import { Column } from '../../Layout';
 import { ChartFrame, TOP_PADDING } from '../../progress/ChartFrame';
-import { Text, useTextStyle } from '../../Text';
+import { DateAxis } from '../../progress/DateAxis';
+import { AXIS_WIDTH, useLineChartAxes } from '../../progress/useLineChartAxes';
 
 const CHART_HEIGHT = 140;
 const FRAME_HEIGHT = CHART_HEIGHT + 2 * TOP_PADDING;
-const AXIS_WIDTH = 32;
 const EDGE_SPACING = 8;
 const SECTION_COUNT = 3;
 const MAX_DOT_COUNT = 30;
@@ -19,7 +19,7 @@ const MAX_DOT_COUNT = 30;
 /** One point a workout, on an axis from zero. `series` has at least two points. */
 export function LoadChart({ series: { symbol, points } }: { series: ProgressSeries }): ReactNode {
   const { colors } = useTheme();
-  const { fontFamily, fontSize } = useTextStyle('caption', 1);
+  const axes = useLineChartAxes();
   const firstPoint = points[0]!;
   const lastPoint = points.at(-1)!;
   const stepValue = Math.ceil(
@@ -31,6 +31,7 @@ export function LoadChart({ series: { symbol, points } }: { series: ProgressSeri
       <ChartFrame height={FRAME_HEIGHT} summary={summary}>
         {(width) => (
           <LineChart
+            {...axes}
             data={points.map(({ value }) => ({ value }))}
             width={width - AXIS_WIDTH}
             height={CHART_HEIGHT}
@@ -38,7 +39,6 @@ export function LoadChart({ series: { symbol, points } }: { series: ProgressSeri
             maxValue={stepValue * SECTION_COUNT}
             spacing={(width - AXIS_WIDTH - 2 * EDGE_SPACING) / (points.length - 1)}
             initialSpacing={EDGE_SPACING}
-            endSpacing={0}
             areaChart
             startFillColor={colors.primary}
             endFillColor={colors.primary}
@@ -48,24 +48,10 @@ export function LoadChart({ series: { symbol, points } }: { series: ProgressSeri
             thickness={3}
             dataPointsColor={colors.primaryText}
             hideDataPoints={points.length > MAX_DOT_COUNT}
-            rulesType="solid"
-            rulesColor={colors.outline}
-            xAxisColor={colors.outline}
-            xAxisLabelsHeight={0}
-            yAxisThickness={0}
-            yAxisLabelWidth={AXIS_WIDTH}
-            yAxisTextStyle={{ fontFamily, fontSize, color: colors.textSecondary }}
-            disableScroll
           />
         )}
       </ChartFrame>
-      <Row aria-hidden justify="space-between" style={{ paddingLeft: AXIS_WIDTH }}>
-        {[firstPoint, lastPoint].map(({ date }, index) => (
-          <Text key={index} variant="caption" color="textSecondary">
-            {formatDate(date, 'd MMM')}
-          </Text>
-        ))}
-      </Row>
+      <DateAxis start={firstPoint.date} end={lastPoint.date} />
     </Column>
   );
 }
