@@ -3,9 +3,16 @@ import { expect } from '@playwright/test';
 import { EMPTY_CYCLE_DAY } from '@/domain/cycle/cycleDay';
 import { addDays } from '@/domain/dates';
 
-import { createPlan, createSessionRecord } from '../../test/fixtures/workouts';
+import { loadExercises } from '../../test/fixtures/exercises';
+import {
+  createPlan,
+  createPlanDay,
+  createSessionRecord,
+  SQUAT_ITEM,
+} from '../../test/fixtures/workouts';
 import { getToday, openMemberApp, openTab, tap, test, typeText } from '../support/app';
 import { captureScreen, captureTallScreen } from '../support/captureScreen';
+import { API_URL } from '../support/environment';
 import {
   captureBothWidths,
   createTrainingRecords,
@@ -120,6 +127,8 @@ test('the offers on a hard day', async ({ page }) => {
   await captureBothWidths(page, 'workouts-offers');
   await tap(page, 'Go lighter');
   await captureScreen(page, 'workouts-lighter');
+  await tap(page, 'Next week');
+  await captureScreen(page, 'workouts-premium-offer');
 });
 
 test('the first plan in pregnancy', async ({ page }) => {
@@ -138,6 +147,16 @@ test('the first plan in pregnancy', async ({ page }) => {
   await captureScreen(page, 'workouts-new-plan-pregnancy');
 });
 
+test('a missed workout', async ({ page }) => {
+  const [startDate, nextDate] = [-1, 1].map((offset) => addDays(getToday(), offset));
+  await openMemberApp(page, {
+    records: [createPlan({ startDate }), createPlanDay(startDate), createPlanDay(nextDate)],
+  });
+  await openTab(page, 'Workouts');
+  await expect(page.getByText('Catch up, if you like')).toBeVisible();
+  await captureScreen(page, 'workouts-missed');
+});
+
 test('a first session, with an exercise that has been retired', async ({ page }) => {
   const sets = [{ reps: 12, seconds: null, kg: null }];
   const exercises = [{ exerciseId: 'retired', name: 'Windmill lunge', target: null, sets }];
@@ -151,6 +170,34 @@ test('a first session, with an exercise that has been retired', async ({ page })
   await tap(page, /^Today, 12 reps/);
   await tap(page, 'Delete workout');
   await captureScreen(page, 'workouts-exercise-progress-empty');
+});
+
+test('a swap without a match, and a workout that another phone deletes', async ({
+  page,
+  context,
+}) => {
+  const exercises = loadExercises().filter(({ id }) => id === SQUAT_ITEM.exerciseId);
+  await page.route('**/exercises', (route) => route.fulfill({ json: { exercises } }));
+  const day = createPlanDay(getToday());
+  const { token } = await openMemberApp(page, {
+    records: [createPlan({ startDate: day.date }), day],
+  });
+  await openTab(page, 'Workouts');
+  await tap(page, 'Swap Goblet squat');
+  await captureScreen(page, 'workouts-swap-empty');
+  await tap(page, 'Close');
+
+  await tap(page, 'Workout options');
+  await tap(page, 'Edit exercises and sets');
+  await page.request.post(`${API_URL}/records/batch`, {
+    headers: { Authorization: `Bearer ${token}` },
+    data: { records: [{ ...day, data: null, updatedAt: new Date().toISOString() }] },
+  });
+  // Reconnecting starts a sync.
+  await context.setOffline(true);
+  await context.setOffline(false);
+  await expect(page.getByText('This workout is gone')).toBeVisible();
+  await captureScreen(page, 'workouts-gone');
 });
 
 test('without the catalogue, and without a plan', async ({ page, context }) => {

@@ -173,6 +173,26 @@ describe('the plan', () => {
     ]);
   });
 
+  test('in pregnancy, a new plan offers only the gentle programmes', async () => {
+    await renderWorkoutsApp({ records: [createPlan()], profile: { lifeStage: 'pregnant' } });
+    await openTab('Workouts');
+
+    await press('New plan');
+
+    expect(await screen.findByRole('checkbox', { name: 'Gentle strength' })).toBeChecked();
+    expect(screen.queryByText('Weight loss')).toBeNull();
+  });
+
+  test('a rest day offers the workout that she missed', async () => {
+    const days = ['2027-05-03', '2027-05-05'].map((date) => createPlanDay(date));
+    await renderWorkoutsApp({ records: [createPlan(), ...days] });
+    await openTab('Workouts');
+
+    await press(/Catch up/);
+
+    expect(screen.getByLabelText('Monday 3 May, pending')).toBeChecked();
+  });
+
   test('a swapped exercise keeps its sets and reps', async () => {
     await openPlan();
     await press('Swap Goblet squat');

@@ -59,6 +59,11 @@ describe('a coach proposal', () => {
     ]);
   });
 
+  test('move_day does not exchange a coming day for a missed one', () => {
+    const change = { kind: 'move_day', date: TODAY, toDate: '2027-05-07' } as const;
+    expect(applyChange(change, { today: '2027-05-06' }).error).toMatch(/Choose a free day/);
+  });
+
   test('swap_exercise picks a like exercise for the pending days only', () => {
     const data = { items: [{ exerciseId: 'air-squat' }] };
     expect(

@@ -116,7 +116,11 @@ function changeDays(
     ({ date, data }) => date === change.date && data.status === 'pending',
   );
   if (!day) return { error: 'You have no workout left to do on that day.' };
-  if (change.kind === 'move_day') return moveDay(activePlan, day, change.toDate, context.replyId);
+  if (change.kind === 'move_day')
+    return moveDay(activePlan, day, change.toDate, {
+      idPrefix: context.replyId,
+      today: context.today,
+    });
   return {
     value: [updateDay(day, change.kind === 'skip_day' ? { status: 'skipped' } : { isLight: true })],
   };

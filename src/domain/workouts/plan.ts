@@ -41,6 +41,12 @@ export function listUpcomingDays(days: readonly PlanDay[], fromDate: LocalDate):
   return days.filter(({ date, data }) => data.status === 'pending' && date >= fromDate);
 }
 
+/** The last day before `today`, if she has neither done nor skipped it. */
+export function findMissedDay(days: readonly PlanDay[], today: LocalDate): PlanDay | undefined {
+  const lastDay = days.filter(({ date }) => date < today).at(-1);
+  return lastDay?.data.status === 'pending' ? lastDay : undefined;
+}
+
 export function updateDay(
   { type, id, date, data }: PlanDay,
   changes: Partial<PlanDay['data']>,

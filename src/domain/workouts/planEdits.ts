@@ -62,13 +62,15 @@ export function moveDay(
   { plan, days }: ActivePlan,
   day: PlanDay,
   toDate: LocalDate,
-  idPrefix: string,
+  { idPrefix, today }: { idPrefix: string; today: LocalDate },
 ): Validation<RecordChange[]> {
   const otherDay = days.find(({ date }) => date === toDate);
   if (toDate === day.date) return { error: 'This workout is already on that day.' };
   if (!isInRange(toDate, getPlanRange(plan))) return { error: 'That day is outside your plan.' };
   if (otherDay?.data.status === 'done')
     return { error: 'You’ve already finished a workout on that day.' };
+  // The exchange would put the other workout in the past.
+  if (otherDay && day.date < today) return { error: 'That day has a workout. Choose a free day.' };
 
   const recreateDay = (source: PlanDay, date: LocalDate): PlanDay => ({
     type: 'planDay',

@@ -29,3 +29,8 @@ export function getDefaultProgramme({ goal, fitnessLevel, place }: Profile): Pro
 export function getFixedPlace(programme: Programme): 'home' | 'gym' | undefined {
   return programme === 'home' || programme === 'gym' ? programme : undefined;
 }
+
+/** In a gentle stage, every programme but yoga generates the same plan. */
+export function toGentleProgramme(programme: Programme): Programme {
+  return programme === 'yoga' ? 'yoga' : 'beginners';
+}

@@ -7,6 +7,7 @@ import { type ActivePlan, listUpcomingDays, type PlanDay, updateDay } from '@/do
 import { moveDay, swapExercise } from '@/domain/workouts/planEdits';
 
 import { useSaveRecords } from '../useSaveRecords';
+import { useToday } from '../useToday';
 
 export interface DayActions {
   skipDay: () => void;
@@ -24,6 +25,7 @@ export function useDayActions(
   { day, items, originalIds }: AdaptedDay,
 ): DayActions {
   const { cryptography } = useServices();
+  const today = useToday();
   const saveRecords = useSaveRecords();
   const saveDay = (changes: Partial<PlanDay['data']>, confirmation: string): void =>
     void saveRecords([updateDay(day, changes)], confirmation);
@@ -34,7 +36,10 @@ export function useDayActions(
     setLight: (isLight) =>
       saveDay({ isLight }, isLight ? 'Made lighter' : 'Back to the full workout'),
     moveToDate(date) {
-      const { value, error } = moveDay(activePlan, day, date, cryptography.createUuid());
+      const { value, error } = moveDay(activePlan, day, date, {
+        idPrefix: cryptography.createUuid(),
+        today,
+      });
       if (value) void saveRecords(value, `Moved to ${formatLongDate(date)}`);
       return error;
     },

@@ -10,8 +10,13 @@ import { generatePlan, hasItemsEveryDay } from '@/domain/workouts/generation/gen
 import { DAYS_PER_WEEK_BY_LEVEL, getDefaultWeekdays } from '@/domain/workouts/generation/weekdays';
 import type { ActivePlan, PlanDay } from '@/domain/workouts/plan';
 import { getNextPlanStart, replacePlan } from '@/domain/workouts/planEdits';
-import { getDefaultProgramme, type Programme } from '@/domain/workouts/programmes';
+import {
+  getDefaultProgramme,
+  type Programme,
+  toGentleProgramme,
+} from '@/domain/workouts/programmes';
 
+import { useGentleStage } from '../exercises/useGentleStage';
 import { useProfile } from '../useProfile';
 import { useRecords } from '../useRecords';
 import { useSaveRecords } from '../useSaveRecords';
@@ -46,12 +51,15 @@ export function useNewPlanForm(activePlan: ActivePlan | null, catalogue: Catalog
   const getLevelWeekdays = (level: Profile['fitnessLevel']): number[] =>
     getDefaultWeekdays(DAYS_PER_WEEK_BY_LEVEL[level], startDate);
 
+  const isGentle = useGentleStage() !== null;
+  const lastProgramme = activePlan?.plan.data.programme ?? getDefaultProgramme(profile);
+
   const [identity] = useState(() => ({
     id: cryptography.createUuid(),
     createdAt: clock.now().toISOString(),
   }));
   const [choices, setChoices] = useState<PlanChoices>({
-    programme: activePlan?.plan.data.programme ?? getDefaultProgramme(profile),
+    programme: isGentle ? toGentleProgramme(lastProgramme) : lastProgramme,
     weekdays: activePlan?.plan.data.weekdays ?? getLevelWeekdays(profile.fitnessLevel),
     place: profile.place,
     fitnessLevel: profile.fitnessLevel,

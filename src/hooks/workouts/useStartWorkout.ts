@@ -6,7 +6,7 @@ import type { AdaptedDay } from '@/domain/workouts/adaptDay';
 import { createSections, type PlanItem, type Sections } from '@/domain/workouts/items';
 import type { PlanDay } from '@/domain/workouts/plan';
 import { createWorkout } from '@/domain/workouts/player/activeWorkout';
-import { advanceWorkout, resumeWorkout } from '@/domain/workouts/player/transitions';
+import { returnToWorkout } from '@/domain/workouts/player/transitions';
 
 import { useCatalogue } from '../exercises/useCatalogue';
 import { useToday } from '../useToday';
@@ -29,8 +29,7 @@ export function useStartWorkout(): WorkoutStarter {
   const { workout, setWorkout, updateWorkout } = useActiveWorkout();
 
   function resumeActiveWorkout(): void {
-    const now = clock.now().getTime();
-    updateWorkout((current) => resumeWorkout(advanceWorkout(current, now), now));
+    updateWorkout((current) => returnToWorkout(current, clock.now().getTime()));
     navigation.navigate('WorkoutPlayer');
   }
 

@@ -82,7 +82,7 @@ export function ActivitySheet({ onClose }: { onClose: () => void }): ReactNode {
           />
           <Stepper
             label="Minutes"
-            caption={`Minutes · about ${formatNumber(kcal)} kcal`}
+            caption={kcal > 0 ? `Minutes · about ${formatNumber(kcal)} kcal` : 'Minutes'}
             value={minutesText}
             step={5}
             limits={MINUTE_LIMITS}

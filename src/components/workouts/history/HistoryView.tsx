@@ -23,13 +23,15 @@ export function HistoryView(): ReactNode {
   const [isLoggingActivity, setIsLoggingActivity] = useState(false);
   const range = getMonthRange(today, monthOffset);
   const sessions = useRecords('workoutSession', range);
+
+  function openActivitySheet(): void {
+    // An activity is logged for one of the last days, so the list returns to this month.
+    setMonthOffset(0);
+    setIsLoggingActivity(true);
+  }
+
   const logButton = (
-    <Button
-      variant="secondary"
-      icon="add"
-      label="Log an activity"
-      onPress={() => setIsLoggingActivity(true)}
-    />
+    <Button variant="secondary" icon="add" label="Log an activity" onPress={openActivitySheet} />
   );
 
   return (

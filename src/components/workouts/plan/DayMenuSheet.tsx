@@ -43,7 +43,11 @@ export function DayMenuSheet({ plan, day, actions, onMoved, onClose }: Props): R
     return (
       <Sheet
         title="Move to"
-        subtitle="If that day has a workout, the two change places."
+        subtitle={
+          day.date < today
+            ? 'Choose a day without a workout.'
+            : 'If that day has a workout, the two change places.'
+        }
         onClose={onClose}
       >
         <DatePicker

@@ -5,13 +5,11 @@ import type { Catalogue } from '@/domain/exercises/catalogue';
 import { formatCount } from '@/domain/numbers';
 import { describeDay, listExercises } from '@/domain/workouts/items';
 import type { ActivePlan } from '@/domain/workouts/plan';
-import { getFixedPlace, PROGRAMME_LABELS } from '@/domain/workouts/programmes';
+import { getFixedPlace } from '@/domain/workouts/programmes';
 import { useGentleStage } from '@/hooks/exercises/useGentleStage';
 import { useNewPlanForm } from '@/hooks/workouts/useNewPlanForm';
 
 import { Banner } from '../../Banner';
-import { Chip } from '../../Chip';
-import { ChipGroup } from '../../ChipGroup';
 import { EditorScreen } from '../../EditorScreen';
 import { ExercisePoster } from '../../exercises/ExercisePoster';
 import { FieldError } from '../../FieldError';
@@ -22,7 +20,7 @@ import { FITNESS_LEVEL_OPTIONS, PLACE_OPTIONS } from '../../profile/profileOptio
 import { Section } from '../../Section';
 import { SegmentedControl } from '../../SegmentedControl';
 import { WeekdayPicker } from '../../WeekdayPicker';
-import { PROGRAMME_DETAILS, PROGRAMMES } from './programmeOptions';
+import { ProgrammePicker } from './ProgrammePicker';
 
 interface Props {
   activePlan: ActivePlan | null;
@@ -46,30 +44,24 @@ export function NewPlanForm({ activePlan, catalogue }: Props): ReactNode {
         <Banner
           icon="medkit-outline"
           tone="water"
-          text="Every programme stays low in intensity at your life stage. Ask your clinician before you start."
+          text="Your plan stays low in intensity at your life stage. Ask your clinician before you start."
         />
       )}
-      <Section title="Programme" footnote={PROGRAMME_DETAILS[choices.programme].description}>
-        <ChipGroup>
-          {PROGRAMMES.map((programme) => (
-            <Chip
-              key={programme}
-              icon={PROGRAMME_DETAILS[programme].icon}
-              label={PROGRAMME_LABELS[programme]}
-              isSelected={programme === choices.programme}
-              onPress={() => updateChoices({ programme })}
-            />
-          ))}
-        </ChipGroup>
-      </Section>
-      <Section title="Level">
-        <SegmentedControl
-          label="Level"
-          options={FITNESS_LEVEL_OPTIONS}
-          value={choices.fitnessLevel}
-          onChange={setLevel}
-        />
-      </Section>
+      <ProgrammePicker
+        value={choices.programme}
+        isGentle={isGentle}
+        onChange={(programme) => updateChoices({ programme })}
+      />
+      {!isGentle && (
+        <Section title="Level">
+          <SegmentedControl
+            label="Level"
+            options={FITNESS_LEVEL_OPTIONS}
+            value={choices.fitnessLevel}
+            onChange={setLevel}
+          />
+        </Section>
+      )}
       <Section title={`${formatCount(choices.weekdays.length, 'day')} a week`}>
         <WeekdayPicker
           value={choices.weekdays}

@@ -12,7 +12,7 @@ import {
 } from '@/domain/dates';
 import type { Catalogue } from '@/domain/exercises/catalogue';
 import type { AdaptedDay } from '@/domain/workouts/adaptDay';
-import { type ActivePlan, listUpcomingDays } from '@/domain/workouts/plan';
+import { type ActivePlan, findMissedDay, listUpcomingDays } from '@/domain/workouts/plan';
 import { useGentleStage } from '@/hooks/exercises/useGentleStage';
 import { useRecords } from '@/hooks/useRecords';
 import { useToday } from '@/hooks/useToday';
@@ -22,8 +22,8 @@ import { ListGroup } from '../../ListGroup';
 import { RangeNavigator } from '../../RangeNavigator';
 import { SessionRow } from '../history/SessionRow';
 import { PlanCompleteCard } from '../PlanCompleteCard';
-import { StatusCard } from '../StatusCard';
 import { PlanDayCard } from './PlanDayCard';
+import { RestDayCards } from './RestDayCards';
 import { WeekStrip } from './WeekStrip';
 
 interface Props {
@@ -120,11 +120,9 @@ export function PlanWeek({
         />
       )}
       {!adaptedDay && !hasEnded && otherSessions.length === 0 && (
-        <StatusCard
-          icon="leaf"
-          tone="fertile"
-          title="Rest day"
-          caption="You get stronger between workouts. A walk or a stretch is plenty."
+        <RestDayCards
+          missedDay={selectedDate === today ? findMissedDay(days, today) : undefined}
+          onSelectDate={onSelectDate}
         />
       )}
     </>

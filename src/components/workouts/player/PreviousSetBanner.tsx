@@ -22,11 +22,12 @@ export function PreviousSetBanner({ workout, dispatch }: Props): ReactNode {
   const { weight } = useUnits();
   const previous = findPreviousSet(workout);
   if (!previous) return null;
-  const { entry, set } = previous;
+  const { entry, set, setIndex } = previous;
+  const skippedName = entry.sets.every(isSkipped) ? entry.exercise.name : `set ${setIndex + 1}`;
   return (
     <Banner
       icon={isSkipped(set) ? 'play-skip-forward-outline' : 'checkmark-circle-outline'}
-      text={isSkipped(set) ? `Skipped ${entry.exercise.name}` : `Logged ${formatSet(set, weight)}`}
+      text={isSkipped(set) ? `Skipped ${skippedName}` : `Logged ${formatSet(set, weight)}`}
       action={{ label: 'Undo', onPress: () => dispatch(undoPreviousSet) }}
     />
   );

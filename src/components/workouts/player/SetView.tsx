@@ -5,6 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
 import { formatQuantity, type Unit } from '@/domain/units';
 import { formatPrescription, SECTION_LABELS } from '@/domain/workouts/items';
 import {
@@ -31,6 +32,8 @@ import { UpNextRow } from './UpNextRow';
 
 /** The height of everything but the clip. */
 const CONTROLS_HEIGHT = 480;
+/** The part of `CONTROLS_HEIGHT` that grows with the text size. */
+const TEXT_HEIGHT = 180;
 const MIN_CLIP_HEIGHT = 150;
 
 interface Props {
@@ -54,14 +57,16 @@ function describeSet({ entry, set, setIndex }: SetPosition, unit: Unit): string 
 /** The current set, or the countdown to it. */
 export function SetView({ workout, current, now, header, dispatch }: Props): ReactNode {
   const navigation = useNavigation();
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
   const insets = useSafeAreaInsets();
   const inputs = useSetInputs(current, dispatch);
   const { weight } = useUnits();
   const { exercise } = current.entry;
   const remainingSeconds = getRemainingSeconds(workout, now);
   const nextEntry = findNextEntry(workout, current);
-  const freeHeight = height - insets.top - insets.bottom - CONTROLS_HEIGHT;
+  const controlsHeight = CONTROLS_HEIGHT + TEXT_HEIGHT * (fontScale * textScale - 1);
+  const freeHeight = height - insets.top - insets.bottom - controlsHeight;
   const isWorking = workout.phase === 'work';
   const isBetweenSets = workout.phase === 'ready' || workout.phase === 'rest';
 

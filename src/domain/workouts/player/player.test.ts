@@ -24,6 +24,7 @@ import {
   extendRest,
   pauseWorkout,
   resumeWorkout,
+  returnToWorkout,
   skipExercise,
   startSet,
 } from './transitions';
@@ -107,6 +108,22 @@ test('a skipped exercise can be brought back', () => {
     findCurrentSet(replaceEntries(workout, bringForward(workout.entries, 0), 0))!.entry.exercise
       .name,
   ).toBe('Goblet squat');
+});
+
+describe('returning two days later', () => {
+  const now = new Date('2027-05-07T09:00:00').getTime();
+
+  test('moves a workout without a done set to that day', () => {
+    expect(returnToWorkout(startWorkout([SQUAT_ITEM]), now)).toMatchObject({
+      date: '2027-05-07',
+      startedAt: now,
+    });
+  });
+
+  test('keeps the date of a workout with a done set', () => {
+    const workout = completeSet(startWorkout([SQUAT_ITEM]), MINUTE);
+    expect(returnToWorkout(workout, now).date).toBe('2027-05-05');
+  });
 });
 
 describe('undo', () => {

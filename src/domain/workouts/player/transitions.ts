@@ -1,6 +1,8 @@
+import { toLocalDate } from '../../dates';
 import { MIN_TRANSITION_SECONDS } from '../items';
 import {
   type ActiveWorkout,
+  countDoneSets,
   findCurrentSet,
   isPending,
   type SetPosition,
@@ -165,4 +167,17 @@ export const advanceWorkout: Transition = (workout, now) => {
     current = endPhase(current, current.phaseEndsAt);
   }
   return current;
+};
+
+/** Resumes after she has left the player. A workout without a done set moves to today. */
+export const returnToWorkout: Transition = (workout, now) => {
+  const resumed = resumeWorkout(advanceWorkout(workout, now), now);
+  if (countDoneSets(resumed.entries) > 0) return resumed;
+  const { startedAt, pausedMs } = resumed;
+  return {
+    ...resumed,
+    date: toLocalDate(new Date(now)),
+    startedAt: startedAt + pausedMs,
+    pausedMs: 0,
+  };
 };
