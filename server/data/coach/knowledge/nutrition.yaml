@@ -392,13 +392,13 @@
     - what to eat to build muscle
     - diet for muscle gain
     - indian gym diet for women
-    - how do i reach 100 g protein in a day
-    - sample high protein day
+    - what do women who lift eat in a day
+    - sample menu for gaining muscle
     - veg meal plan for lifting
     - what should i eat to get toned
     - foods for strength training
     - full day of eating for gains
-    - i always fall short of protein by dinner
+    - kindly suggest gym diet chart
     - mucsle building foods
     - muscle banane ke liye kya khaye
   answer: >-

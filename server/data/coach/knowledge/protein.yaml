@@ -159,3 +159,31 @@
     - when: { diet: [veg, vegan, eggetarian] }
       text: >-
         You do not need meat: tofu, soya chunks and pulses do the same job.
+
+- id: more-protein
+  topic: protein
+  questions:
+    - how to get more protein
+    - how do i reach 100 g protein in a day
+    - i always fall short of protein by dinner
+    - easy ways to increase protein intake
+    - cant hit my protein target
+    - how to add protein to every meal
+    - more protein without more calories
+    - sneak protein into normal home food
+    - my meals are mostly carbs, how to up the protein
+    - how can i eat more protein without powder
+    - increse protien in diet
+    - protein kaise badhaye
+  answer: >-
+    To get more protein, choose it first at each meal, starting with breakfast. Make dal thicker and take a second katori, add soya granules or tofu to sabzi, mix besan or sattu into atta, and snack on roasted chana. Each change adds about 5 to 15 g. Build up by one change a week, so that your digestion can adjust.
+  variants:
+    - when: { diet: [veg] }
+      text: >-
+        Hung curd, milk and paneer are easy additions.
+    - when: { diet: [eggetarian] }
+      text: >-
+        Two eggs or a bowl of hung curd add about 12 g.
+    - when: { diet: [non_veg] }
+      text: >-
+        A palm-sized piece of chicken or fish adds about 25 g.
