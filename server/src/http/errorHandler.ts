@@ -9,6 +9,11 @@ function hasClientErrorStatus(error: unknown): error is Error & { status: number
   return typeof error.status === 'number' && error.status >= 400 && error.status < 500;
 }
 
+/** A stream to the response fails with this code when the client closes the connection. */
+function isClientDisconnection(error: unknown): boolean {
+  return error instanceof Error && 'code' in error && error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+}
+
 function convertToProblem(error: unknown): Problem {
   if (error instanceof Problem) return error;
   if (hasClientErrorStatus(error))
@@ -18,6 +23,7 @@ function convertToProblem(error: unknown): Problem {
 
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, _request, response, _next) => {
+    if (response.destroyed && isClientDisconnection(error)) return;
     const { details } = convertToProblem(error);
     // The `detail` of a 5xx problem is the server's own text, and quotes no input.
     if (details.status >= 500) logger.error({ error, detail: details.detail }, 'request failed');

@@ -1,6 +1,9 @@
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+
 import express from 'express';
 import supertest from 'supertest';
-import { describe, expect, test } from 'vitest';
+import { beforeEach, describe, expect, test } from 'vitest';
 import { z } from 'zod';
 
 import type { Dependencies } from '../dependencies.ts';
@@ -67,9 +70,19 @@ const routes = [
       throw new Error('second page failed');
     },
   }),
+  defineRoute({
+    ...common,
+    path: '/endless',
+    response: { contentType: 'text/plain', schema: z.string() },
+    handle: ({ response }) => pipeline(new PassThrough(), response),
+  }),
 ];
 
-let logOutput = '';
+let logOutput: string;
+beforeEach(() => {
+  logOutput = '';
+});
+
 const logger = createLogger('info', { write: (line) => (logOutput += line) });
 const api = supertest(
   express()
@@ -162,6 +175,13 @@ test.each([
 
 test('a failure in the middle of a stream aborts the response', async () => {
   await expect(api.post('/partial')).rejects.toThrow(/aborted|hang up/);
+});
+
+test('a client that cancels a download is not logged as a failure', async () => {
+  await expect(api.post('/endless').timeout(500)).rejects.toThrow('Timeout');
+
+  await expect.poll(() => logOutput).toContain('request aborted');
+  expect(logOutput).not.toContain('request failed');
 });
 
 test("the log gives a 5xx problem's detail", async () => {
