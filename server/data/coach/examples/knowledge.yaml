@@ -2161,6 +2161,18 @@ restarting:
   - lambe gap ke baad kaise shuru karu
   - was regular two years ago, will it come back quickly
   - first week back after holiday, how hard should i go
+  - how to get back into exercise
+  - how to return to the gym after a break
+  - tips for restarting workouts
+  - how long to regain fitness
+  - is muscle memory real
+  - does muscle turn into fat if you stop
+  - what weight should i lift after a long gap
+  - how to start working out again after a year
+  - how to rebuild strength after time off
+  - restartng gym after gap
+  - chhe mahine baad gym kaise shuru kare
+  - exercise chhodne ke baad wapas kaise aaye
 no-time:
   - kids and job leave no room for me to exercise
   - office, cooking, kids, repeat, where does exercise fit
@@ -2176,6 +2188,18 @@ no-time:
   - time hi nahi milta, kya karu
   - twelve hour workdays, is there any point in short sessions
   - what's the most efficient workout for a busy mom
+  - how to find time to exercise
+  - how to stay fit with a busy schedule
+  - are short workouts effective
+  - is 15 minutes a day enough
+  - fitness tips for busy moms
+  - minimum exercise needed per day
+  - can i split my workout through the day
+  - how to exercise with a full time job
+  - do mini workouts count
+  - no tym for gym tips
+  - job ke saath exercise kaise kare
+  - das minute ki exercise kaafi hai kya
 goal-setting:
   - i don't know what to aim for
   - is 10 kg by summer realistic
@@ -2185,6 +2209,18 @@ goal-setting:
   - i just want to be fit but that's vague
   - what should i aim for besides a number on the scale
   - how do i break a big target into steps
+  - what is a good fitness goal
+  - what are smart goals
+  - how to set a realistic goal
+  - where to start my fitness journey
+  - goal setting tips
+  - which goal should a beginner pick
+  - how many goals should i work on at once
+  - what are process goals
+  - how to start a healthy lifestyle
+  - how to set fitnes gols
+  - fitness ki shuruaat kaha se karu
+  - sahi lakshya kaise chune
 gym-anxiety:
   - the weights area is all men and i freeze
   - i feel everyone's staring at me
@@ -2195,6 +2231,17 @@ gym-anxiety:
   - the weights area is all men and i feel watched
   - scared of using a machine wrong in front of people
   - gym me sharam aati hai
+  - how to overcome gym fear
+  - how to feel confident at the gym
+  - tips for shy people at the gym
+  - is it normal to be nervous at the gym
+  - i feel self conscious working out
+  - scared to go to the gym alone
+  - how to ask gym staff for help
+  - what if people judge me at the gym
+  - gym anxity tips
+  - gym jane se dar lagta hai
+  - gym me sab dekhte hai to ajeeb lagta hai
 body-image:
   - family remarks about my figure upset me
   - people keep pointing out my size
@@ -2210,6 +2257,17 @@ body-image:
   - how do i feel okay in a swimsuit
   - my feed is full of perfect bodies and it gets to me
   - how to handle aunties commenting on my figure
+  - how to improve body image
+  - how to stop comparing my body
+  - how to love my body
+  - how to deal with body shaming
+  - how to respond to comments about my weight
+  - what is body neutrality
+  - how to be confident at my size
+  - does social media affect body image
+  - body confidance tips
+  - apni body ko accept kaise karu
+  - rishtedaro ke taano ka kya jawab du
 slow-progress:
   - she slimmed down in weeks and i'm inching along
   - why is everyone quicker than me at losing
@@ -2224,6 +2282,16 @@ slow-progress:
   - is any of this even working
   - how to stay patient when change is tiny
   - what other signs show it's working
+  - is slow progress normal
+  - why is my progress slow
+  - how to deal with slow results
+  - why do others get results faster
+  - how to be patient with fitness
+  - does slow progress still count
+  - why do people progress at different speeds
+  - slow progres is it ok
+  - result dheere aana normal hai kya
+  - dusro ka result jaldi kyu aata hai
 boredom:
   - the treadmill is so dull
   - bored stiff of my workouts
@@ -2241,6 +2309,17 @@ boredom:
   - fed up with my routine, need something fun
   - how do i make training fun
   - what if i just don't like any kind of exercise
+  - how to make workouts interesting
+  - how to enjoy exercise
+  - fun ways to stay fit
+  - how to beat workout boredom
+  - what to do if i don't like the gym
+  - how to add variety to my workouts
+  - how to make walking less boring
+  - exercise for people who hate exercise
+  - workouts r boring how to enjoy
+  - exercise ko mazedar kaise banaye
+  - gym pasand nahi to fit kaise rahe
 weekends:
   - angel on weekdays, disaster on saturday
   - sunday brunch undoes everything
@@ -2250,6 +2329,17 @@ weekends:
   - perfect monday to friday and then it all goes
   - one slip and i write off the day, how to stop that
   - saturday outings cancel my deficit
+  - how to stay on track on weekends
+  - weekend diet tips
+  - what is the 80 20 rule
+  - how to avoid overeating on weekends
+  - can weekends undo my diet
+  - how to stop all or nothing thinking
+  - is it ok to relax my diet on sundays
+  - do i have to eat perfectly every day
+  - weekand eating tips
+  - weekend pe diet kaise sambhale
+  - chhutti ke din khana control kaise kare
 smoking:
   - does vaping affect fitness
   - will i gain if i quit cigarettes
@@ -2258,6 +2348,16 @@ smoking:
   - will cigarettes hold back my running
   - is vaping or hookah bad for stamina
   - quitting smokes and snacking more
+  - how to stop smoking
+  - is smoking bad for workouts
+  - is vaping safer than smoking
+  - does quitting smoking cause weight gain
+  - is hookah bad for you
+  - how to handle cigarette cravings
+  - benefits of quitting tobacco
+  - smokng and gym
+  - cigarette se stamina kam hota hai kya
+  - sutta chhodne ke tips
 health-checks:
   - which blood tests should a woman get yearly
   - when should i start pap smears
@@ -2266,6 +2366,17 @@ health-checks:
   - turning 35, what should i get screened for
   - is a full body package worth it
   - kaunse test karwane chahiye saal me
+  - what health tests do women need
+  - how often should i get a check up
+  - which tests after 30
+  - when to get a mammogram
+  - what is a pap smear
+  - should i get a check up before joining a gym
+  - routine blood work for women
+  - which screenings after 40
+  - helth checkup list
+  - full body checkup kab karwana chahiye
+  - mahilao ke liye zaruri jaanch kaunsi hai
 water-needs:
   - is eight glasses a rule
   - how much fluid in peak summer
@@ -2280,6 +2391,20 @@ water-needs:
   - do i need more in summer
   - should a heavier person drink more
   - how much extra on workout days
+  - how much water does a woman need
+  - recommended daily water intake
+  - is 3 litres of water too much
+  - how many glasses a day is healthy
+  - water per kg of body weight
+  - is 1.5 litres a day enough
+  - how much water in summer
+  - why is hydration important
+  - how much water is too much
+  - ideal water intake for adults
+  - do you need less water in winter
+  - how much watr is healthy
+  - ek aurat ko kitne litre pani chahiye
+  - zyada pani peena nuksan karta hai kya
 water-habit:
   - my bottle comes home full
   - plain water is so boring
@@ -2292,6 +2417,18 @@ water-habit:
   - i avoid drinking because office toilets are far
   - tricks to get through my bottle at work
   - can i add flavour to drink more
+  - tips to drink more water
+  - how to remember to drink water
+  - how to make water taste better
+  - how to increase water intake
+  - how to stay hydrated at work
+  - how to drink enough in winter
+  - i struggle to drink water
+  - what can i drink instead of plain water
+  - easy ways to finish my water
+  - how to drnk more watr
+  - zyada pani kaise piye
+  - sada pani accha nahi lagta kya karu
 dehydration:
   - how do i know if i'm drinking too little
   - dry lips and yellow pee
@@ -2301,6 +2438,17 @@ dehydration:
   - how can i tell if i'm low on fluids
   - what colour should pee be
   - dry lips by evening, not drinking enough?
+  - what are the symptoms of dehydration
+  - how to know if i am dehydrated
+  - what does dark urine mean
+  - what happens if you don't drink enough water
+  - can dehydration make you tired
+  - how to rehydrate quickly
+  - does dehydration cause headaches
+  - is clear pee a good sign
+  - dehydation signs
+  - kam pani peene se kya hota hai
+  - peshab peela kyu aata hai
 electrolytes:
   - do i need ors or gatorade after gym
   - is nariyal pani good after a run
@@ -2311,6 +2459,18 @@ electrolytes:
   - do i need gatorade for a 45 minute session
   - white salt marks on my t shirt after runs
   - ors or coconut water after a long ride
+  - what are electrolytes
+  - should i drink water while exercising
+  - what to drink during a workout
+  - is coconut water good after the gym
+  - are electrolyte powders worth it
+  - how much water during exercise
+  - homemade electrolyte drink
+  - is it ok to drink electral daily
+  - what to drink after sweating a lot
+  - electrolites needed?
+  - gym me kya peena chahiye
+  - workout ke baad nariyal pani theek hai kya
 water-myths:
   - does cold water make you fat
   - water with meals dilutes digestion?
@@ -2321,6 +2481,17 @@ water-myths:
   - does fridge water make you fat
   - khade hoke pani peena galat hai kya
   - is warm better than cold for slimming
+  - is cold water bad for you
+  - can i drink water during meals
+  - does drinking water burn fat
+  - is warm water good for weight loss
+  - should i drink water before meals
+  - is it ok to drink water right after eating
+  - is copper bottle water better
+  - does alkaline water work
+  - hot watr for weight loss
+  - thanda pani peene se motapa hota hai kya
+  - khane ke turant baad pani pee sakte hai
 caffeine:
   - i run on five cups of chai
   - is black coffee before gym ok
@@ -2335,6 +2506,19 @@ caffeine:
   - is black coffee before the gym helpful
   - does milk tea stop weight loss
   - is green tea better than coffee
+  - is coffee bad for me
+  - how many cups of coffee a day
+  - how much tea is too much
+  - is coffee good before a workout
+  - is black coffee good for weight loss
+  - when should i stop drinking caffeine
+  - how much caffeine is in chai
+  - tea or coffee, which is healthier
+  - how to cut down on tea
+  - can i drink chai on a diet
+  - how much cafeine is safe
+  - coffee peena sahi hai ya nahi
+  - chai chhodna zaruri hai kya
 alcohol:
   - does weekend wine undo my work
   - lowest calorie drink at a party
@@ -2348,6 +2532,18 @@ alcohol:
   - can i train the morning after a few drinks
   - gin and tonic or wine when watching calories
   - does drinking slow muscle gain
+  - does alcohol cause weight gain
+  - can i drink while losing weight
+  - is beer fattening
+  - how much alcohol is ok for women
+  - does alcohol affect workouts
+  - is red wine good for you
+  - best alcohol on a diet
+  - can i drink after the gym
+  - does alcohol affect sleep
+  - alchohol and fitness
+  - diet me wine pee sakte hai kya
+  - sharab se workout par kya asar hota hai
 perimenopause-basics:
   - 44 and my body feels different
   - what happens in the years before menopause
@@ -2362,6 +2558,18 @@ perimenopause-basics:
   - how long does the transition go on
   - rajonivritti ke lakshan kya hai
   - what happens to hormones in your forties
+  - what is menopause
+  - symptoms of perimenopause
+  - when does menopause start
+  - perimenopause vs menopause
+  - how long does perimenopause last
+  - early signs of menopause
+  - what to expect in menopause
+  - how do periods change in perimenopause
+  - average age of menopause in india
+  - perimenopuase signs
+  - menopause kis umar me hota hai
+  - perimenopause kya hota hai
 perimenopause-training:
   - how should workouts change after 45
   - is it too late to lift at 52
@@ -2371,6 +2579,18 @@ perimenopause-training:
   - should women in midlife lift heavier
   - how should a 52 year old train
   - is hiit still okay around the change
+  - best workout for menopause
+  - how to exercise after 50
+  - should menopausal women lift weights
+  - best exercise for women over 40
+  - can you build muscle after menopause
+  - is walking enough in menopause
+  - workout tips for older women
+  - is 60 too old to start exercising
+  - how to train in perimenopause
+  - exercise in menopuse
+  - menopause me kaunsi exercise kare
+  - pachas ki umar me gym shuru kar sakte hai kya
 menopause-weight:
   - middle has thickened since my periods ended
   - same food but gaining at 50
@@ -2380,6 +2600,17 @@ menopause-weight:
   - why has fat moved to my middle in my fifties
   - can you still slim down once periods have ended
   - pachas ke baad wajan kyu badhta hai
+  - how to lose weight in menopause
+  - does menopause cause weight gain
+  - how to lose menopause belly
+  - why is it harder to lose weight after 40
+  - weight loss after 50
+  - does low estrogen cause belly fat
+  - how to avoid gaining in perimenopause
+  - what is middle age spread
+  - menopuse weight tips
+  - menopause ke baad pet kaise kam kare
+  - chalis ke baad wajan kaise ghataye
 hot-flushes:
   - sudden waves of heat and soaked nighties
   - what calms hot flashes
@@ -2389,6 +2620,17 @@ hot-flushes:
   - kick the blanket off every night since the change began
   - do spicy food and wine set off the flashes
   - achanak garmi lagti hai menopause me
+  - what are hot flashes
+  - how to reduce hot flashes
+  - what triggers hot flushes
+  - how to manage night sweats
+  - what is hrt
+  - does exercise help hot flashes
+  - do herbs help hot flushes
+  - why does menopause make you feel hot
+  - hot flashs remedy
+  - menopause me raat ko pasina kyu aata hai
+  - hot flash kam kaise kare
 menopause-food:
   - what should a 55 year old woman eat
   - does soy help in menopause
@@ -2397,6 +2639,17 @@ menopause-food:
   - do soy and flax help in midlife
   - what should change on my plate after 50
   - do i need more protein once oestrogen drops
+  - best foods for menopause
+  - what to avoid eating in menopause
+  - diet for women over 50
+  - how much calcium after menopause
+  - which foods increase estrogen
+  - perimenopause nutrition tips
+  - how much protein in menopause
+  - what are phytoestrogens
+  - menopuse diet tips
+  - menopause ke baad diet kaisi ho
+  - pachas ke baad kya khana chahiye
 menopause-sleep:
   - wide awake at 3 since the change began
   - night sweats ruin my rest
@@ -2405,6 +2658,16 @@ menopause-sleep:
   - since turning 47 i'm awake at 3 every night
   - forgetting words lately, is it the hormonal transition
   - why is sleep so light around the change
+  - how to sleep better in menopause
+  - does perimenopause affect sleep
+  - what is menopause brain fog
+  - does menopause cause forgetfulness
+  - why do women wake at night in perimenopause
+  - does brain fog go away after menopause
+  - menopause sleep tips
+  - perimenopause insomia
+  - menopause me neend kyu tootti hai
+  - menopause me bhoolne ki aadat kyu hoti hai
 bone-health:
   - osteopenia runs in the family
   - haddiyan majboot kaise kare
@@ -2415,6 +2678,18 @@ bone-health:
   - does walking build density or do i need weights
   - haddiyan mazboot kaise rakhe
   - when should a woman get a dexa
+  - how to improve bone density
+  - best exercise for bones
+  - what is osteoporosis
+  - how to prevent bone loss
+  - does lifting strengthen bones
+  - bone health tips for women
+  - what is osteopenia
+  - is jumping good for bones
+  - why do women lose bone after menopause
+  - strong bons tips
+  - haddi kamzor na ho iske liye kya kare
+  - haddiyo ke liye kaunsi exercise acchi hai
 iron-foods:
   - blood report says my iron stores are lowish, what to eat
   - vegetarian ways to get my haemoglobin up
@@ -2435,6 +2710,20 @@ iron-foods:
   - does cooking in a cast iron kadai help
   - what should women with monthly periods eat for iron
   - are dates and raisins good for blood
+  - best sources of iron
+  - which foods are high in iron
+  - how much iron do women need
+  - how to increase iron naturally
+  - what to eat for anemia
+  - how to increase hemoglobin
+  - iron rich indian foods
+  - vegan iron sources
+  - which fruits have iron
+  - diet for iron deficiency
+  - which vegetables are rich in iron
+  - iorn rich food
+  - iron kis cheez me hota hai
+  - hemoglobin kaise badhaye
 iron-absorption:
   - does chai after meals block iron
   - why squeeze lemon on dal
@@ -2444,6 +2733,17 @@ iron-absorption:
   - i have chai right after lunch, is that a problem for my hb
   - why squeeze lemon on dal and palak
   - should milk be kept away from iron rich meals
+  - what helps iron absorption
+  - what blocks iron absorption
+  - does coffee reduce iron
+  - how long after a meal can i have tea
+  - does vitamin c help absorb iron
+  - does calcium block iron
+  - does sprouting improve iron uptake
+  - heme vs non heme iron
+  - iron absorbtion tips
+  - chai se iron kam hota hai kya
+  - lohe ki kadhai me khana banane ke fayde
 iron-supplements:
   - should every woman take iron
   - iron tablets constipate me
@@ -2452,6 +2752,17 @@ iron-supplements:
   - is it okay to start ferrous tablets without a test
   - do iron pills cause constipation
   - should every menstruating woman supplement iron
+  - do i need an iron supplement
+  - side effects of iron tablets
+  - is it safe to take iron daily
+  - how long do iron pills take to work
+  - is too much iron harmful
+  - why do iron tablets darken stools
+  - should women take iron during periods
+  - are iron gummies or syrup useful
+  - iron suppliment needed?
+  - iron ki tablet se kabz hoti hai kya
+  - bina test ke iron le sakte hai kya
 calcium:
   - no dairy in my diet, where's the calcium
   - is ragi or til good for calcium
@@ -2464,6 +2775,18 @@ calcium:
   - are ragi and til good for bones
   - is one bowl of curd a day enough for calcium
   - calcium kis me hota hai
+  - best sources of calcium
+  - which foods are high in calcium
+  - daily calcium requirement for women
+  - how to increase calcium
+  - vegan calcium sources
+  - do women need calcium supplements
+  - why is calcium important
+  - non dairy calcium foods
+  - how to avoid calcium deficiency
+  - calcuim rich food
+  - calcium ki kami kaise door kare
+  - roz kitna calcium chahiye
 vitamin-d:
   - i never see the sun
   - how long in sunlight for vitamin d
@@ -2476,6 +2799,18 @@ vitamin-d:
   - does sunscreen block the sunshine vitamin
   - why are so many indians low in vitamin d
   - is morning or noon sun better
+  - best sources of vitamin d
+  - what does vitamin d do
+  - how to increase vitamin d
+  - do i need a vitamin d supplement
+  - best time for sunlight
+  - is vitamin d deficiency common
+  - which foods contain vitamin d
+  - should i test my vitamin d
+  - why do women need vit d
+  - vitamine d sources
+  - vitamin d kis cheez me hota hai
+  - dhoop me kitni der baithna chahiye
 vitamin-b12:
   - pure veg, will i run low on b12
   - sources of b12
@@ -2483,18 +2818,49 @@ vitamin-b12:
   - which foods have b12
   - lifelong vegetarian, am i likely low in cobalamin
   - is milk and curd enough for b12
+  - what is b12 good for
+  - how to increase b12
+  - vegetarian foods with b12
+  - symptoms of low b12
+  - how much b12 per day
+  - do vegans need b12 tablets
+  - does low b12 cause tiredness
+  - do fermented foods give b12
+  - vitamin b 12 foods
+  - b12 kisme hota hai
+  - shakahari log b12 kaise le
 folate:
   - when to start folic acid
   - foods with folate
   - when should i begin folic acid
   - why do doctors give b9 before conception
   - which greens and dals have folic acid
+  - what is folate
+  - why do women need folic acid
+  - folate vs folic acid
+  - best sources of folate
+  - is folic acid needed before conceiving
+  - benefits of folic acid
+  - how long is folic acid taken in pregnancy
+  - follic acid uses
+  - folic acid kis liye hota hai
+  - folate ke liye kya khaye
 magnesium:
   - is magnesium glycinate good for sleep
   - magnesium rich foods
   - everyone is taking magnesium glycinate, should i
   - everyone takes glycinate for sleep, should i
   - are pumpkin seeds a good magnesium source
+  - benefits of magnesium
+  - should i take magnesium
+  - best sources of magnesium
+  - does magnesium help sleep
+  - how much magnesium do women need
+  - does magnesium help pms
+  - side effects of magnesium supplements
+  - magnisium foods
+  - magnesium lena chahiye kya
+  - magnesium ke fayde batao
 omega-3:
   - no fish, where do i get omega 3
   - flaxseed or fish oil
@@ -2503,6 +2869,17 @@ omega-3:
   - i don't eat fish, are walnuts and alsi enough
   - what about algae oil capsules
   - what are epa and dha good for
+  - what is omega 3
+  - benefits of omega 3
+  - which foods have omega 3
+  - is fish oil worth it
+  - benefits of flaxseed
+  - vegan sources of dha
+  - do i need omega 3 capsules
+  - chia or flax for omega 3
+  - omga 3 for women
+  - omega 3 kisme milta hai
+  - fish oil lena zaruri hai kya
 zinc-iodine:
   - do i need iodised salt
   - zinc foods for vegetarians
@@ -2510,6 +2887,16 @@ zinc-iodine:
   - what helps immunity
   - we use only rock salt, am i missing iodine
   - where do vegetarians get zinc
+  - what is zinc good for
+  - best sources of zinc
+  - how much zinc per day
+  - should i take a zinc supplement
+  - why is iodine important
+  - which foods have iodine
+  - how much iodine do women need
+  - zink foods
+  - iodine kis me hota hai
+  - zinc ki goli leni chahiye kya
 yoga:
   - is yoga alone enough to get fit
   - what is savasana for
@@ -2523,6 +2910,18 @@ yoga:
   - do asanas build muscle
   - which style of yoga suits a beginner
   - yoga or gym, which is better for me
+  - is yoga good for weight loss
+  - how to start yoga
+  - is yoga a good workout
+  - how often should i do yoga
+  - does yoga count as strength training
+  - can i do yoga every day
+  - is power yoga effective
+  - yoga tips for beginners
+  - can i combine yoga and gym
+  - benifits of yoga
+  - yoga karne ke fayde
+  - yoga behtar hai ya gym
 surya-namaskar:
   - how many sun salutations a day
   - is 12 rounds a full workout
@@ -2531,6 +2930,16 @@ surya-namaskar:
   - is 108 rounds a good goal
   - are twelve salutations each morning a full workout
   - suryanamaskar se kitni calorie jalti hai
+  - what is surya namaskar
+  - benefits of surya namaskar
+  - is surya namaskar good for weight loss
+  - can i do surya namaskar daily
+  - how many rounds of surya namaskar for beginners
+  - surya namaskar vs walking
+  - do sun salutations count as cardio
+  - suryanamskar benefits
+  - surya namaskar ke fayde
+  - surya namaskar se wajan ghatta hai kya
 pilates:
   - reformer or mat
   - will pilates tone me
@@ -2540,6 +2949,17 @@ pilates:
   - is reformer worth the money
   - does the wall version from instagram work
   - will mat classes give me long lean muscles
+  - what is pilates
+  - benefits of pilates
+  - is pilates good for weight loss
+  - pilates vs yoga
+  - is pilates strength training
+  - how often should i do pilates
+  - is pilates good for beginners
+  - can i do pilates at home
+  - is pilaties effective
+  - pilates ke fayde kya hai
+  - pilates se body tone hoti hai kya
 warm-up:
   - can i skip straight to the weights
   - what to do in the first five minutes
@@ -2551,6 +2971,19 @@ warm-up:
   - should i hold stretches before a run
   - is five minutes on the treadmill enough to get ready
   - what are dynamic stretches
+  - how to warm up before a workout
+  - why is warming up important
+  - how long should a warm up be
+  - best warm up before running
+  - can i skip the warm up
+  - static or dynamic stretching before exercise
+  - what are warm up sets
+  - how to warm up for leg day
+  - should i stretch before lifting
+  - warmup tips
+  - worm up before gym
+  - exercise se pehle warm up zaruri hai kya
+  - warm up kitni der karna chahiye
 cool-down:
   - stretches to do at the end of a session
   - how should i close out my workout
@@ -2562,6 +2995,17 @@ cool-down:
   - i rush to the shower right after, is that bad
   - what should the last five minutes look like
   - workout ke baad stretching zaroori hai kya
+  - how to cool down after exercise
+  - what is a cool down
+  - should i stretch after a workout
+  - how long should a cool down be
+  - is it ok to skip stretching afterwards
+  - why cool down after cardio
+  - benefits of post workout stretching
+  - cooldown tips
+  - streching after gym needed?
+  - cool down kaise kare
+  - exercise khatam karke kya karna chahiye
 flexibility:
   - i bend like a plank of wood
   - my toes are miles away when i fold
@@ -2574,6 +3018,18 @@ flexibility:
   - how long to get the splits as an adult
   - sharir lachila kaise banaye
   - my hands only reach my shins
+  - how to improve flexibility
+  - how to touch my toes
+  - how often should i stretch
+  - benefits of stretching
+  - is daily stretching ok
+  - how to improve mobility
+  - how long does it take to get flexible
+  - does lifting reduce flexibility
+  - flexibility tips for beginners
+  - improve flexibilty
+  - flexibility kaise badhaye
+  - stretching kitni der karni chahiye
 balance:
   - i wobble on one leg
   - keep toppling in tree pose
@@ -2581,6 +3037,16 @@ balance:
   - i topple in tree pose
   - can't stand on one leg for long
   - how to be steadier as i age
+  - how to get better balance
+  - why is my balance so bad
+  - how to stop wobbling in lunges
+  - why is balance training important
+  - how to improve stability
+  - tips for balancing in yoga
+  - how to improve coordination
+  - improve balence
+  - ek pair par balance kaise kare
+  - santulan kaise sudhare
 sports-bra:
   - what shoes and clothes do i need
   - too much bounce when i run
@@ -2588,6 +3054,18 @@ sports-bra:
   - too much bounce when i jog
   - big bust, what support do i need
   - can i exercise in a regular bra and kurti
+  - do i need a sports bra
+  - best sports bra for running
+  - how should a sports bra fit
+  - what to wear to the gym
+  - best shoes for walking
+  - running shoes vs training shoes
+  - can i work out barefoot
+  - what clothes are best for exercise
+  - sports bra for a heavy bust
+  - sport bra tips
+  - sports bra kaise chune
+  - workout ke liye kaunse joote le
 macros:
   - what are macros
   - what split of carbs protein fat is best
@@ -2597,6 +3075,20 @@ macros:
   - does the ratio matter or only total calories
   - someone said 40 30 30, what's that
   - explain protein carbs and fat like i'm five
+  - what are macronutrients
+  - explain macros
+  - how to count macros
+  - best macros for fat loss
+  - what is a good macro ratio
+  - are macros important
+  - macros vs calories
+  - how many calories in a gram of protein, carbs and fat
+  - do i have to hit my macros exactly
+  - what is iifym
+  - macros for muscle gain
+  - wat r macros
+  - macros ka matlab kya hai
+  - protein carbs fat ka ratio kitna ho
 balanced-plate:
   - healthy shopping list
   - what staples to buy
@@ -2614,6 +3106,18 @@ balanced-plate:
   - i just want to eat properly without rules, what does that look like
   - how do i make idli sambar a complete meal
   - half plate vegetables, is that the rule
+  - what is a balanced diet
+  - healthy eating tips
+  - how to start eating healthy
+  - what is a healthy indian diet
+  - how to make a balanced plate
+  - what foods should i eat every day
+  - basics of good nutrition
+  - how to improve my diet
+  - is indian home food healthy
+  - balnced diet tips
+  - healthy khana kaise khaye
+  - thali me kya kya hona chahiye
 portions:
   - how many rotis is right
   - i don't own a kitchen scale
@@ -2628,6 +3132,19 @@ portions:
   - is the hand method accurate for servings
   - how do i stop finishing everything on the plate
   - how much dal and rice is one meal
+  - portion control tips
+  - what is a serving size
+  - how to measure portions
+  - how much rice per meal
+  - how many chapatis per meal
+  - how to estimate food without a scale
+  - how to eat smaller portions
+  - how many ml is one katori
+  - does a smaller plate help
+  - what is the right portion for a woman
+  - porton size guide
+  - khane ki matra kaise tay kare
+  - ek katori kitni hoti hai
 calorie-counting:
   - weighing everything is tedious, any shortcut
   - do i have to track forever
@@ -2642,6 +3159,19 @@ calorie-counting:
   - how do i log a restaurant dish with no label
   - do little bites while cooking need tracking
   - is guessing portions good enough
+  - how to count calories
+  - is calorie counting necessary
+  - does counting calories work
+  - how to estimate calories in indian food
+  - do i need a food scale
+  - how to track a mixed dish
+  - calorie tracking tips
+  - should i count cooking oil
+  - raw vs cooked weight
+  - how to calculate calories in a recipe
+  - how to cont calories
+  - calories ginna zaruri hai kya
+  - khana kaccha tole ya paka hua
 carbs:
   - are carbs evil
   - good carbs vs bad carbs
@@ -2656,6 +3186,19 @@ carbs:
   - are oats and dalia better carbs than bread
   - do i need starch to have energy for the gym
   - is a no carb dinner useful
+  - what are carbs
+  - are carbs bad for weight loss
+  - what are complex carbs
+  - healthy carb sources
+  - is low carb better
+  - why do we need carbohydrates
+  - simple vs complex carbs
+  - can i eat carbs and lose fat
+  - what are refined carbs
+  - how much of my diet should be carbs
+  - r carbs fatening
+  - carbs se wajan badhta hai kya
+  - acche carbs kaunse hote hai
 healthy-fats:
   - which fats are good
   - does eating fat make you fat
@@ -2664,6 +3207,18 @@ healthy-fats:
   - does eating fat turn into body fat
   - is zero oil cooking a good idea
   - do hormones need some fat in the diet
+  - is fat bad for you
+  - good fats vs bad fats
+  - sources of healthy fat
+  - why do we need fat
+  - saturated vs unsaturated fat
+  - what is trans fat
+  - is a low fat diet healthy
+  - how much dietary fat do women need
+  - is avocado a good fat
+  - helthy fats list
+  - accha fat kis me hota hai
+  - bina tel ka khana sahi hai kya
 fibre:
   - how do i get more roughage
   - how much fibre do women need
@@ -2674,6 +3229,19 @@ fibre:
   - fibre kis cheez me zyada hota hai
   - which everyday indian foods have the most roughage
   - can you have too much fibre
+  - what is fibre
+  - best sources of fiber
+  - how to increase fibre
+  - why is fibre important
+  - does fibre help weight loss
+  - daily fiber requirement
+  - fibre rich indian foods
+  - soluble vs insoluble fibre
+  - is psyllium husk good
+  - which fruits are high in fibre
+  - fiber rich fods
+  - fibre kaise badhaye
+  - roz kitna fibre chahiye
 snacks:
   - 5 pm is when the biscuit tin calls
   - what to keep in my desk drawer
@@ -2692,6 +3260,18 @@ snacks:
   - are makhana and chana good between meals
   - what's a smart thing to carry for the commute
   - is snacking itself bad for fat loss
+  - is snacking bad
+  - what makes a snack healthy
+  - how to snack smarter
+  - how many snacks a day is ok
+  - how big should a snack be
+  - how to stop eating biscuits with tea
+  - healthy alternatives to namkeen
+  - is it ok to eat between meals
+  - how to avoid junk in the evening
+  - snaking tips
+  - beech beech me khana theek hai kya
+  - namkeen ki aadat kaise badle
 dinner:
   - should dinner be the lightest meal
   - is soup enough at night
@@ -2701,6 +3281,17 @@ dinner:
   - is only soup at night a good idea
   - raat ka khana kaisa hona chahiye
   - what makes a supper light but filling
+  - what makes a healthy dinner
+  - should dinner be light
+  - is salad enough for dinner
+  - what should an ideal dinner include
+  - how big should dinner be
+  - is only fruit for dinner ok
+  - should i have protein at dinner
+  - dinner tips for weight loss
+  - is a hevy dinner bad
+  - raat ka khana halka hona chahiye kya
+  - dinner me sirf soup lena theek hai kya
 meal-prep:
   - cooking every day is such a chore
   - batch cooking on sunday tips
@@ -2716,6 +3307,18 @@ meal-prep:
   - mornings are chaos, how do i get tiffin ready faster
   - batch cooking ideas for a working woman
   - which breakfasts can be made the night before
+  - meal prep tips
+  - what is meal prep
+  - how to plan meals for the week
+  - how to meal prep indian food
+  - can i freeze cooked meals
+  - how to eat healthy without much cooking
+  - meal prep for beginners
+  - how to save time cooking
+  - is reheated food ok
+  - meel prep help
+  - hafte ka khana pehle se kaise banaye
+  - khana banane ka time nahi hota to kya kare
 hunger:
   - stomach growls an hour after lunch
   - how do i feel full on fewer calories
@@ -2733,6 +3336,19 @@ hunger:
   - which breakfast will stop me raiding the pantry
   - is it thirst or appetite
   - how to feel satisfied on smaller meals
+  - how to control hunger
+  - how to reduce appetite naturally
+  - which foods keep you full
+  - why do i get hungry so fast
+  - is it normal to be hungry on a diet
+  - how to deal with hunger in a deficit
+  - why am i hungry at night
+  - does protein reduce hunger
+  - how to feel full
+  - why am i hungry after eating
+  - always hungery why
+  - bhook kaise control kare
+  - pet der tak bhara kaise rahe
 sugar-cravings:
   - need something sweet after every meal
   - i'd do anything for a rasgulla right now
@@ -2754,6 +3370,20 @@ sugar-cravings:
   - what can i have when i want mithai
   - is going cold turkey on sugar better than cutting down
   - cheeni ki aadat kaise chhode
+  - how to control cravings
+  - why do i crave sweets
+  - how to reduce sugar cravings
+  - how to stop craving junk food
+  - how to get over a sweet tooth
+  - why do i crave sugar at night
+  - is sugar addictive
+  - tips to resist sweets
+  - how to stop eating chocolate every day
+  - how to stop craving fried food
+  - can i have dessert and still lose weight
+  - suger craving tips
+  - meetha khane ka mann kyu karta hai
+  - junk food ki craving kaise kam kare
 emotional-eating:
   - bad day equals chips
   - i raid the kitchen when i'm anxious
@@ -2768,6 +3398,17 @@ emotional-eating:
   - i nibble nonstop when working from home
   - tv on means snacks out, how to unlink them
   - when i'm annoyed i order dessert
+  - what is emotional eating
+  - how to stop eating when bored
+  - why do i eat when stressed
+  - how to eat mindfully
+  - emotional vs physical hunger
+  - how to stop comfort eating
+  - how to stop mindless snacking
+  - how to stop snacking at night
+  - stres eating tips
+  - bore hone par khana kaise roke
+  - tension me khane ki aadat kaise chhode
 overeating:
   - went overboard at dinner, now what
   - caved and had pizza and cake, have i blown it
@@ -2786,6 +3427,18 @@ overeating:
   - what's the sensible thing the morning after a feast
   - should i cut back tomorrow after today's party or eat normally
   - does one day over wipe out the week's deficit
+  - what to do after overeating
+  - is one cheat meal ok
+  - how often can i have a cheat meal
+  - will one bad day ruin my diet
+  - what happens if i go over my calories
+  - can one heavy meal make you gain fat
+  - do cheat days help
+  - what to do after a cheat day
+  - is pizza once a week ok
+  - cheet day ok?
+  - cheat meal le sakte hai kya
+  - ek din zyada khane se wajan badhega kya
 workout-food-before:
   - what should i nibble before aerobics
   - is a banana enough before yoga
@@ -2808,6 +3461,20 @@ workout-food-before:
   - is it bad to exercise on a full stomach
   - dates or toast before a morning class
   - how early should i eat ahead of a 10k
+  - should i eat before exercise
+  - best pre workout food
+  - what to eat before the gym
+  - what to eat before running
+  - how long before a workout should i eat
+  - can i work out after eating
+  - what to eat before yoga
+  - what not to eat before exercise
+  - carbs or protein before a workout
+  - what to eat before an evening workout
+  - pre workout meal tips
+  - wat to eat b4 gym
+  - workout se pehle kya khana sahi hai
+  - khane ke kitni der baad exercise kare
 workout-food-after:
   - best meal after an evening run
   - what to have once i'm back from swimming
@@ -2824,6 +3491,19 @@ workout-food-after:
   - i'm never hungry once i finish, should i force a snack
   - will eating after exercise cancel the burn
   - veg options for after the gym
+  - best post workout food
+  - what to eat after the gym
+  - should i eat after exercise
+  - how soon should i eat after a workout
+  - what to eat after cardio
+  - what to eat after yoga
+  - do i need carbs after training
+  - best foods for muscle recovery
+  - is a banana good after a workout
+  - is it ok to have dinner after the gym
+  - post workot food
+  - workout ke baad kya khana sahi hai
+  - exercise ke kitni der baad khana chahiye
 exercise-calories:
   - treadmill says 400 burnt, can i eat that
   - is my watch's calorie burn right
@@ -2834,6 +3514,18 @@ exercise-calories:
   - does a workout earn me more food
   - treadmill and fitbit show different burn
   - why doesn't my budget go up when i train
+  - how accurate are fitness trackers for calories
+  - should i eat more on workout days
+  - do i add burned calories to my budget
+  - how many calories does the gym burn
+  - which exercise burns the most calories
+  - how many calories does lifting burn
+  - are treadmill calories right
+  - how many calories should a workout burn
+  - is diet more important than exercise
+  - calries burnt by exercise accurate?
+  - aadhe ghante ki exercise me kitni calorie jalti hai
+  - burn ki hui calories wapas kha sakte hai kya
 bloating:
   - chickpeas and rajma puff me up
   - why does chana give gas
@@ -2856,6 +3548,19 @@ bloating:
   - what can i do tonight for a puffy tummy
   - do fizzy drinks and gum cause trapped wind
   - gas bahut banti hai dal se
+  - how to reduce bloating
+  - what causes bloating
+  - foods that cause gas
+  - how to get rid of gas
+  - home remedies for bloating
+  - why do i feel bloated after eating
+  - how to eat beans without gas
+  - which foods help with bloating
+  - how to debloat
+  - is evening bloating normal
+  - bloatng tips
+  - gas se kaise bache
+  - khane ke baad pet kyu phoolta hai
 constipation:
   - things aren't moving since i upped protein
   - i only go every third day
@@ -2869,6 +3574,18 @@ constipation:
   - which fruits help you poop
   - kabz ke liye gharelu upay
   - motion is not free since dieting
+  - how to relieve constipation
+  - best foods for constipation
+  - what causes constipation
+  - home remedies for constipation
+  - how to poop regularly
+  - does dieting cause constipation
+  - does water help constipation
+  - does exercise help bowel movement
+  - are prunes good for constipation
+  - constipaton remedy
+  - kabz kaise door kare
+  - pet saaf karne ke liye kya khaye
 acidity:
   - sour burps after spicy food
   - reflux when i work out after eating
@@ -2878,6 +3595,17 @@ acidity:
   - tea on an empty stomach gives me heartburn
   - khatti dakar aati hai, kya avoid karu
   - late dinners make food come up a bit when i lie down
+  - how to reduce acidity
+  - what causes heartburn
+  - foods to avoid for acid reflux
+  - best foods for acidity
+  - home remedies for acidity
+  - does coffee cause acidity
+  - how to prevent reflux at night
+  - does exercise worsen reflux
+  - acidty tips
+  - acidity se kaise bache
+  - chai se acidity hoti hai kya
 eating-out:
   - what to order at a dhaba
   - team lunch at a pizza place
@@ -2893,6 +3621,18 @@ eating-out:
   - street food with friends, what's the lighter choice
   - how to handle an unlimited buffet
   - what to pick at a south indian hotel
+  - how to eat healthy at restaurants
+  - eating out tips
+  - can i eat out and lose weight
+  - healthiest indian restaurant dishes
+  - best fast food for a diet
+  - what to order at mcdonalds
+  - healthy takeaway options
+  - what to eat at an office party
+  - how to choose at a buffet
+  - resturant food on diet
+  - hotel me kya khana healthy hai
+  - bahar ka khana khakar diet kaise kare
 festivals:
   - mithai boxes everywhere this month
   - three weddings back to back
@@ -2906,6 +3646,18 @@ festivals:
   - christmas baking is everywhere, how to enjoy it sensibly
   - ganpati means modaks for ten days, tips
   - how do i say no to sweets at relatives' homes
+  - how to avoid festive weight gain
+  - diwali diet tips
+  - how to eat at weddings
+  - can i eat sweets during festivals
+  - how to stay on track during the holidays
+  - what to eat at a shaadi
+  - how to enjoy holi without overeating
+  - eid eating tips
+  - how to manage party season
+  - festivel diet tips
+  - shaadi me kya khaye ki wajan na badhe
+  - diwali par mithai kitni kha sakte hai
 family-meals:
   - i can't cook separately for myself
   - mother in law's food is oily
@@ -2919,6 +3671,15 @@ family-meals:
   - they keep serving me more and it's rude to refuse
   - kids want pasta, husband wants paratha, what about me
   - joint family kitchen, i don't control the menu
+  - how to diet while living with family
+  - how to lose weight on mess food
+  - do i need to cook separately
+  - how to say no to extra helpings
+  - how to eat well at my in laws
+  - how to make family meals healthier
+  - canteen food tips
+  - hostle diet tips
+  - sasural me diet kaise kare
 travel:
   - living out of hotels this month
   - train journey food
@@ -2931,6 +3692,17 @@ travel:
   - airport food options that are okay
   - a week at my native place with no gym
   - road trip snacks that aren't chips
+  - how to eat healthy while travelling
+  - travel fitness tips
+  - how to avoid weight gain on vacation
+  - what snacks to pack for a trip
+  - should i work out on holiday
+  - what to eat on a flight
+  - how to exercise on a business trip
+  - how to keep a routine when traveling
+  - travling diet tips
+  - ghoomne jaye to fit kaise rahe
+  - train ke safar me healthy kya le jaye
 food-labels:
   - how do i read the back of a packet
   - are digestive biscuits really healthy
@@ -2940,6 +3712,16 @@ food-labels:
   - what should i check on the back of the box
   - no added sugar but tastes very sweet, how
   - per 100 g or per serve, which do i look at
+  - how to read a food label
+  - what to look for on packaged food
+  - is processed food bad
+  - how to spot hidden sugar
+  - are diet biscuits healthy
+  - what does serving size on a label mean
+  - how to read an ingredient list
+  - nutrtion label help
+  - packet wala khana nuksan karta hai kya
+  - label me kya dekhna chahiye
 going-vegan:
   - quitting all animal products, what to watch
   - what nutrients do vegans miss
@@ -2947,6 +3729,17 @@ going-vegan:
   - dropping all animal products, what do i need to watch
   - quitting milk and paneer for ethical reasons
   - can i train well on only plants
+  - is a vegan diet healthy
+  - how to become vegan
+  - vegan diet tips
+  - what supplements do vegans need
+  - is plant based better
+  - vegan vs vegetarian
+  - can i be fit as a vegetarian
+  - common deficiencies on a vegan diet
+  - is going vegen ok
+  - vegan banna sehat ke liye sahi hai kya
+  - vegan diet me kis cheez ki kami hoti hai
 jain-diet:
   - no root vegetables and nothing after sunset
   - jain protein options
@@ -2954,6 +3747,16 @@ jain-diet:
   - we don't eat root vegetables, how do i balance meals
   - i finish eating before sunset, how to get enough
   - satvik food only, any tips for nutrition
+  - how to get protein on a jain diet
+  - is a jain diet healthy
+  - can jains build muscle
+  - jain diet tips for weight loss
+  - what is a sattvic diet
+  - when to train if i follow chauvihar
+  - nutrients missing in jain food
+  - jain protien sources
+  - jain khane se fit reh sakte hai kya
+  - bina pyaz lehsun ke protein kaise le
 postpartum-exercise:
   - delivered two months ago, when can i begin
   - getting moving again after baby
@@ -2968,6 +3771,18 @@ postpartum-exercise:
   - first gentle moves for a new mother
   - elders say rest for 40 days, then what
   - got the all clear from my ob, where to begin
+  - how soon can women exercise after birth
+  - best exercises after delivery
+  - how to start working out postpartum
+  - is walking ok after delivery
+  - when to join the gym after a baby
+  - is yoga safe postpartum
+  - exercise after normal delivery
+  - postpartum exercises to avoid
+  - when is lifting safe after childbirth
+  - postpartm workout tips
+  - delivery ke kitne din baad walk kar sakte hai
+  - baccha hone ke baad gym kab jaye
 caesarean-recovery:
   - when are abs safe after a cesarean
   - c sec was five months ago, can i lift
@@ -2979,6 +3794,17 @@ caesarean-recovery:
   - my lscs was last year, can i do crunches now
   - will the shelf above my old scar flatten
   - does a belly binder help after a surgical birth
+  - when to start exercise after a c section
+  - safe workouts after a caesarean
+  - how long does c section recovery take
+  - when is running ok after a c section
+  - exercises to avoid after cesarean
+  - is walking good after a c section
+  - how to reduce tummy after a c section
+  - when is yoga allowed after a c section
+  - ceserean exercise when
+  - c section ke baad gym kab ja sakte hai
+  - cesarean ke baad wajan kab utha sakte hai
 diastasis-recti:
   - there's a gap down the middle of my abs
   - belly domes when i sit up
@@ -2989,6 +3815,17 @@ diastasis-recti:
   - can separated stomach muscles close again
   - which core moves are bad for a split in the abs
   - ridge pops up along my middle in crunches since having kids
+  - how to fix diastasis recti
+  - how to check for diastasis
+  - best exercises for ab separation
+  - are crunches safe with diastasis recti
+  - does diastasis heal on its own
+  - what is coning
+  - do postpartum belts work
+  - how to rebuild the core after a baby
+  - diastisis recti help
+  - delivery ke baad pet ki muscles me gap kyu hota hai
+  - diastasis recti kaise theek hota hai
 postpartum-weight:
   - baby is one and i'm still in maternity jeans
   - when will my pre pregnancy weight return
@@ -2998,6 +3835,17 @@ postpartum-weight:
   - all the ghee and laddoos after delivery added up, how to lose it
   - how long does it take to get back to size after a baby
   - bachche ke baad motapa kaise kam ho
+  - how to lose weight after delivery
+  - post pregnancy weight loss tips
+  - when is dieting ok after birth
+  - does breastfeeding help weight loss
+  - how long to lose baby weight
+  - is it normal to keep weight after a baby
+  - how to lose weight while nursing
+  - weight loss for new moms
+  - post partum wieght loss
+  - delivery ke baad dieting kab kar sakte hai
+  - baby ke baad patli kaise ho
 breastfeeding-nutrition:
   - feeding round the clock and always famished
   - will a deficit hurt my milk supply
@@ -3008,6 +3856,17 @@ breastfeeding-nutrition:
   - how much extra water and food does a feeding mother need
   - doodh pilane wali maa kya khaye
   - is coffee okay while lactating
+  - best foods for breastfeeding mothers
+  - how to increase breast milk
+  - how many calories does breastfeeding need
+  - diet for nursing mothers
+  - foods to avoid while breastfeeding
+  - how much water when breastfeeding
+  - does fenugreek increase milk
+  - protein needs during lactation
+  - brestfeeding diet
+  - feeding karane wali maa ki diet kaisi ho
+  - gond ke laddu se doodh badhta hai kya
 breastfeeding-exercise:
   - does a workout turn milk sour
   - feed before or after the gym
@@ -3015,6 +3874,16 @@ breastfeeding-exercise:
   - will the gym dry up my supply
   - what bra works for running as a nursing mom
   - can i lift weights while lactating
+  - is exercise safe while breastfeeding
+  - does working out affect milk supply
+  - can nursing mothers run
+  - does exercise change the taste of breast milk
+  - how soon after a workout can a mother feed
+  - is hiit ok when nursing
+  - tips for exercising while breastfeeding
+  - gym while brestfeeding
+  - exercise se doodh kam hota hai kya
+  - doodh pilate hue gym kar sakte hai kya
 postpartum-periods:
   - my baby is nine months and my cycle isn't back
   - still nursing and no sign of my cycle
@@ -3026,6 +3895,16 @@ postpartum-periods:
   - does nursing keep the cycle away
   - are the first few cycles after a baby different
   - can you ovulate before the first period after birth
+  - when does the first period come after delivery
+  - does breastfeeding delay periods
+  - are irregular periods normal after a baby
+  - is breastfeeding a contraceptive
+  - when do periods return after a c section
+  - when does fertility return after birth
+  - do periods change after childbirth
+  - periods after delivry
+  - feeding ke dauran period nahi aata kya
+  - baccha hone ke baad mahwari kab shuru hoti hai
 postpartum-mood:
   - what are baby blues
   - a bit weepy and overwhelmed as a new mum
@@ -3034,6 +3913,16 @@ postpartum-mood:
   - how do new mothers cope with broken sleep
   - how long do the weepy days after birth usually last
   - how can a new mom get a little time for herself
+  - how long do baby blues last
+  - baby blues vs postpartum depression
+  - are mood swings normal after delivery
+  - self care tips for new moms
+  - why do new mothers feel emotional
+  - how to cope with life with a newborn
+  - what helps the baby blues
+  - baby blus meaning
+  - delivery ke baad mood swings normal hai kya
+  - nayi maa apna khayal kaise rakhe
 pelvic-floor:
   - how do i do kegels
   - strengthening down there after birth
@@ -3042,6 +3931,17 @@ pelvic-floor:
   - what are the muscles that hold your pee and how to train them
   - do women without kids need kegels
   - is mula bandha the same thing
+  - what are kegels
+  - what is the pelvic floor
+  - benefits of kegel exercises
+  - how to strengthen the pelvic floor
+  - how long to hold a kegel
+  - how long do kegels take to work
+  - can i do kegels every day
+  - how do i know i'm doing kegels right
+  - kegal exercise
+  - kegel ke fayde
+  - pelvic muscles mazboot kaise kare
 exercise-leaking:
   - i wee myself a bit when jumping
   - urine leaks in star jumps
@@ -3056,6 +3956,17 @@ exercise-leaking:
   - is it common to dribble during double unders
   - i cross my legs when i sneeze, can training fix it
   - koodne pe thoda peshab nikal jata hai
+  - why do women leak urine when exercising
+  - is it normal to pee when jumping
+  - how to stop leaking during workouts
+  - what is stress incontinence
+  - how to improve bladder control
+  - can you exercise with a weak bladder
+  - is urine leakage treatable
+  - why does lifting cause leaks
+  - urine leek when running
+  - chheenkne par peshab kyu nikalta hai
+  - exercise me urine leak kaise roke
 pregnancy-exercise:
   - can expecting mothers carry on with fitness classes
   - how do women stay active in mid pregnancy
@@ -3066,6 +3977,18 @@ pregnancy-exercise:
   - how much walking is advised during the nine months
   - is swimming good for mums to be
   - garbhavastha me vyayam kar sakte hai kya
+  - can pregnant women work out
+  - best exercise during pregnancy
+  - benefits of exercise in pregnancy
+  - is walking good in pregnancy
+  - is prenatal yoga safe
+  - how much exercise is recommended in pregnancy
+  - is running safe for pregnant women
+  - is exercise ok in the first trimester
+  - how hard can pregnant women train
+  - excercise in pregnency
+  - pregnancy me walk karna accha hai kya
+  - garbhvati mahila yoga kar sakti hai kya
 pregnancy-exercise-limits:
   - which moves to avoid while expecting
   - can pregnant women lie on their back or plank
@@ -3074,6 +3997,17 @@ pregnancy-exercise-limits:
   - which yoga poses are off limits for expecting mothers
   - what sports should a pregnant woman stop
   - is hot yoga ruled out in pregnancy
+  - what exercises are unsafe in pregnancy
+  - can pregnant women lift weights
+  - are ab workouts safe in pregnancy
+  - is jumping ok in pregnancy
+  - are squats safe for pregnant women
+  - how should workouts change by trimester
+  - why should pregnant women avoid lying flat
+  - activities to avoid in pregnancy
+  - pregnency exercises to avoid
+  - pregnancy me wajan uthana theek hai kya
+  - garbhavastha me kaunse aasan mana hai
 pregnancy-nutrition:
   - is eating for two a myth
   - what nutrients does the baby need
@@ -3082,6 +4016,17 @@ pregnancy-nutrition:
   - what should a vegetarian mum to be focus on
   - how much more food does the second trimester need
   - garbhvati mahila ko kya khana chahiye
+  - best foods for pregnant women
+  - healthy diet during pregnancy
+  - how much protein in pregnancy
+  - calorie needs by trimester
+  - important nutrients in pregnancy
+  - indian pregnancy diet tips
+  - how much iron and calcium do pregnant women need
+  - is a vegetarian diet ok in pregnancy
+  - pregnency diet tips
+  - garbhavastha me diet kaisi honi chahiye
+  - pregnancy me kitna zyada khana chahiye
 pregnancy-food-safety:
   - papaya and pineapple while expecting
   - is sushi or coffee ok in pregnancy
@@ -3089,23 +4034,64 @@ pregnancy-food-safety:
   - what shouldn't i serve my pregnant sister
   - are runny eggs and soft cheese a risk for expecting women
   - how much chai is allowed in pregnancy
+  - what should pregnant women not eat
+  - is pineapple safe in pregnancy
+  - caffeine limit in pregnancy
+  - are raw sprouts safe for pregnant women
+  - which fish is safe in pregnancy
+  - which fruits to avoid in pregnancy
+  - is any alcohol ok in pregnancy
+  - are herbal teas safe in pregnancy
+  - papya in pregnancy
+  - pregnancy me papita kha sakte hai kya
+  - garbhavastha me kis cheez ka parhez kare
 pregnancy-weight:
   - how many kilos do women put on over nine months
   - is 6 kg by the fifth month of pregnancy a typical gain
   - what's the usual gain per trimester
   - do heavier women need to put on less in pregnancy
+  - normal weight gain in pregnancy
+  - is dieting safe in pregnancy
+  - how many kg do pregnant women gain
+  - can pregnant women lose weight
+  - pregnancy weight gain by bmi
+  - how much pregnancy gain is too much
+  - is a calorie deficit ok in pregnancy
+  - pregnency weight gain range
+  - garbhavastha me kitne kilo badhte hai
+  - pregnancy me dieting kar sakte hai kya
 pregnancy-nausea:
   - which foods suit a queasy first trimester
   - why do smells put pregnant women off food
   - are food aversions common around week 8 of pregnancy
   - does ginger work for first trimester queasiness
   - which bland foods help with morning sickness
+  - what is morning sickness
+  - best foods for morning sickness
+  - how long does morning sickness last
+  - home remedies for pregnancy nausea
+  - why does pregnancy cause nausea
+  - tips for first trimester nausea
+  - do small meals help morning sickness
+  - mornin sickness tips
+  - pregnancy ki matli me kya khana accha hai
+  - morning sickness kab tak rehti hai
 gestational-diabetes:
   - meal tips for gdm
   - what does high sugar in a pregnancy screening mean
   - what diet is advised after a high glucose test in pregnancy
   - what is the sugar problem some women get in pregnancy
   - are rice and fruit allowed with gdm
+  - what is gestational diabetes
+  - what causes gdm
+  - how is gestational diabetes managed
+  - foods to avoid in gestational diabetes
+  - does exercise help gdm
+  - should women with gdm cut carbs
+  - meal timing for gestational diabetes
+  - gestatonal diabetes tips
+  - pregnancy wali sugar kya hoti hai
+  - gdm me kya khana chahiye
 protein-needs:
   - how many grams per kilo
   - is 40 g a day too little
@@ -3119,6 +4105,20 @@ protein-needs:
   - the number seems huge, do i truly need that many grams
   - why is everyone obsessed with protein
   - what happens if i fall short on protein most days
+  - how much protein should a woman eat
+  - benefits of protein
+  - how much protein for weight loss
+  - how much protein to build muscle
+  - how to calculate protein needs
+  - what does protein do
+  - is 1 g per kg enough
+  - recommended protein intake
+  - does protein help fat loss
+  - do i need protein on rest days
+  - signs of not eating enough protein
+  - protien requirement for women
+  - protein kyu zaruri hai
+  - mahilao ko kitna protein chahiye
 vegetarian-protein:
   - no meat no eggs in our house, where's the protein
   - is dal enough
@@ -3138,6 +4138,19 @@ vegetarian-protein:
   - paneer, soya or chana, which should i rely on
   - veg protien options
   - is sattu a good source
+  - how to increase protein as a vegetarian
+  - high protein veg foods
+  - how to eat more protein
+  - protein rich foods list
+  - which dal has the most protein
+  - how to get 100 g protein on a veg diet
+  - best indian protein sources
+  - can vegetarians get enough protein
+  - easy ways to add protein to meals
+  - protein tips for vegetarians
+  - vegitarian protien foods
+  - veg me sabse zyada protein kisme hai
+  - khane me protein kaise badhaye
 vegan-protein:
   - plant only, no paneer or curd, how to get enough
   - best dairy free protein
@@ -3147,12 +4160,32 @@ vegan-protein:
   - hitting 80 g without any animal foods
   - what can replace curd and paneer for protein
   - are peanuts and lentils enough without dairy
+  - best vegan protein foods
+  - how do vegans get protein
+  - high protein plant foods
+  - dairy free protein sources
+  - how to hit protein on a vegan diet
+  - is vegan protein enough for the gym
+  - what is tempeh
+  - vegen protien
+  - vegan log protein kaha se le
+  - bina dairy ke protein kaise pura kare
 complete-protein:
   - do i need to pair dal with rice
   - is plant protein incomplete
   - is plant protein lower quality
   - they say lentils are mostly carbs and lack amino acids
   - must rice and beans be eaten together
+  - what is a complete protein
+  - what are essential amino acids
+  - is dal chawal a complete protein
+  - plant vs animal protein quality
+  - what is protein combining
+  - is dal a carb or a protein
+  - complete vs incomplete protein
+  - complet protein veg
+  - dal chawal se pura protein milta hai kya
+  - sirf dal kaafi hai kya protein ke liye
 protein-breakfast:
   - poha and toast leave me hungry by 11
   - how to get 25 g in the morning
@@ -3988,11 +5021,34 @@ food-intolerance:
   - milk doesn't suit me but curd does
   - can't have nuts, what gives the same benefits
   - doodh hazam nahi hota, kya lu
+  - what is a food intolerance
+  - allergy vs intolerance
+  - how to know if i am lactose intolerant
+  - is curd ok for lactose intolerance
+  - how to find food sensitivities
+  - what is an elimination diet
+  - substitutes for a nut allergy
+  - do your meal ideas account for allergies
+  - food intolerence test
+  - kaunsa khana suit nahi karta kaise pata kare
+  - doodh se allergy ho to kya le
 immunity-skin:
   - i catch every cold going round the office, can food help
   - what should i eat for a bridal glow
   - does kadha really build resistance
   - chehre pe nikhar ke liye kya khau
+  - how to improve immunity
+  - best foods for skin
+  - vitamin c rich foods
+  - how to get glowing skin naturally
+  - does diet affect skin
+  - does drinking water improve skin
+  - which fruits are good for skin
+  - should i take vitamin c
+  - what to eat for healthy nails
+  - imunity boosting food
+  - skin glow ke liye kya khaye
+  - rog pratirodhak shakti kaise badhaye
 joint-strength:
   - bad knees run in my family, how do i protect mine
   - will lunges wear out my cartilage
@@ -4001,6 +5057,17 @@ desk-stiffness:
   - nine hours in a chair and i feel like a plank of wood
   - what can i do between calls to loosen up
   - baithe baithe sharir akad jata hai
+  - how to avoid stiffness from sitting
+  - why do i feel stiff after sitting
+  - how to loosen up after a day at the desk
+  - why am i stiff in the morning
+  - how often should i take stretch breaks
+  - does sitting make hips tight
+  - tips for stiffness when working from home
+  - how to stop getting stiff at the computer
+  - stifness from desk job
+  - office me baithkar akdan kaise door kare
+  - laptop par kaam se gardan akad jati hai
 exercise-mood:
   - why do i feel happier after a run
   - which kind of movement is best for a grumpy day
