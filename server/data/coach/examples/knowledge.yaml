@@ -4196,6 +4196,17 @@ protein-breakfast:
   - eggless morning meal that keeps me full
   - besan chilla or oats, which has a better protein start
   - how do i make dosa mornings higher in protein
+  - how to add protein to breakfast
+  - how much protein should breakfast have
+  - why eat protein in the morning
+  - what makes a healthy breakfast
+  - how to make poha high protein
+  - how to get breakfast protein without eggs
+  - does a protein breakfast help weight loss
+  - how to make oats more filling
+  - protien at brekfast tips
+  - subah ke khane me protein kaise jode
+  - nashte me kitna protein hona chahiye
 protein-safety:
   - papa says protein ruins kidneys
   - is a high protein diet hard on the liver
@@ -4208,6 +4219,17 @@ protein-safety:
   - does high protein cause heat in the body
   - will eating more protein raise uric acid
   - can extra protein make me gain
+  - is a high protein diet safe
+  - can you eat too much protein
+  - is protein bad for kidneys
+  - how much protein is too much
+  - does protein cause kidney stones
+  - side effects of excess protein
+  - is protein bad for the liver
+  - does eating protein make women fat
+  - too much protien harmful?
+  - protein se kidney kharab hoti hai kya
+  - zyada protein khana safe hai kya
 protein-timing:
   - is the 30 minute window real
   - all my protein is at dinner, ok?
@@ -4217,6 +4239,17 @@ protein-timing:
   - can the body use only 30 g at once
   - shake before or after lifting
   - is protein at bedtime useful
+  - best time to eat protein
+  - protein before or after a workout
+  - how much protein in one meal
+  - should i spread protein through the day
+  - does protein timing matter
+  - can i have protein at night
+  - when to drink a protein shake
+  - what is the anabolic window
+  - protien timing
+  - protein lene ka sahi time kya hai
+  - ek baar me kitna protein le sakte hai
 soya-safety:
   - do soya chunks disturb hormones
   - is daily soy milk ok for women
@@ -4224,6 +4257,17 @@ soya-safety:
   - heard nutrela messes with estrogen
   - is tofu every day okay for women
   - soyabean roz khana safe hai?
+  - is soy safe for women
+  - does soya increase estrogen
+  - are soya chunks bad for you
+  - how much soya per day
+  - side effects of soya
+  - is soy milk safe
+  - does soy affect periods
+  - can i eat tofu daily
+  - soya chuncks safe?
+  - soya se hormone bigadte hai kya
+  - soya badi kitni khani chahiye
 eggs:
   - should i throw the yolk
   - how many eggs a day
@@ -4236,6 +4280,17 @@ eggs:
   - are brown ones better than white
   - boiled or omelette, which is better for dieting
   - is eating anda daily healthy
+  - can i eat eggs every day
+  - are eggs good for weight loss
+  - do eggs raise cholesterol
+  - should i eat the yolk
+  - is 2 eggs a day ok
+  - benefits of eggs
+  - can i eat eggs during periods
+  - are egg whites healthier
+  - how many egs daily
+  - din me kitne ande kha sakte hai
+  - ande ki zardi khani chahiye kya
 budget-protein:
   - student budget, cheap protein
   - whey is too costly
@@ -4243,6 +4298,16 @@ budget-protein:
   - i'm a student and whey is too costly
   - most protein for the fewest rupees
   - eating well seems so expensive
+  - cheapest source of protein
+  - how to eat healthy on a low budget
+  - low cost protein foods
+  - budget diet for students
+  - is healthy food expensive
+  - affordable vegetarian protein
+  - how to save money on healthy groceries
+  - cheep protien
+  - kam paise me healthy kaise khaye
+  - saste me protein kaise pura kare
 lean-meat:
   - chicken or mutton or fish
   - is red meat bad
@@ -4252,6 +4317,17 @@ lean-meat:
   - is broiler daily okay
   - breast versus leg piece
   - how often is red meat fine
+  - can i eat chicken every day
+  - is chicken good for weight loss
+  - which meat is healthiest
+  - is fish better than chicken
+  - what is lean meat
+  - how much red meat per week
+  - healthiest way to cook chicken
+  - are sausages and salami bad
+  - is chiken daily ok
+  - machhli khana accha hai ya chicken
+  - mutton nuksan karta hai kya
 soreness:
   - why do muscles ache two days later
   - do i have to suffer to improve
@@ -4261,12 +4337,34 @@ soreness:
   - why is the second day after gym the stiffest
   - is it lactic acid that makes muscles tender
   - will i always be this stiff after every new workout
+  - what causes muscle soreness
+  - how long does doms last
+  - is soreness after exercise normal
+  - how to prevent sore muscles
+  - what does doms stand for
+  - is it ok to train sore muscles
+  - best remedies for doms
+  - why do beginners get so sore
+  - is muscle soreness good or bad
+  - muscle sorness tips
+  - gym ke baad akdan kitne din rehti hai
+  - exercise ke baad jakdan kyu hoti hai
 no-soreness:
   - woke up feeling nothing after leg day, did it count
   - i never get sore anymore
   - i feel nothing the next day, was it a waste
   - felt nothing the next day, was it a waste
   - i don't get stiff anymore, should i go harder
+  - is it bad if i'm not sore
+  - why am i not sore after the gym
+  - does no soreness mean no progress
+  - should i be sore after every workout
+  - do muscles grow without soreness
+  - signs of a good workout
+  - why did i stop getting sore
+  - not sor after workout ok?
+  - akdan na ho to workout bekar gaya kya
+  - kaise pata chale workout asar kar raha hai
 rest-days:
   - what do i do on a day off
   - is training seven days a week ok
@@ -4284,6 +4382,19 @@ rest-days:
   - roz exercise karna theek hai ya gap du
   - can i train the same muscles back to back
   - is one day off a week enough
+  - are rest days important
+  - can i exercise daily
+  - how often should i take a rest day
+  - why do muscles need rest
+  - is it ok to take two days off
+  - can i do cardio on rest days
+  - will rest days slow my progress
+  - how long do muscles take to recover
+  - rest day tips
+  - can i do yoga on a rest day
+  - r rest days needed
+  - hafte me kitne din aaram karna chahiye
+  - rest day par kya karna chahiye
 overtraining:
   - each session is a slog lately and i'm irritable
   - getting weaker and moodier despite training hard
@@ -4296,6 +4407,17 @@ overtraining:
   - training more but performing worse
   - how do i know if i'm doing too much
   - should i take an easy week every so often
+  - what is overtraining
+  - signs of overtraining
+  - how much exercise is too much
+  - how to deload
+  - can too much exercise be bad
+  - how to recover from workout burnout
+  - how to avoid overtraining
+  - is twice a day training too much
+  - over traning signs
+  - overtraining ke lakshan
+  - deload week kya hota hai
 illness:
   - sniffles, gym or bed
   - back on my feet after flu, how to restart
@@ -4308,6 +4430,17 @@ illness:
   - zukam me exercise kar sakte hai
   - how soon after getting over flu can i lift
   - can you sweat out a cold
+  - is it ok to exercise when sick
+  - should you work out with a cold
+  - when to resume exercise after fever
+  - can you go to the gym with a cough
+  - how long to rest after flu
+  - is walking ok with a runny nose
+  - how to get back to exercise after illness
+  - when is exercise safe after dengue
+  - workout with a cold ok or no
+  - bukhar ke kitne din baad gym jaye
+  - bimari ke baad exercise kab shuru kare
 recovery-tools:
   - are massage guns a gimmick
   - ice bath or steam after training
@@ -4317,6 +4450,17 @@ recovery-tools:
   - is a theragun worth buying
   - do epsom salt soaks do anything
   - hot or cold shower after training
+  - what is foam rolling
+  - how to use a foam roller
+  - are ice baths good for recovery
+  - does massage help muscles recover
+  - best way to recover after a workout
+  - muscle recovery tips
+  - is a cold shower good after exercise
+  - do compression clothes help recovery
+  - foam roler worth it
+  - workout ke baad thande pani se nahana chahiye kya
+  - jaldi recovery kaise kare
 injury-prevention:
   - how do i stay injury free
   - nervous about getting hurt as a newbie
@@ -4328,12 +4472,33 @@ injury-prevention:
   - i train alone at home, how do i stay safe
   - what mistakes get beginners hurt
   - how fast can i ramp up without problems
+  - how to prevent gym injuries
+  - how to lift safely
+  - workout safety tips
+  - how to avoid getting injured running
+  - is joint clicking normal
+  - why is good form important
+  - how to tell effort from an injury
+  - is it safe to train alone
+  - avoid injurys
+  - gym me injury se kaise bache
+  - bina trainer ke exercise safe hai kya
 stitch:
   - side catches when i jog after eating
   - calf cramps up in the pool
   - i get a stitch whenever i run after eating
   - how do runners stop that side catch
   - does drinking just before a jog cause stitches
+  - what is a side stitch
+  - what causes a stitch while running
+  - how to get rid of a stitch
+  - why do my legs shake during exercise
+  - is muscle shaking normal in workouts
+  - why do hard workouts make people queasy
+  - how to prevent muscle cramps in exercise
+  - side stich tips
+  - exercise me pair kyu kaanpte hai
+  - daudte samay stitch kyu aata hai
 tiredness:
   - i hit a slump every afternoon
   - battery always at ten percent
@@ -4343,6 +4508,18 @@ tiredness:
   - what habits give steady energy through the day
   - is the afternoon slump about food or sleep
   - how to feel less drained as a working mom
+  - how to boost energy naturally
+  - what causes fatigue in women
+  - best foods for energy
+  - how to avoid the afternoon slump
+  - why do people feel sleepy after lunch
+  - tips to feel more energetic
+  - how to stay alert all day
+  - common reasons for low energy
+  - how to wake up fresh
+  - enrgy boosting tips
+  - energy kaise badhaye
+  - susti door karne ke upay
 ritu-calorie-target:
   - where did my calorie number come from
   - what formula is behind my daily budget
@@ -4350,12 +4527,33 @@ ritu-calorie-target:
   - does my limit go down as i get lighter
   - does the activity level i picked affect my kcal
   - app ne meri calories kaise nikali
+  - how does ritu calculate calories
+  - how does the app work out my calorie goal
+  - what is the mifflin st jeor equation
+  - is the app's calorie estimate accurate
+  - how big a deficit does ritu use
+  - does ritu update calories when my weight changes
+  - does the calorie formula include exercise
+  - how to reset calories to the recommended value
+  - how r calories calculated in app
+  - app calorie ka hisaab kaise lagata hai
+  - calorie ka formula kya hai ritu me
 ritu-predictions:
   - the app got my period date wrong
   - why does the calendar show a range and not one day
   - how many cycles before the forecast gets good
   - the expected date keeps changing, how is it worked out
   - app ko kaise pata meri date kab aayegi
+  - how are period predictions calculated
+  - why was the prediction wrong
+  - can i trust the predicted date
+  - how does the app know when i ovulate
+  - do predictions work with irregular cycles
+  - how to make predictions more accurate
+  - how many cycles does ritu average
+  - period predicton accuracy
+  - app ki date galat kyu nikli
+  - prediction kitna sahi hota hai
 ritu-log-period:
   - my period started today, log it
   - mark my period for yesterday
@@ -4366,6 +4564,18 @@ ritu-log-period:
   - can i fill in last month's dates
   - period ki date kaha dalu
   - how do i mark that it has ended
+  - how to track my period in the app
+  - how to add a period
+  - how to log symptoms
+  - how to change my period start date
+  - how to delete a wrong period entry
+  - where do i log my mood
+  - how to add past periods
+  - how to record spotting
+  - where is the period tracker
+  - how to log perod
+  - period kaise mark karu
+  - symptoms kaha likhte hai app me
 ritu-log-food:
   - how do i edit or delete something i logged
   - remove my last food entry
@@ -4375,12 +4585,35 @@ ritu-log-food:
   - can i enter only the calories without a food
   - app me khana kaise add karte hai
   - where do i change the portion size
+  - how to add food in the app
+  - how to track my meals here
+  - how to delete a food entry
+  - how to edit a meal
+  - how to add a homemade dish
+  - can't find my food in search
+  - how to log yesterday's food
+  - how to change the quantity of a logged food
+  - where is the food diary
+  - how to add custom fod
+  - galat khana log ho gaya kaise hataye
+  - apni recipe kaise dale
 ritu-photo-barcode:
   - can i scan a packet
   - can i just click a pic of my thali
   - the camera guessed the wrong dish
   - scanner doesn't recognise my packet
   - how many picture scans do i get
+  - how to scan food
+  - how to scan a barcode
+  - can i log a meal with a photo
+  - how accurate is the photo calorie estimate
+  - why is the barcode not working
+  - does photo scan recognise indian food
+  - how to correct a photo scan
+  - where is the scanner
+  - barcod scan help
+  - barcode kaise scan kare
+  - photo se calories pata chalti hai kya
 ritu-plans:
   - how do i record a walk or a workout i did outside
   - log a 30 minute run
@@ -4388,6 +4621,17 @@ ritu-plans:
   - will the workouts progress on their own
   - what happens after i rate a session's effort
   - how do you pick my exercises
+  - how do workout plans work in ritu
+  - how to log a workout
+  - how does the app choose my workouts
+  - does my plan get harder automatically
+  - where do i find the workout plan in the app
+  - what is the effort rating for
+  - how to start a workout in the app
+  - is the plan personalised
+  - how to log workot
+  - app me workout kaise log kare
+  - plan apne aap badalta hai kya
 ritu-privacy:
   - do you sell my information
   - can my husband or employer find out what i log
@@ -4395,6 +4639,18 @@ ritu-privacy:
   - where is all my health info stored
   - mera data safe hai na
   - will advertisers get my cycle details
+  - is my data safe
+  - who can see my information
+  - is this chat private
+  - does ritu sell data
+  - where is my data stored
+  - is my period data shared
+  - what data does the app collect
+  - is my chat sent to chatgpt
+  - is ritu secure
+  - privcy of my data
+  - meri chat koi padh sakta hai kya
+  - mera data kaha rehta hai
 ritu-premium:
   - how do i cancel my subscription
   - why am i limited to ten chats
@@ -4402,12 +4658,35 @@ ritu-premium:
   - bought it on my old phone, how to restore
   - when do my free messages come back
   - paisa lagta hai kya is app ka
+  - what is ritu premium
+  - how much does premium cost
+  - is the app free to use
+  - how to upgrade to premium
+  - free vs premium
+  - is premium worth it
+  - how to get more coach messages
+  - what is the daily message limit
+  - how to unsubscribe
+  - premum features
+  - premium kaise kharide
+  - free me kitne message milte hai
 ritu-reminders:
   - turn off my reminders
   - the alerts never pop up on my phone
   - too many pings, where do i stop them
   - do the alert times adjust when i'm abroad
   - why is the notification switch greyed
+  - how to turn off notifications
+  - where are the reminder settings
+  - why are my reminders not working
+  - how to delete a reminder
+  - what kinds of reminders are there
+  - how to enable notifications
+  - how to tick off a habit
+  - how to remove a habit
+  - notifcations not coming
+  - notification band kaise kare
+  - reminder ki setting kaha hai
 sleep-needs:
   - is six hours enough
   - does sleep matter for fat loss
@@ -4419,6 +4698,18 @@ sleep-needs:
   - do active women need longer in bed
   - does short sleep make you hungrier
   - is nine hours too much
+  - how many hours should i sleep
+  - is 7 hours of sleep enough
+  - does lack of sleep cause weight gain
+  - benefits of good sleep
+  - is sleep important for weight loss
+  - do women need more sleep
+  - what happens if i sleep less
+  - how does sleep affect fitness
+  - ideal sleep for adults
+  - how much slep is needed
+  - kam sone se wajan badhta hai kya
+  - chhe ghante ki neend kaafi hai kya
 better-sleep:
   - mind races when i lie down
   - staring at the ceiling past midnight
@@ -4436,6 +4727,19 @@ better-sleep:
   - which foods or drinks help you drop off
   - i wake several times a night, any habits to try
   - how to fix my sleep schedule
+  - sleep tips
+  - how to fall asleep faster
+  - how to improve sleep quality
+  - what is sleep hygiene
+  - how to get deep sleep
+  - how to sleep early
+  - natural ways to sleep well
+  - does screen time affect sleep
+  - what to do when i can't sleep
+  - how to stop waking at night
+  - how to slep beter
+  - acchi neend ke liye kya kare
+  - jaldi kaise soye
 training-after-poor-sleep:
   - up half the night, gym or not
   - stayed up watching a series, should i work out
@@ -4448,6 +4752,16 @@ training-after-poor-sleep:
   - was up most of the night, is the morning class still worth it
   - choose between an extra hour in bed and my run
   - late party yesterday, lift or leave it
+  - is it ok to exercise with no sleep
+  - can i work out on 5 hours of sleep
+  - should i skip the gym if i slept badly
+  - is lifting safe when sleep deprived
+  - what matters more, sleep or exercise
+  - how to train after a late night
+  - is cardio ok after a bad night
+  - workout after bad slep
+  - kam neend me gym jana theek hai kya
+  - raat bhar jagne ke baad exercise kare kya
 naps-shifts:
   - i work nights, when do i eat and train
   - is an afternoon nap good
@@ -4456,6 +4770,17 @@ naps-shifts:
   - i work us hours, how do i manage sleep and meals
   - is an afternoon siesta bad for weight
   - rotating duty messes up my body clock
+  - is napping healthy
+  - what is a power nap
+  - best time to nap
+  - does sleeping after lunch make you fat
+  - how to stay fit on night shifts
+  - what to eat on a night shift
+  - when to exercise if i work nights
+  - how to sleep in the daytime after a shift
+  - nite shift tips
+  - night shift me diet kaise rakhe
+  - din me sone se motapa aata hai kya
 stress:
   - deadlines have me tense all the time
   - how do i switch off after work
@@ -4474,6 +4799,19 @@ stress:
   - can being stressed stall my progress
   - simple ways to switch off after office
   - too much on my plate at home and work, how to relax
+  - how to reduce stress
+  - stress relief tips
+  - how to relax
+  - best ways to destress
+  - how to handle work stress
+  - how to stop overthinking
+  - how to calm my mind
+  - self care tips for busy weeks
+  - how to cope with exam stress
+  - how to avoid burnout at work
+  - stres managment
+  - tanav kaise door kare
+  - dimag shant kaise rakhe
 cortisol:
   - is cortisol belly a thing
   - does hiit spike stress hormones
@@ -4481,6 +4819,17 @@ cortisol:
   - reels say my puffy face is from stress hormones
   - does intense exercise spike the stress hormone in women
   - is that adrenal cocktail thing real
+  - what is cortisol
+  - does cortisol cause belly fat
+  - signs of high cortisol
+  - is cortisol face real
+  - does a cortisol detox work
+  - can stress stop weight loss
+  - are low cortisol workouts better
+  - which foods lower cortisol
+  - cortisole and weight
+  - cortisol kaise kam kare
+  - tension se pet badhta hai kya
 breathing-meditation:
   - teach me a calming breath
   - is pranayama useful
@@ -4491,6 +4840,18 @@ breathing-meditation:
   - i can't sit still to meditate, tips
   - how does box breathing go
   - dhyan kaise lagaye
+  - how to meditate
+  - benefits of meditation
+  - what is pranayama
+  - best breathing technique for calm
+  - how long should i meditate
+  - how to do deep breathing
+  - what is mindfulness
+  - how to do anulom vilom
+  - what is 4 7 8 breathing
+  - meditaton for beginners
+  - pranayam ke fayde
+  - kapalbhati se pet kam hota hai kya
 strength-benefits:
   - why should women lift
   - what's in it for me if i don't want muscles
@@ -4502,6 +4863,18 @@ strength-benefits:
   - why does everyone tell women to pick up dumbbells
   - is lifting useful if i only want to lose fat
   - does resistance work help women as they age
+  - is strength training good for women
+  - what is strength training
+  - should women lift weights
+  - is lifting good for weight loss
+  - why is muscle important
+  - benefits of weight lifting
+  - do i need strength training
+  - does weight training burn fat
+  - is lifting safe for girls
+  - strenght training benefits
+  - weight training ke fayde
+  - wajan uthane se bacchedani par asar hota hai kya
 strength-start:
   - never touched a dumbbell
   - first day at the gym, what do i do
@@ -4516,6 +4889,19 @@ strength-start:
   - what does a simple first month of weights look like
   - do i need a personal trainer to begin lifting
   - full body or body part days for a novice
+  - how to start lifting weights
+  - strength training for beginners
+  - gym tips for beginners
+  - how to start working out
+  - how should a beginner train
+  - where to begin with weight training
+  - i'm new to the gym, how do i start
+  - what should a beginner focus on in the gym
+  - how to begin exercising from zero
+  - basics of lifting
+  - begginer gym tips
+  - gym me pehle din kya kare
+  - naye log weight training kaise kare
 bulking-fear:
   - i don't want to look like a man
   - will heavy weights give me huge arms
@@ -4527,6 +4913,17 @@ bulking-fear:
   - husband says i'll look manly if i go heavy
   - my legs look bigger after two weeks of lifting, am i bulking
   - can women get huge by accident
+  - do weights make women bulky
+  - will i get big muscles from lifting
+  - can i lift without bulking up
+  - does strength training make you look masculine
+  - will the gym make my shoulders broad
+  - how to avoid getting bulky
+  - will leg workouts make my legs thick
+  - will i look like a bodybuilder
+  - will weights make me bulkey
+  - weight uthane se body bhari ho jayegi kya
+  - gym se ladkiyo ke dole ban jate hai kya
 toning:
   - i just want definition
   - light weights high reps to tone?
@@ -4539,6 +4936,18 @@ toning:
   - i want my arms to look firm in sleeveless
   - lost weight but everything's soft, now what
   - what does getting sculpted really take
+  - how to get toned
+  - what does toning mean
+  - best way to tone my body
+  - how long does it take to tone up
+  - toning vs building muscle
+  - can i tone without weights
+  - how to get muscle definition
+  - how to firm up my body
+  - toning tips
+  - how to get tonned body
+  - body ko shape me kaise laye
+  - dheeli body tight kaise hogi
 muscle-gain:
   - how do i put on lean mass
   - i want visible biceps
@@ -4547,6 +4956,18 @@ muscle-gain:
   - do i need to eat in surplus to add size
   - lifting for months and no muscle to show
   - how much lean mass can a woman add in a year
+  - how to gain muscle
+  - muscle building tips for women
+  - how long does it take to build muscle
+  - what is hypertrophy
+  - how to increase muscle mass
+  - why am i not building muscle
+  - how to bulk as a woman
+  - best way to grow muscle
+  - how many extra calories for muscle gain
+  - how to gain mussle
+  - muscle badhane ke liye kya kare
+  - muscle banne me kitna time lagta hai
 progressive-overload:
   - when do i move up from 3 kg
   - it's become easy, what next
@@ -4558,6 +4979,17 @@ progressive-overload:
   - how big should each jump in load be
   - how do i keep progressing with only one pair of dumbbells
   - should every week be heavier than the last
+  - how to do progressive overload
+  - how often should i increase weights
+  - when to lift heavier
+  - how much weight should i add
+  - how to keep getting stronger
+  - should i increase reps or weight
+  - how to progress bodyweight exercises
+  - how to increase strength
+  - progresive overload meaning
+  - dumbbell ka wajan kab badhaye
+  - taakat kaise badhaye
 sets-reps:
   - 3 sets of 10 or 15
   - should i go until i can't do another rep
@@ -4570,6 +5002,18 @@ sets-reps:
   - how many exercises in one session
   - what does 3 sets of 10 mean
   - how many reps to get strong rather than big
+  - what are sets and reps
+  - how many reps should i do
+  - how many sets per exercise
+  - best reps for muscle growth
+  - how many reps for fat loss
+  - low reps vs high reps
+  - how many exercises per workout
+  - are 2 sets enough
+  - how many sets per muscle per week
+  - sets n reps for beginers
+  - set aur rep ka matlab kya hai
+  - ek set me kitne reps hone chahiye
 choosing-weight:
   - which dumbbells should i buy
   - how heavy is heavy enough
@@ -4578,6 +5022,16 @@ choosing-weight:
   - how do i know if the load is too light
   - kitne kilo ka dumbbell lu
   - should the last rep be a struggle
+  - what weight should i lift
+  - how to choose the right weight
+  - what dumbbell weight for beginners
+  - how to know if a weight is too heavy
+  - what does rir mean
+  - how hard should a set feel
+  - starting weight for women
+  - which dumbell weight
+  - shuru me kitna wajan uthaye
+  - sahi weight kaise chune
 rest-between-sets:
   - how long do i wait before the next set
   - is one minute break enough
@@ -4585,6 +5039,16 @@ rest-between-sets:
   - is scrolling for three minutes between rounds too long
   - do i go again straight away or wait
   - shorter breaks for fat loss?
+  - how much rest between sets
+  - ideal break between sets
+  - is 30 seconds rest enough
+  - how long to rest between exercises
+  - what is a superset
+  - should i rest longer for heavy lifts
+  - does rest time matter
+  - rest btw sets
+  - do set ke beech kitna rukna chahiye
+  - superset kya hota hai
 training-frequency:
   - is twice a week enough
   - how many days should i hit the gym
@@ -4597,6 +5061,18 @@ training-frequency:
   - how often should each muscle be trained
   - alternate days or daily, which is better
   - are two sessions a week worth doing
+  - how often should i exercise
+  - how many times a week should i lift
+  - how long should i work out each day
+  - is 30 minutes of exercise enough
+  - is 4 days a week good
+  - best workout split
+  - how much exercise per week is recommended
+  - is one hour at the gym enough
+  - how many workouts a week to lose weight
+  - how ofen to workout
+  - roz kitni der exercise karni chahiye
+  - hafte me teen din gym kaafi hai kya
 home-workouts:
   - no gym nearby, can i get results in my bedroom
   - are resistance bands enough
@@ -4608,6 +5084,17 @@ home-workouts:
   - are water bottles and a mat enough to get strong
   - can youtube workouts give real results
   - are resistance bands as good as the gym
+  - are home workouts effective
+  - home or gym, which is better
+  - can i build muscle at home
+  - how to work out without equipment
+  - do i need a gym
+  - is bodyweight training enough
+  - best equipment for a home gym
+  - home workout tips
+  - home workot enough?
+  - bina gym ke fit kaise rahe
+  - ghar ke liye kaunsa saman kharide
 machines-free-weights:
   - smith machine or barbell
   - are machines useless
@@ -4615,6 +5102,16 @@ machines-free-weights:
   - i stick to the seated equipment because it feels safer, okay?
   - is the smith as good as a real barbell
   - cables versus dumbbells for a beginner
+  - free weights vs machines
+  - are gym machines effective
+  - what are compound exercises
+  - what is an isolation exercise
+  - should beginners use machines
+  - dumbbell vs barbell
+  - are machines safer than free weights
+  - what are free weights
+  - machins or dumbells
+  - machine se exercise karna theek hai kya
 glutes:
   - how do i grow my bum
   - should i feel bridges in my butt
@@ -4628,6 +5125,18 @@ glutes:
   - how long to build a booty
   - i can't feel my butt working in anything
   - how many times a week to train bum for growth
+  - how to get a bigger butt
+  - how to build glutes
+  - how often should i train glutes
+  - what are hip dips
+  - how to activate my glutes
+  - do squats grow your bum
+  - why are my glutes not growing
+  - glute growth tips
+  - how to lift a saggy butt
+  - how to grow gluts
+  - hips bade kaise kare
+  - glutes banne me kitna time lagta hai
 core:
   - do crunches give abs
   - how do i get a stronger middle
@@ -4637,6 +5146,18 @@ core:
   - should i train my midsection every day
   - are sit ups or planks better
   - why can't i see abs though i train them
+  - how to get a strong core
+  - how long does it take to get abs
+  - how often should i train abs
+  - why is core strength important
+  - can women get a six pack
+  - what is the core
+  - are planks better than crunches
+  - how to get visible abs
+  - core training tips
+  - how to get abbs
+  - core mazboot kaise kare
+  - roz abs karna theek hai kya
 first-push-up:
   - can't do even one from my toes
   - how to progress from knee push ups
@@ -4644,6 +5165,17 @@ first-push-up:
   - stuck on my knees for months, how to get to toes
   - i just hang there and can't pull myself up
   - i flop on the way down in press ups, how to progress
+  - how to do my first push up
+  - how to get better at push ups
+  - why are push ups so hard for me
+  - how to build up to a pull up
+  - do knee push ups count
+  - how long to learn a full push up
+  - how to do more push ups
+  - how to work towards a chin up
+  - cant do pushups yet
+  - push up karna kaise seekhe
+  - pull up ek bhi nahi hota
 chest-training:
   - will bench press change my bust
   - should women train chest
@@ -4651,6 +5183,17 @@ chest-training:
   - will bench press make my bust smaller
   - can any workout make them perkier
   - should women even train pecs
+  - can exercise reduce breast size
+  - does exercise increase breast size
+  - will chest workouts shrink my boobs
+  - how to firm breasts with exercise
+  - is chest training ok for women
+  - does losing weight make breasts smaller
+  - can workouts fix sagging
+  - how to reduce bust size
+  - chest workout efect on breast
+  - exercise se breast chhote hote hai kya
+  - ladkiyo ko chest workout karna chahiye kya
 lifting-breathing:
   - when do i exhale in a lift
   - i keep holding my breath in squats and planks
@@ -4659,6 +5202,16 @@ lifting-breathing:
   - i catch myself holding my breath in squats
   - in on the way down or up
   - what does bracing mean
+  - how to breathe during exercise
+  - when to inhale and exhale when lifting
+  - correct breathing for squats
+  - is holding your breath while lifting bad
+  - what is the valsalva maneuver
+  - how to engage my core when lifting
+  - breathing tips for strength training
+  - brething while lifting
+  - wajan uthate samay saans kab chhode
+  - workout me saans rokna theek hai kya
 strength-plateau:
   - my deadlift has sat at the same kilos for weeks
   - can't add weight to my squat
@@ -4668,6 +5221,17 @@ strength-plateau:
   - can't get past 30 kg on bench
   - my numbers stopped going up
   - been at the same dumbbells forever and the next pair won't move
+  - why am i not getting stronger
+  - how to break a strength plateau
+  - why can't i lift heavier
+  - how often should i change my routine
+  - is muscle confusion real
+  - what to do when lifts stall
+  - no progress in the gym for weeks
+  - is it ok to repeat the same exercises
+  - strenght plateu
+  - gym me weight badh nahi raha
+  - exercise kitne din me badalni chahiye
 results-timeline:
   - when will the mirror show it
   - how many weeks until i notice
@@ -4679,6 +5243,17 @@ results-timeline:
   - can i look different in two months
   - one month done and no visible change, normal?
   - how soon will i feel stronger
+  - when will i see results
+  - how long does it take to get fit
+  - how long before exercise shows
+  - can i see results in a month
+  - how many weeks to see a change in my body
+  - how long to get in shape
+  - what results can i expect in 3 months
+  - how long does a transformation take
+  - when will i see reslts
+  - gym ka asar kab dikhta hai
+  - fit hone me kitna samay lagega
 posture:
   - i hunch like a prawn at my laptop
   - rounded shoulders fix
@@ -4690,6 +5265,18 @@ posture:
   - jhuk ke baithne ki aadat kaise sudhare
   - can exercise fix a forward head
   - my lower back arches a lot when i stand, what to strengthen
+  - how to fix bad posture
+  - how to stop slouching
+  - what is good sitting posture
+  - can exercise correct posture
+  - how to fix rounded shoulders
+  - do posture correctors work
+  - what is anterior pelvic tilt
+  - how to fix tech neck
+  - posture tips
+  - improve postur
+  - seedha baithne ki aadat kaise dale
+  - jhuke kandhe kaise theek kare
 creatine:
   - will creatine bloat me
   - is creatine for women too
@@ -4700,6 +5287,17 @@ creatine:
   - do i need a loading week
   - will the scale go up on creatine
   - is creatine vegetarian
+  - what is creatine
+  - benefits of creatine for women
+  - creatine side effects
+  - does creatine cause weight gain
+  - how does creatine work
+  - which creatine is best
+  - is creatine a steroid
+  - creatine vs whey
+  - is creatin safe
+  - creatine kya hota hai
+  - creatine ke nuksan hai kya
 protein-powder:
   - is whey a steroid
   - isolate or plant powder
@@ -4717,6 +5315,19 @@ protein-powder:
   - can i get by on food alone without supplements for protein
   - shake with milk or water
   - is it okay to have whey with pcod
+  - what is whey protein
+  - is protein powder safe
+  - best protein powder for women
+  - should i take whey
+  - does protein powder cause weight gain
+  - can i have a protein shake daily
+  - is plant protein powder good
+  - can i take whey without working out
+  - how to choose a protein powder
+  - are protein shakes good for weight loss
+  - protien powder needed?
+  - whey protein se nuksan hota hai kya
+  - kaunsa protein powder accha hai
 multivitamin:
   - my shelf is full of bottles, which matter
   - do i need any vitamins at all
@@ -4726,6 +5337,17 @@ multivitamin:
   - those hair and nail gummies, useful?
   - do i need any tablets at all if i'm healthy
   - what vitamins should a woman in her thirties think about
+  - do i need supplements
+  - are multivitamins worth it
+  - best vitamins for women
+  - is it safe to take a multivitamin daily
+  - what supplements should i take
+  - do multivitamins give energy
+  - which supplements for vegetarians
+  - can you take too many vitamins
+  - multivitamine needed?
+  - kaunse supplement lene chahiye
+  - multivitamin lena zaruri hai kya
 fat-burners:
   - do slimming capsules work
   - l carnitine for fat loss
@@ -4734,6 +5356,17 @@ fat-burners:
   - does green coffee extract do anything
   - is l carnitine or garcinia useful
   - will green tea make me thin
+  - are fat burners safe
+  - what is a fat burner
+  - do weight loss supplements work
+  - side effects of fat burners
+  - does slimming tea work
+  - is there a supplement that burns fat
+  - do ayurvedic slimming products work
+  - does cla work
+  - fat burnrs any good
+  - patla hone wali chai kaam karti hai kya
+  - fat burner ke nuksan
 collagen:
   - is collagen powder a scam
   - collagen for skin and joints
@@ -4741,6 +5374,17 @@ collagen:
   - marine peptides for skin, waste of money?
   - does that beauty protein powder help joints
   - should i start collagen at 35
+  - what is collagen
+  - benefits of collagen
+  - should i take collagen
+  - is collagen worth it
+  - how to boost collagen naturally
+  - which foods help collagen
+  - collagen vs whey
+  - does collagen help wrinkles
+  - colagen supplement
+  - collagen kya hota hai
+  - collagen se skin acchi hoti hai kya
 ashwagandha:
   - does ashwagandha calm you
   - shatavari and other herbs
@@ -4748,6 +5392,17 @@ ashwagandha:
   - are ayurvedic stress herbs worth trying
   - what does ksm 66 do
   - maca and adaptogens for women, any proof
+  - what is ashwagandha
+  - benefits of ashwagandha
+  - ashwagandha side effects
+  - does ashwagandha help sleep
+  - is shatavari good for women
+  - what are adaptogens
+  - are ayurvedic herbs safe
+  - is shilajit useful for women
+  - ashwaganda for women
+  - ashwagandha ke fayde
+  - shatavari lena theek hai kya
 workout-supplements:
   - do i need bcaa
   - is pre workout safe
@@ -4755,6 +5410,17 @@ workout-supplements:
   - everyone sips coloured amino drinks at my gym
   - do i need an energy scoop before lifting
   - is glutamine or eaa necessary
+  - what is pre workout powder
+  - what are bcaas
+  - should i take a pre workout supplement
+  - side effects of pre workout
+  - bcaa vs eaa
+  - are gym supplements necessary
+  - is red bull ok before a workout
+  - do amino acid drinks help
+  - preworkout powdr safe?
+  - bcaa lena chahiye kya
+  - gym wale supplement zaruri hai kya
 probiotics:
   - is curd enough for gut health
   - are probiotic capsules needed
@@ -4762,6 +5428,18 @@ probiotics:
   - is homemade curd enough for good bacteria
   - yakult daily, any use
   - kombucha and kanji for my microbiome
+  - what are probiotics
+  - best foods for gut health
+  - should i take a probiotic
+  - prebiotics vs probiotics
+  - how to improve digestion
+  - natural probiotic foods
+  - what is the gut microbiome
+  - are fermented foods good for you
+  - is buttermilk good for the gut
+  - gut helth tips
+  - pachan kaise sudhare
+  - probiotic lena chahiye kya
 weight-loss-basics:
   - how big a deficit is sensible
   - i want to slim down the healthy way
@@ -4798,6 +5476,24 @@ weight-loss-basics:
   - do i have to exercise to get lighter or will food changes do
   - what small swaps add up to losing a few kilos
   - i've never dieted before, how does one do it properly
+  - how to lose weight
+  - how to lose fat
+  - best way to lose weight
+  - how to reduce weight naturally
+  - best diet for weight loss
+  - how to create a calorie deficit
+  - how to lose weight at home
+  - fat loss tips for women
+  - how to start losing weight
+  - help me lose weight
+  - how to lose weight healthily
+  - how to lose 5 kg
+  - what should i do to get slim
+  - how does fat loss work
+  - can i lose weight without dieting
+  - how to loose wait
+  - weight kam karne ke tips do
+  - patli hone ke liye kya karu
 weight-loss-rate:
   - is half a kilo a week too slow
   - how much can i safely drop in a month
@@ -4814,6 +5510,19 @@ weight-loss-rate:
   - is 300 grams a week even progress
   - how long to go from 80 to 65
   - in how many days i can reduce 5 kgs
+  - what is a healthy rate of weight loss
+  - how much weight can i lose in a month
+  - how much can i lose per week
+  - how long to lose 10 kg
+  - is 1 kg a week safe
+  - how long does weight loss take
+  - is losing 2 kg a month good
+  - is fast weight loss bad
+  - how much can i lose in 3 months
+  - realistic monthly fat loss
+  - how fast can i loose wieght
+  - das kilo ghatane me kitna time lagega
+  - hafte me kitna wajan kam karna sahi hai
 weight-plateau:
   - why am i not losing any weight
   - not losing weight even though i diet and exercise
@@ -4846,6 +5555,19 @@ weight-plateau:
   - lost ten and the last three won't shift
   - could hidden oil and bites be why i've stalled
   - is it normal for loss to pause after two months
+  - how to break a weight loss plateau
+  - what is a plateau
+  - why is my weight stuck
+  - why am i not losing in a calorie deficit
+  - how long does a plateau last
+  - what to do when weight loss stops
+  - my weight isn't changing
+  - reasons for not losing weight
+  - plateau tips
+  - why won't the scale move
+  - weight platue
+  - wajan kam kyu nahi ho raha
+  - diet ke baad bhi weight ruka hua hai
 scale-fluctuations:
   - up a kilo overnight
   - heavier after starting gym, why
@@ -4868,6 +5590,18 @@ scale-fluctuations:
   - which number is my true weight if it changes all day
   - weekend added two kilos, is that real fat
   - does being constipated show on the scale
+  - why does my weight change every day
+  - what is water weight
+  - is weight fluctuation normal
+  - can you gain a kilo in a day
+  - why do i weigh more at night
+  - how to get rid of water retention
+  - why is my weight up after a workout
+  - how much does weight vary daily
+  - why did the scale jump
+  - weight fluctuatng why
+  - wajan roz upar neeche kyu hota hai
+  - raat bhar me weight kaise badh jata hai
 weighing-frequency:
   - daily or weekly weigh ins
   - best time to step on the scale
@@ -4879,6 +5613,17 @@ weighing-frequency:
   - does it matter what time i stand on the machine
   - daily weigh ins or a weekly average
   - should i use a tape instead of the scale
+  - when should i weigh myself
+  - is it ok to weigh daily
+  - how to weigh myself correctly
+  - should i weigh before or after eating
+  - is weekly weighing enough
+  - what time of day is weight most accurate
+  - should i weigh before or after a workout
+  - do i need to weigh myself at all
+  - how ofen to check weight
+  - kitne din me wajan tolna chahiye
+  - weight khali pet dekhna chahiye kya
 belly-fat:
   - how do i get rid of this pooch
   - i want my tummy gone
@@ -4904,6 +5649,21 @@ belly-fat:
   - tummy pops out in fitted kurtas, what works
   - is stomach fat different from the rest
   - will walking bring my waist in
+  - how to reduce belly fat
+  - how to get a flat tummy
+  - best way to lose stomach fat
+  - what causes belly fat
+  - how to lose lower belly fat
+  - do ab exercises burn belly fat
+  - what to eat to lose belly fat
+  - belly fat tips
+  - how to reduce waist size
+  - how to lose visceral fat
+  - why is belly fat so stubborn
+  - best exercise for belly fat
+  - loose bely fat
+  - pet kam karne ka tarika
+  - nikla hua pet kaise ghataye
 spot-reduction:
   - only my thighs need to shrink
   - can i target bingo wings
@@ -4922,6 +5682,19 @@ spot-reduction:
   - bat wings, can tricep work burn them off
   - does face yoga get rid of a double chin
   - how to reduce only hips and thighs
+  - is spot reduction possible
+  - how to lose thigh fat
+  - how to reduce arm fat
+  - how to get rid of a double chin
+  - how to lose back fat
+  - how to reduce hip fat
+  - can i target fat in one area
+  - how to slim my legs
+  - how to lose inner thigh fat
+  - how to slim my face
+  - reduce thigh fatt
+  - baju ki charbi kaise kam kare
+  - sirf ek jagah ka fat kam ho sakta hai kya
 weight-gain:
   - people call me a stick, how do i fill out
   - can't put on weight whatever i eat
@@ -4936,6 +5709,18 @@ weight-gain:
   - how to put on some curves without junk
   - which shakes help a thin girl bulk up
   - dubli hu, sehat kaise banau
+  - how to gain weight
+  - weight gain tips for women
+  - best foods for weight gain
+  - why can't i gain weight
+  - high calorie healthy foods
+  - how to gain 5 kg
+  - how many calories to gain weight
+  - should skinny women go to the gym
+  - vegetarian weight gain diet
+  - how to gain wieght
+  - moti hone ke liye kya khaye
+  - patlapan kaise door kare
 recomposition:
   - lose fat and build muscle together?
   - scale is the same but clothes are looser
@@ -4950,6 +5735,18 @@ recomposition:
   - i'm skinny fat, what's the approach
   - look slimmer in photos but weigh the same
   - can a beginner add muscle in a deficit
+  - what is body recomposition
+  - how to lose fat without losing muscle
+  - what is skinny fat
+  - why am i losing inches but not kilos
+  - how to fix skinny fat
+  - does muscle weigh more than fat
+  - fat loss vs weight loss
+  - can i build muscle while losing weight
+  - body recomp tips
+  - recompostion how
+  - fat ghatana aur muscle banana saath me hoga kya
+  - kapde dheele hai par wajan wahi hai
 bmi:
   - is bmi meaningful for indians
   - what's a healthy weight for my height
@@ -4961,6 +5758,19 @@ bmi:
   - chart says overweight but i'm muscular
   - my bmi says 26, what does that mean
   - is waist size a better measure than the height weight chart
+  - what is bmi
+  - how to calculate bmi
+  - normal bmi range
+  - what is the ideal weight for 5 feet 4
+  - what bmi is overweight
+  - is bmi reliable
+  - ideal weight for women
+  - what is waist to height ratio
+  - is a bmi of 24 ok
+  - body mass index meaning
+  - idel weight for hight
+  - bmi kya hota hai
+  - bmi kitna hona chahiye
 body-fat:
   - what body fat percent is healthy for women
   - are smart scales accurate
@@ -4969,6 +5779,18 @@ body-fat:
   - can i trust the inbody printout
   - what does the visceral number on my scale mean
   - how do i measure fat without a machine
+  - how to measure body fat
+  - ideal body fat for women
+  - what is body fat percentage
+  - is 30 percent body fat ok
+  - how to measure my waist
+  - how to track progress with a tape
+  - what is a body composition test
+  - how often should i take measurements
+  - are progress photos useful
+  - body fat percentge range
+  - body fat kaise nape
+  - inch tape se naap kaise le
 metabolism:
   - is my metabolism broken
   - how do i speed up metabolism
@@ -4982,6 +5804,17 @@ metabolism:
   - which foods rev up calorie burn
   - does muscle really burn more at rest
   - what is bmr
+  - what is metabolism
+  - how to increase metabolism
+  - what is tdee
+  - does dieting slow metabolism
+  - signs of a slow metabolism
+  - does exercise boost metabolism
+  - do spices speed up metabolism
+  - what is basal metabolic rate
+  - boost metabolisim
+  - metabolism kya hota hai
+  - metabolism slow kyu hota hai
 maintenance:
   - reached my goal, how do i stay here
   - i always regain it
@@ -4993,6 +5826,17 @@ maintenance:
   - do i need to track forever to stay here
   - how many calories do i add back after the diet
   - what do people who keep it off do differently
+  - how to maintain my weight
+  - how to avoid regaining weight
+  - what to do after reaching goal weight
+  - what is a reverse diet
+  - why does weight come back
+  - weight maintenance tips
+  - how to move from a deficit to maintenance
+  - how to keep fat off for good
+  - maintainance after diet
+  - wajan dobara na badhe kaise
+  - goal ke baad diet kaisi rakhe
 crash-diets:
   - is the gm diet any good
   - do military or soup diets work
@@ -5002,6 +5846,17 @@ crash-diets:
   - are those seven day miracle charts any good
   - is the military diet legit
   - why does the weight return after shake based programmes
+  - what is a crash diet
+  - are fad diets bad
+  - does the gm diet work
+  - side effects of crash dieting
+  - why do crash diets fail
+  - do liquid diets work
+  - are herbalife shakes good
+  - are 7 day diet plans effective
+  - crash deit effects
+  - gm diet karna theek hai kya
+  - crash dieting ke nuksan
 loose-skin:
   - will my skin sag after losing
   - can i get rid of cellulite or stretch marks
@@ -5010,6 +5865,17 @@ loose-skin:
   - will my tummy hang once i've slimmed
   - white lines on my hips after gaining, do they fade
   - orange peel texture even though i'm fit
+  - how to avoid loose skin
+  - how to tighten skin after weight loss
+  - what causes cellulite
+  - do stretch marks go away
+  - does exercise reduce cellulite
+  - how to fade stretch marks
+  - is cellulite normal
+  - do firming creams work
+  - lose skin after slimming
+  - wajan ghatne par skin latak jati hai kya
+  - cellulite kaise kam kare
 weight-loss-medication:
   - what are these weight loss injections everyone mentions
   - how do glp 1 drugs work
@@ -5017,6 +5883,17 @@ weight-loss-medication:
   - everyone is talking about mounjaro, what is it
   - how do those glp 1 jabs work
   - do people regain after the slimming shots
+  - what is ozempic
+  - are weight loss injections safe
+  - what is semaglutide
+  - how does wegovy work
+  - do weight loss drugs cause muscle loss
+  - what do people on glp 1 need to eat
+  - does weight return after ozempic
+  - are prescription weight loss medicines effective
+  - ozempik for weight
+  - motape ka injection kya hota hai
+  - weight loss ki dawai safe hoti hai kya
 food-intolerance:
   - milk doesn't suit me but curd does
   - can't have nuts, what gives the same benefits
@@ -5053,6 +5930,18 @@ joint-strength:
   - bad knees run in my family, how do i protect mine
   - will lunges wear out my cartilage
   - my knees crackle with no discomfort, can i squat
+  - how to keep knees healthy
+  - how to make joints stronger
+  - are lunges bad for the knees
+  - does running damage knees
+  - are deadlifts bad for your back
+  - is climbing stairs bad for knees
+  - does lifting wear out joints
+  - are deep squats safe
+  - how to protect my back as i age
+  - strong knes tips
+  - ghutne mazboot kaise kare
+  - squats se ghutne kharab hote hai kya
 desk-stiffness:
   - nine hours in a chair and i feel like a plank of wood
   - what can i do between calls to loosen up
@@ -5072,6 +5961,17 @@ exercise-mood:
   - why do i feel happier after a run
   - which kind of movement is best for a grumpy day
   - can working out make me calmer
+  - does exercise improve mood
+  - mental benefits of exercise
+  - what are endorphins
+  - is walking good for mental health
+  - can exercise reduce worry
+  - how much exercise to feel happier
+  - what is a runner's high
+  - does yoga lift your mood
+  - exercise for mood boost
+  - exercise se mood accha hota hai kya
+  - walk se mann halka hota hai kya
 mild-cramps:
   - just a light dull crampy feeling, will stretching help
   - does a hot water bag or moving work better for small cramps
@@ -5091,47 +5991,161 @@ ritu-macro-water-targets:
   - is my hydration goal based on my body weight
   - who decided my carb and fat split
   - where in settings do i put my own macros
+  - how does the app calculate protein
+  - how are macro targets worked out
+  - what formula sets the water goal
+  - how to edit macros in the app
+  - can i set a custom protein target
+  - why does ritu use 1.6 g per kg
+  - how to reset my macro targets
+  - how r macros calculated
+  - app protein ka target kaise nikalta hai
+  - macros kaha se badalte hai
 ritu-no-deficit:
   - chose weight loss but my budget looks like maintenance
   - why does it not accept the goal weight i typed
   - why is there a floor on the calorie setting
+  - why can't i set a lower goal weight
+  - why is there no deficit in my plan
+  - what is the lowest calorie target ritu allows
+  - why does the app block some targets
+  - who does ritu not give a deficit to
+  - why no deficit for under 18s
+  - why did the app reject my calorie number
+  - why no calorie defict in app
+  - app mera target weight kyu nahi le raha
+  - app me calorie ki minimum limit kyu hai
 ritu-life-stage:
   - the ovulation marker has gone from my calendar
   - how do i tell the app i'm on the pill
   - can i use this if i don't menstruate anymore
   - is there a setting for nursing mothers
+  - how to turn on pregnancy mode
+  - does ritu have a menopause mode
+  - how to pause period predictions
+  - where is the life stage setting
+  - how to switch to postpartum mode
+  - why are my phases hidden
+  - does the app support birth control users
+  - can i turn off cycle tracking
+  - life stage seting
+  - life stage kaise badle
+  - period tracking band kaise kare
 ritu-recovery:
   - what goes into the readiness thing
   - why is my recovery card blank
   - what's the morning questionnaire for
+  - how is the recovery score calculated
+  - what is the daily check in
+  - what does low recovery mean in the app
+  - where do i log sleep
+  - how to do a recovery check in
+  - what affects the recovery level
+  - what are the three recovery levels
+  - recovry score explained
+  - recovery check in kaise kare
+  - app me neend kaha dale
 ritu-export-delete:
   - i want a copy of everything i've logged
   - how do i close my profile permanently
   - if i leave, is my history wiped
   - account kaise hatau
+  - how to export my data
+  - how to delete all my data
+  - can i download my history
+  - i want to delete my account
+  - what happens when i delete my account
+  - what format is the export
+  - how to deactivate my account
+  - can i get a backup of my logs
+  - delet account how
+  - apna data kaise download karu
+  - sara data kaise mitaye
 ritu-offline:
   - no signal in my gym basement, will it still save
   - will my entries show up on my other phone
   - can i use it in flight mode
+  - do i need internet to use ritu
+  - does the coach work offline
+  - why is my data not syncing
+  - can i use ritu on another device
+  - will i lose my logs without network
+  - what happens if i change phones
+  - do workouts work without wifi
+  - ofline mode?
+  - net na ho to data save hoga kya
+  - dusre phone me data aayega kya
 ritu-coach:
   - do you change things without asking me
   - is a real trainer reading these
+  - is this coach an ai
+  - how does the coach work
+  - is the coach's advice medical advice
+  - can i talk to the coach by voice
+  - what does the apply button do
+  - how to turn on voice chat
+  - is the coach qualified
+  - does the coach edit my data on its own
+  - voice mod how
+  - coach se bolkar baat kaise kare
+  - coach insaan hai ya machine
 ritu-import:
   - i have three years of dates in another tracker
   - can i move my apple health records here
   - switching apps and don't want to lose my history
+  - how to import my data
+  - can i import period history
+  - import from clue
+  - how to transfer data from flo
+  - does ritu support apple health import
+  - where is the import option
+  - can i upload my old logs
+  - imprt old data
+  - flo ka data kaise import kare
+  - purani history isme aa sakti hai kya
 ritu-app-lock:
   - my kids use my phone, can i hide this
   - does it support fingerprint to open
   - can i put face id on ritu
+  - how to lock ritu
+  - can i add a password to the app
+  - how to set a pin
+  - where is app lock
+  - how to turn off app lock
+  - does ritu have biometric lock
+  - how to stop others opening the app
+  - app lok setting
+  - app par password kaise lagaye
+  - fingerprint lock laga sakte hai kya
 ritu-units:
   - i think in lbs and feet, can it show those
   - where's the dark theme
   - i entered my height wrong, where do i edit it
+  - how to change kg to lbs
+  - how to enable dark mode
+  - how to edit my profile
+  - can i see water in ounces
+  - how to change the theme
+  - how to update my height
+  - how to switch to metric
+  - where do i change my activity level
+  - dark mod setting
+  - kg se pound kaise kare
+  - profile kaise badle
 ritu-doctor-report:
   - gynae visit on friday, can i print my dates
   - need a summary of my last six cycles for the clinic
   - where can i see all my past periods
+  - how to get a cycle report
+  - can i share my period data with my doctor
+  - export my cycles as a pdf
+  - where is my cycle history in the app
+  - what is in the doctor report
+  - how to print my period log
+  - where are cycle insights
+  - docter report how
+  - doctor ke liye report kaise nikale
+  - purane periods kaha dikhte hai
 fibroids-cysts:
   - are fibroids common in your forties
   - is an ovarian cyst the same as pcos
@@ -5148,7 +6162,26 @@ fibroids-cysts:
 blood-donation:
   - blood camp at office tomorrow, can i gym after
   - what should i eat after giving blood
+  - how long after donating blood can i exercise
+  - is lifting ok after blood donation
+  - does giving blood affect fitness
+  - how to recover after donating blood
+  - can i work out before giving blood
+  - is walking fine after a blood donation
+  - gym after blood donaton
+  - khoon dene ke baad exercise kab kare
+  - raktdaan ke baad kya khaye
 blisters-chafing:
   - inner thighs rub on long walks in summer
   - which socks stop shoe bites
   - bra band rubs on long runs
+  - how to stop thigh chafing
+  - how to avoid blisters when running
+  - how to prevent calluses
+  - do i need gym gloves
+  - what helps chub rub
+  - how to avoid shoe bites
+  - does vaseline prevent chafing
+  - chaffing tips
+  - chalne se jaangh ragadti hai kya karu
+  - joote katne se kaise bache
