@@ -45,6 +45,9 @@ test('editing the profile and the targets', async ({ page }) => {
   await captureTallScreen(page, 'settings-profile', 1100);
   await tap(page, /^Goal/);
   await captureScreen(page, 'settings-goal-sheet');
+  await tap(page, /^Tone up/, 'radio');
+  await tap(page, /^Goal/);
+  await captureNarrowScreen(page, 'settings-goal-sheet-narrow');
   await tap(page, 'Close');
   await tap(page, /^Height/);
   await typeText(page, 'Inches', '14');

@@ -66,7 +66,8 @@ export function SegmentedControl<T extends string | number>({
 
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', borderRadius: RADIUS.control },
-  target: { flex: 1, padding: 3 },
+  // Six targets of 44 pt do not fit in a card at 320 pt.
+  target: { flex: 1, minWidth: 0, padding: 3 },
   proportionalTarget: { flexGrow: 1, flexShrink: 1, padding: 3 },
   segment: {
     flexGrow: 1,

@@ -78,9 +78,19 @@ export function Sheet({ title, subtitle, footer, isDirty, onClose, children }: P
     >
       <GestureHandlerRootView style={[styles.fill, { backgroundColor: colors.backdrop }]}>
         <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-          <View style={{ flexGrow: 1, minHeight: insets.top + SPACING.xl }}>
-            <Pressable aria-hidden tabIndex={-1} onPress={dismissSheet} style={styles.fill} />
-            <SnackbarHost />
+          <View
+            style={[
+              styles.backdrop,
+              { minHeight: insets.top + SPACING.xl, paddingTop: insets.top },
+            ]}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={dismissSheet}
+              style={StyleSheet.absoluteFill}
+            />
+            <SnackbarHost isInline />
           </View>
           <Animated.View
             entering={ENTERING_ANIMATION}
@@ -129,6 +139,7 @@ export function Sheet({ title, subtitle, footer, isDirty, onClose, children }: P
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  backdrop: { flexGrow: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   header: { gap: SPACING.sm, padding: SPACING.sm, paddingLeft: SPACING.lg },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.full },

@@ -12,11 +12,16 @@ import { Touchable } from './Touchable';
 
 const ENTERING_ANIMATION = FadeInDown.duration(160);
 
+interface Props {
+  /** Takes up space in the parent instead of covering it. */
+  isInline?: boolean;
+}
+
 /**
  * Draws the current message over the bottom edge of the parent view. Paper's `Snackbar` would
  * bundle the 1.3 MB MaterialCommunityIcons font, as does any Paper component that takes an icon.
  */
-export function SnackbarHost(): ReactNode {
+export function SnackbarHost({ isInline }: Props): ReactNode {
   const { colors } = useTheme();
   const message = useSnackbarMessage();
   const showSnackbar = useSnackbar();
@@ -29,7 +34,11 @@ export function SnackbarHost(): ReactNode {
       key={key}
       aria-live="polite"
       entering={ENTERING_ANIMATION}
-      style={[styles.snackbar, { backgroundColor: colors.surfaceInverse }]}
+      style={[
+        styles.snackbar,
+        !isInline && styles.overlay,
+        { backgroundColor: colors.surfaceInverse },
+      ]}
     >
       <Text variant="label" color="onSurfaceInverse" style={styles.text}>
         {text}
@@ -53,14 +62,13 @@ export function SnackbarHost(): ReactNode {
 
 const styles = StyleSheet.create({
   snackbar: {
-    position: 'absolute',
-    right: SPACING.lg,
-    bottom: SPACING.sm,
-    left: SPACING.lg,
     flexDirection: 'row',
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.sm,
     borderRadius: RADIUS.control,
     boxShadow: '0 4px 12px rgba(0, 0, 0, 0.25)',
   },
+  overlay: { position: 'absolute', right: 0, bottom: 0, left: 0 },
   text: { flex: 1, padding: SPACING.lg },
   action: { justifyContent: 'center', paddingHorizontal: SPACING.lg },
 });
