@@ -33,20 +33,16 @@ walking:
   - is a brisk evening round of the park proper exercise
   - roz kitne kadam chalna chahiye
   - can i slim down by walking alone
-  - how fast should my walk be
   - all i manage is a 30 min walk, does that count
   - is 10000 steps really needed
   - i get about 4000 steps at work, enough?
   - i do rounds of my society every evening, is that sufficient
   - is 6000 a day a decent count
   - sirf chalne se patli ho sakti hu kya
-  - does incline on the treadmill make strolling more useful
-  - is pacing indoors as good as the park
   - how many km should i cover on foot daily
   - morning walk versus gym, which should i pick
   - do slow steps around the house count
   - how many minutes of brisk pace to see a change
-  - does a weighted vest make walks better
   - is walking good for weight loss
   - benefits of walking
   - how much should i walk daily
@@ -62,6 +58,8 @@ walking:
   - is waking 30 mins a day enuf
   - paidal chalne ke fayde
   - walk karne se wajan ghatega kya
+  - is one hour of walking a day enough
+  - is a morning walk good for health
 walking-after-meals:
   - shatapavali after dinner, any science
   - stroll right after eating or wait a bit
@@ -84,17 +82,10 @@ walking-after-meals:
   - khana khakar kitni der baad chalna chahiye
   - raat ke khane ke baad walk ke fayde
 hiit:
-  - how many interval or tabata workouts a week
-  - tabata for beginners
-  - are tabata rounds better than a steady jog
   - can i do intervals every single day
   - what are suicide drills and sprint shuttles for
-  - those 7 minute all out circuits, any good
-  - what is emom or amrap
-  - how often is too often for bootcamp style classes
   - how do i do sprint intervals
   - what are shuttle runs and sprints good for
-  - can i do tabata every single day
   - are interval workouts better than jogging
   - what exactly is hiit
   - my class is 40 seconds on 20 off, is that good for fat
@@ -112,7 +103,6 @@ hiit:
   - is hiit better than normal cardio
   - how to start hiit
   - what does hiit stand for
-  - is circuit style interval training effective
   - is hitt good for fat los
   - hiit hafte me kitni baar kare
   - hiit se wajan jaldi ghatta hai kya
@@ -122,21 +112,17 @@ running:
   - signed up for a 10k with zero training
   - daudna kaise shuru karu
   - how do i go from walking to running
-  - training for a half marathon
   - signed up for a 5k and have never run
   - i can only jog two minutes before i have to walk
   - how do i run longer without stopping
   - i can't jog more than a minute, how to build up
   - signed up for a pinkathon and have never run
   - is it cheating to take walk breaks
-  - how do i go from 5 to 10 km
   - what pace should a beginner jog at
-  - treadmill or road for a new runner
   - how many runs a week when starting
   - running tips for beginners
   - how to train for a 5k
   - how do i begin jogging
-  - how to run faster
   - is running good for me
   - how often should i run
   - how long to get to 5 km
@@ -160,7 +146,6 @@ stamina:
   - two flights and i'm puffing, how do i get fitter
   - i fade halfway through every dance class
   - jaldi thak jati hu, dum kaise badhau
-  - trek in two months, how do i build my wind
   - want to last a full game of badminton
   - how do i stop needing breaks in aerobics
   - what builds lung power for sports
@@ -173,7 +158,6 @@ stamina:
   - how to not get tired so fast while exercising
   - how to improve aerobic fitness
   - what increases stamina
-  - how to raise vo2 max
   - incrase stamna
   - stamina bahut kam hai kya karu
   - exercise me jaldi na thakne ke liye kya kare
@@ -185,7 +169,6 @@ heart-rate-zones:
   - how hard should cardio feel
   - watch showed 160 bpm in spin class, felt fine, is that okay
   - what should my pulse be during cardio
-  - what is a good resting heart rate
   - my watch shows orange most of the run, what does it mean
   - what bpm should i aim for on the bike
   - is slow cardio better for using fat
@@ -197,8 +180,6 @@ heart-rate-zones:
   - benefits of zone 2 cardio
   - what is moderate intensity
   - target heart rate for women
-  - is a resting pulse of 70 good
-  - does fitness lower resting heart rate
   - hart rate zone for cardio
   - workout me pulse kitni honi chahiye
   - zone 2 ka matlab kya hai
@@ -228,32 +209,23 @@ low-impact:
   - bhari sharir walo ke liye kaunsa cardio theek hai
 dance-sport:
   - does garba night count as a workout
-  - i play badminton twice a week, enough?
   - not a runner, what else gets the heart going
-  - is swimming a full workout
   - i'm over jogging, other cardio options
-  - i play badminton twice a week, is that enough
   - does garba burn calories
-  - i prefer swimming to the gym
   - i do bharatanatyam twice a week, is that my cardio
-  - can swimming replace the gym
   - does an hour of garba count
-  - i play pickleball on weekends, enough?
-  - is cycling to work a proper workout
   - is zumba good for weight loss
-  - is swimming good exercise
-  - is cycling good for weight loss
-  - benefits of skipping rope
   - can i lose weight by dancing
-  - is aerobics a good workout
-  - does playing a sport count as cardio
-  - is tennis good exercise
   - swimming vs cycling
-  - is jump rope good for fat loss
   - is bollywood dance enough exercise
   - is zumbaa effective
-  - cycle chalane se wajan kam hota hai kya
-  - rassi koodne ke fayde
+  - is dancing good cardio
+  - how many calories does zumba burn
+  - what sports are good for fitness
+  - zumba or gym
+  - is a dance workout enough to stay fit
+  - zumba karne se fayda hota hai kya
+  - naachna exercise me ginta hai kya
 daily-movement:
   - glued to a chair ten hours a day
   - does jhadu pocha count
@@ -292,19 +264,15 @@ sweating:
   - my friend is drenched and i'm dry, is she burning more
   - should i switch off the ac to lose more
   - pasina zyada matlab fat zyada kam?
-  - does the steam room take off weight
   - is sweating good for weight loss
   - why don't i sweat when i exercise
   - does no sweat mean a bad workout
   - is it normal to sweat a lot during exercise
-  - does steam bath reduce fat
-  - do sauna suits work
   - does sweating burn calories
   - why do some people sweat more
   - do i need to sweat to lose weight
   - is swetting a sign of fat burn
   - zyada pasina aana accha hai kya
-  - steam lene se wajan ghatta hai kya
 hot-weather:
   - it's 42 degrees outside, how do i keep training
   - humid mumbai afternoons wipe me out on runs
@@ -320,12 +288,10 @@ hot-weather:
   - best time to run in summer
   - how to stay cool while exercising
   - should i train in a heatwave
-  - how to keep exercising in the rainy season
   - does humidity make workouts harder
   - how to get used to running in heat
   - exersise in sumer tips
   - tez dhoop me walk karna theek hai kya
-  - barish ke mausam me workout kaise kare
 air-pollution:
   - aqi is 300, should i still jog
   - smog season workouts
@@ -403,6 +369,8 @@ pcos-basics:
   - wat is pcoss
   - pcos ke lakshan kya hote hai
   - pcod theek ho sakta hai kya
+  - what happens in pcos
+  - is pcos a serious condition
 pcos-diet:
   - is rice off the table with pcod
   - breakfast for someone with polycystic ovaries
@@ -754,8 +722,6 @@ acne:
 cycle-phases:
   - explain the four seasons of the cycle
   - what do oestrogen and progesterone do through the month
-  - what does luteal even mean
-  - what is the follicular phase
   - what happens in my body through the month
   - what actually happens across the month with hormones
   - why do i feel like four different people each month
@@ -764,10 +730,8 @@ cycle-phases:
   - what are the four phases of the menstrual cycle
   - how does the menstrual cycle work
   - stages of the period cycle
-  - what does estrogen do
   - difference between follicular and luteal
   - how long is each phase
-  - why do periods happen
   - menstural cycle phases
   - masik chakra ke charan samjhao
   - cycle me kitne phase hote hai
@@ -835,6 +799,10 @@ period-training:
   - excercise in peroids safe?
   - period me walk kar sakte hai kya
   - periods me weight uthana theek hai kya
+  - is it ok to go to the gym on day 1 of periods
+  - is cycling ok during periods
+  - does exercise make periods heavier
+  - can i do strength training on my period
 period-food:
   - what to put on my plate while bleeding
   - is curd or pickle banned during periods
@@ -917,12 +885,10 @@ period-products:
   - pads chafe when i run
   - pool party on day two, what do i use
   - scared of leaking in my leggings during my period
-  - are menstrual cups safe
   - pads shift when i run, what else can i use
   - worried about leaking in leggings
   - can i get in the pool with a cup
   - is swimming ok during periods
-  - what is a menstrual cup
   - tampon vs cup
   - best period product for exercise
   - how to avoid period leaks at the gym
@@ -931,7 +897,6 @@ period-products:
   - can i run with a menstrual cup
   - are tampons safe
   - menstural cup for gym
-  - pad kitne ghante me badalna chahiye
   - cup lagakar exercise kar sakte hai kya
 follicular-training:
   - can i lift heavy once the bleeding is done
@@ -1101,6 +1066,8 @@ pms:
   - premenstral syndrome help
   - pms kya hota hai
   - pms se rahat kaise mile
+  - how to feel better before my period
+  - why do women get pms
 pms-mood:
   - i turn into a monster right before i'm due
   - crying at ads a few days before bleeding
@@ -1239,7 +1206,6 @@ late-period:
   - can travel or exams delay periods
   - date miss ho gayi
   - five days over and the test is negative
-  - can travel push my date back
   - exam month and it hasn't come on time
   - date teen din upar ho gayi
   - started a new diet and now it's delayed by four days
@@ -1249,15 +1215,12 @@ late-period:
   - how late can a period be
   - is a 5 day delay normal
   - what can delay periods
-  - how to get periods to come faster
-  - does papaya bring on periods
   - late period but not pregnant
   - when to take a test after a missed period
   - can poor sleep delay a period
   - is it normal for a period to be a few days late
   - period dealyed why
   - period late kyu hota hai
-  - period jaldi laane ke liye kya kare
 exercise-missed-periods:
   - can hard training make periods vanish
   - does dieting affect my cycle
@@ -1304,7 +1267,6 @@ period-flow:
   - are tiny clots ok
   - i use about four pads a day, is that normal
   - flow was very light this time
-  - why is my period blood dark
   - mine only lasts three days, fine?
   - how many pads a day is typical
   - are small clots usual
@@ -1367,7 +1329,6 @@ seed-cycling:
   - foods for hormonal balance
   - can diet fix hormonal imbalance
   - does seed cycling regulate periods
-  - are pumpkin seeds good for women
   - is seed cycling useful for pcos
   - seed cyling real?
   - seed cycling kaise karte hai
@@ -1610,7 +1571,6 @@ fertile-window:
   - how many days after a period is ovulation
   - which day of the cycle is ovulation
   - how long does the fertile period last
-  - is ovulation always on day 14
   - how to calculate ovulation
   - most fertile days of the cycle
   - fertil window explained
@@ -1631,9 +1591,7 @@ ovulation-signs:
   - what does ovulation discharge look like
   - how to use an ovulation kit
   - what is bbt
-  - is white discharge normal mid cycle
   - can you ovulate without symptoms
-  - what is an lh surge
   - ovulaton symptoms
   - ovulation ka pata kaise chalta hai
   - ovulation me discharge kaisa hota hai
@@ -1697,7 +1655,6 @@ rice:
   - bhaat twice a day and still slim down, possible?
   - does draining the starch help
   - is basmati better than sona masoori for dieting
-  - does cooled leftover rice have fewer calories
   - raat ko chawal kha sakte hai kya
   - is rice bad for weight loss
   - can i eat rice daily
@@ -1803,7 +1760,6 @@ cooking-oil:
   - is mustard oil good
   - is olive oil better than sunflower
   - is it ok to reuse frying oil
-  - how to use less oil in cooking
   - is rice bran oil healthy
   - is palm oil bad
   - best cookng oil
@@ -1942,7 +1898,6 @@ morning-drinks:
 late-eating:
   - we have dinner at 10:30, is that why i gain
   - do carbs after 7 turn into fat
-  - midnight snacks bad?
   - we eat dinner at 10 30, is that making me gain
   - got home late, should i still have dinner
   - we have dinner at 10 30 in our house
@@ -1988,29 +1943,25 @@ keto:
   - keto ke nuksan kya hai
 dairy:
   - is milk inflammatory
-  - toned or full cream
   - milk upsets my tummy, alternatives
-  - is oat milk as good
   - milk upsets my tummy
   - should i quit dairy
-  - full fat or toned milk
-  - toned or full cream, which to buy
-  - is almond milk healthier than cow's
   - reels say milk is bad for women
   - roz dahi khana theek hai kya
   - is dairy bad for you
   - is milk good for weight loss
   - should i drink milk daily
   - can i eat curd at night
-  - which milk is healthiest
   - does milk cause weight gain
   - benefits of curd
   - can i eat paneer every day
-  - skimmed or whole milk
   - is cheese ok on a diet
   - is diary inflamatory
   - raat ko dahi khana chahiye kya
   - doodh se motapa badhta hai kya
+  - is curd good for weight loss
+  - is it ok to drink milk at night
+  - do adults need milk
 nuts:
   - how many badam a day
   - is peanut butter fattening
@@ -2102,7 +2053,6 @@ habit-building:
   - how to break a bad habit
   - how many habits should i start with
   - what are tiny habits
-  - how to create a morning routine
   - how to be consistant
   - aadat banne me kitne din lagte hai
   - routine kaise follow kare
@@ -2135,19 +2085,16 @@ missed-workouts:
   - skipped three sessions in a row
   - been slacking all month
   - do i need to make up the sessions i didn't do
-  - will i lose muscle after one week off
   - should i double up tomorrow since i didn't go today
   - is it ok to miss a workout
-  - what happens if i skip a week of gym
   - will missing a few days ruin my progress
   - what to do after missing a workout
-  - how quickly do you lose fitness
   - should i do two workouts to catch up
   - does a broken streak matter
-  - is one week without exercise bad
   - missd a workout does it matter
   - ek din gym na jau to kya hoga
   - chhoota hua workout agle din karna chahiye kya
+  - does skipping one day matter
 restarting:
   - haven't trained since last winter
   - coming back after a long layoff
@@ -2165,14 +2112,13 @@ restarting:
   - how to return to the gym after a break
   - tips for restarting workouts
   - how long to regain fitness
-  - is muscle memory real
-  - does muscle turn into fat if you stop
   - what weight should i lift after a long gap
   - how to start working out again after a year
   - how to rebuild strength after time off
   - restartng gym after gap
   - chhe mahine baad gym kaise shuru kare
   - exercise chhodne ke baad wapas kaise aaye
+  - how slowly should i build back after a layoff
 no-time:
   - kids and job leave no room for me to exercise
   - office, cooking, kids, repeat, where does exercise fit
@@ -2193,8 +2139,6 @@ no-time:
   - are short workouts effective
   - is 15 minutes a day enough
   - fitness tips for busy moms
-  - minimum exercise needed per day
-  - can i split my workout through the day
   - how to exercise with a full time job
   - do mini workouts count
   - no tym for gym tips
@@ -2269,13 +2213,7 @@ body-image:
   - apni body ko accept kaise karu
   - rishtedaro ke taano ka kya jawab du
 slow-progress:
-  - she slimmed down in weeks and i'm inching along
-  - why is everyone quicker than me at losing
-  - my cousin dropped two sizes and i haven't
-  - i keep comparing my pace with others
-  - my friend is shrinking faster on the same plan
   - a month in and barely any change
-  - everyone else gets results but me
   - it's going at a snail's pace
   - six weeks of effort and nothing to show
   - working so hard and the mirror hasnt changed
@@ -2285,13 +2223,13 @@ slow-progress:
   - is slow progress normal
   - why is my progress slow
   - how to deal with slow results
-  - why do others get results faster
   - how to be patient with fitness
   - does slow progress still count
-  - why do people progress at different speeds
   - slow progres is it ok
   - result dheere aana normal hai kya
-  - dusro ka result jaldi kyu aata hai
+  - is it ok if results take long
+  - how do i know i'm progressing when it's slow
+  - dheere dheere farak pad raha hai, theek hai kya
 boredom:
   - the treadmill is so dull
   - bored stiff of my workouts
@@ -2586,7 +2524,6 @@ perimenopause-training:
   - can you build muscle after menopause
   - is walking enough in menopause
   - workout tips for older women
-  - is 60 too old to start exercising
   - how to train in perimenopause
   - exercise in menopuse
   - menopause me kaunsi exercise kare
@@ -2787,6 +2724,7 @@ calcium:
   - calcuim rich food
   - calcium ki kami kaise door kare
   - roz kitna calcium chahiye
+  - which foods are good for bones
 vitamin-d:
   - i never see the sun
   - how long in sunlight for vitamin d
@@ -2873,7 +2811,6 @@ omega-3:
   - benefits of omega 3
   - which foods have omega 3
   - is fish oil worth it
-  - benefits of flaxseed
   - vegan sources of dha
   - do i need omega 3 capsules
   - chia or flax for omega 3
@@ -2899,16 +2836,10 @@ zinc-iodine:
   - zinc ki goli leni chahiye kya
 yoga:
   - is yoga alone enough to get fit
-  - what is savasana for
-  - which style of yoga for a beginner
-  - why do we lie in corpse pose
   - i only do yoga, am i missing anything
-  - which type of yoga suits a beginner
   - i do an hour of hatha daily, do i need anything else
-  - power or ashtanga for slimming
   - kya sirf yog se fit reh sakte hai
   - do asanas build muscle
-  - which style of yoga suits a beginner
   - yoga or gym, which is better for me
   - is yoga good for weight loss
   - how to start yoga
@@ -2916,12 +2847,15 @@ yoga:
   - how often should i do yoga
   - does yoga count as strength training
   - can i do yoga every day
-  - is power yoga effective
   - yoga tips for beginners
   - can i combine yoga and gym
   - benifits of yoga
   - yoga karne ke fayde
   - yoga behtar hai ya gym
+  - what is yoga good for
+  - can yoga replace the gym
+  - does yoga burn calories
+  - how long should a yoga session be
 surya-namaskar:
   - how many sun salutations a day
   - is 12 rounds a full workout
@@ -2970,7 +2904,6 @@ warm-up:
   - what to do in the five minutes before lifting
   - should i hold stretches before a run
   - is five minutes on the treadmill enough to get ready
-  - what are dynamic stretches
   - how to warm up before a workout
   - why is warming up important
   - how long should a warm up be
@@ -3022,8 +2955,6 @@ flexibility:
   - how to touch my toes
   - how often should i stretch
   - benefits of stretching
-  - is daily stretching ok
-  - how to improve mobility
   - how long does it take to get flexible
   - does lifting reduce flexibility
   - flexibility tips for beginners
@@ -3050,7 +2981,6 @@ balance:
 sports-bra:
   - what shoes and clothes do i need
   - too much bounce when i run
-  - can i lift in running shoes
   - too much bounce when i jog
   - big bust, what support do i need
   - can i exercise in a regular bra and kurti
@@ -3058,14 +2988,14 @@ sports-bra:
   - best sports bra for running
   - how should a sports bra fit
   - what to wear to the gym
-  - best shoes for walking
-  - running shoes vs training shoes
-  - can i work out barefoot
   - what clothes are best for exercise
   - sports bra for a heavy bust
   - sport bra tips
   - sports bra kaise chune
-  - workout ke liye kaunse joote le
+  - what is a high impact sports bra
+  - how to stop breast bounce when exercising
+  - cotton or synthetic for workouts
+  - kya suit pehenkar exercise kar sakte hai
 macros:
   - what are macros
   - what split of carbs protein fat is best
@@ -3084,27 +3014,20 @@ macros:
   - macros vs calories
   - how many calories in a gram of protein, carbs and fat
   - do i have to hit my macros exactly
-  - what is iifym
   - macros for muscle gain
   - wat r macros
   - macros ka matlab kya hai
   - protein carbs fat ka ratio kitna ho
 balanced-plate:
-  - healthy shopping list
-  - what staples to buy
   - what does a healthy thali look like
   - i just want to eat better, where to begin
-  - what groceries should i keep at home
-  - cleared out the junk, what do i fill the kitchen with
   - want to eat better but no idea where to begin
   - what should be on my plate at lunch
-  - how many vegetables a day
   - how much of my thali should be sabzi
   - is dal roti sabzi a complete meal
   - what should go on my plate at each meal
   - santulit khana kaisa hota hai
   - i just want to eat properly without rules, what does that look like
-  - how do i make idli sambar a complete meal
   - half plate vegetables, is that the rule
   - what is a balanced diet
   - healthy eating tips
@@ -3118,6 +3041,7 @@ balanced-plate:
   - balnced diet tips
   - healthy khana kaise khaye
   - thali me kya kya hona chahiye
+  - what does eating healthy mean
 portions:
   - how many rotis is right
   - i don't own a kitchen scale
@@ -3242,17 +3166,15 @@ fibre:
   - fiber rich fods
   - fibre kaise badhaye
   - roz kitna fibre chahiye
+  - which foods have a lot of fibre
 snacks:
   - 5 pm is when the biscuit tin calls
   - what to keep in my desk drawer
   - i graze all evening after dinner
   - munchies that aren't fried
   - how do i quit nibbling at night
-  - cleared the junk out of my kitchen, what do i buy instead
-  - what goes on a healthy grocery list
   - 4 pm hunger at my desk gets me every day
   - what should i keep at home in place of biscuits and namkeen
-  - healthy things to stock in the kitchen
   - namkeen with chai is my weak spot, what can replace it
   - what can i keep in my office drawer to munch
   - something crunchy that isn't fried
@@ -3301,7 +3223,6 @@ meal-prep:
   - too tired to cook on weekdays so i order in
   - what can i batch cook on sunday
   - can i cook on sunday for the whole week
-  - how many days does cooked dal keep in the fridge
   - i reach home at 9 and end up ordering
   - which things can i chop and freeze ahead
   - mornings are chaos, how do i get tiffin ready faster
@@ -3311,11 +3232,9 @@ meal-prep:
   - what is meal prep
   - how to plan meals for the week
   - how to meal prep indian food
-  - can i freeze cooked meals
   - how to eat healthy without much cooking
   - meal prep for beginners
   - how to save time cooking
-  - is reheated food ok
   - meel prep help
   - hafte ka khana pehle se kaise banaye
   - khana banane ka time nahi hota to kya kare
@@ -3342,13 +3261,13 @@ hunger:
   - why do i get hungry so fast
   - is it normal to be hungry on a diet
   - how to deal with hunger in a deficit
-  - why am i hungry at night
   - does protein reduce hunger
   - how to feel full
   - why am i hungry after eating
   - always hungery why
   - bhook kaise control kare
   - pet der tak bhara kaise rahe
+  - how to stop feeling hungry all the time
 sugar-cravings:
   - need something sweet after every meal
   - i'd do anything for a rasgulla right now
@@ -3367,7 +3286,6 @@ sugar-cravings:
   - can't walk past the mithai box
   - i think about ice cream every night
   - how long until the urge for sweets fades
-  - what can i have when i want mithai
   - is going cold turkey on sugar better than cutting down
   - cheeni ki aadat kaise chhode
   - how to control cravings
@@ -3380,7 +3298,6 @@ sugar-cravings:
   - tips to resist sweets
   - how to stop eating chocolate every day
   - how to stop craving fried food
-  - can i have dessert and still lose weight
   - suger craving tips
   - meetha khane ka mann kyu karta hai
   - junk food ki craving kaise kam kare
@@ -3435,7 +3352,6 @@ overeating:
   - can one heavy meal make you gain fat
   - do cheat days help
   - what to do after a cheat day
-  - is pizza once a week ok
   - cheet day ok?
   - cheat meal le sakte hai kya
   - ek din zyada khane se wajan badhega kya
@@ -3618,7 +3534,6 @@ eating-out:
   - client dinners three times a week, how to manage
   - going to a cafe with friends and want to stay on track
   - is tandoori better than gravy when dining out
-  - street food with friends, what's the lighter choice
   - how to handle an unlimited buffet
   - what to pick at a south indian hotel
   - how to eat healthy at restaurants
@@ -3661,30 +3576,28 @@ festivals:
 family-meals:
   - i can't cook separately for myself
   - mother in law's food is oily
-  - hostel mess food, how to manage
   - i cant cook separately from my family
-  - pg food is all rice and potato
   - i can't make separate food just for me
   - my mother in law cooks with a lot of oil
-  - pg food is all potato and rice
   - ghar me sab ke liye ek hi khana banta hai
   - they keep serving me more and it's rude to refuse
   - kids want pasta, husband wants paratha, what about me
   - joint family kitchen, i don't control the menu
   - how to diet while living with family
-  - how to lose weight on mess food
   - do i need to cook separately
   - how to say no to extra helpings
   - how to eat well at my in laws
   - how to make family meals healthier
   - canteen food tips
-  - hostle diet tips
   - sasural me diet kaise kare
+  - can i lose weight eating what my family eats
+  - how to handle oily home food
+  - how to deal with relatives pushing food
+  - ghar wale zabardasti khilate hai to kya karu
 travel:
   - living out of hotels this month
   - train journey food
   - how to stay on track on holiday
-  - on a work trip all week with no gym
   - going on holiday, how do i not undo everything
   - twenty hours on a train, what do i carry
   - on the road for work every other week
@@ -3698,7 +3611,6 @@ travel:
   - what snacks to pack for a trip
   - should i work out on holiday
   - what to eat on a flight
-  - how to exercise on a business trip
   - how to keep a routine when traveling
   - travling diet tips
   - ghoomne jaye to fit kaise rahe
@@ -3706,22 +3618,19 @@ travel:
 food-labels:
   - how do i read the back of a packet
   - are digestive biscuits really healthy
-  - is this multigrain no added sugar stuff really healthy
   - are protein bars and granola good for me
-  - packet says multigrain and baked, is it actually good
   - what should i check on the back of the box
-  - no added sugar but tastes very sweet, how
   - per 100 g or per serve, which do i look at
   - how to read a food label
   - what to look for on packaged food
   - is processed food bad
-  - how to spot hidden sugar
-  - are diet biscuits healthy
   - what does serving size on a label mean
   - how to read an ingredient list
   - nutrtion label help
   - packet wala khana nuksan karta hai kya
   - label me kya dekhna chahiye
+  - how to compare two packaged foods
+  - how much sugar on a label is high
 going-vegan:
   - quitting all animal products, what to watch
   - what nutrients do vegans miss
@@ -4114,7 +4023,6 @@ protein-needs:
   - is 1 g per kg enough
   - recommended protein intake
   - does protein help fat loss
-  - do i need protein on rest days
   - signs of not eating enough protein
   - protien requirement for women
   - protein kyu zaruri hai
@@ -4140,17 +4048,17 @@ vegetarian-protein:
   - is sattu a good source
   - how to increase protein as a vegetarian
   - high protein veg foods
-  - how to eat more protein
   - protein rich foods list
   - which dal has the most protein
   - how to get 100 g protein on a veg diet
   - best indian protein sources
   - can vegetarians get enough protein
-  - easy ways to add protein to meals
   - protein tips for vegetarians
   - vegitarian protien foods
   - veg me sabse zyada protein kisme hai
-  - khane me protein kaise badhaye
+  - which veg foods have the most protein
+  - protein sources other than paneer
+  - top protein foods for indian vegetarians
 vegan-protein:
   - plant only, no paneer or curd, how to get enough
   - best dairy free protein
@@ -4369,12 +4277,10 @@ rest-days:
   - what do i do on a day off
   - is training seven days a week ok
   - i feel guilty resting
-  - do i eat the same on non gym days
   - how long should a muscle rest before i train it again
   - can i train the same body part two days in a row
   - what do i do on non workout days
   - i feel guilty on days off
-  - what is active recovery
   - can i train seven days straight
   - how should i spend my day off from the gym
   - i feel like i lose progress if i take sunday off
@@ -4399,25 +4305,23 @@ overtraining:
   - each session is a slog lately and i'm irritable
   - getting weaker and moodier despite training hard
   - lifts going backwards and i'm grumpy and wired
-  - what is a deload
   - am i doing too much
   - workouts keep feeling tougher though i train more
   - training six days and getting weaker
   - workouts keep getting worse though i do more
   - training more but performing worse
   - how do i know if i'm doing too much
-  - should i take an easy week every so often
   - what is overtraining
   - signs of overtraining
   - how much exercise is too much
-  - how to deload
   - can too much exercise be bad
   - how to recover from workout burnout
   - how to avoid overtraining
-  - is twice a day training too much
   - over traning signs
   - overtraining ke lakshan
-  - deload week kya hota hai
+  - what happens if you exercise too much
+  - can overtraining affect sleep
+  - zyada gym karne se kya hota hai
 illness:
   - sniffles, gym or bed
   - back on my feet after flu, how to restart
@@ -4444,11 +4348,8 @@ illness:
 recovery-tools:
   - are massage guns a gimmick
   - ice bath or steam after training
-  - epsom salt soak useful?
   - hot shower or cold after training
-  - is an epsom salt bath useful
   - is a theragun worth buying
-  - do epsom salt soaks do anything
   - hot or cold shower after training
   - what is foam rolling
   - how to use a foam roller
@@ -4477,7 +4378,6 @@ injury-prevention:
   - workout safety tips
   - how to avoid getting injured running
   - is joint clicking normal
-  - why is good form important
   - how to tell effort from an injury
   - is it safe to train alone
   - avoid injurys
@@ -4485,7 +4385,6 @@ injury-prevention:
   - bina trainer ke exercise safe hai kya
 stitch:
   - side catches when i jog after eating
-  - calf cramps up in the pool
   - i get a stitch whenever i run after eating
   - how do runners stop that side catch
   - does drinking just before a jog cause stitches
@@ -4495,10 +4394,10 @@ stitch:
   - why do my legs shake during exercise
   - is muscle shaking normal in workouts
   - why do hard workouts make people queasy
-  - how to prevent muscle cramps in exercise
   - side stich tips
   - exercise me pair kyu kaanpte hai
   - daudte samay stitch kyu aata hai
+  - how to breathe to stop a stitch
 tiredness:
   - i hit a slump every afternoon
   - battery always at ten percent
@@ -4694,7 +4593,6 @@ sleep-needs:
   - i get by on five hours, is that bad
   - does sleep matter for muscle
   - i manage on five hours, does it affect my weight
-  - can i catch up on weekends
   - do active women need longer in bed
   - does short sleep make you hungrier
   - is nine hours too much
@@ -4710,36 +4608,29 @@ sleep-needs:
   - how much slep is needed
   - kam sone se wajan badhta hai kya
   - chhe ghante ki neend kaafi hai kya
+  - is 8 hours of sleep necessary
 better-sleep:
-  - mind races when i lie down
   - staring at the ceiling past midnight
-  - i scroll till late and can't drop off
   - neend nahi aati raat ko
-  - i lie awake scrolling till 2
-  - mind races when i get into bed
   - i keep waking up at night
-  - mind keeps racing when the lights go off
   - i toss and turn till 2
   - raat ko der tak neend nahi aati
   - what's a good wind down routine
-  - phone keeps me up, what else can i do at bedtime
   - does evening exercise keep you awake
-  - which foods or drinks help you drop off
   - i wake several times a night, any habits to try
-  - how to fix my sleep schedule
   - sleep tips
   - how to fall asleep faster
   - how to improve sleep quality
   - what is sleep hygiene
-  - how to get deep sleep
-  - how to sleep early
   - natural ways to sleep well
-  - does screen time affect sleep
   - what to do when i can't sleep
   - how to stop waking at night
   - how to slep beter
   - acchi neend ke liye kya kare
   - jaldi kaise soye
+  - how to get a good night's sleep
+  - why can't i fall asleep
+  - best habits for sleep
 training-after-poor-sleep:
   - up half the night, gym or not
   - stayed up watching a series, should i work out
@@ -4763,9 +4654,7 @@ training-after-poor-sleep:
   - kam neend me gym jana theek hai kya
   - raat bhar jagne ke baad exercise kare kya
 naps-shifts:
-  - i work nights, when do i eat and train
   - is an afternoon nap good
-  - i work nights as a nurse, when do i eat and train
   - is an afternoon nap bad
   - i work us hours, how do i manage sleep and meals
   - is an afternoon siesta bad for weight
@@ -4775,12 +4664,13 @@ naps-shifts:
   - best time to nap
   - does sleeping after lunch make you fat
   - how to stay fit on night shifts
-  - what to eat on a night shift
   - when to exercise if i work nights
   - how to sleep in the daytime after a shift
   - nite shift tips
-  - night shift me diet kaise rakhe
   - din me sone se motapa aata hai kya
+  - is a 20 minute nap enough
+  - is it bad to nap every day
+  - does napping spoil night sleep
 stress:
   - deadlines have me tense all the time
   - how do i switch off after work
@@ -4804,7 +4694,6 @@ stress:
   - how to relax
   - best ways to destress
   - how to handle work stress
-  - how to stop overthinking
   - how to calm my mind
   - self care tips for busy weeks
   - how to cope with exam stress
@@ -4887,8 +4776,6 @@ strength-start:
   - which few lifts should a total newbie learn
   - is 42 too late to begin lifting
   - what does a simple first month of weights look like
-  - do i need a personal trainer to begin lifting
-  - full body or body part days for a novice
   - how to start lifting weights
   - strength training for beginners
   - gym tips for beginners
@@ -4948,6 +4835,7 @@ toning:
   - how to get tonned body
   - body ko shape me kaise laye
   - dheeli body tight kaise hogi
+  - how to get a lean body
 muscle-gain:
   - how do i put on lean mass
   - i want visible biceps
@@ -4959,15 +4847,14 @@ muscle-gain:
   - how to gain muscle
   - muscle building tips for women
   - how long does it take to build muscle
-  - what is hypertrophy
   - how to increase muscle mass
   - why am i not building muscle
-  - how to bulk as a woman
   - best way to grow muscle
   - how many extra calories for muscle gain
   - how to gain mussle
   - muscle badhane ke liye kya kare
   - muscle banne me kitna time lagta hai
+  - can women build muscle easily
 progressive-overload:
   - when do i move up from 3 kg
   - it's become easy, what next
@@ -4985,24 +4872,18 @@ progressive-overload:
   - how much weight should i add
   - how to keep getting stronger
   - should i increase reps or weight
-  - how to progress bodyweight exercises
   - how to increase strength
   - progresive overload meaning
   - dumbbell ka wajan kab badhaye
   - taakat kaise badhaye
 sets-reps:
   - 3 sets of 10 or 15
-  - should i go until i can't do another rep
-  - is training to failure needed
   - is 3 sets of 12 the right thing
-  - should i go to failure on every set
   - is 3 x 12 right for everything
   - fewer heavy or more light repetitions
   - ek exercise kitni baar karni chahiye
   - how many exercises in one session
-  - what does 3 sets of 10 mean
   - how many reps to get strong rather than big
-  - what are sets and reps
   - how many reps should i do
   - how many sets per exercise
   - best reps for muscle growth
@@ -5012,7 +4893,6 @@ sets-reps:
   - are 2 sets enough
   - how many sets per muscle per week
   - sets n reps for beginers
-  - set aur rep ka matlab kya hai
   - ek set me kitne reps hone chahiye
 choosing-weight:
   - which dumbbells should i buy
@@ -5026,7 +4906,6 @@ choosing-weight:
   - how to choose the right weight
   - what dumbbell weight for beginners
   - how to know if a weight is too heavy
-  - what does rir mean
   - how hard should a set feel
   - starting weight for women
   - which dumbell weight
@@ -5043,53 +4922,45 @@ rest-between-sets:
   - ideal break between sets
   - is 30 seconds rest enough
   - how long to rest between exercises
-  - what is a superset
   - should i rest longer for heavy lifts
   - does rest time matter
   - rest btw sets
   - do set ke beech kitna rukna chahiye
-  - superset kya hota hai
+  - why rest between sets
+  - set ke baad kitne second ruke
 training-frequency:
-  - is twice a week enough
   - how many days should i hit the gym
-  - full body or split
-  - can only go twice a week, any point
   - how often should i train legs
-  - can i get anywhere with only weekends
   - hafte me kitne din gym jana chahiye
   - is six days too many for a beginner
   - how often should each muscle be trained
   - alternate days or daily, which is better
-  - are two sessions a week worth doing
   - how often should i exercise
   - how many times a week should i lift
   - how long should i work out each day
   - is 30 minutes of exercise enough
   - is 4 days a week good
-  - best workout split
   - how much exercise per week is recommended
   - is one hour at the gym enough
   - how many workouts a week to lose weight
   - how ofen to workout
   - roz kitni der exercise karni chahiye
   - hafte me teen din gym kaafi hai kya
+  - is working out 5 days a week good
+  - is 45 minutes of exercise a day enough
+  - how many days of strength training do i need
 home-workouts:
   - no gym nearby, can i get results in my bedroom
-  - are resistance bands enough
   - cant afford a gym, just have a yoga mat
   - small room and no gear, can i still get strong
   - can't afford a membership, can my living room do
   - what should i buy for a tiny flat setup
   - ghar pe hi fit ho sakte hai kya
-  - are water bottles and a mat enough to get strong
-  - can youtube workouts give real results
-  - are resistance bands as good as the gym
   - are home workouts effective
   - home or gym, which is better
   - can i build muscle at home
   - how to work out without equipment
   - do i need a gym
-  - is bodyweight training enough
   - best equipment for a home gym
   - home workout tips
   - home workot enough?
@@ -5104,14 +4975,14 @@ machines-free-weights:
   - cables versus dumbbells for a beginner
   - free weights vs machines
   - are gym machines effective
-  - what are compound exercises
-  - what is an isolation exercise
   - should beginners use machines
   - dumbbell vs barbell
   - are machines safer than free weights
   - what are free weights
   - machins or dumbells
   - machine se exercise karna theek hai kya
+  - can i build muscle with machines only
+  - dumbbell behtar hai ya barbell
 glutes:
   - how do i grow my bum
   - should i feel bridges in my butt
@@ -5254,6 +5125,7 @@ results-timeline:
   - when will i see reslts
   - gym ka asar kab dikhta hai
   - fit hone me kitna samay lagega
+  - how long until workouts start working
 posture:
   - i hunch like a prawn at my laptop
   - rounded shoulders fix
@@ -5480,7 +5352,6 @@ weight-loss-basics:
   - how to lose fat
   - best way to lose weight
   - how to reduce weight naturally
-  - best diet for weight loss
   - how to create a calorie deficit
   - how to lose weight at home
   - fat loss tips for women
@@ -5494,6 +5365,14 @@ weight-loss-basics:
   - how to loose wait
   - weight kam karne ke tips do
   - patli hone ke liye kya karu
+  - how to get slim
+  - how can a woman lose weight
+  - simple weight loss advice
+  - how to lose weight as a vegetarian
+  - what is the easiest way to lose fat
+  - how to lose weight after 30
+  - motapa kaise ghataye
+  - charbi kam karne ka sahi tarika kya hai
 weight-loss-rate:
   - is half a kilo a week too slow
   - how much can i safely drop in a month
@@ -5568,6 +5447,10 @@ weight-plateau:
   - weight platue
   - wajan kam kyu nahi ho raha
   - diet ke baad bhi weight ruka hua hai
+  - why am i not losing fat
+  - i exercise daily but don't lose weight
+  - how to restart weight loss after a stall
+  - eating healthy but no weight loss
 scale-fluctuations:
   - up a kilo overnight
   - heavier after starting gym, why
@@ -5658,12 +5541,15 @@ belly-fat:
   - what to eat to lose belly fat
   - belly fat tips
   - how to reduce waist size
-  - how to lose visceral fat
   - why is belly fat so stubborn
   - best exercise for belly fat
   - loose bely fat
   - pet kam karne ka tarika
   - nikla hua pet kaise ghataye
+  - how to lose my tummy
+  - can belly fat be reduced by walking
+  - how to get a smaller waist
+  - which foods cause belly fat
 spot-reduction:
   - only my thighs need to shrink
   - can i target bingo wings
@@ -5725,7 +5611,6 @@ recomposition:
   - lose fat and build muscle together?
   - scale is the same but clothes are looser
   - skinny fat
-  - should i bulk or cut
   - lose fat first or build muscle first
   - inches are going down but weight is the same
   - clothes are looser but the kilos are the same
@@ -5777,20 +5662,16 @@ body-fat:
   - gym machine says 34 percent fat
   - gym machine says 34 percent, is that high
   - can i trust the inbody printout
-  - what does the visceral number on my scale mean
   - how do i measure fat without a machine
   - how to measure body fat
   - ideal body fat for women
   - what is body fat percentage
   - is 30 percent body fat ok
-  - how to measure my waist
-  - how to track progress with a tape
   - what is a body composition test
-  - how often should i take measurements
-  - are progress photos useful
   - body fat percentge range
   - body fat kaise nape
-  - inch tape se naap kaise le
+  - what body fat is too high for a woman
+  - body fat kitne percent sahi hai
 metabolism:
   - is my metabolism broken
   - how do i speed up metabolism
@@ -5815,6 +5696,7 @@ metabolism:
   - boost metabolisim
   - metabolism kya hota hai
   - metabolism slow kyu hota hai
+  - what affects metabolism
 maintenance:
   - reached my goal, how do i stay here
   - i always regain it
@@ -5847,7 +5729,6 @@ crash-diets:
   - is the military diet legit
   - why does the weight return after shake based programmes
   - what is a crash diet
-  - are fad diets bad
   - does the gm diet work
   - side effects of crash dieting
   - why do crash diets fail
@@ -6178,10 +6059,297 @@ blisters-chafing:
   - how to stop thigh chafing
   - how to avoid blisters when running
   - how to prevent calluses
-  - do i need gym gloves
   - what helps chub rub
   - how to avoid shoe bites
   - does vaseline prevent chafing
   - chaffing tips
   - chalne se jaangh ragadti hai kya karu
   - joote katne se kaise bache
+walking-pace:
+  - how fast should my walk be
+treadmill:
+  - does incline on the treadmill make strolling more useful
+  - treadmill or road for a new runner
+weighted-walking:
+  - does a weighted vest make walks better
+rainy-days:
+  - is pacing indoors as good as the park
+  - how to keep exercising in the rainy season
+  - barish ke mausam me workout kaise kare
+tabata:
+  - how many interval or tabata workouts a week
+  - tabata for beginners
+  - are tabata rounds better than a steady jog
+  - can i do tabata every single day
+emom-amrap:
+  - what is emom or amrap
+circuits:
+  - how often is too often for bootcamp style classes
+  - is circuit style interval training effective
+short-workout:
+  - those 7 minute all out circuits, any good
+long-distance-running:
+  - training for a half marathon
+  - how do i go from 5 to 10 km
+faster-5k:
+  - how to run faster
+vo2-max:
+  - how to raise vo2 max
+hiking:
+  - trek in two months, how do i build my wind
+resting-heart-rate:
+  - what is a good resting heart rate
+  - is a resting pulse of 70 good
+  - does fitness lower resting heart rate
+swimming:
+  - is swimming a full workout
+  - i prefer swimming to the gym
+  - can swimming replace the gym
+  - is swimming good exercise
+cycling:
+  - is cycling to work a proper workout
+  - is cycling good for weight loss
+  - cycle chalane se wajan kam hota hai kya
+skipping-rope:
+  - benefits of skipping rope
+  - is jump rope good for fat loss
+  - rassi koodne ke fayde
+racket-team-sports:
+  - i play badminton twice a week, enough?
+  - i play badminton twice a week, is that enough
+  - i play pickleball on weekends, enough?
+  - does playing a sport count as cardio
+  - is tennis good exercise
+barre-aerobics:
+  - is aerobics a good workout
+sauna-steam:
+  - does the steam room take off weight
+  - does steam bath reduce fat
+  - steam lene se wajan ghatta hai kya
+  - epsom salt soak useful?
+  - is an epsom salt bath useful
+  - do epsom salt soaks do anything
+fitness-gadgets:
+  - do sauna suits work
+menstrual-phase:
+  - why do periods happen
+luteal-phase:
+  - what does luteal even mean
+follicular-phase:
+  - what is the follicular phase
+  - what does estrogen do
+menstrual-cup:
+  - are menstrual cups safe
+  - what is a menstrual cup
+period-hygiene:
+  - pad kitne ghante me badalna chahiye
+period-blood-colour:
+  - why is my period blood dark
+moving-period:
+  - how to get periods to come faster
+  - does papaya bring on periods
+  - period jaldi laane ke liye kya kare
+period-travel:
+  - can travel push my date back
+discharge:
+  - is white discharge normal mid cycle
+ovulatory-phase:
+  - what is an lh surge
+  - is ovulation always on day 14
+seeds:
+  - are pumpkin seeds good for women
+  - benefits of flaxseed
+leftovers:
+  - does cooled leftover rice have fewer calories
+  - how many days does cooked dal keep in the fridge
+  - can i freeze cooked meals
+  - is reheated food ok
+lighter-cooking:
+  - how to use less oil in cooking
+milk-types:
+  - toned or full cream
+  - is oat milk as good
+  - full fat or toned milk
+  - toned or full cream, which to buy
+  - is almond milk healthier than cow's
+  - which milk is healthiest
+  - skimmed or whole milk
+bedtime-snack:
+  - midnight snacks bad?
+  - why am i hungry at night
+  - which foods or drinks help you drop off
+time-off:
+  - will i lose muscle after one week off
+  - what happens if i skip a week of gym
+  - how quickly do you lose fitness
+  - is one week without exercise bad
+  - is muscle memory real
+  - does muscle turn into fat if you stop
+weekend-only-training:
+  - minimum exercise needed per day
+  - is twice a week enough
+  - can only go twice a week, any point
+  - can i get anywhere with only weekends
+  - are two sessions a week worth doing
+twice-a-day:
+  - can i split my workout through the day
+  - is twice a day training too much
+comparison:
+  - she slimmed down in weeks and i'm inching along
+  - why is everyone quicker than me at losing
+  - my cousin dropped two sizes and i haven't
+  - i keep comparing my pace with others
+  - my friend is shrinking faster on the same plan
+  - everyone else gets results but me
+  - why do others get results faster
+  - why do people progress at different speeds
+  - dusro ka result jaldi kyu aata hai
+yoga-styles:
+  - which style of yoga for a beginner
+  - which type of yoga suits a beginner
+  - power or ashtanga for slimming
+  - which style of yoga suits a beginner
+  - is power yoga effective
+yoga-nidra:
+  - what is savasana for
+  - why do we lie in corpse pose
+mobility-vs-flexibility:
+  - what are dynamic stretches
+  - is daily stretching ok
+  - how to improve mobility
+shoes:
+  - can i lift in running shoes
+  - best shoes for walking
+  - running shoes vs training shoes
+  - can i work out barefoot
+  - workout ke liye kaunse joote le
+clean-eating:
+  - what is iifym
+vegetables:
+  - how many vegetables a day
+grocery-list:
+  - healthy shopping list
+  - what staples to buy
+  - what groceries should i keep at home
+  - cleared out the junk, what do i fill the kitchen with
+  - cleared the junk out of my kitchen, what do i buy instead
+  - what goes on a healthy grocery list
+  - healthy things to stock in the kitchen
+south-indian-food:
+  - how do i make idli sambar a complete meal
+desserts:
+  - what can i have when i want mithai
+  - can i have dessert and still lose weight
+street-food:
+  - is pizza once a week ok
+  - street food with friends, what's the lighter choice
+hostel-food:
+  - hostel mess food, how to manage
+  - pg food is all rice and potato
+  - pg food is all potato and rice
+  - how to lose weight on mess food
+  - hostle diet tips
+hotel-workout:
+  - on a work trip all week with no gym
+  - how to exercise on a business trip
+label-claims:
+  - is this multigrain no added sugar stuff really healthy
+  - packet says multigrain and baked, is it actually good
+  - no added sugar but tastes very sweet, how
+  - how to spot hidden sugar
+  - are diet biscuits healthy
+active-recovery:
+  - what is active recovery
+rest-day-food:
+  - do i eat the same on non gym days
+  - do i need protein on rest days
+more-protein:
+  - how to eat more protein
+  - easy ways to add protein to meals
+  - khane me protein kaise badhaye
+deload:
+  - what is a deload
+  - should i take an easy week every so often
+  - how to deload
+  - deload week kya hota hai
+checking-form:
+  - why is good form important
+muscle-cramps:
+  - calf cramps up in the pool
+  - how to prevent muscle cramps in exercise
+lifting-accessories:
+  - do i need gym gloves
+sleep-schedule:
+  - can i catch up on weekends
+  - how to fix my sleep schedule
+  - how to sleep early
+sleep-stages:
+  - how to get deep sleep
+screens-sleep:
+  - i scroll till late and can't drop off
+  - i lie awake scrolling till 2
+  - phone keeps me up, what else can i do at bedtime
+  - does screen time affect sleep
+racing-thoughts:
+  - mind races when i lie down
+  - mind races when i get into bed
+  - mind keeps racing when the lights go off
+  - how to stop overthinking
+shift-work-meals:
+  - i work nights, when do i eat and train
+  - i work nights as a nurse, when do i eat and train
+  - what to eat on a night shift
+  - night shift me diet kaise rakhe
+morning-routine:
+  - how to create a morning routine
+personal-trainer:
+  - do i need a personal trainer to begin lifting
+workout-splits:
+  - full body or body part days for a novice
+  - full body or split
+  - best workout split
+gym-terms:
+  - what is hypertrophy
+  - what does 3 sets of 10 mean
+  - what are sets and reps
+  - set aur rep ka matlab kya hai
+bulking-cutting:
+  - how to bulk as a woman
+  - should i bulk or cut
+training-to-failure:
+  - should i go until i can't do another rep
+  - is training to failure needed
+  - should i go to failure on every set
+rpe:
+  - what does rir mean
+supersets:
+  - what is a superset
+  - superset kya hota hai
+resistance-bands:
+  - are resistance bands enough
+  - are resistance bands as good as the gym
+household-weights:
+  - are water bottles and a mat enough to get strong
+fitness-challenges:
+  - can youtube workouts give real results
+calisthenics:
+  - is bodyweight training enough
+  - how to progress bodyweight exercises
+compound-isolation:
+  - what are compound exercises
+  - what is an isolation exercise
+older-beginners:
+  - is 60 too old to start exercising
+visceral-fat:
+  - how to lose visceral fat
+  - what does the visceral number on my scale mean
+progress-photos:
+  - how to measure my waist
+  - how to track progress with a tape
+  - how often should i take measurements
+  - are progress photos useful
+  - inch tape se naap kaise le
+weight-loss-meals:
+  - best diet for weight loss
+fad-diets:
+  - are fad diets bad
