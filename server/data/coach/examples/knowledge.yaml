@@ -226,6 +226,8 @@ dance-sport:
   - is a dance workout enough to stay fit
   - zumba karne se fayda hota hai kya
   - naachna exercise me ginta hai kya
+  - does dancing improve fitness
+  - is bhangra a good workout
 daily-movement:
   - glued to a chair ten hours a day
   - does jhadu pocha count
@@ -5888,7 +5890,6 @@ ritu-no-deficit:
   - why is there a floor on the calorie setting
   - why can't i set a lower goal weight
   - why is there no deficit in my plan
-  - what is the lowest calorie target ritu allows
   - why does the app block some targets
   - who does ritu not give a deficit to
   - why no deficit for under 18s
@@ -5896,6 +5897,8 @@ ritu-no-deficit:
   - why no calorie defict in app
   - app mera target weight kyu nahi le raha
   - app me calorie ki minimum limit kyu hai
+  - why does ritu limit some goals
+  - why is my weight loss goal not applied
 ritu-life-stage:
   - the ovulation marker has gone from my calendar
   - how do i tell the app i'm on the pill
