@@ -114,7 +114,6 @@ running:
   - how do i go from walking to running
   - signed up for a 5k and have never run
   - i can only jog two minutes before i have to walk
-  - how do i run longer without stopping
   - i can't jog more than a minute, how to build up
   - signed up for a pinkathon and have never run
   - is it cheating to take walk breaks
@@ -162,7 +161,6 @@ stamina:
   - stamina bahut kam hai kya karu
   - exercise me jaldi na thakne ke liye kya kare
 heart-rate-zones:
-  - what is zone 2
   - my watch shows 150 bpm on the cross trainer, good?
   - what pulse should i train at
   - is the fat burning zone real
@@ -410,7 +408,6 @@ pcos-diet:
 pcos-exercise:
   - heard intense workouts worsen pcod
   - is lifting good with polycystic ovaries
-  - pcod me kaunsi exercise kare
   - yoga or gym for pcos
   - got pcod, should i lift or do yoga
   - heard intense workouts make pcos worse
@@ -437,7 +434,6 @@ pcos-exercise:
 pcos-weight:
   - the scale won't budge because of my pcod
   - why is it so much harder to slim down with pcos
-  - pcos belly
   - with pcos the scale never moves whatever i do
   - gained 8 kg since my pcod diagnosis
   - pcod me wajan kam nahi ho raha
@@ -550,7 +546,6 @@ thyroid-exercise:
 anaemia-signs:
   - pale and always cold, could it be iron
   - how would i know if i'm anaemic
-  - khoon ki kami ke lakshan
   - blood test says hb is 10.5
   - i look pale and my nails are brittle, could it be iron
   - how do i know if i am anaemic
@@ -609,7 +604,6 @@ blood-sugar:
   - hba1c is borderline, what to change in meals
   - how do i avoid glucose spikes
   - both parents are diabetic, what can i do now
-  - low gi foods
   - hba1c came 5.9, what should i change
   - diabetes runs in my family, how do i prevent it
   - what is insulin resistance
@@ -677,7 +671,6 @@ salt-blood-pressure:
 hair-shedding:
   - my ponytail is half as thick since dieting
   - what to eat for stronger hair
-  - baal jhad rahe hai kya khau
   - so much hair in the shower drain lately
   - what to eat for thicker hair
   - baal bahut jhad rahe hai
@@ -866,7 +859,6 @@ period-yoga:
   - which asanas feel nice while menstruating
   - shoulder stand during period ok?
   - teacher says no headstand while menstruating
-  - gentle stretches for period days
   - teacher says no headstand while menstruating, why
   - is kapalbhati okay in those days
   - which asanas are soothing on day one
@@ -1226,7 +1218,6 @@ late-period:
 exercise-missed-periods:
   - can hard training make periods vanish
   - does dieting affect my cycle
-  - what is red-s
   - my cycle got longer since i began marathon training
   - can too much gym affect my period
   - can too much training mess with a cycle
@@ -1265,7 +1256,6 @@ spotting:
 period-flow:
   - how much blood is normal
   - it only lasts two days now
-  - what counts as a heavy period
   - are tiny clots ok
   - i use about four pads a day, is that normal
   - flow was very light this time
@@ -1673,7 +1663,6 @@ rice:
   - diet me chawal kha sakte hai kya
   - chawal chhodna zaruri hai kya
 roti-gluten:
-  - should i go gluten free
   - is wheat making me fat
   - roti or rice which is lighter
   - how many chapatis can i have on a diet
@@ -1749,7 +1738,6 @@ cooking-oil:
   - olive or groundnut for tadka
   - is cold pressed worth the price
   - how much oil a month for a family
-  - is coconut oil healthy
   - mustard, sunflower or olive for indian cooking
   - how much oil should we use a day
   - mustard, groundnut or olive for indian food
@@ -1820,7 +1808,6 @@ fruit:
   - are bananas and chikoo too sugary
   - i ate six mangoes in two days, bad?
   - fruit after sunset ok?
-  - juice or whole fruit
   - are grapes fattening
   - can i eat mango while losing weight
   - is juice as good as whole fruit
@@ -2351,7 +2338,6 @@ water-habit:
   - i never feel thirsty in winter
   - i get to evening and my bottle is still full
   - water is so boring
-  - pani peena bhool jati hu
   - my bottle sits full on the desk all day
   - thand me pyaas hi nahi lagti
   - i avoid drinking because office toilets are far
@@ -2412,7 +2398,6 @@ electrolytes:
   - gym me kya peena chahiye
   - workout ke baad nariyal pani theek hai kya
 water-myths:
-  - does cold water make you fat
   - water with meals dilutes digestion?
   - is standing and drinking bad
   - is it wrong to drink water while standing
@@ -2612,7 +2597,6 @@ bone-health:
   - haddiyan majboot kaise kare
   - my mother has osteoporosis and i want to avoid it
   - dexa scan says osteopenia
-  - haddiyan mazboot kaise kare
   - my mother has osteoporosis, how do i avoid it
   - does walking build density or do i need weights
   - haddiyan mazboot kaise rakhe
@@ -2634,7 +2618,6 @@ iron-foods:
   - vegetarian ways to get my haemoglobin up
   - is palak really rich in iron
   - low ferritin diet
-  - khoon badhane ke liye kya khaye
   - lab report says low iron stores, which foods help
   - my blood work showed low haemoglobin, what to cook
   - doctor said my iron is a little low, what should i eat
@@ -2709,7 +2692,6 @@ calcium:
   - how do i look after my bones without milk
   - i cant stand milk, where do i get calcium
   - dairy free and worried about my bones
-  - is ragi good for calcium
   - i don't drink milk, what about my calcium
   - are ragi and til good for bones
   - is one bowl of curd a day enough for calcium
@@ -2770,7 +2752,6 @@ vitamin-b12:
   - b12 kisme hota hai
   - shakahari log b12 kaise le
 folate:
-  - when to start folic acid
   - foods with folate
   - when should i begin folic acid
   - why do doctors give b9 before conception
@@ -2999,7 +2980,6 @@ sports-bra:
   - cotton or synthetic for workouts
   - kya suit pehenkar exercise kar sakte hai
 macros:
-  - what are macros
   - what split of carbs protein fat is best
   - do macros matter or only calories
   - how should i divide carbs protein and fat
@@ -3100,7 +3080,6 @@ calorie-counting:
   - khana kaccha tole ya paka hua
 carbs:
   - are carbs evil
-  - good carbs vs bad carbs
   - do i need to cut bread and pasta
   - are bread and pasta the enemy
   - do i need carbs to work out
@@ -3149,7 +3128,6 @@ fibre:
   - how do i get more roughage
   - how much fibre do women need
   - how do i add more roughage
-  - is isabgol good daily
   - is isabgol a good way to top up
   - i barely reach 12 g, what adds bulk
   - fibre kis cheez me zyada hota hai
@@ -3817,7 +3795,6 @@ postpartum-periods:
   - feeding ke dauran period nahi aata kya
   - baccha hone ke baad mahwari kab shuru hoti hai
 postpartum-mood:
-  - what are baby blues
   - a bit weepy and overwhelmed as a new mum
   - newborn at home and i feel teary and worn out
   - is it normal to feel overwhelmed as a new mom
@@ -4181,7 +4158,6 @@ soya-safety:
 eggs:
   - should i throw the yolk
   - how many eggs a day
-  - are eggs heaty in summer
   - i eat three whole eggs daily, fine?
   - are eggs too heaty in summer
   - should i throw away the yellow
@@ -4220,7 +4196,6 @@ budget-protein:
   - saste me protein kaise pura kare
 lean-meat:
   - chicken or mutton or fish
-  - is red meat bad
   - is mutton bad for me
   - how often can i have red meat
   - mutton or fish when trying to slim
@@ -5051,7 +5026,6 @@ first-push-up:
   - pull up ek bhi nahi hota
 chest-training:
   - will bench press change my bust
-  - should women train chest
   - will push ups make my bust smaller
   - will bench press make my bust smaller
   - can any workout make them perkier
@@ -5089,7 +5063,6 @@ strength-plateau:
   - my deadlift has sat at the same kilos for weeks
   - can't add weight to my squat
   - same dumbbells for two months and can't go up
-  - my lifts have stalled
   - stuck at the same squat weight for two months
   - can't get past 30 kg on bench
   - my numbers stopped going up
@@ -5612,7 +5585,6 @@ weight-gain:
 recomposition:
   - lose fat and build muscle together?
   - scale is the same but clothes are looser
-  - skinny fat
   - lose fat first or build muscle first
   - inches are going down but weight is the same
   - clothes are looser but the kilos are the same
@@ -5660,7 +5632,6 @@ bmi:
   - bmi kitna hona chahiye
 body-fat:
   - what body fat percent is healthy for women
-  - are smart scales accurate
   - gym machine says 34 percent fat
   - gym machine says 34 percent, is that high
   - can i trust the inbody printout
@@ -6139,10 +6110,8 @@ menstrual-phase:
 luteal-phase:
   - what does luteal even mean
 follicular-phase:
-  - what is the follicular phase
   - what does estrogen do
 menstrual-cup:
-  - are menstrual cups safe
   - what is a menstrual cup
 period-hygiene:
   - pad kitne ghante me badalna chahiye
@@ -6261,8 +6230,6 @@ label-claims:
   - no added sugar but tastes very sweet, how
   - how to spot hidden sugar
   - are diet biscuits healthy
-active-recovery:
-  - what is active recovery
 rest-day-food:
   - do i eat the same on non gym days
   - do i need protein on rest days
@@ -6284,7 +6251,6 @@ lifting-accessories:
   - do i need gym gloves
 sleep-schedule:
   - can i catch up on weekends
-  - how to fix my sleep schedule
   - how to sleep early
 sleep-stages:
   - how to get deep sleep
@@ -6309,7 +6275,6 @@ personal-trainer:
   - do i need a personal trainer to begin lifting
 workout-splits:
   - full body or body part days for a novice
-  - full body or split
   - best workout split
 gym-terms:
   - what is hypertrophy
