@@ -34,7 +34,7 @@ import { UpNextRow } from './UpNextRow';
 const CONTROLS_HEIGHT = 480;
 /** The part of `CONTROLS_HEIGHT` that grows with the text size. */
 const TEXT_HEIGHT = 180;
-const MIN_CLIP_HEIGHT = 150;
+const MIN_CLIP_HEIGHT = 110;
 
 interface Props {
   workout: ActiveWorkout;
