@@ -1,5 +1,3 @@
-import { runInThisContext } from 'node:vm';
-
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 
@@ -8,6 +6,7 @@ import type { RecordChange } from '@/domain/records';
 import { FakeProblem, type FakeServer } from '../fakes/FakeServer';
 import { createFood, createFoodLog, createPhotoCandidate, createPhotoScan } from '../fixtures/food';
 import { openTab, press, renderMemberApp, restartApp, setOnline, typeText } from '../renderApp';
+import { setTimeZone } from '../timeZone';
 
 const TODAY = '2027-05-04';
 const BARCODE = '8900000000012';
@@ -198,20 +197,12 @@ describe('diary', () => {
 });
 
 describe('time zones', () => {
-  // Jest's `process.env` is a copy; only the real one changes the time zone of `Date`.
-  const { env } = runInThisContext('process');
-  const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-  afterEach(() => {
-    env.TZ = originalTimeZone;
-  });
-
   test.each([
     ['Europe/Berlin', '2027-06-12T00:30:00+02:00'],
     ['America/Los_Angeles', '2027-06-12T23:30:00-07:00'],
     ['Asia/Kolkata', '2027-06-12T01:00:00+05:30'],
   ])('lunch that is logged in %s at %s syncs as 12 June', async (timeZone, now) => {
-    env.TZ = timeZone;
+    setTimeZone(timeZone);
     const { server } = await openDiary([createFoodLog('2027-06-11', 'lunch', DAL)], now);
     await press(/^Same as yesterday, lunch/);
     expect((await listSyncedLogs(server)).map((log) => log.date)).toEqual([
@@ -223,14 +214,14 @@ describe('time zones', () => {
   test.each(['00:10', '12:30', '23:50'])(
     'at %s in UTC+8 the diary opens on the local date',
     async (time) => {
-      env.TZ = 'Asia/Singapore';
+      setTimeZone('Asia/Singapore');
       await openDiary([createFoodLog('2027-06-12', 'lunch', DAL)], `2027-06-12T${time}:00+08:00`);
       expect(await findButton('Dal tadka, 1 katori, 180 kcal')).toBeVisible();
     },
   );
 
   test('the open diary rolls over at midnight in UTC+8', async () => {
-    env.TZ = 'Asia/Singapore';
+    setTimeZone('Asia/Singapore');
     const { services } = await openDiary(
       [createFoodLog('2027-06-12', 'dinner', DAL)],
       '2027-06-12T23:50:00+08:00',

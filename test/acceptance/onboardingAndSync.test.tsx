@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { countBy, identity } from 'es-toolkit';
 
 import {
   acceptDisclaimer,
@@ -9,9 +10,24 @@ import {
 } from '../completeOnboarding';
 import { createProfileRecord } from '../createProfile';
 import { FakeProblem, SIGN_IN_CODE, USER_ID } from '../fakes/FakeServer';
+import { createPlan, createPlanDay, EXERCISES } from '../fixtures/workouts';
 import { press, renderApp, renderMemberApp, restartApp, setOnline, typeText } from '../renderApp';
+import { setTimeZone } from '../timeZone';
+
+jest.mock('expo-speech', () => ({ speak: jest.fn(), stop: async () => {} }));
 
 const ADD_GLASS = 'Add a glass of water';
+
+async function completeWorkout() {
+  await press('Start today’s workout');
+  for (const name of ['Start now', 'Done, rest 60 s', 'Skip rest', 'Finish']) {
+    await press(name);
+    // The player ignores a second press within half a second.
+    await act(() => jest.advanceTimersByTimeAsync(500));
+  }
+  await press('Effort 7', 'radio');
+  await press('Save workout');
+}
 
 describe('onboarding', () => {
   test('acceptance check 1: the targets are 1,801 kcal and 2,500 ml', async () => {
@@ -176,20 +192,47 @@ describe('water and sync', () => {
     expect(screen.getByText('Wednesday 5 May')).toBeOnTheScreen();
   });
 
-  test('after a 401, the queue uploads once when she signs in again', async () => {
-    const app = await renderMemberApp();
+  test('water logged at 01:00 on 4 August in Asia/Kolkata stays on that date in Europe/London', async () => {
+    setTimeZone('Asia/Kolkata');
+    const { services } = await renderMemberApp({ now: '2027-08-04T01:00:00+05:30' });
+    await press(ADD_GLASS);
+
+    setTimeZone('Europe/London');
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(screen.getByText('Tuesday 3 August')).toBeOnTheScreen();
+    expect(screen.getByText(/Log your first glass/)).toBeOnTheScreen();
+
+    services.clock.set('2027-08-04T09:00:00+01:00');
+    await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+    expect(screen.getByText('250 of 2,500 ml')).toBeOnTheScreen();
+  });
+
+  test('after a 401, a queued workout and 3 glasses upload once when she signs in again', async () => {
+    const app = await renderMemberApp({
+      records: [createPlan(), createPlanDay('2027-05-04')],
+      prepare: ({ server }) =>
+        server.setHandler('GET /exercises', () => ({ exercises: EXERCISES })),
+    });
+    await screen.findByRole('button', { name: 'Start today’s workout' });
     await setOnline(app, false);
     for (let glass = 0; glass < 3; glass++) await press(ADD_GLASS);
+    await completeWorkout();
     const storeBatch = app.server.setHandler('POST /records/batch', () => {
       throw new FakeProblem(401, 'unauthorized');
     });
     await setOnline(app, true);
-    app.server.setHandler('POST /records/batch', storeBatch);
+    const uploadedTypes: string[] = [];
+    app.server.setHandler('POST /records/batch', (request) => {
+      uploadedTypes.push(...request.body.records.map(({ type }) => type));
+      return storeBatch(request);
+    });
 
     await submitSignInCode(SIGN_IN_CODE);
 
     await screen.findByText('750 of 2,500 ml');
-    expect(app.server.listRecords('waterLog')).toHaveLength(3);
+    expect(countBy(uploadedTypes, identity)).toMatchObject({ waterLog: 3, workoutSession: 1 });
   });
 
   test('an unreadable profile offline asks for a connection, not for onboarding', async () => {

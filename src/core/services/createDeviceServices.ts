@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { unavailableBilling } from './billing';
 import { createDeviceCamera } from './camera';
 import { createDeviceClipCache } from './clipCache';
+import { createDeviceClock } from './clock';
 import { createDeviceCryptography } from './cryptography';
 import { createDeviceLock } from './deviceLock';
 import { createDeviceFilePicker } from './filePicker';
@@ -18,7 +19,7 @@ import { DeviceTimePicker } from './TimePicker';
 export function createDeviceServices(apiUrl: string): Omit<Services, 'speech'> {
   return {
     apiUrl,
-    clock: { now: () => new Date() },
+    clock: createDeviceClock(),
     keyValueStore: AsyncStorage,
     secureStore: createDeviceSecureStore(),
     cryptography: createDeviceCryptography(),

@@ -4,6 +4,7 @@ import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { ClipCache } from './clipCache';
+import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
 import type { DeviceLock } from './deviceLock';
 import type { FilePicker } from './filePicker';
@@ -21,7 +22,7 @@ export interface Services {
   apiUrl: string;
   /** Replaces axios's HTTP transport. */
   httpAdapter?: AxiosAdapter;
-  clock: { now(): Date };
+  clock: Clock;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   cryptography: Cryptography;

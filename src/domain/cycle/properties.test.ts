@@ -1,5 +1,3 @@
-import { runInThisContext } from 'node:vm';
-
 import fc from 'fast-check';
 
 import { addDays, countDaysBetween, isInRange, listDates, toLocalDate } from '@/domain/dates';
@@ -10,6 +8,7 @@ import {
   createPeriods,
   listStarts,
 } from '../../../test/fixtures/cycle';
+import { setTimeZone } from '../../../test/timeZone';
 import { createPeriodEdits } from './edits';
 import { computeInsights } from './insights';
 import { getFertility, getPeriodRange, getPhase } from './phases';
@@ -146,20 +145,12 @@ describe.each([
   ['Australia/Lord_Howe', -660],
   ['Pacific/Kiritimati', -840],
 ])('in %s', (timeZone, januaryOffsetMinutes) => {
-  // Jest's `process.env` is a copy; only the real one changes the time zone of `Date`.
-  const { env } = runInThisContext('process');
-  const originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
-
-  afterEach(() => {
-    env.TZ = originalTimeZone;
-  });
-
   it('gives the same analysis as in UTC at any time of day', () => {
     const timeArbitrary = fc.constantFrom('00:10', '02:30', '12:30', '23:50');
     assertProperty(anyHistory, timeArbitrary, ({ entries, today }, time) => {
-      env.TZ = 'UTC';
+      setTimeZone('UTC');
       const { prediction, phase, cycleDay } = analyzeEntries(entries, today);
-      env.TZ = timeZone;
+      setTimeZone(timeZone);
       const localToday = toLocalDate(new Date(`${today}T${time}`));
       expect(new Date('2026-01-15').getTimezoneOffset()).toBe(januaryOffsetMinutes);
       expect(analyzeEntries(entries, localToday)).toMatchObject({ prediction, phase, cycleDay });

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
-import { getCalendars } from 'expo-localization';
 
 import { hasStatus } from '@/core/api/ApiError';
 import { useMember } from '@/core/auth/MemberProvider';
 import type { PhotoSource } from '@/core/services/camera';
+import { getTimeZone } from '@/core/services/clock';
 import { useServices } from '@/core/services/ServicesProvider';
 import { useSnackbar } from '@/core/SnackbarProvider';
 import {
@@ -54,7 +54,7 @@ export function usePhotoLog(target: MealTarget): PhotoLog {
     mutationFn: async ({ id, photoUri }: PhotoDraft) => {
       const body = new FormData();
       body.append('id', id);
-      body.append('timeZone', getCalendars()[0].timeZone ?? 'UTC');
+      body.append('timeZone', getTimeZone());
       body.append('photo', await camera.createFormFile(photoUri));
       const headers = { 'Content-Type': 'multipart/form-data' };
       return api.request('post', '/food/photo', { body, headers, timeoutMs: SCAN_TIMEOUT_MS });
