@@ -5,7 +5,7 @@ import { addDays, countDaysBetween, getTrailingRange, listDates } from '@/domain
 import type { Profile, RecordChange } from '@/domain/records';
 
 import { createEntry, createPeriods, listStarts, toCycleRecords } from '../../test/fixtures/cycle';
-import { getToday, openMemberApp, openTab, tap, test } from '../support/app';
+import { getToday, openMemberApp, openTab, tap, test, typeText } from '../support/app';
 import { captureScreen, captureTallScreen } from '../support/captureScreen';
 
 const FLOWS = ['medium', 'heavy', 'medium', 'light', 'light'] as const;
@@ -67,7 +67,7 @@ test('cycle tab, day sheet, history, report and settings', async ({ page }) => {
   await openCycleTab(page, createCycleHistory([29, 27, 30, 28, 28], 9));
   await expect(page.getByText('Period in about 20 days')).toBeVisible();
   await captureScreen(page, 'cycle');
-  await captureTallScreen(page, 'cycle-full', 1400);
+  await captureTallScreen(page, 'cycle-full', 1500);
 
   await tap(page, 'Log today');
   await tap(page, 'Medium', 'radio');
@@ -77,6 +77,10 @@ test('cycle tab, day sheet, history, report and settings', async ({ page }) => {
   await tap(page, 'More');
   await tap(page, 'Close');
   await captureScreen(page, 'cycle-day-sheet-unsaved');
+  await tap(page, 'Keep editing');
+  await typeText(page, 'Your own symptom', 'A dull ache behind my left eye in the evening');
+  await captureScreen(page, 'cycle-day-sheet-error');
+  await tap(page, 'Close');
   await tap(page, 'Discard');
 
   await tap(page, 'Edit period');
@@ -116,6 +120,49 @@ test('cycle tab without a period', async ({ page }) => {
   await captureScreen(page, 'cycle-first-period');
   await tap(page, 'History and insights');
   await captureScreen(page, 'cycle-history-first-cycle');
+});
+
+test('cycle tab with logs but no period, and its empty report', async ({ page }) => {
+  const entry = createEntry(addDays(getToday(), -1), { flow: 'spotting', symptoms: ['Nausea'] });
+  await openCycleTab(page, toCycleRecords([entry]));
+  await captureTallScreen(page, 'cycle-empty-with-logs', 1200);
+  await tap(page, 'Cycle settings');
+  await typeText(page, 'Usual cycle length', '90');
+  await captureScreen(page, 'cycle-settings-error');
+  await tap(page, /^Pregnant/, 'radio');
+  await tap(page, 'Back');
+  await tap(page, 'Report for your doctor');
+  await captureScreen(page, 'cycle-report-empty');
+});
+
+test('cycle tab after an old history', async ({ page }) => {
+  const starts = listStarts([28, 29, 28, 27], addDays(getToday(), -450));
+  await openCycleTab(page, toCycleRecords(createPeriods(starts, 5)));
+  await captureScreen(page, 'cycle-stale');
+  await tap(page, 'History and insights');
+  await captureScreen(page, 'cycle-history-stale');
+  await tap(page, 'Back');
+  await tap(page, 'Add my latest period');
+  await tap(page, /, today/);
+  await tap(page, 'Save period');
+  await captureScreen(page, 'cycle-logging-break');
+});
+
+test('cycle tab after long bleeding, and a period that joins it', async ({ page }) => {
+  await openCycleTab(page, toCycleRecords(createPeriods([addDays(getToday(), -12)], 9)));
+  await captureScreen(page, 'cycle-long-bleeding');
+  await tap(page, 'Add a past period');
+  await tap(page, /, today/);
+  await captureScreen(page, 'cycle-period-editor-joined');
+});
+
+test('cycle tab after a birth', async ({ page }) => {
+  const records = toCycleRecords(createPeriods([addDays(getToday(), -320)], 5));
+  await openCycleTab(page, records, {
+    lifeStage: 'postpartum',
+    lifeStageSince: addDays(getToday(), -40),
+  });
+  await captureScreen(page, 'cycle-waiting');
 });
 
 for (const [name, lengths, cycleDay] of [

@@ -8,6 +8,11 @@ export function formatDate(date: LocalDate, pattern = 'd MMMM'): string {
   return format(parseISO(date), pattern);
 }
 
+/** `4 May`, or `4 May 2025` in another year than that of `today`. */
+export function formatPastDate(date: LocalDate, today: LocalDate): string {
+  return formatDate(date, getYear(date) === getYear(today) ? 'd MMMM' : 'd MMMM yyyy');
+}
+
 /** `Tuesday 4 May`. */
 export function formatLongDate(date: LocalDate): string {
   return formatDate(date, 'EEEE d MMMM');

@@ -1,7 +1,7 @@
 import { formatDate } from './dateFormats';
 import type { RecordChange, RecordType } from './records';
 
-const TYPE_LABELS: Partial<Record<RecordType, string>> = {
+const TYPE_LABELS: Record<RecordType, string> = {
   profile: 'Profile',
   food: 'Custom food',
   savedMeal: 'Saved meal',
@@ -24,5 +24,5 @@ const TYPE_LABELS: Partial<Record<RecordType, string>> = {
 /** Names a record for the member: `Food · Poha · 4 May`. */
 export function describeRecord({ type, date, data }: RecordChange): string {
   const name = data === null ? 'deleted' : 'name' in data && data.name;
-  return [TYPE_LABELS[type] ?? 'Entry', name, date && formatDate(date)].filter(Boolean).join(' · ');
+  return [TYPE_LABELS[type], name, date && formatDate(date)].filter(Boolean).join(' · ');
 }

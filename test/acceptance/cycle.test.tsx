@@ -86,7 +86,7 @@ test('closing the day sheet with a typed note asks first', async () => {
 
   await press('Close');
 
-  expect(screen.getByText('Save your changes before you close?')).toBeOnTheScreen();
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('a future day opens no sheet', async () => {
@@ -106,6 +106,22 @@ test('filling a possibly missed log removes its notice', async () => {
 
   expect(await screen.findByText('Estimated 21 May')).toBeOnTheScreen();
   expect(screen.queryByText('Did you miss logging a period?')).toBeNull();
+});
+
+test('after an old history, adding the latest period brings estimates back', async () => {
+  await openCycleTab(['2025-09-19', '2025-10-17']);
+
+  await press('Add my latest period');
+  await press(/^Monday 26 April/);
+  await press('Save period');
+
+  expect(await screen.findByText('Estimated 24 May')).toBeOnTheScreen();
+});
+
+test('a day that is logged without any period shows on a calendar', async () => {
+  await openCycleTab([], { records: toCycleRecords([createEntry('2027-05-03', { mood: 4 })]) });
+
+  expect(await screen.findByLabelText('Monday 3 May, has entries')).toBeOnTheScreen();
 });
 
 test('the pregnant life stage pauses estimates', async () => {

@@ -5,7 +5,7 @@ import { listMissedLogs } from '@/domain/cycle/notices';
 import { isCompleted } from '@/domain/cycle/periods';
 import { isValidLength } from '@/domain/cycle/prediction';
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/types';
-import { countDaysBetween, type LocalDate } from '@/domain/dates';
+import type { LocalDate } from '@/domain/dates';
 
 import { Button } from '../Button';
 import { ListGroup } from '../ListGroup';
@@ -17,8 +17,8 @@ const PAGE_SIZE = 12;
 /** Keeps one very long gap from shrinking every other bar. */
 const MAX_BAR_DAYS = 70;
 
-function getRemark(cycle: Cycle, missedLogStarts: LocalDate[]): string | null {
-  if (cycle.length === null) return 'Current cycle';
+function getRemark(cycle: Cycle, isOngoing: boolean, missedLogStarts: LocalDate[]): string | null {
+  if (cycle.length === null) return isOngoing ? 'Current cycle' : 'Latest logged';
   if (cycle.isExcluded) return 'Excluded';
   if (missedLogStarts.includes(cycle.start)) return 'Possibly a missed log';
   return isValidLength(cycle.length) ? null : 'Outside 21–45 days';
@@ -32,8 +32,7 @@ export function CycleList({ analysis }: { analysis: CycleAnalysis }): ReactNode 
   const cycles = analysis.cycles.slice(-visibleCount).reverse();
   const selectedCycle = cycles.filter(isCompleted).find(({ start }) => start === selectedStart);
   const missedLogStarts = listMissedLogs(analysis).map(({ cycle }) => cycle.start);
-  const countDays = ({ start, length }: Cycle): number =>
-    length ?? countDaysBetween(start, analysis.today) + 1;
+  const countDays = ({ length }: Cycle): number => length ?? analysis.cycleDay ?? 0;
   const maxDayCount = Math.min(
     MAX_BAR_DAYS,
     Math.max(analysis.cycleLengthDays, ...cycles.map(countDays)),
@@ -53,7 +52,7 @@ export function CycleList({ analysis }: { analysis: CycleAnalysis }): ReactNode 
             cycle={cycle}
             dayCount={countDays(cycle)}
             maxDayCount={maxDayCount}
-            remark={getRemark(cycle, missedLogStarts)}
+            remark={getRemark(cycle, analysis.cycleDay !== null, missedLogStarts)}
             onPress={() => openCycle(cycle)}
           />
         ))}

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 
 import { findHealthNotice, type HealthNotice, listMissedLogs } from '@/domain/cycle/notices';
 import type { CycleAnalysis } from '@/domain/cycle/types';
-import { formatDate } from '@/domain/dateFormats';
 import { useCycleActions } from '@/hooks/cycle/useCycleActions';
 
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { FeatureRow } from '../FeatureRow';
 import { Row } from '../Layout';
+import { MissedLogCard } from './MissedLogCard';
 
 const NOTICE_TEXTS: Record<HealthNotice['kind'], { title: string; text: string }> = {
   long_bleeding: {
@@ -17,12 +17,12 @@ const NOTICE_TEXTS: Record<HealthNotice['kind'], { title: string; text: string }
     text: 'This is common and often treatable. It’s worth telling a doctor, and sooner if it’s very heavy or you feel faint.',
   },
   no_period: {
-    title: 'No period for 90 days',
-    text: 'There are many possible reasons, from pregnancy to stress or hard training. A doctor can help you find yours.',
+    title: 'No period for over 90 days?',
+    text: 'If that’s right, a doctor can help you find out why. Reasons range from pregnancy to stress or hard training.',
   },
   irregular_cycles: {
     title: 'Worth mentioning to a doctor',
-    text: 'Some of your recent cycles were outside 21–45 days. That’s common, and a doctor can check for a cause.',
+    text: 'Some of your recent cycles were under 21 days or over 45. That’s common, and a doctor can check for a cause.',
   },
   unexpected_bleeding: {
     title: 'Tell your clinician about bleeding',
@@ -33,44 +33,12 @@ const NOTICE_TEXTS: Record<HealthNotice['kind'], { title: string; text: string }
 /** At most one notice. A possibly missed log comes first, as it may be what makes cycles look irregular. */
 export function CycleNotices({ analysis }: { analysis: CycleAnalysis }): ReactNode {
   const navigation = useNavigation();
-  const { setExcluded, dismissNotice } = useCycleActions(analysis);
+  const { dismissNotice } = useCycleActions(analysis);
   const notice = findHealthNotice(analysis);
   const missedLog = analysis.prediction ? listMissedLogs(analysis)[0] : undefined;
 
   if (missedLog && (!notice || notice.kind === 'irregular_cycles')) {
-    const { cycle, suggestedStart } = missedLog;
-    return (
-      <Card>
-        <FeatureRow
-          icon="help-circle"
-          title="Did you miss logging a period?"
-          text={`The cycle from ${formatDate(cycle.start)} lasted ${cycle.length} days. You may have had a period around ${formatDate(suggestedStart)}.`}
-        />
-        <Row gap="sm">
-          <Button
-            fill
-            isCompact
-            variant="secondary"
-            label="Add it"
-            onPress={() => navigation.navigate('PeriodEditor', { suggestedStart })}
-          />
-          <Button
-            fill
-            isCompact
-            variant="secondary"
-            label="Exclude"
-            onPress={() => setExcluded(cycle, true)}
-          />
-          <Button
-            fill
-            isCompact
-            variant="secondary"
-            label="It’s right"
-            onPress={() => dismissNotice('missed_log', cycle.start)}
-          />
-        </Row>
-      </Card>
-    );
+    return <MissedLogCard analysis={analysis} missedLog={missedLog} />;
   }
   if (!notice) return null;
   return (

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import type { ColorName } from '@/constants/theme';
@@ -10,6 +10,8 @@ import type { ArcKind, RingArc } from '@/domain/cycle/ring';
 import { Text } from '../Text';
 
 const SIZE = 136;
+/** The share of the window's width that the ring takes at most, which leaves room for its text. */
+const MAX_WIDTH_SHARE = 0.35;
 const RADIUS = 57;
 const STROKE_WIDTH = 11;
 const MARKER_RADIUS = 9;
@@ -44,11 +46,22 @@ function getArcPath({ startIndex, dayCount }: RingArc, totalDayCount: number): s
 /** The marker rests at the end of the ring while a period is late. */
 export function CycleRing({ arcs, cycleDay }: { arcs: RingArc[]; cycleDay: number }): ReactNode {
   const { colors } = useTheme();
+  const size = Math.min(SIZE, MAX_WIDTH_SHARE * useWindowDimensions().width);
   const totalDayCount = sumBy(arcs, ({ dayCount }) => dayCount);
   const marker = getPoint(Math.min(1, (cycleDay - 0.5) / totalDayCount));
   return (
-    <View accessible role="img" aria-label={`Cycle day ${cycleDay}`} style={styles.ring}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+    <View
+      accessible
+      role="img"
+      aria-label={`Cycle day ${cycleDay}`}
+      style={[styles.ring, { width: size, height: size }]}
+    >
+      <Svg
+        width={size}
+        height={size}
+        viewBox={`0 0 ${SIZE} ${SIZE}`}
+        style={StyleSheet.absoluteFill}
+      >
         {arcs.map((arc) => (
           <Path
             key={arc.kind}
@@ -79,5 +92,5 @@ export function CycleRing({ arcs, cycleDay }: { arcs: RingArc[]; cycleDay: numbe
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center' },
+  ring: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -14,7 +14,7 @@ import { Touchable } from '../Touchable';
 
 interface Props {
   cycle: Cycle;
-  /** The cycle's length, or its days so far. */
+  /** The cycle's length, or its days so far; 0 if they are not counted. */
   dayCount: number;
   /** The day count that fills the bar. */
   maxDayCount: number;
@@ -32,9 +32,11 @@ export function CycleRow({ cycle, dayCount, maxDayCount, remark, onPress }: Prop
       <Column fill gap="xs">
         <Row wrap justify="space-between" align="baseline">
           <Text variant="bodyStrong">{formatDate(start, 'd MMM yyyy')}</Text>
-          <Text variant="numeralSmall" color={isExcluded ? 'textSecondary' : 'text'}>
-            {length === null ? `Day ${dayCount}` : formatCount(length, 'day')}
-          </Text>
+          {dayCount > 0 && (
+            <Text variant="numeralSmall" color={isExcluded ? 'textSecondary' : 'text'}>
+              {length === null ? `Day ${dayCount}` : formatCount(length, 'day')}
+            </Text>
+          )}
         </Row>
         <View style={isExcluded && styles.excluded}>
           <View

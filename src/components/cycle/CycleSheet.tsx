@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { CompletedCycle, CycleAnalysis } from '@/domain/cycle/types';
-import { formatDate } from '@/domain/dateFormats';
+import { formatPastDate } from '@/domain/dateFormats';
 import { formatCount } from '@/domain/numbers';
 import { useCycleActions } from '@/hooks/cycle/useCycleActions';
 
 import { ListGroup } from '../ListGroup';
 import { ListRow } from '../ListRow';
 import { Sheet } from '../Sheet';
-import { Switch } from '../Switch';
+import { SwitchRow } from '../SwitchRow';
 
 interface Props {
   analysis: CycleAnalysis;
@@ -28,24 +28,19 @@ export function CycleSheet({ analysis, cycle, onClose }: Props): ReactNode {
 
   return (
     <Sheet
-      title={`Cycle from ${formatDate(cycle.start)}`}
+      title={`Cycle from ${formatPastDate(cycle.start, analysis.today)}`}
       subtitle={formatCount(cycle.length, 'day')}
       onClose={onClose}
     >
       <ListGroup>
         <ListRow icon="water" tone="period" title="Edit period dates" onPress={openEditor} />
-        <ListRow
+        <SwitchRow
           icon="eye-off"
           tone="neutral"
           title="Exclude this cycle"
           subtitle="For a one-off, such as illness or a pregnancy. It won’t affect estimates or patterns."
-          trailing={
-            <Switch
-              label="Exclude this cycle"
-              value={cycle.isExcluded}
-              onChange={(value) => setExcluded(cycle, value)}
-            />
-          }
+          value={cycle.isExcluded}
+          onChange={(value) => setExcluded(cycle, value)}
         />
       </ListGroup>
     </Sheet>

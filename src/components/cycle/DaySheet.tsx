@@ -1,16 +1,14 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { findCycle } from '@/domain/cycle/periods';
 import type { CycleAnalysis } from '@/domain/cycle/types';
 import { formatLongDate } from '@/domain/dateFormats';
-import { countDaysBetween, type LocalDate } from '@/domain/dates';
+import { countDaysBetween, getYear, type LocalDate } from '@/domain/dates';
 import { useDayForm } from '@/hooks/cycle/useDayForm';
 
-import { Button } from '../Button';
-import { Row } from '../Layout';
+import { SaveButton } from '../SaveButton';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
-import { Text } from '../Text';
 import { TextField } from '../TextField';
 import { FlowPicker } from './FlowPicker';
 import { createRatingScale, ENERGY_SCALE, RatingScale } from './RatingScale';
@@ -27,38 +25,35 @@ interface Props {
   onClose: () => void;
 }
 
+/** The year if it is not this one, and the cycle day if it is known. */
+function describeDate(
+  { cycles, prediction, today }: CycleAnalysis,
+  date: LocalDate,
+): string | undefined {
+  const cycle = findCycle(cycles, date);
+  const hasCycleDay = cycle && (cycle.length !== null || prediction !== null);
+  const parts = [
+    getYear(date) !== getYear(today) && getYear(date),
+    hasCycleDay && `Cycle day ${countDaysBetween(cycle.start, date) + 1}`,
+  ];
+  return parts.filter(Boolean).join(' · ') || undefined;
+}
+
 export function DaySheet({ analysis, date, onClose }: Props): ReactNode {
   const form = useDayForm(analysis.days, date);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
   const { day, updateDay } = form;
-  const cycle = analysis.prediction ? findCycle(analysis.cycles, date) : undefined;
 
   async function saveAndClose(): Promise<void> {
     if (await form.saveDay()) onClose();
   }
 
-  const footer = (
-    <>
-      {isConfirmingClose && (
-        <Text variant="label" role="alert" align="center">
-          Save your changes before you close?
-        </Text>
-      )}
-      <Row gap="md">
-        {isConfirmingClose && (
-          <Button fill label="Discard" variant="destructive" onPress={onClose} />
-        )}
-        <Button fill label="Save" onPress={saveAndClose} />
-      </Row>
-    </>
-  );
-
   return (
     <Sheet
       title={formatLongDate(date)}
-      subtitle={cycle && `Cycle day ${countDaysBetween(cycle.start, date) + 1}`}
-      footer={footer}
-      onClose={form.hasChanges ? () => setIsConfirmingClose(true) : onClose}
+      subtitle={describeDate(analysis, date)}
+      footer={<SaveButton label="Save" onPress={saveAndClose} />}
+      isDirty={form.hasChanges}
+      onClose={onClose}
     >
       <Section title="Flow">
         <FlowPicker value={day.flow} onChange={(flow) => updateDay({ flow })} />
@@ -79,8 +74,7 @@ export function DaySheet({ analysis, date, onClose }: Props): ReactNode {
         label="Note"
         isLabelHidden
         multiline
-        icon="lock-closed-outline"
-        placeholder="Add a note. Only you choose who sees it."
+        placeholder="Add a private note"
         value={day.note}
         error={form.errors.note}
         onChangeText={(note) => updateDay({ note })}

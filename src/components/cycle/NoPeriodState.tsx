@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
 import type { CycleAnalysis } from '@/domain/cycle/types';
+import { useCycleActions } from '@/hooks/cycle/useCycleActions';
 
 import { Button } from '../Button';
 import { EmptyState } from '../EmptyState';
-import { Row } from '../Layout';
-import { PeriodButton } from './PeriodButton';
 
 interface Props {
   analysis: CycleAnalysis;
@@ -15,6 +14,7 @@ interface Props {
 
 export function NoPeriodState({ analysis, onLogToday }: Props): ReactNode {
   const navigation = useNavigation();
+  const { startPeriod } = useCycleActions(analysis);
   return (
     <EmptyState
       icon="moon"
@@ -23,9 +23,13 @@ export function NoPeriodState({ analysis, onLogToday }: Props): ReactNode {
       message="Add one date and Ritu can estimate your next period and fit your workouts around it."
     >
       <Button label="Add last period" onPress={() => navigation.navigate('PeriodEditor')} />
-      <Row>
-        <PeriodButton analysis={analysis} />
-      </Row>
+      <Button
+        variant="secondary"
+        icon="water"
+        iconColor="period"
+        label="It started today"
+        onPress={startPeriod}
+      />
       <Button
         isCompact
         variant="link"

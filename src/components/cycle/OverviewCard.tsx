@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -6,50 +7,60 @@ import { getOverview } from '@/domain/cycle/overview';
 import { listRingArcs } from '@/domain/cycle/ring';
 import type { CycleAnalysis } from '@/domain/cycle/types';
 
+import { Button } from '../Button';
 import { Card } from '../Card';
 import { IconTile } from '../IconTile';
-import { Column } from '../Layout';
+import { Column, Row } from '../Layout';
 import { Text } from '../Text';
 import { CycleRing } from './CycleRing';
 import { SEGMENT_TONES } from './segmentTones';
 
-const NO_BREAK_SPACE = '\u00A0';
+/** Keeps a number on the line of the word after it: `20 days`, `14 January`. */
+function bindNumbers(text: string): string {
+  return text.replace(/(\d) (?=day|[A-Z])/g, '$1\u00A0');
+}
 
 export function OverviewCard({ analysis }: { analysis: CycleAnalysis }): ReactNode {
-  const { cycleDay, phase } = analysis;
+  const navigation = useNavigation();
+  const { cycleDay, phase, status } = analysis;
   const { overline, headline, details } = getOverview(analysis);
   return (
-    <Card style={styles.card}>
-      {cycleDay === null ? (
-        <IconTile icon="pause" tone="period" size={56} />
-      ) : (
-        <CycleRing arcs={listRingArcs(analysis)} cycleDay={cycleDay} />
-      )}
-      <Column gap="xs" style={styles.text}>
-        <Text variant="overline" color={phase ? TONES[SEGMENT_TONES[phase]].content : undefined}>
-          {overline}
-        </Text>
-        <Text variant="heading">{headline.replace(/(\d) day/, `$1${NO_BREAK_SPACE}day`)}</Text>
-        <Column>
-          {details.map((detail) => (
-            <Text key={detail} variant="caption" color="textSecondary">
-              {detail}
-            </Text>
-          ))}
+    <Card style={cycleDay !== null && styles.cardWithRing}>
+      <Row gap="md">
+        {cycleDay === null ? (
+          <IconTile icon={status === 'stale' ? 'calendar' : 'pause'} tone="period" size={56} />
+        ) : (
+          <CycleRing arcs={listRingArcs(analysis)} cycleDay={cycleDay} />
+        )}
+        <Column fill gap="xs">
+          <Text
+            variant="overline"
+            maxScale={1.3}
+            color={phase ? TONES[SEGMENT_TONES[phase]].content : undefined}
+          >
+            {overline}
+          </Text>
+          <Text variant="heading">{bindNumbers(headline)}</Text>
+          <Column>
+            {details.map((detail) => (
+              <Text key={detail} variant="caption" color="textSecondary">
+                {bindNumbers(detail)}
+              </Text>
+            ))}
+          </Column>
         </Column>
-      </Column>
+      </Row>
+      {status === 'stale' && (
+        <Button
+          isCompact
+          variant="secondary"
+          icon="add"
+          label="Add my latest period"
+          onPress={() => navigation.navigate('PeriodEditor')}
+        />
+      )}
     </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'center',
-    padding: SPACING.md,
-  },
-  // On a narrow phone the text wraps below the ring.
-  text: { flexGrow: 1, flexBasis: 150 },
-});
+const styles = StyleSheet.create({ cardWithRing: { padding: SPACING.md } });

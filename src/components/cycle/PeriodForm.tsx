@@ -10,18 +10,19 @@ import {
   MAX_PERIOD_RANGE_DAYS,
   type PeriodSelection,
 } from '@/domain/cycle/edits';
+import { MIN_FLOW_FREE_DAYS } from '@/domain/cycle/periods';
 import type { Cycle, CycleAnalysis } from '@/domain/cycle/types';
-import { formatDate } from '@/domain/dateFormats';
+import { formatDate, formatPastDate } from '@/domain/dateFormats';
 import { countDaysBetween, isInRange, type LocalDate } from '@/domain/dates';
 import { formatCount } from '@/domain/numbers';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 
 import { Banner } from '../Banner';
-import { Button } from '../Button';
 import { Card } from '../Card';
 import { FieldError } from '../FieldError';
 import { Row } from '../Layout';
 import { MonthCalendar } from '../MonthCalendar';
+import { SaveButton } from '../SaveButton';
 import { StackScreen } from '../StackScreen';
 import { Statistic } from '../Statistic';
 import { Text } from '../Text';
@@ -44,7 +45,7 @@ function getInstruction(selection: PeriodSelection | null): string {
   if (!selection) return 'Tap the first day of your period.';
   return selection.end === null
     ? 'Tap the last day, or save with the start alone.'
-    : 'Tap a first day to choose again.';
+    : 'Tap the next day to extend it, or a new first day.';
 }
 
 export function PeriodForm({ analysis, cycle, initialSelection }: Props): ReactNode {
@@ -86,13 +87,13 @@ export function PeriodForm({ analysis, cycle, initialSelection }: Props): ReactN
 
   const footer = (
     <>
-      <Button
+      <SaveButton
         label="Save period"
         disabled={!selection || error !== null}
         onPress={() => savePeriod(selection)}
       />
       {cycle && (
-        <Button label="Remove period" variant="destructive" onPress={() => savePeriod(null)} />
+        <SaveButton label="Remove period" variant="destructive" onPress={() => savePeriod(null)} />
       )}
     </>
   );
@@ -132,7 +133,7 @@ export function PeriodForm({ analysis, cycle, initialSelection }: Props): ReactN
       {joinedStart && !error && (
         <Banner
           icon="information-circle-outline"
-          text={`This is within 10 days of your period of ${formatDate(joinedStart)}, so they count as one cycle.`}
+          text={`This is within ${MIN_FLOW_FREE_DAYS} days of your period of ${formatPastDate(joinedStart, today)}, so they count as one cycle.`}
         />
       )}
     </StackScreen>

@@ -113,6 +113,22 @@ describe('prediction', () => {
     });
   });
 
+  it('predicts nothing and adds no cycle when the last period is long past', () => {
+    const analysis = analyzeLengths([28, 28], '2027-07-19');
+    expect(analysis).toMatchObject({
+      status: 'stale',
+      prediction: null,
+      cycleDay: null,
+      phase: null,
+    });
+    expect(analysis.cycles).toHaveLength(3);
+  });
+
+  it('keeps the ovulation of completed cycles when the last period is long past', () => {
+    const analysis = analyzeLengths([28, 28], '2027-07-19');
+    expect(getFertility(analysis, '2026-04-01').ovulation).toBe('2026-04-12');
+  });
+
   it('names no phase once the cycle has passed 45 days', () => {
     expect(analyzeLengths([28, 28], '2026-06-20').phase).toBeNull();
   });

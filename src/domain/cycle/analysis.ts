@@ -18,10 +18,14 @@ import type {
   CycleEntry,
   CycleSettings,
   CycleStatus,
+  Prediction,
 } from './types';
 
 /** Longer bleeding, such as after a birth, says nothing about the usual period. */
 const MAX_USUAL_PERIOD_LENGTH = 14;
+
+/** A count of days late means nothing to the member past this, as after importing an old history. */
+const MAX_DAYS_LATE = 60;
 
 function estimatePeriodLength(cycles: readonly Cycle[], fallback: number): number {
   const lengths = cycles
@@ -38,15 +42,19 @@ function predatesLifeStage(start: LocalDate, settings: CycleSettings, today: Loc
   return countDaysBetween(start, stageStart) > MAX_CYCLE_LENGTH;
 }
 
-function getStatus(
-  lastStart: LocalDate | undefined,
-  lengths: readonly number[],
-  settings: CycleSettings,
-  today: LocalDate,
-): CycleStatus {
+interface StatusInput {
+  lastStart: LocalDate | undefined;
+  lengths: readonly number[];
+  estimate: Prediction | null;
+  settings: CycleSettings;
+  today: LocalDate;
+}
+
+function getStatus({ lastStart, lengths, estimate, settings, today }: StatusInput): CycleStatus {
   if (settings.lifeStage === 'pregnant' || settings.lifeStage === 'no_periods') return 'paused';
-  if (!lastStart) return 'empty';
+  if (!lastStart || !estimate) return 'empty';
   if (predatesLifeStage(lastStart, settings, today)) return 'waiting';
+  if (estimate.daysLate > MAX_DAYS_LATE) return 'stale';
   return isIrregular(lengths) ? 'irregular' : 'regular';
 }
 
@@ -69,8 +77,13 @@ export function analyzeCycles(
   const cycleLengthDays = estimateCycleLength(lengths, settings.cycleLengthDays);
   const periodLengthDays = estimatePeriodLength(cycles, settings.periodLengthDays);
   const lastStart = cycles.at(-1)?.start;
-  const status = getStatus(lastStart, lengths, settings, today);
+  const estimate = lastStart
+    ? predictNextPeriod({ lastStart, lengths, cycleLengthDays, periodLengthDays, today })
+    : null;
+  const status = getStatus({ lastStart, lengths, estimate, settings, today });
   const isPredicting = lastStart !== undefined && (status === 'regular' || status === 'irregular');
+  // The completed cycles of a stale history keep their phases.
+  const isRegular = status === 'regular' || (status === 'stale' && !isIrregular(lengths));
 
   const analysis: CycleAnalysis = {
     today,
@@ -80,10 +93,8 @@ export function analyzeCycles(
     cycles,
     cycleLengthDays,
     periodLengthDays,
-    hasOvulation: status === 'regular' && settings.lifeStage === 'natural',
-    prediction: isPredicting
-      ? predictNextPeriod({ lastStart, lengths, cycleLengthDays, periodLengthDays, today })
-      : null,
+    hasOvulation: isRegular && settings.lifeStage === 'natural',
+    prediction: isPredicting ? estimate : null,
     cycleDay: isPredicting ? countDaysBetween(lastStart, today) + 1 : null,
     phase: null,
   };

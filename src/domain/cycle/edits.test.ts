@@ -104,6 +104,14 @@ it('restarts the selection on a date before its start', () => {
   });
 });
 
+it.each([
+  ['2026-04-15', { start: '2026-04-10', end: '2026-04-15' }],
+  ['2026-04-16', { start: '2026-04-16', end: null }],
+  ['2026-04-11', { start: '2026-04-11', end: null }],
+])('turns 10–12 April, on a tap of %s, into %j', (date, expected) => {
+  expect(extendSelection({ start: '2026-04-10', end: '2026-04-12' }, date)).toEqual(expected);
+});
+
 it('offers a custom symptom first once it is the most logged', () => {
   const { days } = analyzeEntries([createEntry(TODAY, { symptoms: ['Jaw ache'] })], TODAY);
   expect(listSymptomOptions(days).slice(0, 2)).toEqual(['Jaw ache', 'Cramps']);

@@ -24,6 +24,8 @@ import type {
 
 export const MAX_PERIOD_RANGE_DAYS = 31;
 
+const MAX_EXTENSION_DAYS = 3;
+
 type CycleDayEdit = RecordChange<'cycleDay'>;
 
 /** `end` is null when the member knows only the start, or the period is in progress. */
@@ -68,14 +70,19 @@ export function getInitialSelection(
   return { start, end: lastFlowDate === start && periodLength === null ? null : lastFlowDate };
 }
 
-/** The first tap picks the start and a later date the end; any other tap starts over. */
+/**
+ * The first tap picks the start and a later date the end. A date just after the end extends the
+ * period, and any other tap starts over.
+ */
 export function extendSelection(
   selection: PeriodSelection | null,
   date: LocalDate,
 ): PeriodSelection {
-  return selection && selection.end === null && date >= selection.start
-    ? { start: selection.start, end: date }
-    : { start: date, end: null };
+  if (!selection) return { start: date, end: null };
+  const { start, end } = selection;
+  const isNewEnd =
+    end === null ? date >= start : date > end && countDaysBetween(end, date) <= MAX_EXTENSION_DAYS;
+  return isNewEnd ? { start, end: date } : { start: date, end: null };
 }
 
 function getLoggedRange({ start, lastFlowDate }: Cycle): DateRange {

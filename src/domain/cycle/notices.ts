@@ -18,8 +18,10 @@ export interface HealthNotice {
   date: LocalDate;
 }
 
-interface MissedLog {
+export interface MissedLog {
   cycle: CompletedCycle;
+  /** The number of periods that the cycle could hide. */
+  periodCount: number;
   /** Where the unlogged period would have started, had the cycles been of equal length. */
   suggestedStart: LocalDate;
 }
@@ -49,7 +51,8 @@ export function listMissedLogs(analysis: CycleAnalysis): MissedLog[] {
     .filter(({ start }) => !isDismissedOn(analysis, start, 'missed_log'))
     .map((cycle) => {
       const cycleCount = Math.round(cycle.length / typicalLength);
-      return { cycle, suggestedStart: addDays(cycle.start, Math.round(cycle.length / cycleCount)) };
+      const suggestedStart = addDays(cycle.start, Math.round(cycle.length / cycleCount));
+      return { cycle, periodCount: cycleCount - 1, suggestedStart };
     })
     .reverse();
 }

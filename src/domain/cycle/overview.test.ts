@@ -5,9 +5,12 @@ import { listRingArcs } from './ring';
 
 it.each([
   [[28, 28], '2026-04-27', 'Day 2 of your period'],
-  [[28, 28], '2026-05-23', 'Period in about 1 day'],
+  [[28, 28], '2026-05-22', 'Period in about 2 days'],
+  [[28, 28], '2026-05-23', 'Period may start tomorrow'],
   [[28, 28], '2026-05-24', 'Period may start today'],
   [[28, 28], '2026-05-27', '3 days late'],
+  [[28, 28], '2026-07-23', '60 days late'],
+  [[28, 28], '2026-07-24', 'No recent period logged'],
   [[52, 61, 48], '2026-05-04', 'Period in 40–53 days'],
   [[52, 61, 48], '2026-06-20', 'Period could start any day'],
 ])('heads cycles of %j on %s with "%s"', (lengths, today, expectedHeadline) => {
@@ -38,6 +41,10 @@ it.each([
 
 it('mentions a pregnancy test once a period is a week late', () => {
   expect(getOverview(analyzeLengths([28, 28], '2026-05-31')).details[1]).toMatch(/pregnancy/);
+});
+
+it('dates the last period of an old history with its year', () => {
+  expect(getOverview(analyzeLengths([28, 28], '2027-07-19')).details[0]).toContain('26 April 2026');
 });
 
 it('assumes no period days after bleeding in pregnancy', () => {

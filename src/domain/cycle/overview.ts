@@ -1,4 +1,4 @@
-import { formatDate } from '@/domain/dateFormats';
+import { formatDate, formatPastDate } from '@/domain/dateFormats';
 import { countDaysBetween, type DateRange, getMonth } from '@/domain/dates';
 import { formatCount } from '@/domain/numbers';
 
@@ -14,6 +14,8 @@ interface Overview {
   headline: string;
   details: string[];
 }
+
+type Description = Omit<Overview, 'overline'>;
 
 function describeRange({ start, end }: DateRange): string {
   const startPattern = getMonth(start) === getMonth(end) ? 'd' : 'd MMM';
@@ -32,7 +34,7 @@ function getLateAdvice({ today }: CycleAnalysis, { range, daysLate }: Prediction
     : 'Log it whenever it starts';
 }
 
-function describeDate(analysis: CycleAnalysis, prediction: Prediction): Omit<Overview, 'overline'> {
+function describeDate(analysis: CycleAnalysis, prediction: Prediction): Description {
   const { nextStart, range, daysLate } = prediction;
   const estimate = `${analysis.phase === 'menstrual' ? 'Next estimated' : 'Estimated'} ${formatDate(nextStart)}`;
   if (daysLate > 0) {
@@ -40,14 +42,14 @@ function describeDate(analysis: CycleAnalysis, prediction: Prediction): Omit<Ove
     return { headline: `${formatCount(daysLate, 'day')} late`, details: [estimate, advice] };
   }
   const dayCount = countDaysBetween(analysis.today, nextStart);
+  const dayName = ['today', 'tomorrow'][dayCount];
   return {
-    headline:
-      dayCount === 0 ? 'Period may start today' : `Period in about ${formatCount(dayCount, 'day')}`,
+    headline: dayName ? `Period may start ${dayName}` : `Period in about ${dayCount} days`,
     details: [estimate, `Likely ${describeRange(range)}`],
   };
 }
 
-function describeSpan(analysis: CycleAnalysis, prediction: Prediction): Omit<Overview, 'overline'> {
+function describeSpan(analysis: CycleAnalysis, prediction: Prediction): Description {
   const { range, daysLate } = prediction;
   const lastStart = analysis.cycles.at(-1)?.start ?? analysis.today;
   const [shortest, longest] = [range.start, range.end].map((date) =>
@@ -65,22 +67,31 @@ function describeSpan(analysis: CycleAnalysis, prediction: Prediction): Omit<Ove
   return { headline: `Period in ${fewest}–${most} days`, details };
 }
 
+function describeMissingEstimate({ status, cycles, today }: CycleAnalysis): Description {
+  const lastStart = cycles.at(-1)?.start;
+  if (status === 'stale' && lastStart) {
+    return {
+      headline: 'No recent period logged',
+      details: [
+        `The last one here began on ${formatPastDate(lastStart, today)}. Add your latest to get estimates again.`,
+      ],
+    };
+  }
+  return status === 'paused'
+    ? {
+        headline: 'Estimates are paused',
+        details: ['You can still log symptoms, mood and energy.'],
+      }
+    : {
+        headline: 'No estimate for now',
+        details: ['Estimates return when you log your next period.'],
+      };
+}
+
 export function getOverview(analysis: CycleAnalysis): Overview {
   const { prediction, status, cycles, cycleDay, today } = analysis;
   const overline = getOverline(analysis);
-  if (!prediction) {
-    return status === 'paused'
-      ? {
-          overline,
-          headline: 'Estimates are paused',
-          details: ['You can still log symptoms, mood and energy.'],
-        }
-      : {
-          overline,
-          headline: 'No estimate for now',
-          details: ['Estimates return when you log your next period.'],
-        };
-  }
+  if (!prediction) return { overline, ...describeMissingEstimate(analysis) };
 
   const { headline, details } =
     status === 'irregular'

@@ -17,11 +17,20 @@ const METRIC_PHRASES: Record<Metric, { higher: string; lower: string }> = {
   effort: { higher: 'Workouts felt harder', lower: 'Workouts felt easier' },
 };
 
-export function describePattern(pattern: Pattern): string {
+/** `Your energy was lower during your period`. */
+export function describeFinding(pattern: Pattern): string {
   const subject =
     pattern.kind === 'symptom'
       ? `You logged “${pattern.symptom}”`
       : METRIC_PHRASES[pattern.metric][pattern.direction];
-  const evidence = `${pattern.matchCount} of ${pattern.cycleCount} cycles`;
-  return `${subject} ${SEGMENT_PHRASES[pattern.segment]} in ${evidence}.`;
+  return `${subject} ${SEGMENT_PHRASES[pattern.segment]}`;
+}
+
+/** `4 of 5 cycles`. */
+export function describeEvidence({ matchCount, cycleCount }: Pattern): string {
+  return `${matchCount} of ${cycleCount} cycles`;
+}
+
+export function describePattern(pattern: Pattern): string {
+  return `${describeFinding(pattern)} in ${describeEvidence(pattern)}.`;
 }

@@ -49,8 +49,9 @@ export interface Prediction {
  * - `empty`: no period is logged.
  * - `paused`: the life stage has no periods.
  * - `waiting`: the latest period long predates the current life stage.
+ * - `stale`: the next period is so late that she has more likely stopped logging.
  */
-export type CycleStatus = 'empty' | 'paused' | 'waiting' | 'regular' | 'irregular';
+export type CycleStatus = 'empty' | 'paused' | 'waiting' | 'stale' | 'regular' | 'irregular';
 
 export interface CycleAnalysis {
   today: LocalDate;

@@ -11,7 +11,7 @@ import { Section } from '@/components/Section';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
-import { Switch } from '@/components/Switch';
+import { SwitchRow } from '@/components/SwitchRow';
 import { createReport, type ReportOptions } from '@/domain/cycle/report';
 import { formatDate } from '@/domain/dateFormats';
 import { formatCount } from '@/domain/numbers';
@@ -88,19 +88,14 @@ export function CycleReportScreen(): ReactNode {
                 : 'None logged'
             }
           />
-          <ListRow
+          <SwitchRow
             icon="create"
-            title="Your notes"
+            title="Include your notes"
             subtitle={
               includesNotes ? `${formatCount(report.notes.length, 'note')} included` : 'Left out'
             }
-            trailing={
-              <Switch
-                label="Include your notes"
-                value={includesNotes}
-                onChange={setIncludesNotes}
-              />
-            }
+            value={includesNotes}
+            onChange={setIncludesNotes}
           />
         </ListGroup>
       </Section>

@@ -1,17 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/Button';
 import { CycleCalendar } from '@/components/cycle/CycleCalendar';
+import { CycleFooter } from '@/components/cycle/CycleFooter';
 import { CycleNotices } from '@/components/cycle/CycleNotices';
 import { DaySheet } from '@/components/cycle/DaySheet';
 import { EstimateNotice } from '@/components/cycle/EstimateNotice';
 import { GuidanceCard } from '@/components/cycle/GuidanceCard';
 import { NoPeriodState } from '@/components/cycle/NoPeriodState';
 import { OverviewCard } from '@/components/cycle/OverviewCard';
-import { PeriodButton } from '@/components/cycle/PeriodButton';
 import { IconButton } from '@/components/IconButton';
-import { Row } from '@/components/Layout';
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Skeleton } from '@/components/Skeleton';
@@ -49,17 +47,17 @@ export function CycleScreen(): ReactNode {
       />
     </>
   );
-  const footer = (
-    <Row gap="md">
-      {analysis.status !== 'paused' && <PeriodButton analysis={analysis} />}
-      <Button fill label="Log today" onPress={openToday} />
-    </Row>
-  );
+  const footer = !isEmpty && <CycleFooter analysis={analysis} onLogToday={openToday} />;
 
   return (
-    <TabScreen title="Cycle" actions={actions} footer={isEmpty ? undefined : footer}>
+    <TabScreen title="Cycle" actions={actions} footer={footer}>
       {isEmpty ? (
-        <NoPeriodState analysis={analysis} onLogToday={openToday} />
+        <>
+          <NoPeriodState analysis={analysis} onLogToday={openToday} />
+          {analysis.days.size > 0 && (
+            <CycleCalendar analysis={analysis} onSelectDate={setSelectedDate} />
+          )}
+        </>
       ) : (
         <>
           <OverviewCard analysis={analysis} />
