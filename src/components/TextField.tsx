@@ -89,7 +89,12 @@ export function TextField(props: TextFieldProps): ReactNode {
             setIsFocused(false);
             inputProps.onBlur?.(event);
           }}
-          style={[styles.input, !icon && styles.inputWithoutIcon, textStyle]}
+          style={[
+            styles.input,
+            !icon && styles.inputWithoutIcon,
+            inputProps.multiline && styles.multilineInput,
+            textStyle,
+          ]}
         />
         {suffix && (
           <Text color="textSecondary" style={styles.suffix}>
@@ -131,5 +136,7 @@ const styles = StyleSheet.create({
   },
   // Takes over the frame's padding, so that a tap there focuses the input.
   inputWithoutIcon: { marginLeft: -SPACING.lg, paddingLeft: SPACING.lg },
+  // Multiline text starts at the top, so the padding centres a single line.
+  multilineInput: { paddingVertical: 15 },
   suffix: { flexShrink: 0 },
 });

@@ -29,13 +29,17 @@ async function openCoach(reply = ANSWER, options?: Parameters<typeof renderMembe
   return { ...app, requests, failNextRequest };
 }
 
+function exhaustQuota({ server }) {
+  server.account.coachMessagesRemaining = 0;
+}
+
 async function sendMessage(text: string) {
   await typeText('Message', text);
   await press('Send');
 }
 
 test('acceptance check 8: the eleventh message opens the paywall and stays as a draft', async () => {
-  const { failNextRequest } = await openCoach();
+  const { failNextRequest } = await openCoach(ANSWER, { prepare: exhaustQuota });
   failNextRequest(402);
 
   await sendMessage('One more question');
@@ -43,6 +47,17 @@ test('acceptance check 8: the eleventh message opens the paywall and stays as a 
   expect(await screen.findByText(/used today’s 10 coach messages/)).toBeOnTheScreen();
   await press('Close');
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('One more question');
+});
+
+test('the remaining count resets when midnight passes in the foreground', async () => {
+  const { server, services } = await openCoach(ANSWER, { prepare: exhaustQuota });
+  await screen.findByText('0 messages left today');
+
+  server.account.coachMessagesRemaining = 10;
+  services.clock.set('2027-05-05T00:00:10');
+  await act(() => jest.advanceTimersByTimeAsync(15_000));
+
+  expect(screen.getByText('10 messages left today')).toBeOnTheScreen();
 });
 
 describe('a proposed water goal', () => {
@@ -107,6 +122,15 @@ describe('text that is typed while a reply is awaited', () => {
   });
 });
 
+test('no quick prompt is offered that would replace a draft', async () => {
+  await openCoach();
+  await screen.findByRole('button', { name: 'How was my week?' });
+
+  await typeText('Message', 'Half a thought');
+
+  expect(screen.queryByRole('button', { name: 'How was my week?' })).toBeNull();
+});
+
 test('the draft survives a restart', async () => {
   const app = await openCoach();
   await typeText('Message', 'Half a thought');
@@ -142,6 +166,17 @@ test('her notes are sent only after she includes them', async () => {
   ]);
 });
 
+test('her own foods are sent, so that the coach can log them', async () => {
+  const food = createSampleRecord('food', '2027-05-03', 7);
+  const { requests } = await openCoach(ANSWER, { records: [food] });
+
+  await sendMessage('Log my usual');
+
+  expect(requests[0].context).toMatchObject({
+    customFoods: [{ id: food.id, name: food.data.name }],
+  });
+});
+
 describe('voice mode', () => {
   test('it reads the reply aloud and listens again', async () => {
     const { services } = await openCoach();
@@ -161,6 +196,15 @@ describe('voice mode', () => {
     await press('Interrupt');
 
     expect(screen.getByText('Listening…')).toBeOnTheScreen();
+  });
+
+  test('a pause keeps voice mode open', async () => {
+    await openCoach();
+    await press('Talk to your coach');
+
+    await press('Pause');
+
+    expect(screen.getByRole('button', { name: 'Listen again' })).toBeOnTheScreen();
   });
 
   test('with permission denied the chat stays text-only', async () => {

@@ -11,10 +11,11 @@ import { Banner } from '../Banner';
 interface Props {
   failure: Composer['failure'];
   voiceState: VoiceState;
+  isQuotaUsed: boolean;
 }
 
-/** Why the last message or voice mode did not work, and what to do next. */
-export function CoachNotice({ failure, voiceState }: Props): ReactNode {
+/** Why a message or voice mode does not work, and what to do next. */
+export function CoachNotice({ failure, voiceState, isQuotaUsed }: Props): ReactNode {
   const navigation = useNavigation();
   const isOnline = useSyncStatus('isOnline');
 
@@ -25,7 +26,7 @@ export function CoachNotice({ failure, voiceState }: Props): ReactNode {
         : 'Needs connection. Your message stays here as a draft.';
     return (
       <Banner
-        icon="cloud-offline-outline"
+        icon={failure === 'other' ? 'alert-circle-outline' : 'cloud-offline-outline'}
         tone="primary"
         text={text}
         action={{ label: 'Help lines', onPress: () => navigation.navigate('HelpLines') }}
@@ -53,6 +54,17 @@ export function CoachNotice({ failure, voiceState }: Props): ReactNode {
         <Banner icon="mic-off-outline" text="Ritu couldn’t listen just now. Try again, or type." />
       );
     default:
-      return null;
+      return (
+        isQuotaUsed && (
+          <Banner
+            icon="time-outline"
+            text="More free messages tomorrow. If you feel unwell or unsafe, write anyway."
+            action={{
+              label: 'See Premium',
+              onPress: () => navigation.navigate('Paywall', { reason: 'coach' }),
+            }}
+          />
+        )
+      );
   }
 }

@@ -7,6 +7,8 @@ import { splitBoldParts } from '@/domain/coach/messages';
 
 import { Text } from '../Text';
 
+export const BUBBLE_MAX_WIDTH = '88%';
+
 interface Props {
   author: 'user' | 'coach';
   text: string;
@@ -48,7 +50,7 @@ export function MessageBubble({ author, text }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   bubble: {
-    maxWidth: '88%',
+    maxWidth: BUBBLE_MAX_WIDTH,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
     borderRadius: RADIUS.card,

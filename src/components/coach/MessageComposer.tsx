@@ -26,7 +26,7 @@ export function MessageComposer({ composer, quickPrompts, onStartVoice }: Props)
 
   return (
     <>
-      {isEmpty && (
+      {quickPrompts.length > 0 && (
         <ScrollView
           horizontal
           showsHorizontalScrollIndicator={false}

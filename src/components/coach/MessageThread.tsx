@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
@@ -21,13 +21,12 @@ interface Props {
   onLoadEarlier: (() => void) | undefined;
 }
 
-function MessageRow({
-  message,
-  isFirstOfDay,
-}: {
+interface RowProps {
   message: ChatMessage;
   isFirstOfDay: boolean;
-}): ReactNode {
+}
+
+function MessageRow({ message, isFirstOfDay }: RowProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { role, text, actionProposal, kind } = message.data;
@@ -57,7 +56,14 @@ function MessageRow({
 
 /** The list is inverted, so it opens at the newest message and stays there as more arrive. */
 export function MessageThread({ messages, pendingText, onLoadEarlier }: Props): ReactNode {
+  const listRef = useRef<FlatList<ChatMessage>>(null);
   const newestFirst = [...messages].reverse();
+
+  // She may send while she is reading earlier messages.
+  useEffect(() => {
+    if (pendingText !== undefined) listRef.current?.scrollToOffset({ offset: 0 });
+  }, [pendingText]);
+
   const pendingExchange = pendingText !== undefined && (
     <Column gap="md" style={styles.row}>
       <MessageBubble author="user" text={pendingText} />
@@ -71,6 +77,7 @@ export function MessageThread({ messages, pendingText, onLoadEarlier }: Props): 
   );
   return (
     <FlatList
+      ref={listRef}
       inverted
       data={newestFirst}
       keyExtractor={(message) => message.id}

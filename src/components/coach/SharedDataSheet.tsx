@@ -20,12 +20,21 @@ const NOTHING = 'Nothing to share yet';
 
 /** Lists each part of `context`, which goes with every message. */
 export function SharedDataSheet({ context, onIncludeNotes, onClose }: Props): ReactNode {
-  const { weight, cycle, recovery, plan, habits = [], messages = [], notes } = context;
+  const {
+    weight,
+    cycle,
+    recovery,
+    plan,
+    habits = [],
+    customFoods = [],
+    messages = [],
+    notes,
+  } = context;
   const units = useUnits();
   return (
     <Sheet
       title="What your coach sees"
-      subtitle="Sent to Ritu’s own server with each message, only to answer it"
+      subtitle="Sent only to Ritu’s server, to answer you"
       onClose={onClose}
     >
       <ListGroup>
@@ -65,6 +74,14 @@ export function SharedDataSheet({ context, onIncludeNotes, onClose }: Props): Re
         <ListRow
           title="Plan and habits"
           subtitle={`${formatCount(plan?.days.length ?? 0, 'planned workout')} and ${formatCount(habits.length, 'habit')}`}
+        />
+        <ListRow
+          title="Your own foods"
+          subtitle={
+            customFoods.length > 0
+              ? `Names and nutrients of ${formatCount(customFoods.length, 'food or recipe', 'foods and recipes')}`
+              : NOTHING
+          }
         />
         <ListRow
           title="This chat"

@@ -1,3 +1,4 @@
+import { useKeepAwake } from 'expo-keep-awake';
 import type { ReactNode } from 'react';
 
 import type { VoiceMode } from '@/hooks/coach/useVoiceMode';
@@ -12,10 +13,15 @@ const PHASES = {
   listening: {
     title: 'Listening…',
     hint: 'Say what’s on your mind',
-    icon: 'stop',
-    action: 'Stop listening',
+    icon: 'pause',
+    action: 'Pause',
   },
-  thinking: { title: 'Thinking…', hint: 'One moment', icon: 'ellipsis-horizontal', action: 'Stop' },
+  thinking: {
+    title: 'Thinking…',
+    hint: 'One moment',
+    icon: 'ellipsis-horizontal',
+    action: 'Waiting for the reply',
+  },
   speaking: {
     title: 'Speaking',
     hint: 'Tap the mic to interrupt',
@@ -30,27 +36,30 @@ const PHASES = {
   },
 } as const;
 
+interface Props {
+  phase: keyof typeof PHASES;
+  voiceMode: VoiceMode;
+}
+
 /** Replaces the composer during a voice conversation. */
-export function VoicePanel({
-  state,
-  transcript,
-  startListening,
-  stopVoiceMode,
-}: VoiceMode): ReactNode {
-  if (state.phase === 'off') return null;
-  const { title, hint, icon, action } = PHASES[state.phase];
+export function VoicePanel({ phase, voiceMode }: Props): ReactNode {
+  // She does not touch the screen while she talks, and the screen lock would end the conversation.
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  const { transcript, startListening, pauseListening, stopVoiceMode } = voiceMode;
+  const { title, hint, icon, action } = PHASES[phase];
   return (
     <Card tone="primary">
       <Row gap="md">
         <RoundButton
           icon={icon}
           label={action}
-          onPress={icon === 'mic' ? startListening : stopVoiceMode}
+          disabled={phase === 'thinking'}
+          onPress={phase === 'listening' ? pauseListening : startListening}
         />
         <Column fill aria-live="polite">
           <Text variant="section">{title}</Text>
           <Text variant="bodySmall" numberOfLines={4}>
-            {transcript || hint}
+            {(phase === 'listening' && transcript) || hint}
           </Text>
         </Column>
         <IconButton icon="close" label="End voice mode" onPress={stopVoiceMode} />

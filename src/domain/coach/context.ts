@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit';
+import { orderBy, pick } from 'es-toolkit';
 
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 
@@ -7,8 +7,8 @@ import { describePattern } from '../cycle/patternText';
 import { getFertility } from '../cycle/phases';
 import type { CycleAnalysis } from '../cycle/types';
 import { addDays, countDaysBetween, getTrailingRange, listDates, type LocalDate } from '../dates';
-import { getMinimumAge } from '../profile/targets';
 import type { HabitStatus } from '../habits/habits';
+import { getMinimumAge } from '../profile/targets';
 import { summarizeWeek, type WeekLogs } from '../progress/weeklyReview';
 import { computeWeightTrend } from '../progress/weight';
 import type { Profile, Schemas, StoredRecord } from '../records';
@@ -28,6 +28,7 @@ export interface ContextInput {
   recovery: Recovery | null;
   plan: CoachContext['plan'];
   habits: HabitStatus[];
+  foods: readonly StoredRecord<'food'>[];
   /** Oldest first. */
   messages: ChatMessage[];
   includesNotes: boolean;
@@ -115,6 +116,9 @@ export function createCoachContext(input: ContextInput): CoachContext {
       streakDays,
       isDoneToday: checkedDates.has(today),
     })),
+    customFoods: orderBy(input.foods, ['updatedAt'], ['desc'])
+      .slice(0, LIMITS.customFoods.max)
+      .map(({ id, data }) => ({ id, ...pick(data, ['name', 'per100g', 'servingUnits']) })),
     messages: input.messages
       .slice(-LIMITS.messages.max)
       .map(({ data }) => pick(data, ['role', 'text', 'actionProposal'])),

@@ -7,7 +7,7 @@ import { formatNumber } from '../numbers';
 import { averageLoggedDays, sumByDate } from '../progress/dailyTotals';
 import type { WeekLogs } from '../progress/weeklyReview';
 import type { Profile } from '../records';
-import { type Recovery, RECOVERY_ADVICE } from '../recovery/assessment';
+import type { Recovery } from '../recovery/assessment';
 
 interface TipInput extends Pick<WeekLogs, 'foodLogs' | 'sessions'> {
   profile: Profile;
@@ -19,6 +19,9 @@ interface TipInput extends Pick<WeekLogs, 'foodLogs' | 'sessions'> {
 const MIN_LOGGED_DAY_COUNT = 3;
 const MIN_WORKOUT_COUNT = 2;
 const LOW_PROTEIN_SHARE = 0.75;
+
+const LOW_RECOVERY_TIP =
+  'Running low today? Ask me for a lighter workout, or for ways to sleep better.';
 
 const PROTEIN_SOURCES: Record<Profile['diet'], string> = {
   vegan: 'Tofu, soya chunks or an extra katori of dal',
@@ -51,7 +54,7 @@ function createWorkoutTip({ sessions, cycle: { today } }: TipInput): string | un
 /** Low recovery comes first. Otherwise the days rotate through what her own logs show. */
 export function createDailyTip(input: TipInput): string {
   const { recovery, insights, cycle } = input;
-  if (recovery?.level === 'low') return RECOVERY_ADVICE.low;
+  if (recovery?.level === 'low') return LOW_RECOVERY_TIP;
 
   const personalTips = [
     insights.currentPatterns.map(describePattern)[0],

@@ -8,9 +8,9 @@ function getMealPrompt(hour: number): string {
   return hour < 15 ? 'What should I eat for lunch?' : 'What should I eat tonight?';
 }
 
-/** Questions that fit her day, the most relevant first. */
+/** Questions that fit her day, the most relevant first, without the one that she last asked. */
 export function listQuickPrompts(
-  { recovery, cycle, plan, days }: CoachContext,
+  { recovery, cycle, plan, days, messages }: CoachContext,
   today: LocalDate,
   hour: number,
 ): string[] {
@@ -29,5 +29,8 @@ export function listQuickPrompts(
     cycle && cycle.phase !== 'menstrual' && 'When is my next period?',
     'Motivate me',
   ];
-  return prompts.filter((prompt) => typeof prompt === 'string').slice(0, MAX_PROMPT_COUNT);
+  const lastQuestion = messages?.findLast(({ role }) => role === 'user')?.text;
+  return prompts
+    .filter((prompt): prompt is string => !!prompt && prompt !== lastQuestion)
+    .slice(0, MAX_PROMPT_COUNT);
 }

@@ -1,4 +1,4 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import { useMember } from '@/core/auth/MemberProvider';
 import { useServices } from '@/core/services/ServicesProvider';
@@ -10,12 +10,18 @@ import { useProfile } from '../useProfile';
 import { useSaveRecords } from '../useSaveRecords';
 import { usePlanChange } from '../workouts/usePlanChange';
 
-/** The mutation's data is the reason for a refusal, or null. */
+interface ProposalApplication {
+  applyProposal: () => void;
+  isApplying: boolean;
+  /** Why the last attempt was refused, in the member's words. */
+  refusal: string | undefined;
+}
+
 export function useApplyProposal(
   reply: ChatMessage,
   proposal: Proposal,
   confirmation: string,
-): UseMutationResult<string | null, Error, void> {
+): ProposalApplication {
   const { records } = useMember();
   const { clock } = useServices();
   const profile = useProfile();
@@ -23,7 +29,7 @@ export function useApplyProposal(
   const saveRecords = useSaveRecords();
   const { requestPermission } = useNotificationPermission();
 
-  return useMutation({
+  const { mutate, isPending, data } = useMutation({
     async mutationFn() {
       const [weights, habits, reminders] = await Promise.all([
         records.list('weightEntry'),
@@ -46,4 +52,5 @@ export function useApplyProposal(
       return null;
     },
   });
+  return { applyProposal: () => mutate(), isApplying: isPending, refusal: data ?? undefined };
 }

@@ -26,8 +26,9 @@ export function useCoachContext(
   const recovery = useRecovery();
   const plan = usePlanSummary();
   const habits = useHabits();
-  if (!logs || !weights || !cycle || !insights || !habits || !messages || recovery === undefined)
-    return undefined;
+  const foods = useRecords('food');
+  if (!logs || !weights || !cycle || !insights || !habits || !foods || !messages) return undefined;
+  if (recovery === undefined) return undefined;
   return createCoachContext({
     today,
     profile,
@@ -38,6 +39,7 @@ export function useCoachContext(
     recovery,
     plan,
     habits,
+    foods,
     messages,
     includesNotes,
   });

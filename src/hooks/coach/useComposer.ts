@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 
 import { hasStatus, isConnectionError } from '@/core/api/ApiError';
 import { useMember } from '@/core/auth/MemberProvider';
+import { getTimeZone } from '@/core/services/clock';
 import { useServices } from '@/core/services/ServicesProvider';
 import type { CoachContext } from '@/domain/coach/context';
 import { type CoachReply, createExchange, MAX_MESSAGE_LENGTH } from '@/domain/coach/messages';
@@ -25,6 +25,8 @@ export interface Composer {
   text: string;
   /** The message that awaits its reply. */
   pendingText: string | undefined;
+  /** The reply to the latest message, until she types again. */
+  latestReply: CoachReply | undefined;
   failure: 'connection' | 'other' | undefined;
   setText(text: string): void;
   /** Resolves to the reply, or to null when the text stays as the draft. */
@@ -39,11 +41,10 @@ export function useComposer(context: CoachContext | undefined): Composer {
   /** Text that is typed while the draft awaits its reply. */
   const [followUpText, setFollowUpText] = useState('');
 
-  const { mutateAsync, reset, error, isPending, variables } = useMutation({
+  const { mutateAsync, reset, data, error, isPending, variables } = useMutation({
     async mutationFn({ id, text }: Required<Draft>) {
-      const timeZone = getCalendars()[0]?.timeZone ?? 'UTC';
       const { reply } = await api.request('post', '/coach/messages', {
-        body: { id, text, timeZone, context },
+        body: { id, text, timeZone: getTimeZone(), context },
         timeoutMs: REPLY_TIMEOUT_MS,
       });
       await records.save(createExchange(id, text, reply, clock.now()));
@@ -68,6 +69,7 @@ export function useComposer(context: CoachContext | undefined): Composer {
   return {
     text: isPending ? followUpText : (draft?.text ?? ''),
     pendingText: isPending ? variables.text : undefined,
+    latestReply: data,
     failure: getFailure(),
     setText(text) {
       if (isPending) return setFollowUpText(text);

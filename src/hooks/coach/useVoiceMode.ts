@@ -16,6 +16,7 @@ export interface VoiceMode {
   transcript: string;
   /** Starts to listen, and interrupts a reply that is being read. */
   startListening(): Promise<void>;
+  pauseListening(): void;
   stopVoiceMode(): void;
 }
 
@@ -27,7 +28,6 @@ export function useVoiceMode(sendMessage: (text: string) => Promise<CoachReply |
   const [transcript, setTranscript] = useState('');
 
   const handleUtterance = useEffectEvent(async (text: string) => {
-    setTranscript('');
     if (text.trim() === '') return setState({ phase: 'paused' });
     setState({ phase: 'thinking' });
     const reply = await sendMessage(text);
@@ -51,7 +51,9 @@ export function useVoiceMode(sendMessage: (text: string) => Promise<CoachReply |
       );
     } else if (state.phase === 'speaking') {
       void speech.speak(state.text, signal).then(() => {
-        if (!signal.aborted) setState({ phase: 'listening' });
+        if (signal.aborted) return;
+        setTranscript('');
+        setState({ phase: 'listening' });
       });
     }
     return () => controller.abort();
@@ -79,6 +81,7 @@ export function useVoiceMode(sendMessage: (text: string) => Promise<CoachReply |
         permission === 'granted' ? { phase: 'listening' } : { phase: 'off', cause: permission },
       );
     },
+    pauseListening: () => setState({ phase: 'paused' }),
     stopVoiceMode: () => setState({ phase: 'off' }),
   };
 }

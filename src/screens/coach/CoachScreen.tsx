@@ -1,17 +1,18 @@
 import { type ReactNode, useState } from 'react';
 
+import { CoachIntro } from '@/components/coach/CoachIntro';
 import { CoachNotice } from '@/components/coach/CoachNotice';
 import { MessageComposer } from '@/components/coach/MessageComposer';
 import { MessageThread } from '@/components/coach/MessageThread';
 import { SharedDataSheet } from '@/components/coach/SharedDataSheet';
 import { VoicePanel } from '@/components/coach/VoicePanel';
-import { EmptyState } from '@/components/EmptyState';
 import { IconButton } from '@/components/IconButton';
 import { Skeleton } from '@/components/Skeleton';
 import { TabScreen } from '@/components/TabScreen';
 import { Text } from '@/components/Text';
 import { SPACING } from '@/constants/theme';
 import { useMember } from '@/core/auth/MemberProvider';
+import { toSpokenText } from '@/domain/coach/messages';
 import { listQuickPrompts } from '@/domain/coach/quickPrompts';
 import { formatCount } from '@/domain/numbers';
 import { useChatHistory } from '@/hooks/coach/useChatHistory';
@@ -19,6 +20,7 @@ import { useCoachContext } from '@/hooks/coach/useCoachContext';
 import { useComposer } from '@/hooks/coach/useComposer';
 import { useVoiceMode } from '@/hooks/coach/useVoiceMode';
 import { useAccount } from '@/hooks/useAccount';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { useClockValue, useToday } from '@/hooks/useToday';
 
@@ -42,18 +44,28 @@ export function CoachScreen(): ReactNode {
   const [isSharedDataOpen, setIsSharedDataOpen] = useState(false);
   const hasThread =
     !!messages && (messages.length > 0 || !!loadEarlierMonth || !!composer.pendingText);
+  const { phase } = voiceMode.state;
+  // Sending a prompt would replace her draft.
+  const offersPrompts = composer.text.trim() === '' && phase === 'off' && remainingCount !== 0;
+  const quickPrompts = context && offersPrompts ? listQuickPrompts(context, today, hour) : [];
+  const { latestReply } = composer;
+  useAnnouncement(phase === 'off' && latestReply ? toSpokenText(latestReply.text) : undefined);
 
   const footer = context && (
     <>
-      <CoachNotice failure={composer.failure} voiceState={voiceMode.state} />
-      {voiceMode.state.phase === 'off' ? (
+      <CoachNotice
+        failure={composer.failure}
+        voiceState={voiceMode.state}
+        isQuotaUsed={remainingCount === 0}
+      />
+      {phase === 'off' ? (
         <MessageComposer
           composer={composer}
-          quickPrompts={listQuickPrompts(context, today, hour)}
+          quickPrompts={hasThread ? quickPrompts : []}
           onStartVoice={voiceMode.startListening}
         />
       ) : (
-        <VoicePanel {...voiceMode} />
+        <VoicePanel phase={phase} voiceMode={voiceMode} />
       )}
     </>
   );
@@ -89,11 +101,7 @@ export function CoachScreen(): ReactNode {
         />
       )}
       {messages && !hasThread && (
-        <EmptyState
-          icon="sparkles"
-          title="Ask me anything about your day"
-          message="I answer from your own logs, and can log a meal or change your plan when you say so."
-        />
+        <CoachIntro prompts={quickPrompts} onSend={composer.sendMessage} />
       )}
       {isSharedDataOpen && context && (
         <SharedDataSheet
