@@ -11,15 +11,19 @@ import {
 } from '@/domain/reminders/reminders';
 import type { Reminder } from '@/domain/reminders/schedule';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
+import { useIsDirty } from '@/hooks/useIsDirty';
 import { useRecords } from '@/hooks/useRecords';
 import { useSaveRecords } from '@/hooks/useSaveRecords';
 
 import { Card } from '../Card';
 import { FieldError } from '../FieldError';
 import { FormSheet } from '../FormSheet';
+import { Icon } from '../Icon';
+import { Row } from '../Layout';
 import { Section } from '../Section';
 import { Text } from '../Text';
 import { WeekdayPicker } from '../WeekdayPicker';
+import { NotificationsOffBanner } from './NotificationsOffBanner';
 import { SubjectPicker } from './SubjectPicker';
 
 interface Props {
@@ -33,7 +37,7 @@ interface Props {
 export function ReminderSheet({ record, habitId, onClose }: Props): ReactNode {
   const { cryptography, TimePicker } = useServices();
   const { isDark } = useTheme();
-  const { requestPermission } = useNotificationPermission();
+  const { permission, requestPermission } = useNotificationPermission();
   const existingReminders = useRecords('reminder') ?? [];
   const saveRecords = useSaveRecords();
   const [id] = useState(() => record?.id ?? cryptography.createUuid());
@@ -46,12 +50,14 @@ export function ReminderSheet({ record, habitId, onClose }: Props): ReactNode {
       enabled: true,
     },
   );
+  const isDirty = useIsDirty(reminder);
   const days = reminder.kind === 'period' ? EVERY_DAY : reminder.days;
 
   return (
     <FormSheet
       title={record ? 'Edit reminder' : 'New reminder'}
       validation={validateReminder(id, { ...reminder, days, enabled: true }, existingReminders)}
+      isDirty={isDirty}
       secondaryAction={
         record && {
           label: 'Delete reminder',
@@ -66,6 +72,7 @@ export function ReminderSheet({ record, habitId, onClose }: Props): ReactNode {
     >
       {(error) => (
         <>
+          {permission === 'denied' && <NotificationsOffBanner />}
           <Section title="Remind me about">
             <SubjectPicker
               value={reminder}
@@ -79,9 +86,10 @@ export function ReminderSheet({ record, habitId, onClose }: Props): ReactNode {
               onChange={(time) => setReminder({ ...reminder, time })}
             >
               <Card>
-                <Text variant="numeralLarge" align="center">
-                  {formatTimeOfDay(reminder.time)}
-                </Text>
+                <Row justify="space-between">
+                  <Text variant="numeralLarge">{formatTimeOfDay(reminder.time)}</Text>
+                  <Icon name="time-outline" size={28} />
+                </Row>
               </Card>
             </TimePicker>
           </Section>

@@ -1,16 +1,18 @@
-import { type ComponentProps, type ReactNode, useState } from 'react';
-import { Linking } from 'react-native';
+import { sortBy } from 'es-toolkit';
+import { type ReactNode, useState } from 'react';
 
 import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { ListGroup } from '@/components/ListGroup';
+import { NotificationsOffBanner } from '@/components/reminders/NotificationsOffBanner';
 import { ReminderRow } from '@/components/reminders/ReminderRow';
 import { ReminderSheet } from '@/components/reminders/ReminderSheet';
 import { Section } from '@/components/Section';
 import { Skeleton } from '@/components/Skeleton';
 import { StackScreen } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
+import type { StoredRecord } from '@/domain/records';
 import { useNotificationPermission } from '@/hooks/reminders/useNotificationPermission';
 import { useProfile, useUpdateProfile } from '@/hooks/useProfile';
 import { useRecords } from '@/hooks/useRecords';
@@ -20,7 +22,7 @@ export function RemindersScreen(): ReactNode {
   const { permission, requestPermission } = useNotificationPermission();
   const { showsPeriodOnLockScreen } = useProfile();
   const updateProfile = useUpdateProfile();
-  const [sheet, setSheet] = useState<Pick<ComponentProps<typeof ReminderSheet>, 'record'>>();
+  const [sheet, setSheet] = useState<{ record?: StoredRecord<'reminder'> }>();
   const isDenied = permission === 'denied';
 
   return (
@@ -36,14 +38,7 @@ export function RemindersScreen(): ReactNode {
         />
       }
     >
-      {isDenied && (
-        <Banner
-          icon="notifications-off-outline"
-          tone="primary"
-          text="Notifications are off for Ritu, so reminders can’t reach you."
-          action={{ label: 'Open settings', onPress: () => Linking.openSettings() }}
-        />
-      )}
+      {isDenied && <NotificationsOffBanner />}
       {!reminders && <Skeleton height={240} />}
       {reminders?.length === 0 && (
         <EmptyState
@@ -63,16 +58,14 @@ export function RemindersScreen(): ReactNode {
             />
           )}
           <ListGroup>
-            {[...reminders]
-              .sort((first, second) => first.data.time.localeCompare(second.data.time))
-              .map((record) => (
-                <ReminderRow
-                  key={record.id}
-                  record={record}
-                  disabled={isDenied}
-                  onPress={() => setSheet({ record })}
-                />
-              ))}
+            {sortBy(reminders, [({ data }) => data.time]).map((record) => (
+              <ReminderRow
+                key={record.id}
+                record={record}
+                disabled={isDenied}
+                onPress={() => setSheet({ record })}
+              />
+            ))}
           </ListGroup>
           <Section title="Lock screen">
             <ListGroup>
