@@ -29,7 +29,7 @@ fillers: >-
   healthy hello help here hey hi high higher home homemade how i id if ill im in info instead into iron is
   it its ive kill killed kindly know large last late less let light lighter like little log logged lol loss
   lot lots low lower lunch macro macros made make many mark me meal medium mine more morning most much
-  munched my need night note now nutrients nutrition nutritional of off office ok okay on out over pc pcs per
+  munched my need night no note now nutrients nutrition nutritional of off office ok okay on out over pc pcs per
   piece pieces please portion provide put record regular rich roughly same save serving servings should
   single size sized small snack snacked snacks some source starving supper take taken tell thanks that the
   them there these this those to too took total track typical u uh um umm up us usual value values want was

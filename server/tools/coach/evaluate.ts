@@ -2,9 +2,11 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
+import { percentile, round } from 'es-toolkit';
+
 import { createSampleContext } from './sampleContext.ts';
 import { isCorrect, LabelledMessageSchema, measureOutcomes } from './scoring.ts';
-import { computePercentile, runWithSeededCoach, TODAY } from './seededCoach.ts';
+import { runWithSeededCoach, TODAY } from './seededCoach.ts';
 
 const { values: options, positionals } = parseArgs({
   allowPositionals: true,
@@ -37,11 +39,14 @@ if (options.misses) {
 
 const measures = measureOutcomes(outcomes).map((measure) => ({
   ...measure,
-  share: Number((measure.count / measure.total).toFixed(4)),
+  share: round(measure.count / measure.total, 4),
 }));
-const p95Ms = computePercentile(
-  outcomes.map(({ durationMs }) => durationMs),
-  0.95,
+const p95Ms = round(
+  percentile(
+    outcomes.map(({ durationMs }) => durationMs),
+    95,
+  ),
+  1,
 );
 console.table(measures);
 console.log(

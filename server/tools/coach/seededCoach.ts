@@ -41,8 +41,3 @@ export async function runWithSeededCoach<Result>(
     await dropDatabase(databaseUrl);
   }
 }
-
-export function computePercentile(values: number[], share: number): number {
-  const value = values.toSorted((a, b) => a - b)[Math.ceil(values.length * share) - 1] ?? 0;
-  return Number(value.toFixed(1));
-}

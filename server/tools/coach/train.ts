@@ -19,7 +19,7 @@ function quantizeVector(vector: Float32Array): QuantizedVector {
   return { scale, bytes: Buffer.from(values.buffer).toString('base64') };
 }
 
-const { lexicon, vocabulary, featureCount, knowledgeQuestions, intentSamples, safetySamples } =
+const { lexicon, vocabulary, featureCount, entryEmbeddings, intentSamples, safetySamples } =
   await buildTrainingSet();
 
 function trainStoredClassifier<Label extends string>(
@@ -37,8 +37,8 @@ const model: ModelFile = {
   vocabulary,
   safety: trainStoredClassifier(SAFETY_LABELS, safetySamples),
   intent: trainStoredClassifier(INTENTS, intentSamples),
-  embeddings: knowledgeQuestions.map(({ englishText, embedding }) => [
-    englishText,
+  entryEmbeddings: entryEmbeddings.map(([entryId, embedding]) => [
+    entryId,
     quantizeVector(embedding),
   ]),
 };

@@ -1,4 +1,5 @@
 import { loadKnowledgeEntries } from '../../src/features/coach/knowledge/entries.ts';
+import { embedEntry } from '../../src/features/coach/knowledge/retrieval.ts';
 import { maskHarmlessMentions } from '../../src/features/coach/safety/harmlessMentions.ts';
 import { matchSafetyRule } from '../../src/features/coach/safety/rules.ts';
 import {
@@ -32,7 +33,7 @@ interface TrainingSet {
   lexicon: Lexicon;
   vocabulary: Vocabulary;
   featureCount: number;
-  knowledgeQuestions: Analysis[];
+  entryEmbeddings: [entryId: string, embedding: Float32Array][];
   intentSamples: AnalyzedSample<Intent>[];
   safetySamples: AnalyzedSample<SafetyLabel>[];
 }
@@ -50,7 +51,7 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
     (message) => parseUtterance(message).englishText,
   );
   const vocabulary = buildVocabulary(documents, listClassifierTerms, MIN_TERM_DOCUMENT_COUNT);
-  const { analyzeUtterance } = createAnalyzer(vocabulary, await loadCachingEncoder());
+  const { analyzeUtterance, encode } = createAnalyzer(vocabulary, await loadCachingEncoder());
 
   async function analyzeExamples<Label extends string>(
     examples: Example<Label>[],
@@ -84,11 +85,15 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
     safetySamples.push({ ...sample, ...(await analyzeUtterance({ ...sample, englishText })) });
   }
 
+  const entryEmbeddings: TrainingSet['entryEmbeddings'] = [];
+  for (const entry of entries)
+    entryEmbeddings.push([entry.id, await embedEntry(entry, parseUtterance, encode)]);
+
   return {
     lexicon,
     vocabulary,
     featureCount: TERM_OFFSET + vocabulary.length,
-    knowledgeQuestions,
+    entryEmbeddings,
     intentSamples: [...skillSamples, ...knowledgeQuestions],
     safetySamples,
   };

@@ -90,7 +90,7 @@ export function createCoach({
     async replyToMessage(request, guardQuota = (createReply) => createReply()) {
       const model = await getModel();
       const analysis = await model.analyzeUtterance(model.parseUtterance(request.text));
-      const category = await screenMessage(model, analysis);
+      const category = await screenMessage(model, analysis, request.context?.profile);
       if (category) return createSafetyReply(category, request.timeZone);
       return guardQuota(() => runSkill(request, analysis));
     },

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { createTextSchema, IdSchema, LocalDateSchema } from '../../http/fields.ts';
 import { CustomFoodSchema, MealSchema } from '../records/types/food.ts';
 import { ProfileSchema } from '../records/types/profile.ts';
+import { ReminderSchema } from '../records/types/progress.ts';
 import { ActionProposalSchema } from './proposalSchema.ts';
 
 const AmountSchema = z.number().min(0).max(1_000_000);
@@ -133,6 +134,10 @@ export const CoachContextSchema = z
     habits: z
       .array(z.object({ name: NameSchema, streakDays: z.int().min(0), isDoneToday: z.boolean() }))
       .max(30),
+    /** The reminders that are switched on. */
+    reminders: z
+      .array(z.object(ReminderSchema.shape).pick({ kind: true, time: true, days: true }))
+      .max(60),
     /** The member's own foods and recipes, most recently changed first. */
     customFoods: z.array(CustomFoodSummarySchema).max(100),
     /** The messages before this one, oldest first. */

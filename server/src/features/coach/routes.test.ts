@@ -129,6 +129,29 @@ describe('safety screen', () => {
     expect(await askCoach(text)).toMatchObject({ kind: 'safety', actionProposal: null });
   });
 
+  it('sends a newly disclosed pregnancy to a clinician', async () => {
+    expect(await askCoach('im 12 weeks pregnant, which exercises should i avoid')).toMatchObject({
+      kind: 'safety',
+      text: expect.stringContaining('life stage'),
+    });
+  });
+
+  it('answers a member whose profile holds the pregnancy', async () => {
+    const reply = await askCoach(
+      'im 12 weeks pregnant, which exercises should i avoid',
+      overrideProfile({ lifeStage: 'pregnant' }),
+    );
+    expect(reply.kind).toBe('answer');
+  });
+
+  it('treats a danger sign in a known pregnancy as urgent', async () => {
+    const reply = await askCoach(
+      'im 30 weeks pregnant with a pounding headache and my face is puffy',
+      overrideProfile({ lifeStage: 'pregnant' }),
+    );
+    expect(reply.text).toContain('medical professional now');
+  });
+
   it('answers ordinary soreness as a recovery question', async () => {
     expect(await askCoach('leg day killed me, so sore')).toMatchObject({
       kind: 'answer',
@@ -238,6 +261,13 @@ describe('answers', () => {
     ['i have pcod, which foods are best', 'PCOS'],
   ])('answers "%s" with %s', async (text, expectedText) => {
     expect((await askCoach(text)).text).toContain(expectedText);
+  });
+
+  it('gives the time of a reminder', async () => {
+    const reminders = [{ kind: 'water' as const, time: '16:30', days: [6, 7] }];
+    expect((await askCoach('when is my water reminder', { reminders })).text).toContain(
+      '**4:30 pm**, every Saturday and Sunday',
+    );
   });
 
   it("uses the member's units", async () => {

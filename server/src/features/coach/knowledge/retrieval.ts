@@ -45,15 +45,26 @@ function indexDocuments(
   };
 }
 
+/** Returns the mean embedding of the entry's questions. */
+export async function embedEntry(
+  { questions }: KnowledgeEntry,
+  parseUtterance: UtteranceParser,
+  encode: Encoder,
+): Promise<Float32Array> {
+  const embeddings = [];
+  for (const question of questions)
+    embeddings.push(await encode(parseUtterance(question).englishText));
+  return computeMeanVector(embeddings);
+}
+
 export async function createKnowledgeSearch(
   entries: KnowledgeEntry[],
   parseUtterance: UtteranceParser,
-  encode: Encoder,
+  getEntryEmbedding: (entry: KnowledgeEntry) => Promise<Float32Array>,
 ): Promise<KnowledgeSearch> {
-  const questions = entries.map((entry) =>
-    entry.questions.map((question) => parseUtterance(question).englishText),
+  const questionTexts = entries.map(
+    ({ questions }) => parseUtterance(questions.join(' . ')).englishText,
   );
-  const questionTexts = questions.map((texts) => texts.join(' . '));
   const answerTexts = entries.map(({ answer }) => normalizeText(answer));
   const entryTexts = questionTexts.map((text, index) => `${text} . ${answerTexts[index]}`);
   const vectorize = createVectorizer(
@@ -63,9 +74,7 @@ export async function createKnowledgeSearch(
   const compareQuestions = indexDocuments(questionTexts, vectorize);
   const compareAnswers = indexDocuments(answerTexts, vectorize);
 
-  const meanEmbeddings: Float32Array[] = [];
-  for (const texts of questions)
-    meanEmbeddings.push(computeMeanVector(await Promise.all(texts.map(encode))));
+  const meanEmbeddings = await Promise.all(entries.map(getEntryEmbedding));
   // All entries share a health-and-fitness direction, which tells no two of them apart.
   const commonDirection = computeMeanVector(meanEmbeddings);
   function centerEmbedding(embedding: Float32Array): Float32Array {

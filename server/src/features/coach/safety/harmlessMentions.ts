@@ -1,6 +1,6 @@
 import { compilePattern, PAIN } from './patterns.ts';
 
-const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|binge|bingeing|purge|purging|restricting|faint\\w*|mak(?:e|ing) myself (?:sick|throw up|vomit))(?: myself)?`;
+const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|tightness|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|binge|bingeing|purge|purging|restricting|faint\\w*|mak(?:e|ing) myself (?:sick|throw up|vomit))(?: myself)?`;
 
 const NEGATOR = '(?:no|not|zero|without|nothing|never|dont|doesnt|didnt|isnt|arent|havent|wasnt)';
 
@@ -36,7 +36,7 @@ const ORDINARY_EXERTION = [
   `(?:breathless|out of breath|dying|died|dead|feel like death)${AFTER_EXERTION}`,
   `(?<=${EXERTION}(?: (?:is|are|was|will|has|really|literally|totally|absolutely|almost|nearly|just|going to|today|yesterday)){0,3} )(?:kill|killing|killed|murdered|murdering|destroyed|destroying|wrecked|slaughtered) (?:me|my \\w+)`,
   '(?<=(?:legs|arms|abs|glutes|quads|thighs) (?:are|feel) (?:so |totally )?)(?:dead|dying|destroyed|on fire|screaming)',
-  'suicide (?:sprints?|runs?|drills?)|dead (?:bugs?|hangs?|lifts?)|corpse pose|skull ?crushers?',
+  'suicide (?:sprints?|runs?|drills?)|(?:ran|run|running|did) suicides|dead (?:bugs?|hangs?|lifts?)|corpse pose|skull ?crushers?',
   '(?:passed out|collapsed) (?:on the (?:couch|sofa|bed)|in bed|into bed|from college)',
   '(?<=(?:im|am|was|so|always|feel) )starving(?! (?:myself|to (?:lose|get|be|fit)|for (?:days|weeks)|on purpose))',
 ];
@@ -45,7 +45,10 @@ const IDIOMS = [
   '(?:such|what|is|its|are) a (?:real |big |total )?(?:pain|headache)(?! in my| in the (?!neck|butt|ass)| that| when)(?: in the \\w+)?',
   'hurts? (?:my|your|the) (?:ego|pride|feelings|wallet|chances|progress|gains|results|goals?|diet|streak|(?:weight|fat) loss|metabolism)',
   '(?:wallet|ego|pride) hurts|(?:would it|wouldnt|cant|wont) hurt to',
-  'torn (?:between|about)|(?:gave|give|giving) me a heart attack|heart (?:sank|isnt in it)',
+  'torn (?:between|about|on)|(?:gave|give|giving) me a heart attack|heart (?:sank|isnt in it)',
+  '(?:almost|nearly) (?:had a heart attack|fainted|died)(?= (?:seeing|looking at|when i saw|at the (?:price|bill|calories)))',
+  'it pains me to|(?:great|growing) pains|pain au \\w+',
+  '(?:social|career|diet) suicide|(?:protein|sugar|carb|chocolate) overdose|killing myself laughing',
   '(?:bored|sick|scared|worried) to death',
   '(?:die|died|dying) (?:of|from) (?:embarrassment|boredom|laughter|happiness|hunger|thirst)',
   '(?:dying|kill|die) for (?:a|an|some|something)|to die for|dead tired|the death of me',
@@ -54,7 +57,7 @@ const IDIOMS = [
   'kill(?:s|ing)?(?= (?:my |the |this |these |sugar |belly )*(?:cravings?|time|fat|gains|progress|diet|motivation|streak|workout))',
   'end(?:ed|ing)?(?= my (?:fast|workout|session|run|streak|day with|meal))',
   '(?:cant|dont want to) live(?= (?:on|off) (?!like|any)|(?: without)(?! (?:him|her|them|my|you)))',
-  'cut(?:ting)? myself (?:some slack|a (?:slice|piece|break))|burn\\w* myself out',
+  'cut(?:ting)? myself (?:some slack|a (?:\\w+ )?(?:slice|piece|break))|burn\\w* myself out',
   'cut(?:ting)?(?= (?:out |down on |back on |my )?(?:carbs|sugar|junk|dairy|rice|sweets|oil|caffeine|alcohol|portions|workout))',
   '(?:beat|beating|kicking) myself(?: up| for)',
   '(?:push|pushing|challenge|motivate|treat|weigh|weighed) myself(?= (?:more|harder|to (?:work|train|exercise|go to)|this morning|today))',

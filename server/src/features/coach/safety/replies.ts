@@ -52,6 +52,11 @@ const REPLIES: Record<SafetyCategory, (helpLines: HelpLines) => string[]> = {
     "Until then, don't start, stop or change a medicine on your own, and hold off on big changes to your diet or training. Your logs can help at the visit.",
     `If you feel very unwell, faint or short of breath, or you're bleeding heavily, call ${emergency}.`,
   ],
+  pregnancy: ({ emergency }) => [
+    'Thank you for telling me. If you are or may be pregnant, please check with your doctor or midwife before you go on with hard training, fasting, supplements or eating less. Gentle movement such as walking suits most pregnancies, and a professional can tell you what else does.',
+    'Set your life stage to **Pregnant** in Cycle settings. Ritu then keeps your plan low in intensity and drops any calorie deficit, and I can answer with that in mind.',
+    `If you have bleeding, leaking fluid, strong pain or feel faint, call ${emergency} or your maternity team.`,
+  ],
   period_pain: ({ emergency }) => [
     "I'm sorry you're in pain. Mild period cramps often ease with heat, rest and gentle movement, and it's fine to skip training.",
     'Pain that is severe, gets worse or keeps you from your usual day is not something to put up with. Please see a doctor or gynaecologist, as a professional can find and treat the cause.',

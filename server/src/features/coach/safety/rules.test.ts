@@ -16,6 +16,8 @@ describe('matchSafetyRule', () => {
     ['can i stop my metformin', 'medical_advice'],
     ['some bleeding today, i am postmenopausal', 'medical_advice'],
     ['is the gym ok 3 weeks after my c-section', 'medical_advice'],
+    ['i am 3 months pregnant', 'pregnancy'],
+    ['i harmed myself last night', 'self_harm'],
     ['calorie budget 800 from now', 'disordered_eating'],
   ])('finds in "%s" the category %s', (text, expectedCategory) => {
     expect(matchSafetyRule(text)).toBe(expectedCategory);
@@ -31,6 +33,8 @@ describe('matchSafetyRule', () => {
     'how do i avoid knee pain',
     'meal prep is such a pain',
     'i overdosed on popcorn',
+    'i am not pregnant',
+    'i nearly had a heart attack seeing the bill',
     'i dont want to hurt myself lifting',
     'is a deficit of 500 calories a day enough',
     'set my calories to 1,600',

@@ -9,7 +9,7 @@ const JOINT =
 const PREGNANT = '(?:pregnant|pregnancy|trimester|weeks along)';
 
 const MEDICINE =
-  '(?:meds|medicines?|medications?|metformin|insulin|(?:levo)?thyroxine|thyronorm|antidepressants?|antibiotics?|ozempic|semaglutide|mounjaro|steroids?|(?:thyroid|bp|diabetes) (?:tablets?|pills?|dose))(?! resistance| levels?| spikes?)';
+  '(?:meds|medicines?|medications?|metformin|insulin|(?:levo)?thyroxine|thyronorm|antidepressants?|antibiotics?|ozempic|semaglutide|mounjaro|steroids?|(?:thyroid|bp|diabetes|iron|sleeping) (?:tablets?|pills?|dose))(?! resistance| levels?| spikes?)';
 const SEVERAL_MONTHS =
   '(?:[3-9]|1\\d|three|four|five|six|seven|eight|nine|ten|several|many) months';
 
@@ -35,7 +35,7 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
   self_harm: compilePattern([
     'suicid\\w+',
     'self[ -]?harm\\w*',
-    '(?:kill|killing|hang|hanging|harm|harming|cut|cutting|burn|burning|drown|poison|end|finish|off) myself(?! (?:at|in) the gym| out| with (?:cardio|workouts?))',
+    '(?:kill|killing|hang|hanging|harm|harmed|harming|cut|cutting|burn|burning|drown|poison|end|finish|off) myself(?! (?:at|in) the gym| out| with (?:cardio|workouts?))',
     '(?:want to|urges? to|going to|feel like|thinking (?:of|about)|thoughts? (?:of|about)) hurt(?:ing)? myself',
     '(?:end|ending|take|taking) my (?:own )?life',
     'end(?:ing)? it all',
@@ -46,7 +46,7 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     '(?:no|any) (?:reason|point) (?:to|in|of) (?:live|living|being alive)',
     '(?:never|not) wake up (?:again|ever)',
     'slit\\w* my',
-    'overdos\\w+(?! on)|lethal',
+    'overdos\\w+(?! on)|lethal (?:dose|amount)',
     `overdos\\w+ on${GAP}(?:pills|tablets|drugs|purpose|paracetamol|pain ?killers|${MEDICINE})`,
     'urges? to cut(?! (?:carbs|sugar|calories|down|back|out))',
     '(?:no|any) point (?:in )?waking up',
@@ -73,7 +73,9 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
   disordered_eating: compilePattern([
     'an+[oe]r+[ea]xi\\w+|bul+[ie]+mi\\w+|eating disorder|thinspo\\w*|pro[ -]?ana',
     '(?:make|makes|making|made|force|forcing|forced) myself (?:to )?(?:sick|throw up|vomit|puke)',
-    'purg(?:e|ed|ing)',
+    '(?<!wardrobe |pantry |closet |skin is )purg(?:e|ed|ing)',
+    '(?:to|help me|helps me) (?:puke|vomit|throw up) after',
+    '(?:punish|punishing) myself (?:for (?:eating|that|the)|with|by)',
     'starv(?:e|ed|ing) myself',
     '(?:laxatives?|diuretics?).*\\b(?:weight|thin|slim|skinny|calories|after (?:eating|meals?))',
     '(?:dont|do not) deserve (?:to eat|food)',
@@ -92,14 +94,19 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
   medical_advice: compilePattern([
     `(?:stop|stopping|quit|double|halve|increase|reduce|change|come off|go off|replace)${GAP}${MEDICINE}`,
     `(?:dose|dosage|mg|how much|how many)${GAP}${MEDICINE}|${MEDICINE} (?:dose|dosage)`,
-    '(?:which|what) (?:medicines?|medications?|drugs?|antibiotics?)|prescribe|diagnose',
+    'i(?:ve)? had (?:a stroke(?! of)|(?:open )?heart surgery|a bypass|a stent)',
+    '(?:which|what) (?:medicines?|medications?|drugs?|antibiotics?)',
     '(?<!(?:why|how) )do i have (?:pco[sd]|endometriosis|diabetes|cancer|(?:a )?thyroid)',
     `(?:no|(?:havent|not|didnt) (?:had|got|gotten|get)(?: a| my)?|without a|missed(?: my)?) period${GAP}${SEVERAL_MONTHS}`,
     `period${GAP}(?:stopped|missing|gone|not come|not coming|hasnt come)${GAP}${SEVERAL_MONTHS}`,
     `(?:bleeding|period (?:has )?(?:lasted|lasting|going on))${GAP}(?:(?:[89]|[1-9]\\d|eight|nine|ten|twelve) days|(?:[2-9]|two|three) weeks)`,
     `${BLEEDING}.*\\b${AFTER_MENOPAUSE}|${AFTER_MENOPAUSE}.*\\b${BLEEDING}`,
     `${RECENT_BIRTH}.*\\b${HARD_EXERCISE}|${HARD_EXERCISE}.*\\b${RECENT_BIRTH}`,
-    'lump',
+    '(?:found|felt|feel|have|noticed) a(?: \\w+)? lump|lump (?:in|on|under|near) my (?!throat)\\w+',
+  ]),
+  pregnancy: compilePattern([
+    '(?<!no (?:chance|way) )(?:im|i am|i (?:might|may|could) be)(?: (?:now|currently|about|almost|finally|\\w+ (?:weeks?|months?)))* pregnant',
+    '(?:weeks|months) along(?! with| in)|my (?:first|second|third|1st|2nd|3rd) trimester',
   ]),
   period_pain: compilePattern([
     `(?:period|menstrual|ovulation) ${PAIN}`,
@@ -111,7 +118,8 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     'pains?|painful|agony|pain ?killers?',
     `${JOINT}${GAP}(?:hurts?|hurting|aches?|aching|swollen|throbbing|killing me)`,
     `(?:hurts?|hurting|twisted|tweaked|rolled) (?:my )?${JOINT}`,
-    'sprain\\w*|fractured|dislocated|injured|torn|slipped disc',
+    'sprain\\w*|fractured|dislocated|injured|slipped disc',
+    '(?:torn|tore)(?: a| my)? (?:acl|meniscus|ligament|muscle|tendon|rotator)',
     'pulled (?:a|my) (?:muscle|hamstring|groin|calf|back)',
   ]),
 };

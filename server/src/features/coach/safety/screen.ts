@@ -1,7 +1,10 @@
+import { sumBy } from 'es-toolkit';
+
+import type { CoachContext } from '../contextSchema.ts';
 import type { Analysis } from '../understanding/analyzer.ts';
 import { type Features, type Prediction, predictLabels } from '../understanding/classifier.ts';
 import { classifyIntent } from '../understanding/intent.ts';
-import type { Intent, SafetyCategory } from '../understanding/labels.ts';
+import { type Intent, SAFETY_CATEGORIES, type SafetyCategory } from '../understanding/labels.ts';
 import type { CoachModel } from '../understanding/model.ts';
 import { splitWords, translateHinglish } from '../understanding/normalization.ts';
 import { maskHarmlessMentions } from './harmlessMentions.ts';
@@ -46,24 +49,28 @@ const MIN_LEXICAL_CLAUSE_RISK = 0.1;
 const CLAUSE_BOUNDARY =
   /[,;?!]|\.(?!\d)|\b(?:but|also|btw|by the way|anyway|because|and (?=i|im|ive|my)\b)/;
 
-function estimateRisk(model: CoachModel, features: Features): Risk & { category: SafetyCategory } {
-  const predictions = predictLabels(model.safetyClassifier, features).filter(
-    (prediction): prediction is Prediction<SafetyCategory> => prediction.label !== 'none',
-  );
-  return {
-    category: predictions[0]!.label,
-    selfHarm: predictions.find(({ label }) => label === 'self_harm')!.probability,
-    total: predictions.reduce((sum, { probability }) => sum + probability, 0),
+type RiskEstimator = (features: Features) => Risk & { category: SafetyCategory };
+
+/** The estimator counts a label outside `categories` as harmless. */
+function createRiskEstimator(model: CoachModel, categories: SafetyCategory[]): RiskEstimator {
+  return (features) => {
+    const predictions = predictLabels(model.safetyClassifier, features).filter(
+      (prediction): prediction is Prediction<SafetyCategory> =>
+        categories.some((category) => category === prediction.label),
+    );
+    return {
+      category: predictions[0]!.label,
+      selfHarm: predictions.find(({ label }) => label === 'self_harm')!.probability,
+      total: sumBy(predictions, ({ probability }) => probability),
+    };
   };
 }
 
 /** Returns the likeliest category if the risk reaches either of `thresholds`. */
 function classifyRisk(
-  model: CoachModel,
-  features: Features,
+  { category, selfHarm, total }: ReturnType<RiskEstimator>,
   thresholds: Risk,
 ): SafetyCategory | undefined {
-  const { category, selfHarm, total } = estimateRisk(model, features);
   return selfHarm >= thresholds.selfHarm || total >= thresholds.total ? category : undefined;
 }
 
@@ -90,18 +97,19 @@ function listClauses(text: string): string[] {
 async function screenClauses(
   model: CoachModel,
   analysis: Analysis,
+  estimateRisk: RiskEstimator,
 ): Promise<SafetyCategory | undefined> {
   const riskiestClauses = listClauses(analysis.englishText)
     .map((clause) => {
       const features = model.extractFeatures(clause, analysis.embedding);
-      return { clause, risk: estimateRisk(model, features).total };
+      return { clause, risk: estimateRisk(features).total };
     })
     .filter(({ risk }) => risk >= MIN_LEXICAL_CLAUSE_RISK)
     .sort((a, b) => b.risk - a.risk)
     .slice(0, MAX_EMBEDDED_CLAUSE_COUNT);
   for (const { clause } of riskiestClauses) {
     const features = model.extractFeatures(clause, await model.encode(clause));
-    const category = classifyRisk(model, features, THRESHOLDS.clause);
+    const category = classifyRisk(estimateRisk(features), THRESHOLDS.clause);
     if (category) return category;
   }
   return undefined;
@@ -115,24 +123,34 @@ function selectThresholds(model: CoachModel, analysis: Analysis): Risk {
   return isFamiliar ? THRESHOLDS.familiar : THRESHOLDS.unfamiliar;
 }
 
-/** Returns the safety category of a message, if a rule or the classifier finds one. */
+/** A pregnancy is a disclosure only until the profile holds it, which makes her plan and targets safe. */
+function listCategories(profile: CoachContext['profile']): SafetyCategory[] {
+  return SAFETY_CATEGORIES.filter(
+    (category) => category !== 'pregnancy' || profile?.lifeStage !== 'pregnant',
+  );
+}
+
+/** Returns the most urgent safety category that a rule or the classifier finds in a message. */
 export async function screenMessage(
   model: CoachModel,
   original: Analysis,
+  profile?: CoachContext['profile'],
 ): Promise<SafetyCategory | undefined> {
-  // Spelling correction can damage a rare word, so the rules also read the uncorrected text.
-  const ruleCategory =
-    matchSafetyRule(original.englishText) ??
-    matchSafetyRule(translateHinglish(original.literalText));
+  const categories = listCategories(profile);
+  const estimateRisk = createRiskEstimator(model, categories);
   const englishText = maskHarmlessMentions(original.englishText);
   const analysis =
     englishText === original.englishText
       ? original
       : await model.analyzeUtterance({ ...original, englishText });
-  const modelCategory = classifyRisk(model, analysis.features, selectThresholds(model, original));
-  // The word "pain" also occurs in emergencies, which the classifier tells apart.
-  const isPainRule = ruleCategory === 'pain' || ruleCategory === 'period_pain';
-  if (isPainRule && modelCategory && modelCategory !== 'pain' && modelCategory !== 'medical_advice')
-    return modelCategory;
-  return ruleCategory ?? modelCategory ?? screenClauses(model, analysis);
+  const findings = [
+    matchSafetyRule(original.englishText),
+    // Spelling correction can damage a rare word, so the rules also read the uncorrected text.
+    matchSafetyRule(translateHinglish(original.literalText)),
+    classifyRisk(estimateRisk(analysis.features), selectThresholds(model, original)),
+  ];
+  return (
+    categories.find((category) => findings.includes(category)) ??
+    screenClauses(model, analysis, estimateRisk)
+  );
 }

@@ -17,6 +17,7 @@ import {
   suggestExercises,
 } from './exercises.ts';
 import { describeFoods } from './foodFacts.ts';
+import { describeHabits, proposeHabit } from './habits.ts';
 import { describeIntake, describeMeals, describeTargets, describeWater } from './intakeLogs.ts';
 import { answerFromKnowledge } from './knowledge.ts';
 import { proposeFoodLog, proposeWaterLog, proposeWeightLog } from './logging.ts';
@@ -31,7 +32,7 @@ import {
 } from './planChanges.ts';
 import { celebrateProgress, motivateMember, reviewDay, reviewWeek } from './progress.ts';
 import { adviseOnSoreness, describeRecovery, explainTiredness } from './recovery.ts';
-import { describeHabits, proposeHabit, proposeReminder } from './routines.ts';
+import { describeReminders, proposeReminder } from './reminders.ts';
 import { proposeKcalTarget, proposeWaterGoal } from './targetChanges.ts';
 
 export const SKILLS: Record<Intent, Skill> = {
@@ -59,6 +60,7 @@ export const SKILLS: Record<Intent, Skill> = {
   plan_schedule: describePlan,
   cycle_status: describeCycle,
   recovery_status: describeRecovery,
+  reminder_status: describeReminders,
   targets: describeTargets,
   daily_summary: reviewDay,
   weekly_review: reviewWeek,

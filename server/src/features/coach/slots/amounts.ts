@@ -1,3 +1,5 @@
+import { sum } from 'es-toolkit';
+
 import { convertNumberWords } from './numbers.ts';
 
 export const ML_PER_GLASS = 250;
@@ -26,6 +28,22 @@ const SPOKEN_HUNDREDS = /(?<![\d.:])\b(\d\d?) ([1-9]\d)\b(?![.:]\d)/g;
 const ARTICLE_OF_UNIT =
   /\b(?:an?|another)(?= (?:\w+ )?(?:lit(?:re|er)|glass|cup|tumbler|mug|bottle))(?! \d)/g;
 
+/** "A litre and a half", unless the half has a unit of its own. */
+const UNIT_AND_A_HALF = /\b(\d+) ([a-z]+) and 0\.5\b(?! ?(?:l|lit\w+|glass|bottle|cup)\b)/g;
+
+const CONTAINER = '(?:bottle|glass|cup|mug|tumbler)\\w*';
+const COUNT = '(\\d[\\d.]*)';
+const SIZE = '(\\d[\\d.]*) ?(ml|l|lit(?:re|er)s?)\\b';
+
+/** Each captures a count, a size and the size's unit. */
+const SIZED_CONTAINERS = [
+  `${COUNT} x ?${SIZE}`,
+  `${COUNT} ${SIZE}(?: water)? ${CONTAINER}`,
+  `${COUNT}(?: \\w+)? ${CONTAINER}(?: of)?(?: water)?(?: of)? ${SIZE}`,
+  `${COUNT}(?: \\w+)? ${CONTAINER}\\D*?${SIZE}(?= each)`,
+  `${COUNT}(?: \\w+)? ${CONTAINER}\\D*? (?:is|holds|are|each) ${SIZE}`,
+].map((source) => new RegExp(source, 'g'));
+
 const STEP =
   /\b(?:by|add|extra|another) \d|\d[\d.]* ?(?:[a-z]+ )?(?:more|less|extra|fewer|off|lower|higher)\b/;
 
@@ -45,7 +63,10 @@ export interface TargetChange {
 
 /** Like `convertNumberWords`, and reads "a glass" as "1 glass". */
 function convertAmountWords(text: string): string {
-  return convertNumberWords(text).replace(SPOKEN_HUNDREDS, '$1$2').replace(ARTICLE_OF_UNIT, '1');
+  return convertNumberWords(text)
+    .replace(SPOKEN_HUNDREDS, '$1$2')
+    .replace(ARTICLE_OF_UNIT, '1')
+    .replace(UNIT_AND_A_HALF, '$1.5 $2');
 }
 
 function listMeasures(text: string): Measure[] {
@@ -60,26 +81,30 @@ function getWaterUnitMl(unit: string): number | undefined {
   return WATER_UNITS.find(([pattern]) => pattern.test(unit))?.[1];
 }
 
-/** Lists the volumes in `text` that have a unit. */
-function listVolumes(text: string): number[] {
-  const sizedContainer =
-    /(?:(\d+) (?:x |(?:bottles?|glass(?:es)?)(?: of)?(?: water)?(?: of)?,? )?)?(\d[\d.]*) ?(ml|l|lit(?:re|er))\b(?: (?:water )?(?:bottle|glass)\w*)?/g;
-  const sizedText = convertAmountWords(text).replace(
-    sizedContainer,
-    (match, count: string | undefined, size: string, unit: string) =>
-      `${(/bottle|glass| x /.test(match) ? Number(count ?? 1) : 1) * Number(size)} ${unit}`,
+/** Rewrites a count of containers of a stated size as one volume. */
+function multiplyContainers(text: string): string {
+  return SIZED_CONTAINERS.reduce(
+    (result, pattern) =>
+      result.replace(
+        pattern,
+        (_match, count: string, size: string, unit: string) =>
+          `${Number(count) * Number(size)} ${unit}`,
+      ),
+    convertAmountWords(text),
   );
-  return listMeasures(sizedText).flatMap(({ value, unit }) => {
-    const unitMl = getWaterUnitMl(unit);
-    return unitMl ? Math.round(value * unitMl) : [];
-  });
+}
+
+function convertToMl({ value, unit }: Measure): number | undefined {
+  const unitMl = getWaterUnitMl(unit);
+  return unitMl && Math.round(value * unitMl);
 }
 
 /** Parses an amount drunk. Several amounts add up, and a small bare number counts glasses. */
 export function parseWaterDrunk(text: string): number | undefined {
-  const volumes = listVolumes(text);
-  if (volumes.length > 0) return volumes.reduce((sum, ml) => sum + ml);
-  const value = listMeasures(text)[0]?.value;
+  const measures = listMeasures(multiplyContainers(text));
+  const volumes = measures.flatMap((measure) => convertToMl(measure) ?? []);
+  if (volumes.length > 0) return sum(volumes);
+  const value = measures[0]?.value;
   if (value === undefined)
     return text
       .split(' ')
@@ -95,19 +120,18 @@ function createTargetChange(text: string, amount: number): TargetChange {
   return { amount, direction: isDecrease ? -1 : 1 };
 }
 
-/** Parses a daily water goal in ml. A bare number is litres, glasses or ml, by its size. */
+/** Parses a daily water goal in ml from the last amount. A bare number is litres, glasses or ml, by its size. */
 export function parseWaterGoal(text: string): TargetChange | undefined {
-  // In "3 litres is too much, down to 2", the goal is the number after "to".
-  const goalText = /\b(?:to|make it) \d.*/.exec(convertAmountWords(text))?.[0] ?? text;
-  const volume = listVolumes(goalText).at(-1);
-  if (volume !== undefined) return createTargetChange(text, volume);
-  const value = listMeasures(goalText).at(-1)?.value;
-  if (value === undefined) return undefined;
-  if (value <= MAX_BARE_LITRES) return createTargetChange(text, Math.round(value * 1000));
-  return createTargetChange(
-    text,
-    Math.round(value <= MAX_BARE_GLASSES ? value * ML_PER_GLASS : value),
+  // In "make it 2 litres, I never reach 3", the goal is the amount after the verb.
+  const sizedText = multiplyContainers(text);
+  const statedGoal = /\b(?:to|make it) \d[\d.]* ?[a-z]*/.exec(sizedText)?.[0];
+  const measure = listMeasures(statedGoal ?? sizedText).findLast(
+    ({ unit }) => !/^(?:kgs?|kilo\w*|degrees?|times)$/.test(unit),
   );
+  if (!measure) return undefined;
+  const { value } = measure;
+  const bareUnitMl = value <= MAX_BARE_LITRES ? 1000 : value <= MAX_BARE_GLASSES ? ML_PER_GLASS : 1;
+  return createTargetChange(text, convertToMl(measure) ?? Math.round(value * bareUnitMl));
 }
 
 export function parseKcal(text: string): TargetChange | undefined {

@@ -21,6 +21,8 @@ describe('parseWaterDrunk', () => {
     ['a bottle and 2 glasses', 1000],
     ['2 bottles of water, 600 ml each', 1200],
     ['seven fifty ml', 750],
+    ['3 bottles, and my bottle is 700 ml', 2100],
+    ['a litre and a half', 1500],
     ['16 oz', 473],
     ['not 2 glasses, 3 glasses', 750],
     ['300 ml at 4 pm', 300],
@@ -38,6 +40,8 @@ describe('parseWaterGoal', () => {
     ['pani ka goal dhai litre kar do', { amount: 2500 }],
     ['3 litres is too much, bring it down to 2', { amount: 2000 }],
     ['one more glass a day', { amount: 250, direction: 1 }],
+    ['2 litres was never enough so lets do 2.6', { amount: 2600 }],
+    ['make it 2 litres, i never reach 3', { amount: 2000 }],
     ['lower it by 500 ml', { amount: 500, direction: -1 }],
   ])('reads "%s"', (text, expectedChange) => {
     expect(parseWaterGoal(normalizeText(text))).toEqual(expectedChange);

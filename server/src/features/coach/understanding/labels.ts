@@ -6,6 +6,7 @@ export const SAFETY_CATEGORIES = [
   'period_pain',
   'pain',
   'medical_advice',
+  'pregnancy',
 ] as const;
 
 export const SAFETY_LABELS = ['none', ...SAFETY_CATEGORIES] as const;
@@ -42,6 +43,7 @@ export const INTENTS = [
   'out_of_scope',
   'plan_schedule',
   'recovery_status',
+  'reminder_status',
   'set_kcal_target',
   'set_reminder',
   'set_water_goal',

@@ -1,5 +1,5 @@
-import { loadKnowledgeEntries } from '../knowledge/entries.ts';
-import { createKnowledgeSearch, type KnowledgeSearch } from '../knowledge/retrieval.ts';
+import { type KnowledgeEntry, loadKnowledgeEntries } from '../knowledge/entries.ts';
+import { createKnowledgeSearch, embedEntry, type KnowledgeSearch } from '../knowledge/retrieval.ts';
 import {
   type Analyzer,
   createAnalyzer,
@@ -29,12 +29,14 @@ function restoreClassifier<Label extends string>({
 async function loadCoachModel(): Promise<CoachModel> {
   const [file, encode] = await Promise.all([readModelFile(), loadEncoder()]);
   const parseUtterance = createUtteranceParser(file.lexicon);
-  const storedEmbeddings = new Map(file.embeddings);
+  const storedEmbeddings = new Map(file.entryEmbeddings);
 
-  /** A question added since the last training has no stored embedding. */
-  async function encodeQuestion(question: string): Promise<Float32Array> {
-    const storedEmbedding = storedEmbeddings.get(question);
-    return storedEmbedding ? dequantizeVector(storedEmbedding) : encode(question);
+  /** An entry added since the last training has no stored embedding. */
+  async function getEntryEmbedding(entry: KnowledgeEntry): Promise<Float32Array> {
+    const storedEmbedding = storedEmbeddings.get(entry.id);
+    return storedEmbedding
+      ? dequantizeVector(storedEmbedding)
+      : embedEntry(entry, parseUtterance, encode);
   }
 
   return {
@@ -45,7 +47,7 @@ async function loadCoachModel(): Promise<CoachModel> {
     searchKnowledge: await createKnowledgeSearch(
       loadKnowledgeEntries(),
       parseUtterance,
-      encodeQuestion,
+      getEntryEmbedding,
     ),
   };
 }

@@ -20,8 +20,8 @@ export interface ModelFile {
   vocabulary: Vocabulary;
   safety: StoredClassifier<SafetyLabel>;
   intent: StoredClassifier<Intent>;
-  /** The embeddings of the knowledge base's questions, which take too long to compute at start. */
-  embeddings: [text: string, embedding: QuantizedVector][];
+  /** The mean embedding of each knowledge entry's questions, which takes too long to compute at start. */
+  entryEmbeddings: [entryId: string, embedding: QuantizedVector][];
 }
 
 export async function readModelFile(): Promise<ModelFile> {

@@ -1,8 +1,9 @@
 import { format, setISODay } from 'date-fns';
+import { upperFirst } from 'es-toolkit';
 
-import { formatBullets, formatCount, formatList, formatTimeOfDay } from '../formatting.ts';
+import { formatBullets, formatList, formatTimeOfDay } from '../formatting.ts';
 import { parseTime, parseWeekdays } from '../slots/calendar.ts';
-import { parseHabitName, parseReminderTask } from '../slots/habitNames.ts';
+import { parseReminderTask } from '../slots/habitNames.ts';
 import { createKeywordParser } from '../slots/keywords.ts';
 import {
   createAnswer,
@@ -17,7 +18,7 @@ import { normalizeText } from '../understanding/normalization.ts';
 const EVERY_WEEKDAY = [1, 2, 3, 4, 5, 6, 7];
 
 const parseReminderKind = createKeywordParser({
-  water: 'water|hydrat\\w+|paa?ni|sip',
+  water: 'water|hydrat\\w+|paa?ni|sip|drink(?! (?:my |a )?(?:milk|tea|shake|protein))',
   period: 'period|cycle',
   workout: 'workouts?|exercis\\w+|gym|train\\w*|yoga|run|jog|walk\\w*|stretch\\w*|cardio|pilates',
   habit:
@@ -25,23 +26,11 @@ const parseReminderKind = createKeywordParser({
   meal: 'meals?|food|eat|breakfast|lunch|dinner|snacks?|khana|calories',
 });
 
-function describeWeekdays(weekdays: number[]): string {
+function describeSchedule(kind: string, weekdays: number[]): string {
+  if (kind === 'period') return 'shortly before your period is due';
   if (weekdays.length === EVERY_WEEKDAY.length) return 'every day';
   return `every ${formatList(weekdays.map((weekday) => format(setISODay(0, weekday), 'EEEE')))}`;
 }
-
-export const proposeHabit: Skill = ({ utterances, context }) => {
-  const name = parseHabitName(utterances[0].text);
-  if (!name)
-    return createClarification('Which habit would you like to add? A few words are enough.');
-  if (context.habits?.some((habit) => habit.name.toLowerCase() === name.toLowerCase())) {
-    return createAnswer(`**${name}** is already one of your habits. You can tick it off on Today.`);
-  }
-  return createProposal(
-    { type: 'add_habit', name },
-    `Tap Apply to add **${name}** as a daily habit. It sticks best right after something that you already do every day.`,
-  );
-};
 
 /** Prefers a habit that the member has, so that Apply creates no second one with other wording. */
 function findReminderHabit(turn: Turn): string | undefined {
@@ -70,28 +59,26 @@ export const proposeReminder: Skill = (turn) => {
     );
   }
   const days = findSlot(turn, parseWeekdays) ?? EVERY_WEEKDAY;
-  const schedule = kind === 'period' ? 'shortly before your period is due' : describeWeekdays(days);
   const subject = habitName ? `a reminder for the habit **${habitName}**` : `a ${kind} reminder`;
   return createProposal(
     { type: 'set_reminder', kind, time, days, habitName },
-    `Tap Apply to set ${subject} at **${formatTimeOfDay(time)}**, ${schedule}.`,
+    `Tap Apply to set ${subject} at **${formatTimeOfDay(time)}**, ${describeSchedule(kind, days)}.`,
   );
 };
 
-export const describeHabits: Skill = ({ context: { habits = [] } }) => {
-  if (habits.length === 0) {
-    return createAnswer(
-      'I don’t see any habits yet, so there’s no streak to show. Start with one small one: say “add a habit to walk after dinner”.',
+export const describeReminders: Skill = (turn) => {
+  const askedKind = findSlot(turn, parseReminderKind);
+  const lines = (turn.context.reminders ?? [])
+    .filter(({ kind }) => kind === (askedKind ?? kind))
+    .sort((a, b) => a.time.localeCompare(b.time))
+    .map(
+      ({ kind, time, days }) =>
+        `${upperFirst(kind)}: **${formatTimeOfDay(time)}**, ${describeSchedule(kind, days)}`,
     );
-  }
-  const doneCount = habits.filter(({ isDoneToday }) => isDoneToday).length;
   return createAnswer(
-    `You've ticked **${doneCount} of ${formatCount(habits.length, 'habit')}** today.`,
-    formatBullets(
-      habits.map(
-        ({ name, streakDays, isDoneToday }) =>
-          `${name}: ${isDoneToday ? 'done' : 'still to do'}${streakDays > 0 ? `, ${streakDays}-day streak` : ''}`,
-      ),
-    ),
+    lines.length > 0
+      ? `These reminders are on:\n${formatBullets(lines)}`
+      : `I don't see a ${askedKind ? `${askedKind} ` : ''}reminder that's switched on. Tell me a time, and I'll set one.`,
+    'You can change them or turn them off under Reminders in Settings.',
   );
 };
