@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon, type IconName } from '@/components/Icon';
+import { TapGuard } from '@/components/TapGuard';
 import { FONTS } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import type { TabParamList } from '@/core/routes';
@@ -38,28 +39,32 @@ export function TabNavigator(): ReactNode {
   usePhotoConfirmationSync();
 
   return (
-    <Tab.Navigator
-      screenOptions={({ route }) => ({
-        headerShown: false,
-        tabBarAccessibilityLabel: `${route.name} tab`,
-        tabBarAllowFontScaling: false,
-        tabBarInactiveTintColor: colors.textSecondary,
-        tabBarLabelPosition: 'below-icon',
-        tabBarLabelStyle: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
-        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
-        tabBarIcon: ({ focused }) =>
-          focused ? (
-            <Icon name={TAB_ICONS[route.name]} size={24} color="primaryText" />
-          ) : (
-            <Icon name={`${TAB_ICONS[route.name]}-outline`} size={24} color="textSecondary" />
-          ),
-      })}
-    >
-      <Tab.Screen name="Today" component={TodayScreen} />
-      <Tab.Screen name="Workouts" component={WorkoutsScreen} />
-      <Tab.Screen name="Food" component={FoodScreen} />
-      <Tab.Screen name="Cycle" component={CycleScreen} />
-      <Tab.Screen name="Coach" component={CoachScreen} />
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        screenOptions={({ route }) => ({
+          headerShown: false,
+          tabBarAccessibilityLabel: `${route.name} tab`,
+          tabBarAllowFontScaling: false,
+          tabBarInactiveTintColor: colors.textSecondary,
+          tabBarLabelPosition: 'below-icon',
+          tabBarLabelStyle: { fontFamily: FONTS.semiBold, fontSize: 12, lineHeight: 16 },
+          tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2, elevation: 0 },
+          tabBarIcon: ({ focused }) =>
+            focused ? (
+              <Icon name={TAB_ICONS[route.name]} size={24} color="primaryText" />
+            ) : (
+              <Icon name={`${TAB_ICONS[route.name]}-outline`} size={24} color="textSecondary" />
+            ),
+        })}
+      >
+        <Tab.Screen name="Today" component={TodayScreen} />
+        <Tab.Screen name="Workouts" component={WorkoutsScreen} />
+        <Tab.Screen name="Food" component={FoodScreen} />
+        <Tab.Screen name="Cycle" component={CycleScreen} />
+        <Tab.Screen name="Coach" component={CoachScreen} />
+      </Tab.Navigator>
+      {/* A sheet's button is above the tab bar, which a screen's own guard does not cover. */}
+      <TapGuard />
+    </>
   );
 }

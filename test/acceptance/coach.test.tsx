@@ -79,6 +79,17 @@ describe('a proposed water goal', () => {
   );
 });
 
+test('the next message closes the snackbar that would cover its reply', async () => {
+  await openCoach(WATER_GOAL);
+  await sendMessage('Set my water goal to 3 litres');
+  await press('Apply');
+  await screen.findByText('Undo');
+
+  await sendMessage('Thanks');
+
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test('a retry after a failure reuses the request id and adds one exchange', async () => {
   const { server, requests, failNextRequest } = await openCoach();
   failNextRequest(503);

@@ -87,7 +87,8 @@ export function createDeviceSpeech(): Speech {
       new Promise((resolve) => {
         const onEnd = (): void => resolve();
         signal.addEventListener('abort', () => void TextToSpeech.stop());
-        TextToSpeech.speak(text, {
+        // Android reports no end for a text above its limit.
+        TextToSpeech.speak(text.slice(0, TextToSpeech.maxSpeechInputLength), {
           // On Android, expo-speech reads a tag with a region as an unknown language.
           language: Platform.OS === 'android' ? 'en' : getLanguageTag(),
           useApplicationAudioSession: false,

@@ -6,6 +6,7 @@ import { hasStatus, isConnectionError } from '@/core/api/ApiError';
 import { useMember } from '@/core/auth/MemberProvider';
 import { getTimeZone } from '@/core/services/clock';
 import { useServices } from '@/core/services/ServicesProvider';
+import { useSnackbar } from '@/core/SnackbarProvider';
 import type { CoachContext } from '@/domain/coach/context';
 import { type CoachReply, createExchange, MAX_MESSAGE_LENGTH } from '@/domain/coach/messages';
 
@@ -37,6 +38,7 @@ export function useComposer(context: CoachContext | undefined): Composer {
   const navigation = useNavigation();
   const { api, records, queryClient } = useMember();
   const { clock, cryptography } = useServices();
+  const showSnackbar = useSnackbar();
   const [draft, setDraft] = useDraft<Draft>('coachMessage');
   /** Text that is typed while the draft awaits its reply. */
   const [followUpText, setFollowUpText] = useState('');
@@ -81,6 +83,8 @@ export function useComposer(context: CoachContext | undefined): Composer {
       if (isPending || text === '' || text.length > MAX_MESSAGE_LENGTH) return null;
       const id = (draft?.text === text && draft.id) || cryptography.createUuid();
       void setDraft({ id, text });
+      // An earlier Undo would cover the buttons of the reply.
+      showSnackbar(null);
       return mutateAsync({ id, text }).catch(() => null);
     },
   };
