@@ -10,7 +10,7 @@ import type { RecordChange, SyncRecord } from '@/domain/records';
 
 import { createMemoryStore } from '../fakes/memoryStore';
 import { nodeCryptography } from '../fakes/nodeCryptography';
-import { createFaultyAdapter, createFaultyStore, InjectedFault, type Process } from './faults';
+import { createFaultyAdapter, createFaultyStore, InjectedFault, type AppProcess } from './faults';
 import type { Random } from './random';
 import { getRecordKey, type WriteLog } from './WriteLog';
 
@@ -105,7 +105,7 @@ export class SimulatedPhone {
     change: RecordChange,
     write: (records: RecordStore) => Promise<unknown>,
   ) {
-    // A killed process stays in use until its own sync has failed, as its last moments would.
+    // An edit during a sync must use that sync's process even if it is killed, and not a new one.
     const { records } = this.app ?? (await this.getApp());
     const readRecord = async () =>
       (await records.partitions.load(getPartitionName(change))).get(change.id)?.record;
@@ -117,23 +117,24 @@ export class SimulatedPhone {
       throw error;
     }
     const record = (await readRecord())!;
-    if (record !== previousRecord)
+    if (record !== previousRecord) {
       this.account.writeLog.addWrite(this.name, record, previousRecord);
+    }
   }
 
   private async getApp() {
-    if (!this.app || this.app.process.isKilled) this.app = await this.startApp();
+    if (!this.app || this.app.appProcess.isKilled) this.app = await this.startApp();
     return this.app;
   }
 
   private async startApp() {
     const { random, account, name } = this;
-    const process: Process = {
+    const appProcess: AppProcess = {
       isKilled: false,
       hasFault: (probability) => this.areFaultsEnabled && random.hasChance(probability),
     };
     const httpAdapter = createFaultyAdapter({
-      process,
+      appProcess,
       random,
       onSend: ({ data }) =>
         account.writeLog.addSentRecords(name, data ? JSON.parse(data).records : []),
@@ -145,7 +146,7 @@ export class SimulatedPhone {
       { token: this.session.token, onUnauthorized() {} },
     );
     const clock = { now: () => new Date(Date.now() + this.clockSkewMs) };
-    const keyValueStore = createFaultyStore(this.keyValueStore, process);
+    const keyValueStore = createFaultyStore(this.keyValueStore, appProcess);
     const services = {
       keyValueStore,
       secureStore: this.secureStore,
@@ -155,7 +156,7 @@ export class SimulatedPhone {
     const records = new RecordStore(storage, clock);
     const queue = new SyncQueue(records);
     return {
-      process,
+      appProcess,
       storage,
       records,
       queue,

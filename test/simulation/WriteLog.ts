@@ -24,8 +24,9 @@ export class WriteLog {
     this.lastWrites.set(`${phoneName} ${getRecordKey(record)}`, { ...record });
     this.allWrites.push(record);
     // All habit checks have equal data, so an overwritten one cannot be told from a later one.
-    if (overwrittenRecord?.data && record.type !== 'habitCheck')
+    if (overwrittenRecord?.data && record.type !== 'habitCheck') {
       this.overwrittenRecords.push(overwrittenRecord);
+    }
   }
 
   addSentRecords(phoneName: string, records: SyncRecord[]) {

@@ -7,17 +7,17 @@ import type { Random } from './random';
 export class InjectedFault extends Error {}
 
 /** One run of the app on a phone, from its start until it is killed. */
-export interface Process {
+export interface AppProcess {
   isKilled: boolean;
   hasFault(probability: number): boolean;
 }
 
 /** Each write may fail, or the process may be killed just before it. */
-export function createFaultyStore(store: KeyValueStore, process: Process): KeyValueStore {
+export function createFaultyStore(store: KeyValueStore, appProcess: AppProcess): KeyValueStore {
   function injectFault() {
-    process.isKilled ||= process.hasFault(0.04);
-    if (process.isKilled) throw new InjectedFault('The process is killed');
-    if (process.hasFault(0.03)) throw new InjectedFault('The storage write failed');
+    appProcess.isKilled ||= appProcess.hasFault(0.04);
+    if (appProcess.isKilled) throw new InjectedFault('The process is killed');
+    if (appProcess.hasFault(0.03)) throw new InjectedFault('The storage write failed');
   }
   return {
     ...store,
@@ -34,7 +34,7 @@ function createErrorResponse(config: InternalAxiosRequestConfig, status: number)
 }
 
 interface AdapterOptions {
-  process: Process;
+  appProcess: AppProcess;
   random: Random;
   onSend(config: InternalAxiosRequestConfig): void;
   /** Runs after the server has answered and before the app sees the answer. */
@@ -45,7 +45,7 @@ interface AdapterOptions {
 
 /** Real HTTP, with dropped, refused and duplicated requests and lost responses. */
 export function createFaultyAdapter({
-  process,
+  appProcess,
   random,
   onSend,
   onInFlight,
@@ -54,14 +54,17 @@ export function createFaultyAdapter({
   const sendRequest = getAdapter('http');
   return async (config) => {
     const networkError = new AxiosError('Injected network error', AxiosError.ERR_NETWORK, config);
-    if (process.isKilled || process.hasFault(0.04)) throw networkError;
-    if (process.hasFault(0.06))
+    if (appProcess.isKilled || appProcess.hasFault(0.04)) throw networkError;
+    if (appProcess.hasFault(0.06)) {
       throw createErrorResponse(config, random.pickItem([401, 408, 429, 500, 503]));
+    }
     onSend(config);
-    if (process.hasFault(0.06)) onDuplicate(() => sendRequest({ ...config, validateStatus: null }));
+    if (appProcess.hasFault(0.06)) {
+      onDuplicate(() => sendRequest({ ...config, validateStatus: null }));
+    }
     const response = await sendRequest(config);
-    if (process.hasFault(0.25)) await onInFlight();
-    if (process.hasFault(0.08)) throw networkError;
+    if (appProcess.hasFault(0.25)) await onInFlight();
+    if (appProcess.hasFault(0.08)) throw networkError;
     return response;
   };
 }

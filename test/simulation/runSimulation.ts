@@ -7,6 +7,11 @@ import { runSchedule } from './runSchedule';
 
 const CONCURRENCY = 4;
 
+function parseWholeNumber(option: string, text: string) {
+  if (!/^\d+$/.test(text)) throw new Error(`${option} must be a whole number, not ${text}`);
+  return Number(text);
+}
+
 async function runSimulation() {
   const { values } = parseArgs({
     options: {
@@ -14,7 +19,8 @@ async function runSimulation() {
       seed: { type: 'string', default: '1' },
     },
   });
-  const seeds = range(Number(values.seed), Number(values.seed) + Number(values.schedules));
+  const firstSeed = parseWholeNumber('--seed', values.seed);
+  const seeds = range(firstSeed, firstSeed + parseWholeNumber('--schedules', values.schedules));
   const remainingSeeds = seeds.values();
   const server = await startServer('e2e');
   let failureCount = 0;
