@@ -55,13 +55,13 @@ function sendRequest(member: TestMember, operation: Operation, values: string[],
   let path = operation.path;
   const query = new URLSearchParams();
   operation.parameters?.forEach((parameter, index) => {
-    if (parameter.in === 'query') query.set(parameter.name, values[index]);
-    // An empty or dot segment would address another route.
-    else
-      path = path.replace(
-        `{${parameter.name}}`,
-        encodeURIComponent(values[index].replace(/^\.*$/, '_')),
-      );
+    if (parameter.in === 'query') {
+      query.set(parameter.name, values[index]);
+    } else {
+      // An empty or dot segment would address another route.
+      const segment = encodeURIComponent(values[index].replace(/^\.*$/, '_'));
+      path = path.replace(`{${parameter.name}}`, segment);
+    }
   });
   const request = member.api[operation.method](`${path}?${query}`);
 
