@@ -6,6 +6,8 @@ const SETTLE_MS = 350;
 
 /** Writes `screenshots/<name>-light.png` and `-dark.png`, and checks their accessibility. */
 export async function captureScreen(page: Page, name: string) {
+  // Chromium fires no change event if a render reads the media query while the scheme changes.
+  await page.waitForTimeout(SETTLE_MS);
   for (const colorScheme of ['dark', 'light'] as const) {
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(SETTLE_MS);
