@@ -1,9 +1,9 @@
 import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { percentile, round } from 'es-toolkit';
 
+import { resolveArgumentPath } from '../../src/paths.ts';
 import { createSampleContext } from './sampleContext.ts';
 import { isCorrect, LabelledMessageSchema, measureOutcomes } from './scoring.ts';
 import { runWithSeededCoach, TODAY } from './seededCoach.ts';
@@ -18,7 +18,7 @@ if (!file) {
   process.exit(2);
 }
 
-const messages = readFileSync(path.resolve(process.env.INIT_CWD ?? '', file), 'utf8')
+const messages = readFileSync(resolveArgumentPath(file), 'utf8')
   .split('\n')
   .filter((line) => line.trim())
   .map((line) => LabelledMessageSchema.parse(JSON.parse(line)));
