@@ -6044,12 +6044,48 @@ walking-pace:
 treadmill:
   - does incline on the treadmill make strolling more useful
   - treadmill or road for a new runner
+  - is the treadmill good for weight loss
+  - how to use a treadmill as a beginner
+  - what is the 12 3 30 workout
+  - benefits of incline walking
+  - is 30 minutes on the treadmill enough
+  - should i buy a treadmill
+  - is treadmill walking as good as the park
+  - is 5 kmph a good treadmill speed
+  - should i walk flat or on a slope on the treadmill
+  - tredmill incline and speed
+  - treadmill par kitni der chalna chahiye
+  - treadmill accha hai ya bahar chalna
 weighted-walking:
   - does a weighted vest make walks better
+  - benefits of a weighted vest
+  - is walking with weights good
+  - do ankle weights work
+  - should i hold weights while walking
+  - does a weighted vest help bone density
+  - does a weighted vest burn more calories
+  - how to start rucking
+  - is rucking good for women
+  - is a 5 kg vest too much to begin with
+  - can i wear leg weights all day
+  - weigted vest for walks
+  - pair me weight bandh kar chalna theek hai kya
+  - weighted vest ke fayde
 rainy-days:
   - is pacing indoors as good as the park
   - how to keep exercising in the rainy season
   - barish ke mausam me workout kaise kare
+  - how to exercise when it rains
+  - what to do instead of a walk when it's pouring
+  - is indoor walking effective
+  - how to stay fit in the monsoon
+  - can i complete my steps at home
+  - does marching in place count as steps
+  - is walking in the corridor good enough
+  - bad weather, can't go out to exercise
+  - is it ok to walk in the rain
+  - monsson fitness tips
+  - ghar ke andar steps kaise pure kare
 tabata:
   - how many interval or tabata workouts a week
   - tabata for beginners
@@ -6075,6 +6111,17 @@ resting-heart-rate:
   - what is a good resting heart rate
   - is a resting pulse of 70 good
   - does fitness lower resting heart rate
+  - what is resting heart rate
+  - what should my pulse be at rest
+  - is a resting heart rate of 58 ok
+  - is 85 a high resting pulse
+  - how to check resting heart rate
+  - when is the best time to take my pulse
+  - does poor sleep raise resting heart rate
+  - my rhr went up a few beats this week
+  - average heart rate when sitting
+  - restng pulse normal range
+  - aaram me dhadkan kitni honi chahiye
 swimming:
   - is swimming a full workout
   - i prefer swimming to the gym
@@ -6088,6 +6135,17 @@ skipping-rope:
   - benefits of skipping rope
   - is jump rope good for fat loss
   - rassi koodne ke fayde
+  - is skipping good for women
+  - can i skip rope every day
+  - how many minutes of skipping is enough
+  - how to start jump rope
+  - is skipping good cardio
+  - can jumping rope make the uterus drop
+  - is 500 skips a day good
+  - how to size a jump rope
+  - jumprope for wieght loss
+  - roz kitni rassi kudni chahiye
+  - skipping se bachchedani par asar hota hai kya
 racket-team-sports:
   - i play badminton twice a week, enough?
   - i play badminton twice a week, is that enough
@@ -6103,41 +6161,224 @@ sauna-steam:
   - epsom salt soak useful?
   - is an epsom salt bath useful
   - do epsom salt soaks do anything
+  - is sauna good for you
+  - does sauna burn fat
+  - benefits of a steam room
+  - does steam remove toxins
+  - who should avoid the sauna
+  - is a hot tub good after training
+  - stem bath daily ok
+  - steam kitni der leni chahiye
 fitness-gadgets:
   - do sauna suits work
+  - do slimming belts work
+  - does a sweat belt burn belly fat
+  - are waist trainers safe
+  - should i wear a corset to work out
+  - do vibration machines help weight loss
+  - do ab stimulators work
+  - can a hula hoop slim my waist
+  - is the tummy twister any good
+  - do teleshopping fitness products work
+  - will a body shaper make me thinner for good
+  - waist traner results
+  - slimming belt se charbi kam hoti hai kya
+  - vibration machine se wajan ghatta hai kya
 menstrual-phase:
   - why do periods happen
+  - what is a period
+  - why do women menstruate
+  - why do we bleed every month
+  - what happens in the menstrual phase
+  - how long does the menstrual phase last
+  - where does period blood come from
+  - is menstrual blood dirty
+  - why does the uterus shed its lining
+  - are hormones low during menstruation
+  - what does day one of the cycle mean
+  - what is menstural phase
+  - mahwari kya hoti hai
+  - kya period ka khoon ganda hota hai
 luteal-phase:
   - what does luteal even mean
+  - explain the luteal phase
+  - what happens in the luteal phase
+  - when does the luteal phase begin
+  - what is the phase before a period called
+  - is a 12 day luteal phase normal
+  - which hormone is high in luteal
+  - what goes on in the second half of the cycle
+  - what comes after the ovulatory phase
+  - how do women feel in the luteal phase
+  - what is progesterone
+  - wat is lutial phase
+  - luteal ka matlab kya hai
+  - ovulation ke baad body me kya hota hai
 follicular-phase:
   - what does estrogen do
+  - explain the follicular phase
+  - what happens in the follicular phase
+  - when does the follicular phase start
+  - when does follicular end
+  - which days are follicular
+  - what is the phase before ovulation called
+  - which hormones rise in the follicular phase
+  - what comes after the menstrual phase
+  - how do women feel in the follicular phase
+  - how does the egg mature
+  - wat is folicular
+  - follicular ka matlab kya hai
+  - period ke baad kaunsa phase aata hai
 menstrual-cup:
   - what is a menstrual cup
+  - how to insert a menstrual cup
+  - how do i fold a period cup
+  - how to sterilise a menstrual cup
+  - how long can a cup stay in
+  - how often should i empty my cup
+  - does a cup affect virginity
+  - can i use a cup with a copper t
+  - i want to switch from pads to a cup
+  - scared to try a cup, any tips
+  - how do i know the cup has opened
+  - menstrul cup side effects
+  - cup ko saaf kaise kare
+  - kya menstrual cup andar phas sakta hai
 period-hygiene:
   - pad kitne ghante me badalna chahiye
+  - how to stay clean during periods
+  - how long can i wear a pad
+  - can i shower during menstruation
+  - is a head bath allowed in periods
+  - should i use v wash on my period
+  - how to wash reusable cloth pads
+  - how many hours before changing a sanitary napkin
+  - should i use soap down there during periods
+  - how to throw away used napkins
+  - how to stay fresh on period days
+  - how ofen to change sanitry pad
+  - periods me safai kaise rakhe
+  - period me nahana chahiye ya nahi
 period-blood-colour:
   - why is my period blood dark
+  - what colour should period blood be
+  - is black period blood normal
+  - why is my period brown
+  - what does bright red period blood mean
+  - does dark period blood mean something is wrong
+  - why does the colour change during a period
+  - does period colour say anything about fertility
+  - is maroon menstrual blood ok
+  - why does period blood smell metallic
+  - why is the last day of a period brownish
+  - dark peroid blood reason
+  - period ka rang kaisa hona chahiye
+  - periods me brown khoon normal hai kya
 moving-period:
   - how to get periods to come faster
   - does papaya bring on periods
   - period jaldi laane ke liye kya kare
+  - how to delay periods
+  - how can i get my period early
+  - can i delay my period for a trip
+  - does apple cider vinegar delay periods
+  - how to stop periods for a few days
+  - does jaggery bring periods on early
+  - can a doctor postpone a period
+  - is there a way to shorten a period
+  - temple visit next week and my date clashes
+  - how to prepond periods naturaly
+  - period late karne ka gharelu upay
 period-travel:
   - can travel push my date back
+  - can travelling delay periods
+  - does flying affect your period
+  - tips for periods on vacation
+  - can a time zone change shift my cycle
+  - how to handle periods on a road trip
+  - my date falls in the middle of our goa trip, what do i carry
+  - what period supplies should i take on a trek
+  - how to manage periods while camping
+  - overnight bus with periods, any tips
+  - can a holiday make periods come early
+  - periods while travling
+  - travel karne se period late hota hai kya
+  - trip par period aa jaye to kya kare
 discharge:
   - is white discharge normal mid cycle
+  - what causes white discharge
+  - is daily discharge normal
+  - what is normal vaginal discharge
+  - why do women get discharge
+  - is thick white discharge ok
+  - is clear watery discharge normal
+  - what colour of discharge is healthy
+  - is white discharge harmful
+  - why is there more discharge on some days
+  - when does discharge need a doctor
+  - vaginal dischrge normal or not
+  - safed pani kyu aata hai
+  - white discharge se kamzori hoti hai kya
 ovulatory-phase:
   - what is an lh surge
   - is ovulation always on day 14
+  - what is the ovulatory phase
+  - what does ovulating mean
+  - what happens during ovulation
+  - how many days is the ovulatory phase
+  - which hormone triggers ovulation
+  - what is luteinising hormone
+  - what is an anovulatory cycle
+  - is it normal to skip ovulation some months
+  - what happens to the egg after it leaves the ovary
+  - ovulatry phase explained
+  - ovulation ka matlab samjhao
+  - ovulatory phase me kya hota hai
 seeds:
   - are pumpkin seeds good for women
   - benefits of flaxseed
+  - benefits of chia seeds
+  - how much chia per day
+  - can i eat flaxseed daily
+  - should flax seeds be ground
+  - do i need to soak chia
+  - are basil seeds good for you
+  - does chia water burn fat
+  - which seeds should i eat every day
+  - how to add seeds to my meals
+  - pumkin seeds good or not
+  - sabja ke beej ke fayde
+  - kaddu ke beej kitne khane chahiye
 leftovers:
   - does cooled leftover rice have fewer calories
   - how many days does cooked dal keep in the fridge
   - can i freeze cooked meals
   - is reheated food ok
+  - is leftover food healthy
+  - is day old rice safe
+  - can i eat last night's sabzi
+  - how many times can food be reheated
+  - does refrigerated food lose nutrition
+  - how to store cooked food safely
+  - how long can curry sit outside
+  - is stale roti ok to eat
+  - reheeting food safe?
+  - fridge me khana kitne din rakh sakte hai
 lighter-cooking:
   - how to use less oil in cooking
+  - healthy cooking tips
+  - what is the healthiest cooking method
+  - should i buy an air fryer
+  - air frying vs deep frying
+  - how to make curry with less oil
+  - how to make recipes lower in calories
+  - does the microwave kill nutrients
+  - what can replace cream in a gravy
+  - how to make low oil sabzi tasty
+  - is steaming better than boiling
+  - low oil cookng tips
+  - air fryer ka khana healthy hota hai kya
+  - bina malai ke gravy kaise banaye
 milk-types:
   - toned or full cream
   - is oat milk as good
@@ -6146,10 +6387,28 @@ milk-types:
   - is almond milk healthier than cow's
   - which milk is healthiest
   - skimmed or whole milk
+  - is low fat milk better
+  - which milk for weight loss
+  - soy milk vs dairy milk
+  - best non dairy milk
+  - is buffalo milk fattening
+  - skimed vs toned milk
+  - gaay ka doodh accha hai ya bhains ka
 bedtime-snack:
   - midnight snacks bad?
   - why am i hungry at night
   - which foods or drinks help you drop off
+  - what can i eat before bed
+  - best bedtime snack
+  - is milk before bed good
+  - can i eat a banana at night
+  - i get hungry again at 11 pm
+  - can't sleep because i'm hungry
+  - what to eat late at night that's light
+  - is turmeric milk good for sleep
+  - what snacks should i avoid before sleep
+  - midnite snack ideas
+  - raat ko doodh peekar sona accha hai kya
 time-off:
   - will i lose muscle after one week off
   - what happens if i skip a week of gym
@@ -6157,6 +6416,14 @@ time-off:
   - is one week without exercise bad
   - is muscle memory real
   - does muscle turn into fat if you stop
+  - can i take a break from working out
+  - how long before muscle loss starts
+  - will ten days off affect my strength
+  - how to keep muscle during a long break
+  - what happens when you stop exercising
+  - does stamina drop after a break
+  - will i loose gains in 2 weeks
+  - ek hafte gym na jane se muscle kam hoti hai kya
 weekend-only-training:
   - minimum exercise needed per day
   - is twice a week enough
@@ -6176,12 +6443,25 @@ comparison:
   - why do others get results faster
   - why do people progress at different speeds
   - dusro ka result jaldi kyu aata hai
+  - i keep comparing myself to others at the gym
+  - fitness influencers make me feel behind
+  - i'm always last in my batch
+  - how to stop comparision with friends
+  - main dusro se compare karti rehti hu
 yoga-styles:
   - which style of yoga for a beginner
   - which type of yoga suits a beginner
   - power or ashtanga for slimming
   - which style of yoga suits a beginner
   - is power yoga effective
+  - what is hatha yoga
+  - what is vinyasa flow
+  - difference between yin and restorative
+  - is bikram yoga worth it
+  - which kind of yoga builds strength
+  - what is the gentlest type of yoga
+  - diffrent kinds of yoga
+  - yoga kitne prakar ka hota hai
 yoga-nidra:
   - what is savasana for
   - why do we lie in corpse pose
@@ -6189,16 +6469,62 @@ mobility-vs-flexibility:
   - what are dynamic stretches
   - is daily stretching ok
   - how to improve mobility
+  - what does mobility mean
+  - is mobility the same as stretching
+  - benefits of mobility work
+  - how to improve hip mobility
+  - how often should i do mobility
+  - what is static stretching
+  - when to use dynamic and when static stretches
+  - simple joint mobility routine
+  - what are cars in mobility
+  - mobilty excercises
+  - mobility aur flexibility me kya farak hai
 shoes:
   - can i lift in running shoes
   - best shoes for walking
   - running shoes vs training shoes
   - can i work out barefoot
   - workout ke liye kaunse joote le
+  - what shoes should i wear to exercise
+  - can i use the same shoes for running and gym
+  - how long do running shoes last
+  - which sneakers are good for workouts
+  - do i need shoes for home workouts
+  - what shoes for badminton
+  - how should running shoes fit
+  - best runing shoes for women
+  - gym ke liye kaunse shoes sahi hai
 clean-eating:
   - what is iifym
+  - how to eat clean
+  - is clean eating necessary for results
+  - what does if it fits your macros mean
+  - clean eating vs flexible dieting
+  - is a calorie just a calorie
+  - quality or quantity of food, which matters more
+  - can i eat junk and lose weight if i stay in my calories
+  - do i have to give up all junk food
+  - does flexible dieting work
+  - are some foods simply bad
+  - flexable dieting explained
+  - clean eating ka matlab kya hai
+  - calories ke andar kuch bhi kha sakte hai kya
 vegetables:
   - how many vegetables a day
+  - which vegetables should i eat
+  - i hate vegetables, what do i do
+  - easy ways to add veggies to meals
+  - are frozen vegetables healthy
+  - do i need to eat salad daily
+  - is cooked sabzi as good as raw
+  - how many grams of veg do i need
+  - how to eat more greens
+  - how to make vegetables taste good
+  - what are the healthiest vegetables
+  - how to eat more vegtables
+  - mujhe sabzi pasand nahi hai
+  - din me kitni sabzi khani chahiye
 grocery-list:
   - healthy shopping list
   - what staples to buy
@@ -6207,20 +6533,72 @@ grocery-list:
   - cleared the junk out of my kitchen, what do i buy instead
   - what goes on a healthy grocery list
   - healthy things to stock in the kitchen
+  - what groceries to buy for weight loss
+  - make me a shopping list
+  - basic indian pantry for healthy eating
+  - do i need to buy organic
+  - what to add to my bigbasket cart
+  - helthy groceries to buy
+  - mahine ke ration me kya lu
 south-indian-food:
   - how do i make idli sambar a complete meal
+  - is south indian food healthy
+  - can i eat dosa on a diet
+  - healthiest south indian breakfast
+  - high protein south indian dishes
+  - is pongal or upma healthy
+  - are pesarattu and adai better than plain dosa
+  - how to balance a sambar rice meal
+  - tamil style healthy eating
+  - is coconut in every curry a problem
+  - is idly healthy
+  - dosa khane se wajan badhta hai kya
+  - south indian khane me protein kaise badhaye
 desserts:
   - what can i have when i want mithai
   - can i have dessert and still lose weight
+  - what sweets can i eat on a diet
+  - healthy sweet treats
+  - can i eat chocolate every day
+  - is ice cream ok sometimes
+  - lowest calorie indian sweet
+  - what's a lighter dessert option
+  - is a small sweet after lunch ok
+  - can i have a slice of birthday cake
+  - is chikki a healthy sweet
+  - are jaggery sweets lower in calories
+  - dark choclate good or bad
+  - meethe me healthy kya khaye
 street-food:
   - is pizza once a week ok
   - street food with friends, what's the lighter choice
+  - can i eat street food and stay fit
+  - which chaat is the healthiest
+  - is bhel puri healthy
+  - steamed or fried momos
+  - how often can i eat fast food
+  - is pav bhaji ok on a diet
+  - can i have instant noodles once a week
+  - is roadside food safe
+  - is one samosa a week fine
+  - is panipuri fatening
+  - momos khane se wajan badhta hai kya
+  - thele par kya khana theek hai
 hostel-food:
   - hostel mess food, how to manage
   - pg food is all rice and potato
   - pg food is all potato and rice
   - how to lose weight on mess food
   - hostle diet tips
+  - diet tips for hostel students
+  - how to get protein in a hostel
+  - what to choose in the mess
+  - healthy snacks for a dorm room
+  - electric kettle recipes
+  - i live in a pg and can't cook
+  - mess food is so oily, what do i do
+  - mess ka khana khakar fit kaise rahe
+  - pg me protein kaise pura kare
 hotel-workout:
   - on a work trip all week with no gym
   - how to exercise on a business trip
@@ -6230,13 +6608,44 @@ label-claims:
   - no added sugar but tastes very sweet, how
   - how to spot hidden sugar
   - are diet biscuits healthy
+  - are sugar free biscuits really healthy
+  - is multigrain bread healthy
+  - are breakfast cereals good for you
+  - does baked not fried mean low calorie
+  - are health claims on packets true
+  - is dextrose the same as sugar
+  - is museli realy healthy
+  - brown bread sach me healthy hai kya
 rest-day-food:
   - do i eat the same on non gym days
   - do i need protein on rest days
+  - should i eat differently on rest days
+  - do i need fewer calories when i don't work out
+  - how much to eat on a day off from training
+  - should protein stay the same on off days
+  - can i eat carbs on a rest day
+  - does carb cycling work
+  - training day vs rest day meals
+  - is it normal to be starving on a recovery day
+  - will i gain if i eat normally on non training days
+  - diet on of days from gym
+  - gym na jau us din kam khana chahiye kya
+  - rest day par protein lena hai kya
 more-protein:
   - how to eat more protein
   - easy ways to add protein to meals
   - khane me protein kaise badhaye
+  - how do i increase my protein
+  - tips to hit my protein goal
+  - i never get enough protein
+  - how to add 30 g more protein a day
+  - how to make roti higher in protein
+  - simple swaps for extra protein
+  - how to boost protein in indian meals
+  - stuck at 40 g protein, how to get to 80
+  - how to make my lunch more protein rich
+  - how to get mor protien
+  - protein target pura nahi hota kya karu
 deload:
   - what is a deload
   - should i take an easy week every so often
@@ -6247,8 +6656,33 @@ checking-form:
 muscle-cramps:
   - calf cramps up in the pool
   - how to prevent muscle cramps in exercise
+  - why do muscles cramp
+  - how to stop leg cramps
+  - what causes calf cramps at night
+  - how to release a muscle cramp
+  - how to avoid cramps while running
+  - does dehydration cause leg cramps
+  - do electrolytes prevent muscle cramps
+  - why do toes cramp in yoga
+  - what to eat to prevent leg cramps
+  - what causes muscle spasms in workouts
+  - leg crams prevention
+  - pair ki nas kyu chadhti hai
 lifting-accessories:
   - do i need gym gloves
+  - should i wear a belt when lifting
+  - when should i start using a gym belt
+  - does a lifting belt protect the back
+  - are workout gloves useful
+  - do i need wrist support for weights
+  - do knee sleeves help with squats
+  - straps or gloves
+  - what gym accessories do i need
+  - is it safe to deadlift without a belt
+  - should i buy a bar pad
+  - weightlifting glovs needed?
+  - gym me gloves pehenne chahiye kya
+  - knee cap pehen kar squat karna zaruri hai kya
 sleep-schedule:
   - can i catch up on weekends
   - how to sleep early
@@ -6269,6 +6703,16 @@ shift-work-meals:
   - i work nights as a nurse, when do i eat and train
   - what to eat on a night shift
   - night shift me diet kaise rakhe
+  - diet for night shift workers
+  - when should i have dinner on night duty
+  - healthy snacks for an overnight shift
+  - how to avoid weight gain on night shifts
+  - my shift is 6 pm to 3 am, when do i have meals
+  - should i have breakfast after a night shift
+  - when to stop coffee on a night shift
+  - how to eat when my shifts change every week
+  - shift workr diet
+  - raat ki duty me khana kab khaye
 morning-routine:
   - how to create a morning routine
 personal-trainer:
@@ -6296,8 +6740,33 @@ supersets:
 resistance-bands:
   - are resistance bands enough
   - are resistance bands as good as the gym
+  - do resistance bands work
+  - how to use resistance bands
+  - can bands replace weights
+  - which band is best for a beginner
+  - light, medium or heavy band
+  - fabric or latex band
+  - can exercise bands tone my body
+  - are loop bands good for glutes
+  - my band feels too easy now
+  - can a resistance band snap
+  - resistanse bands worth it
+  - kaunsa resistance band kharidu
 household-weights:
   - are water bottles and a mat enough to get strong
+  - dumbbell alternatives at home
+  - i don't have dumbbells, what do i use
+  - what things at home work as weights
+  - how to make weights at home
+  - can i do curls with bottles
+  - can i use an atta bag for squats
+  - how heavy is a full water bottle for exercise
+  - can a sofa replace a gym bench
+  - what can i use instead of a yoga mat
+  - can i use cans or books as weights
+  - dumbell substitute
+  - ghar ke saman se weight training kaise kare
+  - pani ki bottle se exercise kar sakte hai kya
 fitness-challenges:
   - can youtube workouts give real results
 calisthenics:
@@ -6319,5 +6788,480 @@ progress-photos:
   - inch tape se naap kaise le
 weight-loss-meals:
   - best diet for weight loss
+  - diet plan for weight loss
+  - best foods for losing weight
+  - what should i eat in a day to slim down
+  - vegetarian weight loss diet
+  - give me a fat loss diet chart
+  - which foods help reduce weight
+  - what should i cut out to lose weight
+  - full day indian menu for fat loss
+  - simple homemade diet to get slim
+  - what does a weight loss day of meals look like
+  - diet chart for wait loss
+  - patle hone ke liye diet chart
+  - motapa kam karne ka khana batao
 fad-diets:
   - are fad diets bad
+  - what is a fad diet
+  - should i eat according to my blood group
+  - diet for b positive blood
+  - does the alkaline diet work
+  - is an all meat diet safe
+  - is eating only raw food healthy
+  - are ectomorph and endomorph real
+  - is a gene based diet plan worth it
+  - is it bad to eat carbs and protein together
+  - should i try whole30
+  - carnivor diet good or bad
+  - alkaline diet sach me kaam karti hai kya
+  - body type ke hisab se khana chahiye kya
+cycle-tracking:
+  - is it important to track periods
+  - why is cycle tracking useful
+  - should i keep a record of my periods
+  - what should i note down about my cycle
+  - how do i start tracking my cycle
+  - is a period diary worth keeping
+  - what do i gain from noting my dates every month
+  - what to track apart from bleeding days
+  - does a doctor find period records helpful
+  - i never remember my last date, does that matter
+  - how long should i track to learn what's normal for me
+  - benifits of traking periods
+  - periods ki date likhne se kya fayda
+  - cycle track karne se kya pata chalta hai
+period-myths:
+  - is period syncing real
+  - do cycles match when women live together
+  - are periods linked to the lunar cycle
+  - can i cook during my period
+  - can i water plants during periods
+  - is it true that pickle goes bad if you touch it while menstruating
+  - can i drink cold water on my period
+  - myths and facts about menstruation
+  - do period restrictions have any logic
+  - is there any science behind not going to the temple in periods
+  - family makes me sit separately on those days, is there a reason
+  - menstrual miths
+  - periods me rasoi me ja sakte hai kya
+  - kya saath rehne se periods ek saath aate hai
+kettlebells:
+  - what is a kettlebell
+  - benefits of kettlebell training
+  - how to start with kettlebells
+  - should i buy a kettlebell
+  - are kettlebell swings effective
+  - which kettlebell size for a woman
+  - is a 12 kg kettlebell ok for swings
+  - can a kettlebell give a full body workout
+  - are kettlebells good for fat loss
+  - are kettlebells safe for beginners
+  - how long should a kettlebell session be
+  - kettelbell workout any good
+  - kettlebell ke fayde kya hai
+  - kettlebell se shuruaat kaise kare
+exercise-balls:
+  - how to use a gym ball
+  - what is a stability ball
+  - benefits of a medicine ball
+  - is a yoga ball good for core
+  - 55 or 65 cm exercise ball
+  - do i need a swiss ball at home
+  - what are ball slams for
+  - is a 3 kg med ball enough
+  - medicine ball vs swiss ball
+  - what is that half ball thing in the gym
+  - is bosu training useful
+  - excercise ball size for my height
+  - medicine ball kitne kg ki le
+  - badi gym ball kis kaam aati hai
+cardio-machines:
+  - is the elliptical a good workout
+  - benefits of a rowing machine
+  - is the stair climber good for weight loss
+  - which cardio machine is easiest on the joints
+  - treadmill, bike or cross trainer
+  - which cardio equipment should i buy for home
+  - how many minutes on the cross trainer
+  - what muscles does the rower work
+  - how to use an elliptical
+  - is the stairmaster better than the treadmill
+  - which cardio machine should a beginner start on
+  - eliptical good or bad
+  - gym me kaunsi cardio machine best hai
+  - cross trainer kitni der kare
+fitness-trackers:
+  - are fitness trackers accurate
+  - should i buy a fitness band
+  - is the apple watch accurate
+  - which is better for steps, phone or watch
+  - is an oura ring worth it
+  - can i trust my smartwatch
+  - do wearables help you get fit
+  - does a watch track sleep correctly
+  - why does my band count extra steps
+  - do i need a pedometer
+  - my watch scores are stressing me out
+  - smart wach accuracy
+  - fitness band sahi batata hai kya
+  - watch aur phone me steps alag kyu aate hai
+mediterranean-diet:
+  - is the mediterranean diet good
+  - how to follow a mediterranean diet
+  - what foods are in the mediterranean diet
+  - can indians do the mediterranean diet
+  - is the mediterranean diet good for weight loss
+  - dash vs mediterranean
+  - what is a flexitarian diet
+  - which eating pattern has the best evidence
+  - what is the best diet for overall health
+  - what to eat for longevity
+  - do i need olive oil to eat mediterranean
+  - mediterranian diet meaning
+  - mediterranean diet kya hoti hai
+  - lambi umar ke liye kaunsi diet sahi hai
+sprouts:
+  - benefits of sprouts
+  - is it safe to eat raw sprouts
+  - should i steam sprouts
+  - are sprouts a good protein source
+  - are sprouts good for weight loss
+  - best time to eat sprouts
+  - is sprouted moong better than cooked
+  - are sprouts good for breakfast
+  - how long do sprouts keep
+  - is sprouted chana good for you
+  - sproutes daily ok
+  - sprouts kacche khaye ya ubal kar
+  - roz ankurit anaj kha sakte hai kya
+  - sprouts kab khane chahiye
+spicy-food:
+  - can i eat spicy food on a diet
+  - is chilli good for you
+  - does spicy food boost metabolism
+  - is it ok to eat spicy every day
+  - do i need to cut out masala
+  - are green chillies healthy
+  - does black pepper burn fat
+  - how much pickle can i have
+  - do some foods really cause body heat
+  - are spices fattening
+  - does hot food harm the stomach lining
+  - spicey food good or bad
+  - mirchi khane se wajan ghatta hai kya
+  - garam taseer wala khana sach hota hai kya
+cold-mornings:
+  - how to work out in winter
+  - how to stay motivated in cold weather
+  - i feel so lazy in winter
+  - it's too chilly for my morning walk
+  - how do i get up for the gym when it's still dark
+  - how to dress for winter walks
+  - should i warm up longer in the cold
+  - my routine dies every winter
+  - can i shift my workout to the evening in winter
+  - the quilt wins every morning
+  - tips for running on cold days
+  - exersise in cold wether
+  - sardi me subah walk ke liye kaise uthe
+  - razai se nikalne ka mann nahi karta
+after-work:
+  - too tired to work out after office
+  - how to find energy for the gym after work
+  - i get home and just want to lie down
+  - how to stick to evening workouts
+  - should i exercise after a tiring day at work
+  - my job drains me and i skip training
+  - how to stop cancelling gym after work
+  - i reach home at 8 and have no will to move
+  - tips for working out after a 9 to 5
+  - should i go to the gym straight from the office
+  - no motivation in the evenings
+  - exausted after work cant exercise
+  - kaam se aakar exercise ka mann nahi karta
+  - shaam ko thak jati hu workout kaise karu
+rewards:
+  - how do i reward myself without food
+  - good rewards for working out
+  - what can i gift myself for staying consistent
+  - should i celebrate small wins
+  - is food a bad reward for exercise
+  - i finished a month of workouts, how do i celebrate
+  - how to set up a reward system
+  - does bribing myself to exercise work
+  - ideas for weight loss milestone rewards
+  - do i have to earn my treats
+  - would a sticker chart or money jar help
+  - how to reward myslef for gym
+  - goal pura hone par khud ko kya gift du
+  - workout ke baad inaam dena sahi hai kya
+not-sporty:
+  - i'm not athletic, can i still get fit
+  - i've never been an exercise person
+  - i am bad at sports
+  - i hated games period in school
+  - what exercise suits someone uncoordinated
+  - i have two left feet
+  - can a non sporty woman get strong
+  - i was always picked last for teams
+  - do you need talent to get fit
+  - i'm a bookworm, not a gym girl
+  - maybe i'm just not built for exercise
+  - not sporty at all were do i start
+  - maine kabhi koi khel nahi khela
+  - exercise mere bas ki baat nahi lagti
+first-class:
+  - tips for a first group class
+  - how to prepare for my first pilates class
+  - i've never been to an exercise class
+  - what happens in a trial class
+  - scared i won't follow the instructor
+  - should i tell the teacher i'm new
+  - what if i'm the only beginner in the batch
+  - how early should i reach for my first class
+  - what if i need to stop in the middle of class
+  - i felt lost in my first aerobics class, should i go back
+  - starting a dance class on monday and feeling shy
+  - nervus about joining a class
+  - pehli yoga class me kya hota hai
+  - class me steps na aaye to kya karu
+accountability:
+  - i need someone to keep me accountable
+  - how to hold myself accountable
+  - how do i find a gym buddy
+  - is it better to work out with a friend
+  - i have nobody to exercise with
+  - my walking partner moved away
+  - when my friend cancels i skip too
+  - do accountability partners work
+  - should i join a fitness group
+  - would checking in with someone daily help
+  - how to keep going without a partner
+  - workout budy needed
+  - gym partner kaise dhundhe
+  - koi saath ho tabhi walk hoti hai
+unsupportive-family:
+  - my husband doesn't want me to go to the gym
+  - my mother in law taunts me for exercising
+  - nobody at home supports my diet
+  - how to deal with an unsupportive partner
+  - is it wrong to leave the kids for an hour to train
+  - relatives mock my fitness goals
+  - how to convince my parents to let me join a gym
+  - family says housework is exercise enough
+  - my friends discourage me from working out
+  - i feel selfish when i take time to exercise
+  - how to explain to my family why fitness matters
+  - famly against gym
+  - sasural wale exercise par taane marte hai
+  - pati support nahi karte workout me
+busy-periods:
+  - should i exercise during exams
+  - how to keep fit in a hectic week
+  - work is crazy this month, how do i keep going
+  - board exams are coming, should i stop the gym
+  - how to maintain fitness during a stressful project
+  - it's audit season and my routine is gone
+  - what to keep doing when everything is chaotic
+  - house full of relatives for two weeks, how to keep my habits
+  - how to balance studies and workouts
+  - overtime all week, what's the one thing to keep up
+  - can i scale back my routine for a few busy weeks
+  - hectic shedule this month how to manage
+  - padhai ke saath fitness kaise sambhale
+  - is mahine bahut kaam hai routine kaise rakhu
+wedding-fitness:
+  - how to lose weight before my wedding
+  - i'm getting married in six months, how to get in shape
+  - workout plan for a bride
+  - pre bridal diet
+  - how to tone up for my engagement
+  - my sister's wedding is in eight weeks
+  - how to get fit for a special event
+  - want to look my best in a saree at the reception
+  - is three months enough to get wedding ready
+  - should i do a cleanse before the wedding
+  - college reunion coming up, want to shape up
+  - weding weight loss tips
+  - meri shaadi hai teen mahine me, kya karu
+  - dulhan ke liye fitness tips
+smoothies:
+  - is a smoothie good for weight loss
+  - can i have a smoothie every day
+  - what to put in a healthy smoothie
+  - is juice as good as a smoothie
+  - is vegetable juice healthy
+  - is an oats smoothie a good breakfast
+  - can a smoothie replace a meal
+  - are fruit shakes healthy
+  - is lauki juice safe
+  - is beetroot and carrot juice worth drinking
+  - is blended fruit as good as whole
+  - helthy smoothee recipe
+  - smoothie kaise banaye
+  - juice accha hai ya smoothie
+soft-drinks:
+  - is coke bad for you
+  - how much sugar is in a soft drink
+  - how to stop drinking pepsi
+  - healthy alternatives to fizzy drinks
+  - do cold drinks cause weight gain
+  - is soda water bad
+  - can i have a sprite once a week
+  - is tetra pack juice healthy
+  - is red bull bad for health
+  - is boba tea unhealthy
+  - what should i drink instead of sugary drinks
+  - aerated drinks side efects
+  - cold drink peene se kya nuksan hai
+  - thums up ki aadat kaise chhode
+summer-drinks:
+  - healthy drinks for hot days
+  - benefits of coconut water
+  - is chaas good for weight loss
+  - is lassi fattening
+  - what are good cooling drinks
+  - can i drink lemonade daily in summer
+  - is ganne ka juice too sugary
+  - is rooh afza healthy
+  - hydrating fruits for summer
+  - what can i sip in the heat besides water
+  - buttermilk or coconut water
+  - cocunut water daily ok
+  - nariyal pani ke fayde
+  - chaas roz pee sakte hai kya
+herbal-tea:
+  - which herbal tea is best
+  - benefits of green tea
+  - is matcha healthy
+  - does herbal tea have caffeine
+  - can i drink green tea every day
+  - does herbal tea count as water
+  - benefits of chamomile tea
+  - matcha vs green tea
+  - is peppermint tea good for you
+  - which tea can i have in the evening without caffeine
+  - how many cups of herbal tea a day
+  - camomile tea daily ok
+  - green tea din me kitni baar pee sakte hai
+  - tulsi ki chai acchi hoti hai kya
+muscle-gain-meals:
+  - best foods for muscle growth
+  - muscle building diet plan
+  - what should i eat if i lift weights
+  - vegetarian diet to gain muscle
+  - meal plan for lean muscle
+  - diet to get stronger
+  - bodybuilding diet for women
+  - indian foods that build muscle
+  - what to eat in a day for muscle
+  - just started weights, how should my meals look
+  - high protein diet chart for gym
+  - diet for mussle gain
+  - gym karne walo ki diet kya honi chahiye
+  - body banane ke liye khana batao
+tiffin:
+  - lunch box ideas
+  - what can i take to office for lunch
+  - easy lunches to carry to work
+  - vegetarian tiffin options
+  - what to pack in my dabba
+  - tiffin ideas for weight loss
+  - quick lunch to pack in the morning
+  - which foods won't spoil in a lunchbox in summer
+  - packed lunch i can eat cold
+  - protein rich office lunch
+  - how long does a tiffin stay safe
+  - lunchbox idaes for work
+  - office ke dabbe me kya rakhu
+  - healthy tiffin kya banau
+slow-eating:
+  - what is mindful eating
+  - i eat too fast
+  - is eating quickly bad
+  - benefits of eating slowly
+  - how many times should i chew
+  - how to stop when i'm full
+  - should i avoid my phone while eating
+  - how long should a meal take
+  - does intuitive eating work
+  - i gulp my lunch at my desk
+  - mindfull eating tips
+  - dheere khana kaise seekhe
+  - khana chaba kar khane ke fayde
+calories-basics:
+  - what are calories
+  - explain calories simply
+  - is kcal the same as cal
+  - what does maintenance intake mean
+  - average daily calories for women
+  - what is kj on a packet
+  - what is energy density
+  - is celery a negative calorie food
+  - why does the body need calories
+  - what is energy balance
+  - what does cico mean
+  - wat are calores
+  - kcal ka matlab kya hai
+  - ek aurat ko aam taur par kitni calorie chahiye
+small-appetite:
+  - i struggle to eat enough
+  - i can't reach my calories
+  - why does exercise kill my appetite
+  - do i have to eat all my calories
+  - i'm a small eater, how do i meet my target
+  - should i force a meal after training
+  - i don't feel like eating in this heat
+  - my meals are too big for me
+  - is it bad to eat under my goal for a day
+  - how to increase appetite
+  - i get so busy that i miss meals
+  - cant eat enuf for my goal
+  - itna khana mujhse khaya nahi jata
+  - garmi me bhook kam lagti hai
+active-recovery:
+  - what should i do on a recovery day
+  - benefits of active recovery
+  - what is active rest
+  - is light exercise better than doing nothing on an off day
+  - examples of a recovery workout
+  - can i go for an easy swim on my day off
+  - is gentle cycling good for recovery
+  - active or passive recovery
+  - how often should i do active recovery
+  - do i need active recovery
+  - what counts as light movement between hard days
+  - active recovry exercises
+  - rest day par halki walk kar sakte hai kya
+  - active recovery me kya karna chahiye
+hrv:
+  - what does hrv mean
+  - what is heart rate variability
+  - normal hrv for women
+  - is higher hrv better
+  - why is my hrv low
+  - how to increase heart rate variability
+  - is an hrv of 35 ok
+  - does alcohol lower hrv
+  - does stress affect hrv
+  - how to use hrv for training
+  - garmin says my hrv is unbalanced
+  - hart rate varibility
+  - hrv kitna hona chahiye
+  - hrv kaise badhaye
+workout-hygiene:
+  - when should i bathe after exercise
+  - is it bad not to shower after the gym
+  - how to care for hair when i sweat daily
+  - should i wash my face after a workout
+  - how often to wash gym clothes
+  - can i stay in sweaty clothes
+  - should i remove makeup before the gym
+  - how to freshen up after a lunchtime workout
+  - does daily shampoo after gym matter
+  - how to get the sweat smell out of activewear
+  - post workout hygiene tips
+  - showering after excercise
+  - gym ke baad roz baal dhone chahiye kya
+  - workout ke kapdo se badbu kaise hataye
