@@ -181,6 +181,7 @@ heart-rate-zones:
   - hart rate zone for cardio
   - workout me pulse kitni honi chahiye
   - zone 2 ka matlab kya hai
+  - which heart rate zone should i exercise in
 low-impact:
   - downstairs neighbours complain when i jump
   - cardio that's kind to the joints
@@ -226,6 +227,8 @@ dance-sport:
   - naachna exercise me ginta hai kya
   - does dancing improve fitness
   - is bhangra a good workout
+  - is dance a good way to get fit
+  - does zumba count as cardio
 daily-movement:
   - glued to a chair ten hours a day
   - does jhadu pocha count
@@ -292,6 +295,9 @@ hot-weather:
   - how to get used to running in heat
   - exersise in sumer tips
   - tez dhoop me walk karna theek hai kya
+  - how to work out in summer without overheating
+  - is a noon run in may a bad idea
+  - garmiyo me walk kis time kare
 air-pollution:
   - aqi is 300, should i still jog
   - smog season workouts
@@ -312,6 +318,7 @@ air-pollution:
   - runing in polution ok?
   - hawa kharab ho to bahar exercise kare kya
   - aqi kitna ho to walk kar sakte hai
+  - is outdoor exercise ok on high aqi days
 workout-time:
   - only free after 9 pm, is that too late to train
   - is the 5am club better than evenings
@@ -476,6 +483,7 @@ pcos-supplements:
   - inositole for pcos
   - pcod ka gharelu upay
   - pcos me inositol kaam karta hai kya
+  - do supplements help with pcos
 thyroid-weight:
   - underactive thyroid and the kilos keep creeping
   - is my thyroid why i can't slim down
@@ -543,6 +551,9 @@ thyroid-exercise:
   - thyrod workout tips
   - thyroid ke liye kaunsa yoga kare
   - thyroid wale gym ja sakte hai kya
+  - what workout is good for hypothyroidism
+  - is hiit ok with a thyroid condition
+  - thyroid me walk se fayda hota hai kya
 anaemia-signs:
   - pale and always cold, could it be iron
   - how would i know if i'm anaemic
@@ -582,6 +593,11 @@ anaemia-exercise:
   - workout with anemea
   - hb kam ho to gym kar sakte hai kya
   - anemia me kaunsi exercise theek hai
+  - which workouts suit low haemoglobin
+  - why does exercise feel harder with anaemia
+  - can people with iron deficiency do cardio
+  - is yoga fine with anaemia
+  - khoon kam ho to walk kar sakte hai kya
 endometriosis:
   - does movement help with endo
   - what is adenomyosis or endometriosis
@@ -600,6 +616,9 @@ endometriosis:
   - endometrosis meaning
   - endometriosis kya hota hai
   - endometriosis me yoga kar sakte hai kya
+  - what does endometriosis mean
+  - is walking helpful for endometriosis
+  - endometriosis me kya khana chahiye
 blood-sugar:
   - hba1c is borderline, what to change in meals
   - how do i avoid glucose spikes
@@ -668,6 +687,7 @@ salt-blood-pressure:
   - how much sodum is ok
   - bp me kya parhez kare
   - sendha namak accha hai ya safed
+  - how much salt is safe to eat
 hair-shedding:
   - my ponytail is half as thick since dieting
   - what to eat for stronger hair
@@ -730,6 +750,11 @@ cycle-phases:
   - menstural cycle phases
   - masik chakra ke charan samjhao
   - cycle me kitne phase hote hai
+  - name the phases of the cycle
+  - what order do the cycle phases come in
+  - give me an overview of the monthly cycle
+  - what does each phase mean
+  - periods ke chaar phase kaunse hai
 cycle-syncing:
   - reels say i should plan training around my hormones
   - do i really need different workouts each week of the month
@@ -873,6 +898,8 @@ period-yoga:
   - yoga in perods ok
   - period me kaunsa aasan kare
   - mahwari me surya namaskar karna chahiye kya
+  - which yoga poses are good on period days
+  - periods me pranayam kar sakte hai kya
 period-products:
   - scared of staining my leggings in class
   - cup or tampon for swimming
@@ -892,6 +919,9 @@ period-products:
   - are tampons safe
   - menstural cup for gym
   - cup lagakar exercise kar sakte hai kya
+  - which is best for sports, pads, tampons or cups
+  - can i use a pad in the pool
+  - periods me gym ke liye pad ya cup
 follicular-training:
   - can i lift heavy once the bleeding is done
   - period just finished and i feel unstoppable
@@ -911,6 +941,9 @@ follicular-training:
   - folicular phase training
   - period ke baad heavy workout kar sakte hai kya
   - follicular phase me gym kaisa kare
+  - best workouts for the follicular phase
+  - can i push harder after my period
+  - period khatam hone par exercise badha sakte hai kya
 follicular-food:
   - what to eat in the week after bleeding stops
   - meals for the first half of the cycle
@@ -927,6 +960,11 @@ follicular-food:
   - folicular diet
   - periods ke baad kya khana accha hai
   - follicular phase ka khana kaisa ho
+  - what should i eat in the week after my period
+  - is there a follicular phase meal plan
+  - iron rich meals for after periods
+  - what to eat before ovulation
+  - period ke baad taakat ke liye kya khaye
 follicular-rest:
   - do i still need days off when energy is high after my period
   - period is over but still a bit flat
@@ -941,6 +979,13 @@ follicular-rest:
   - tired in folicular phase why
   - period khatam hone ke baad susti kyu rehti hai
   - follicular me rest day chahiye kya
+  - should i take it easy after my period ends
+  - do i need recovery days in the week after my period
+  - why do i feel drained once my period is over
+  - i don't get the follicular energy everyone talks about
+  - can i skip rest days in the first half of my cycle
+  - is feeling sluggish after periods common
+  - periods ke baad kamzori kyu lagti hai
 ovulation-training:
   - mid cycle i feel so strong
   - are ligaments looser around ovulation
@@ -958,6 +1003,10 @@ ovulation-training:
   - exercise in ovulaton
   - ovulation ke din gym ja sakte hai kya
   - ovulation me taakat zyada hoti hai kya
+  - should i change my workout when ovulating
+  - what training suits the ovulatory phase
+  - is it safe to do weights mid cycle
+  - ovulation ke time kaunsa workout kare
 ovulation-food:
   - anything special to eat mid cycle
   - appetite dips around ovulation
@@ -974,6 +1023,11 @@ ovulation-food:
   - ovulaton foods
   - ovulation ke liye kaunsa khana accha hai
   - ovulation ke dino me diet kaisi ho
+  - should i change my diet when ovulating
+  - what meals suit the ovulatory phase
+  - do any foods help release an egg
+  - is there an ovulation diet
+  - ovulation ke time kya khana chahiye
 luteal-training:
   - weights feel twice as heavy the week before i'm due
   - my runs are slow in the second half of my cycle
@@ -995,6 +1049,7 @@ luteal-training:
   - lutel phase workouts harder?
   - period aane se pehle exercise bhari kyu lagti hai
   - luteal me heavy workout theek hai kya
+  - what workouts suit the luteal phase
 luteal-food:
   - bottomless pit in the days before i'm due
   - i could empty the fridge in pms week
@@ -1034,6 +1089,10 @@ luteal-rest:
   - sleepy befor period
   - period se pehle thakan kyu hoti hai
   - date aane se pehle bahut neend aati hai
+  - why am i so exhausted in pms week
+  - should i rest more before my period
+  - how to handle premenstrual tiredness
+  - period se pehle susti rehti hai
 pms:
   - the days before my period are rough, what helps
   - natural ways to ease premenstrual symptoms
@@ -1233,6 +1292,9 @@ exercise-missed-periods:
   - can gym efect periods
   - zyada exercise se period late hota hai kya
   - dieting se periods par asar padta hai kya
+  - why does overtraining stop periods
+  - can undereating make periods disappear
+  - kam khane se periods band ho sakte hai kya
 spotting:
   - tiny pink smear mid month
   - does light staining count as day one
@@ -1253,6 +1315,7 @@ spotting:
   - spoting before period
   - spotting aur period me kya farak hai
   - period se pehle halke daag kyu aate hai
+  - why does spotting happen
 period-flow:
   - how much blood is normal
   - it only lasts two days now
@@ -1272,6 +1335,8 @@ period-flow:
   - normal perod flow
   - periods me flow kam kyu aata hai
   - din me kitne pad normal hai
+  - how much bleeding is normal in a period
+  - how do i know if flow counts as heavy
 period-digestion:
   - why do i poop so much on my period
   - constipated before and loose during
@@ -1290,6 +1355,9 @@ period-digestion:
   - constipaton in pms
   - period me kabz kyu hoti hai
   - periods me loose motion normal hai kya
+  - is it normal to poop more during periods
+  - why does my stomach act up around my period
+  - periods me gas kyu banti hai
 breast-tenderness:
   - jumping is uncomfortable for my chest in pms week
   - breasts are tender when my period is due
@@ -1307,6 +1375,10 @@ breast-tenderness:
   - brest tenderness pms
   - period se pehle breast me bharipan normal hai kya
   - periods se pehle bra tight kyu lagti hai
+  - is it normal for breasts to feel sensitive before periods
+  - which bra helps with pms tenderness
+  - does breast tenderness go once the period starts
+  - periods se pehle breast sensitive kyu hote hai
 seed-cycling:
   - should i eat sesame and sunflower in the second half
   - do seed laddoos balance hormones
@@ -1325,6 +1397,9 @@ seed-cycling:
   - seed cyling real?
   - seed cycling kaise karte hai
   - hormone theek karne ke liye kya khaye
+  - is there evidence for seed cycling
+  - which seeds in which phase
+  - seed cycling se fayda hota hai kya
 intermittent-fasting:
   - is a 16 hour eating gap ok for women
   - my colleague swears by an 8 hour window
@@ -1513,6 +1588,8 @@ contraception-weight:
   - birth contol weight gain
   - copper t se motapa aata hai kya
   - contraceptive injection se wajan badhta hai kya
+  - will birth control make me gain weight
+  - do oral contraceptives affect weight
 stopping-contraception:
   - came off the pill, when will my cycle settle
   - what to expect after removing my iud
@@ -1531,6 +1608,9 @@ stopping-contraception:
   - periods after stoping pills
   - goli chhodne ke baad cycle kab normal hoti hai
   - copper t nikalne ke baad period kab aata hai
+  - how long does the cycle take to settle after birth control
+  - does fertility come back after the pill
+  - pill chhodne ke baad kya hota hai
 emergency-contraception-cycle:
   - took an ipill and my dates shifted
   - does the morning after pill delay periods
@@ -1548,6 +1628,10 @@ emergency-contraception-cycle:
   - i pill efect on cycle
   - ipill se period late hota hai kya
   - emergency goli se date badal jati hai kya
+  - can the morning after pill change my next date
+  - is a late period common after ipill
+  - does emergency contraception affect the next cycle
+  - unwanted 72 ke baad period kab aata hai
 fertile-window:
   - which days are best for conceiving
   - how many days a month can a woman get pregnant
@@ -1568,6 +1652,7 @@ fertile-window:
   - fertil window explained
   - ovulation kab hota hai
   - conceive karne ka sahi samay kya hai
+  - which days are the fertile days
 ovulation-signs:
   - egg white like mucus, what's that
   - how can i tell i'm ovulating
@@ -1587,6 +1672,8 @@ ovulation-signs:
   - ovulaton symptoms
   - ovulation ka pata kaise chalta hai
   - ovulation me discharge kaisa hota hai
+  - how to tell when ovulation is happening
+  - are ovulation strips accurate
 safe-days:
   - can i count on the non fertile days to avoid pregnancy
   - can i use the calendar instead of condoms
@@ -1992,6 +2079,9 @@ potatoes:
   - potatos ok on diet?
   - diet me aloo kha sakte hai kya
   - shakarkand aloo se behtar hai kya
+  - should i stop eating potatoes
+  - is sweet potato good for weight loss
+  - aloo roz khana theek hai kya
 superfoods:
   - are chia and moringa magic
   - do i need imported berries and kale
@@ -2084,6 +2174,9 @@ missed-workouts:
   - ek din gym na jau to kya hoga
   - chhoota hua workout agle din karna chahiye kya
   - does skipping one day matter
+  - i missed yesterday's workout, what now
+  - i haven't trained all week
+  - kal exercise chhoot gayi ab kya karu
 restarting:
   - haven't trained since last winter
   - coming back after a long layoff
@@ -2219,6 +2312,9 @@ slow-progress:
   - is it ok if results take long
   - how do i know i'm progressing when it's slow
   - dheere dheere farak pad raha hai, theek hai kya
+  - my results are coming so slowly
+  - i'm losing heart with such small changes
+  - itni mehnat par bhi progress slow hai
 boredom:
   - the treadmill is so dull
   - bored stiff of my workouts
@@ -2267,6 +2363,7 @@ weekends:
   - weekand eating tips
   - weekend pe diet kaise sambhale
   - chhutti ke din khana control kaise kare
+  - how do i stop slipping every weekend
 smoking:
   - does vaping affect fitness
   - will i gain if i quit cigarettes
@@ -2285,6 +2382,9 @@ smoking:
   - smokng and gym
   - cigarette se stamina kam hota hai kya
   - sutta chhodne ke tips
+  - how does smoking affect exercise
+  - tips to give up vaping
+  - cigarette chhodne se wajan badhta hai kya
 health-checks:
   - which blood tests should a woman get yearly
   - when should i start pap smears
@@ -2304,6 +2404,8 @@ health-checks:
   - helth checkup list
   - full body checkup kab karwana chahiye
   - mahilao ke liye zaruri jaanch kaunsi hai
+  - what yearly tests should i do
+  - which health screenings do i need at my age
 water-needs:
   - is eight glasses a rule
   - how much fluid in peak summer
@@ -2375,6 +2477,7 @@ dehydration:
   - dehydation signs
   - kam pani peene se kya hota hai
   - peshab peela kyu aata hai
+  - what does dehydration feel like
 electrolytes:
   - do i need ors or gatorade after gym
   - is nariyal pani good after a run
@@ -2417,6 +2520,7 @@ water-myths:
   - hot watr for weight loss
   - thanda pani peene se motapa hota hai kya
   - khane ke turant baad pani pee sakte hai
+  - is hot water better than cold water
 caffeine:
   - i run on five cups of chai
   - is black coffee before gym ok
@@ -2515,6 +2619,7 @@ perimenopause-training:
   - exercise in menopuse
   - menopause me kaunsi exercise kare
   - pachas ki umar me gym shuru kar sakte hai kya
+  - how should i work out during menopause
 menopause-weight:
   - middle has thickened since my periods ended
   - same food but gaining at 50
@@ -2535,6 +2640,7 @@ menopause-weight:
   - menopuse weight tips
   - menopause ke baad pet kaise kam kare
   - chalis ke baad wajan kaise ghataye
+  - why do women gain weight at menopause
 hot-flushes:
   - sudden waves of heat and soaked nighties
   - what calms hot flashes
@@ -2555,6 +2661,7 @@ hot-flushes:
   - hot flashs remedy
   - menopause me raat ko pasina kyu aata hai
   - hot flash kam kaise kare
+  - how to cope with hot flushes
 menopause-food:
   - what should a 55 year old woman eat
   - does soy help in menopause
@@ -2574,6 +2681,8 @@ menopause-food:
   - menopuse diet tips
   - menopause ke baad diet kaisi ho
   - pachas ke baad kya khana chahiye
+  - what should women eat during menopause
+  - which nutrients matter most after menopause
 menopause-sleep:
   - wide awake at 3 since the change began
   - night sweats ruin my rest
@@ -2592,6 +2701,9 @@ menopause-sleep:
   - perimenopause insomia
   - menopause me neend kyu tootti hai
   - menopause me bhoolne ki aadat kyu hoti hai
+  - why is it hard to sleep in menopause
+  - what helps brain fog in perimenopause
+  - menopause me acchi neend kaise aaye
 bone-health:
   - osteopenia runs in the family
   - haddiyan majboot kaise kare
@@ -2666,6 +2778,7 @@ iron-absorption:
   - iron absorbtion tips
   - chai se iron kam hota hai kya
   - lohe ki kadhai me khana banane ke fayde
+  - how can i get more iron out of my food
 iron-supplements:
   - should every woman take iron
   - iron tablets constipate me
@@ -2685,6 +2798,8 @@ iron-supplements:
   - iron suppliment needed?
   - iron ki tablet se kabz hoti hai kya
   - bina test ke iron le sakte hai kya
+  - do women need iron pills
+  - why do iron supplements upset the stomach
 calcium:
   - no dairy in my diet, where's the calcium
   - is ragi or til good for calcium
@@ -2751,6 +2866,9 @@ vitamin-b12:
   - vitamin b 12 foods
   - b12 kisme hota hai
   - shakahari log b12 kaise le
+  - where do vegetarians get b12
+  - why is b12 important
+  - b12 kaise badhaye
 folate:
   - foods with folate
   - when should i begin folic acid
@@ -2766,6 +2884,12 @@ folate:
   - follic acid uses
   - folic acid kis liye hota hai
   - folate ke liye kya khaye
+  - what does folate do
+  - which vegetables are high in folate
+  - should i take folic acid if i'm planning a baby
+  - how early before conception to begin folic acid
+  - folik acid foods
+  - folic acid kyu zaruri hai
 magnesium:
   - is magnesium glycinate good for sleep
   - magnesium rich foods
@@ -2782,6 +2906,11 @@ magnesium:
   - magnisium foods
   - magnesium lena chahiye kya
   - magnesium ke fayde batao
+  - what does magnesium do
+  - which nuts and seeds have magnesium
+  - can i get enough magnesium from food
+  - is a magnesium supplement safe
+  - magnesium ki kami me kya khaye
 omega-3:
   - no fish, where do i get omega 3
   - flaxseed or fish oil
@@ -2800,6 +2929,9 @@ omega-3:
   - omga 3 for women
   - omega 3 kisme milta hai
   - fish oil lena zaruri hai kya
+  - is omega 3 good for women
+  - how to get omega 3 without fish
+  - omega 3 ke fayde kya hai
 zinc-iodine:
   - do i need iodised salt
   - zinc foods for vegetarians
@@ -2817,6 +2949,10 @@ zinc-iodine:
   - zink foods
   - iodine kis me hota hai
   - zinc ki goli leni chahiye kya
+  - signs that a diet is low in zinc
+  - are pumpkin seeds high in zinc
+  - can i get iodine without iodised salt
+  - iodine wala namak zaruri hai kya
 yoga:
   - is yoga alone enough to get fit
   - i only do yoga, am i missing anything
@@ -2857,6 +2993,9 @@ surya-namaskar:
   - suryanamskar benefits
   - surya namaskar ke fayde
   - surya namaskar se wajan ghatta hai kya
+  - are sun salutations good exercise
+  - is surya namaskar enough on its own
+  - roz surya namaskar karna theek hai kya
 pilates:
   - reformer or mat
   - will pilates tone me
@@ -2877,6 +3016,7 @@ pilates:
   - is pilaties effective
   - pilates ke fayde kya hai
   - pilates se body tone hoti hai kya
+  - is pilates a good workout
 warm-up:
   - can i skip straight to the weights
   - what to do in the first five minutes
@@ -2961,6 +3101,10 @@ balance:
   - improve balence
   - ek pair par balance kaise kare
   - santulan kaise sudhare
+  - exercises for better balance
+  - how to stand on one leg longer
+  - i lose balance in single leg moves
+  - balance ki exercise batao
 sports-bra:
   - what shoes and clothes do i need
   - too much bounce when i run
@@ -2979,6 +3123,10 @@ sports-bra:
   - how to stop breast bounce when exercising
   - cotton or synthetic for workouts
   - kya suit pehenkar exercise kar sakte hai
+  - which sports bra size should i get
+  - is a normal bra ok for the gym
+  - what should i wear for yoga class
+  - exercise ke liye kaunsi bra pehne
 macros:
   - what split of carbs protein fat is best
   - do macros matter or only calories
@@ -3124,6 +3272,7 @@ healthy-fats:
   - helthy fats list
   - accha fat kis me hota hai
   - bina tel ka khana sahi hai kya
+  - which foods have good fats
 fibre:
   - how do i get more roughage
   - how much fibre do women need
@@ -3194,6 +3343,7 @@ dinner:
   - is a hevy dinner bad
   - raat ka khana halka hona chahiye kya
   - dinner me sirf soup lena theek hai kya
+  - what is a good dinner for staying fit
 meal-prep:
   - cooking every day is such a chore
   - batch cooking on sunday tips
@@ -3502,6 +3652,7 @@ acidity:
   - acidty tips
   - acidity se kaise bache
   - chai se acidity hoti hai kya
+  - how can i prevent heartburn
 eating-out:
   - what to order at a dhaba
   - team lunch at a pizza place
@@ -3574,6 +3725,7 @@ family-meals:
   - how to handle oily home food
   - how to deal with relatives pushing food
   - ghar wale zabardasti khilate hai to kya karu
+  - how to eat healthy when someone else cooks for the family
 travel:
   - living out of hotels this month
   - train journey food
@@ -3595,6 +3747,7 @@ travel:
   - travling diet tips
   - ghoomne jaye to fit kaise rahe
   - train ke safar me healthy kya le jaye
+  - how to stay healthy on a trip
 food-labels:
   - how do i read the back of a packet
   - are digestive biscuits really healthy
@@ -3611,6 +3764,11 @@ food-labels:
   - label me kya dekhna chahiye
   - how to compare two packaged foods
   - how much sugar on a label is high
+  - how do i understand the nutrition table
+  - what is a high salt number on a label
+  - why does ingredient order matter
+  - what counts as ultra processed
+  - packet ke peeche kya padhna chahiye
 going-vegan:
   - quitting all animal products, what to watch
   - what nutrients do vegans miss
@@ -3629,6 +3787,9 @@ going-vegan:
   - is going vegen ok
   - vegan banna sehat ke liye sahi hai kya
   - vegan diet me kis cheez ki kami hoti hai
+  - what should i know before turning vegan
+  - how to eat a balanced plant based diet
+  - vegan diet me kya dhyan rakhe
 jain-diet:
   - no root vegetables and nothing after sunset
   - jain protein options
@@ -3646,6 +3807,10 @@ jain-diet:
   - jain protien sources
   - jain khane se fit reh sakte hai kya
   - bina pyaz lehsun ke protein kaise le
+  - high protein jain meals
+  - what can a jain eat after the gym
+  - diet tips without onion, garlic or potato
+  - jain diet me kya khaye fitness ke liye
 postpartum-exercise:
   - delivered two months ago, when can i begin
   - getting moving again after baby
@@ -3735,6 +3900,7 @@ postpartum-weight:
   - post partum wieght loss
   - delivery ke baad dieting kab kar sakte hai
   - baby ke baad patli kaise ho
+  - how do women lose weight after having a baby
 breastfeeding-nutrition:
   - feeding round the clock and always famished
   - will a deficit hurt my milk supply
@@ -3773,6 +3939,10 @@ breastfeeding-exercise:
   - gym while brestfeeding
   - exercise se doodh kam hota hai kya
   - doodh pilate hue gym kar sakte hai kya
+  - will running lower milk supply
+  - should a mother pump before exercising
+  - can breastfeeding mothers do strength training
+  - feeding ke dauran workout safe hai kya
 postpartum-periods:
   - my baby is nine months and my cycle isn't back
   - still nursing and no sign of my cycle
@@ -3811,6 +3981,10 @@ postpartum-mood:
   - baby blus meaning
   - delivery ke baad mood swings normal hai kya
   - nayi maa apna khayal kaise rakhe
+  - when do baby blues start
+  - why do new mums cry so easily
+  - how can i support a friend with baby blues
+  - baby blues kya hota hai
 pelvic-floor:
   - how do i do kegels
   - strengthening down there after birth
@@ -3830,6 +4004,8 @@ pelvic-floor:
   - kegal exercise
   - kegel ke fayde
   - pelvic muscles mazboot kaise kare
+  - what do kegels do
+  - how often should i do pelvic floor exercises
 exercise-leaking:
   - i wee myself a bit when jumping
   - urine leaks in star jumps
@@ -3896,6 +4072,8 @@ pregnancy-exercise-limits:
   - pregnency exercises to avoid
   - pregnancy me wajan uthana theek hai kya
   - garbhavastha me kaunse aasan mana hai
+  - what workouts should pregnant women avoid
+  - are sit ups ok in pregnancy
 pregnancy-nutrition:
   - is eating for two a myth
   - what nutrients does the baby need
@@ -3915,6 +4093,8 @@ pregnancy-nutrition:
   - pregnency diet tips
   - garbhavastha me diet kaisi honi chahiye
   - pregnancy me kitna zyada khana chahiye
+  - what should a pregnant woman eat daily
+  - do pregnant women need more calories
 pregnancy-food-safety:
   - papaya and pineapple while expecting
   - is sushi or coffee ok in pregnancy
@@ -3933,6 +4113,9 @@ pregnancy-food-safety:
   - papya in pregnancy
   - pregnancy me papita kha sakte hai kya
   - garbhavastha me kis cheez ka parhez kare
+  - which foods are unsafe for pregnant women
+  - is ripe papaya ok in pregnancy
+  - pregnancy me chai coffee kitni pee sakte hai
 pregnancy-weight:
   - how many kilos do women put on over nine months
   - is 6 kg by the fifth month of pregnancy a typical gain
@@ -3948,6 +4131,12 @@ pregnancy-weight:
   - pregnency weight gain range
   - garbhavastha me kitne kilo badhte hai
   - pregnancy me dieting kar sakte hai kya
+  - what is a healthy gain during pregnancy
+  - how much should an underweight woman gain in pregnancy
+  - is 12 kg a normal pregnancy gain
+  - should overweight women diet in pregnancy
+  - recommended weight gain for expecting mothers
+  - nau mahine me kitna wajan badhna normal hai
 pregnancy-nausea:
   - which foods suit a queasy first trimester
   - why do smells put pregnant women off food
@@ -3964,6 +4153,11 @@ pregnancy-nausea:
   - mornin sickness tips
   - pregnancy ki matli me kya khana accha hai
   - morning sickness kab tak rehti hai
+  - when does morning sickness stop
+  - what snacks ease pregnancy nausea
+  - how to stay hydrated with morning sickness
+  - my sister has morning sickness, what can i cook for her
+  - garbhavastha me matli kyu hoti hai
 gestational-diabetes:
   - meal tips for gdm
   - what does high sugar in a pregnancy screening mean
@@ -3980,6 +4174,11 @@ gestational-diabetes:
   - gestatonal diabetes tips
   - pregnancy wali sugar kya hoti hai
   - gdm me kya khana chahiye
+  - what does gdm stand for
+  - best snacks for gestational diabetes
+  - is roti ok in gestational diabetes
+  - why do some women get diabetes in pregnancy
+  - garbhavastha ki diabetes me kya parhez kare
 protein-needs:
   - how many grams per kilo
   - is 40 g a day too little
@@ -4057,6 +4256,8 @@ vegan-protein:
   - vegen protien
   - vegan log protein kaha se le
   - bina dairy ke protein kaise pura kare
+  - which vegan foods are highest in protein
+  - how to get protein with no animal products
 complete-protein:
   - do i need to pair dal with rice
   - is plant protein incomplete
@@ -4073,6 +4274,11 @@ complete-protein:
   - complet protein veg
   - dal chawal se pura protein milta hai kya
   - sirf dal kaafi hai kya protein ke liye
+  - does dal have all the amino acids
+  - is khichdi a complete protein
+  - which veg foods are complete proteins
+  - do dal and roti need to be in the same meal
+  - complete protein kya hota hai
 protein-breakfast:
   - poha and toast leave me hungry by 11
   - how to get 25 g in the morning
@@ -4137,6 +4343,7 @@ protein-timing:
   - protien timing
   - protein lene ka sahi time kya hai
   - ek baar me kitna protein le sakte hai
+  - is there a best time of day for protein
 soya-safety:
   - do soya chunks disturb hormones
   - is daily soy milk ok for women
@@ -4155,6 +4362,9 @@ soya-safety:
   - soya chuncks safe?
   - soya se hormone bigadte hai kya
   - soya badi kitni khani chahiye
+  - is soya good or bad for women
+  - does soy cause hormonal imbalance
+  - soya khane se koi nuksan hai kya
 eggs:
   - should i throw the yolk
   - how many eggs a day
@@ -4194,6 +4404,10 @@ budget-protein:
   - cheep protien
   - kam paise me healthy kaise khaye
   - saste me protein kaise pura kare
+  - how to get protein on a tight budget
+  - cheap alternatives to whey
+  - inexpensive healthy foods
+  - kam kharche me protein wala khana
 lean-meat:
   - chicken or mutton or fish
   - is mutton bad for me
@@ -4213,6 +4427,8 @@ lean-meat:
   - is chiken daily ok
   - machhli khana accha hai ya chicken
   - mutton nuksan karta hai kya
+  - is eating chicken healthy
+  - is fish a good protein for fitness
 soreness:
   - why do muscles ache two days later
   - do i have to suffer to improve
@@ -4250,6 +4466,11 @@ no-soreness:
   - not sor after workout ok?
   - akdan na ho to workout bekar gaya kya
   - kaise pata chale workout asar kar raha hai
+  - does a workout count without soreness
+  - is being sore a sign of a good session
+  - no doms after lifting, is that fine
+  - should i train harder to get sore
+  - agle din kuch mehsoos nahi hua to theek hai kya
 rest-days:
   - what do i do on a day off
   - is training seven days a week ok
@@ -4299,6 +4520,7 @@ overtraining:
   - what happens if you exercise too much
   - can overtraining affect sleep
   - zyada gym karne se kya hota hai
+  - how can i tell that i'm training too much
 illness:
   - sniffles, gym or bed
   - back on my feet after flu, how to restart
@@ -4339,6 +4561,10 @@ recovery-tools:
   - foam roler worth it
   - workout ke baad thande pani se nahana chahiye kya
   - jaldi recovery kaise kare
+  - do massage guns work
+  - are cold plunges worth it
+  - should i get a massage after leg day
+  - foam roller ke fayde
 injury-prevention:
   - how do i stay injury free
   - nervous about getting hurt as a newbie
@@ -4375,6 +4601,12 @@ stitch:
   - exercise me pair kyu kaanpte hai
   - daudte samay stitch kyu aata hai
   - how to breathe to stop a stitch
+  - how to prevent stitches when running
+  - does eating before a run cause a stitch
+  - should you stop running for a stitch
+  - why do my arms tremble on the last reps
+  - how to avoid nausea in hiit
+  - workout me ji kyu machalta hai
 tiredness:
   - i hit a slump every afternoon
   - battery always at ten percent
@@ -4414,6 +4646,8 @@ ritu-calorie-target:
   - how r calories calculated in app
   - app calorie ka hisaab kaise lagata hai
   - calorie ka formula kya hai ritu me
+  - how did the app come up with my calories
+  - does ritu use bmr to set calories
 ritu-predictions:
   - the app got my period date wrong
   - why does the calendar show a range and not one day
@@ -4430,6 +4664,11 @@ ritu-predictions:
   - period predicton accuracy
   - app ki date galat kyu nikli
   - prediction kitna sahi hota hai
+  - how does the app guess my next date
+  - what are the predictions based on
+  - why does ritu show a span of days
+  - how reliable is the app's ovulation estimate
+  - app agli date ka andaza kaise lagata hai
 ritu-log-period:
   - my period started today, log it
   - mark my period for yesterday
@@ -4490,6 +4729,10 @@ ritu-photo-barcode:
   - barcod scan help
   - barcode kaise scan kare
   - photo se calories pata chalti hai kya
+  - how do i log food with the camera
+  - what do i do if a barcode is unknown
+  - can the photo scan see oil
+  - packet scan nahi ho raha
 ritu-plans:
   - how do i record a walk or a workout i did outside
   - log a 30 minute run
@@ -4508,6 +4751,9 @@ ritu-plans:
   - how to log workot
   - app me workout kaise log kare
   - plan apne aap badalta hai kya
+  - how does ritu build my training week
+  - what decides my number of workout days
+  - app exercise kaise chunta hai
 ritu-privacy:
   - do you sell my information
   - can my husband or employer find out what i log
@@ -4527,6 +4773,8 @@ ritu-privacy:
   - privcy of my data
   - meri chat koi padh sakta hai kya
   - mera data kaha rehta hai
+  - does anyone else read my logs
+  - is my health data shared with third parties
 ritu-premium:
   - how do i cancel my subscription
   - why am i limited to ten chats
@@ -4546,6 +4794,8 @@ ritu-premium:
   - premum features
   - premium kaise kharide
   - free me kitne message milte hai
+  - what are the limits of the free plan
+  - do i have to pay for ritu
 ritu-reminders:
   - turn off my reminders
   - the alerts never pop up on my phone
@@ -4563,6 +4813,10 @@ ritu-reminders:
   - notifcations not coming
   - notification band kaise kare
   - reminder ki setting kaha hai
+  - how do i mute the app's alerts
+  - why didn't my water reminder ring
+  - do reminders follow my time zone
+  - notification kaise chalu kare
 sleep-needs:
   - is six hours enough
   - does sleep matter for fat loss
@@ -4648,6 +4902,10 @@ naps-shifts:
   - is a 20 minute nap enough
   - is it bad to nap every day
   - does napping spoil night sleep
+  - how long is the ideal nap
+  - is it ok to sleep in the afternoon
+  - how to get good sleep after night duty
+  - din me kitni der sona chahiye
 stress:
   - deadlines have me tense all the time
   - how do i switch off after work
@@ -4696,6 +4954,9 @@ cortisol:
   - cortisole and weight
   - cortisol kaise kam kare
   - tension se pet badhta hai kya
+  - how do i reduce stress hormones
+  - does cortisol make you gain fat
+  - cortisol kya hota hai
 breathing-meditation:
   - teach me a calming breath
   - is pranayama useful
@@ -4832,6 +5093,8 @@ muscle-gain:
   - muscle badhane ke liye kya kare
   - muscle banne me kitna time lagta hai
   - can women build muscle easily
+  - how can a woman put on muscle
+  - what do i need to do to grow muscle
 progressive-overload:
   - when do i move up from 3 kg
   - it's become easy, what next
@@ -4871,6 +5134,9 @@ sets-reps:
   - how many sets per muscle per week
   - sets n reps for beginers
   - ek set me kitne reps hone chahiye
+  - how many sets should a beginner do
+  - is 10 or 15 reps better
+  - kitne reps lagane chahiye
 choosing-weight:
   - which dumbbells should i buy
   - how heavy is heavy enough
@@ -4888,6 +5154,10 @@ choosing-weight:
   - which dumbell weight
   - shuru me kitna wajan uthaye
   - sahi weight kaise chune
+  - are 5 kg dumbbells good for a beginner
+  - how do i pick a weight for a new exercise
+  - what weight should i use for arms
+  - mere liye kitna weight sahi rahega
 rest-between-sets:
   - how long do i wait before the next set
   - is one minute break enough
@@ -4905,6 +5175,11 @@ rest-between-sets:
   - do set ke beech kitna rukna chahiye
   - why rest between sets
   - set ke baad kitne second ruke
+  - how many minutes between squat sets
+  - is two minutes of rest too long
+  - how do i know i'm ready for the next set
+  - do short rests burn more fat
+  - sets ke beech break kitna ho
 training-frequency:
   - how many days should i hit the gym
   - how often should i train legs
@@ -4926,6 +5201,7 @@ training-frequency:
   - is working out 5 days a week good
   - is 45 minutes of exercise a day enough
   - how many days of strength training do i need
+  - how many days should i train
 home-workouts:
   - no gym nearby, can i get results in my bedroom
   - cant afford a gym, just have a yoga mat
@@ -4943,6 +5219,11 @@ home-workouts:
   - home workot enough?
   - bina gym ke fit kaise rahe
   - ghar ke liye kaunsa saman kharide
+  - can i get toned without a gym
+  - how do i start exercising at home
+  - is working out at home enough
+  - what basic gear do i need at home
+  - ghar par workout se result aata hai kya
 machines-free-weights:
   - smith machine or barbell
   - are machines useless
@@ -4960,6 +5241,11 @@ machines-free-weights:
   - machine se exercise karna theek hai kya
   - can i build muscle with machines only
   - dumbbell behtar hai ya barbell
+  - which builds more muscle, machines or dumbbells
+  - should i move from machines to free weights
+  - is the leg press as good as squats
+  - are cable machines as good as weights
+  - free weights acche hai ya machine
 glutes:
   - how do i grow my bum
   - should i feel bridges in my butt
@@ -5024,6 +5310,9 @@ first-push-up:
   - cant do pushups yet
   - push up karna kaise seekhe
   - pull up ek bhi nahi hota
+  - how do i learn push ups
+  - how can a woman get her first chin up
+  - pehla push up kaise lagaye
 chest-training:
   - will bench press change my bust
   - will push ups make my bust smaller
@@ -5041,6 +5330,10 @@ chest-training:
   - chest workout efect on breast
   - exercise se breast chhote hote hai kya
   - ladkiyo ko chest workout karna chahiye kya
+  - do push ups change breast shape
+  - should women do bench press
+  - can exercise make breasts bigger or firmer
+  - kya exercise se breast tight hote hai
 lifting-breathing:
   - when do i exhale in a lift
   - i keep holding my breath in squats and planks
@@ -5059,6 +5352,9 @@ lifting-breathing:
   - brething while lifting
   - wajan uthate samay saans kab chhode
   - workout me saans rokna theek hai kya
+  - how should i breathe during weights
+  - do i breathe out when i push
+  - squat me saans kaise leni hai
 strength-plateau:
   - my deadlift has sat at the same kilos for weeks
   - can't add weight to my squat
@@ -5078,6 +5374,8 @@ strength-plateau:
   - strenght plateu
   - gym me weight badh nahi raha
   - exercise kitne din me badalni chahiye
+  - my strength has stopped improving
+  - how to get past a lifting plateau
 results-timeline:
   - when will the mirror show it
   - how many weeks until i notice
@@ -5195,6 +5493,7 @@ multivitamin:
   - multivitamine needed?
   - kaunse supplement lene chahiye
   - multivitamin lena zaruri hai kya
+  - do women need a daily multivitamin
 fat-burners:
   - do slimming capsules work
   - l carnitine for fat loss
@@ -5214,6 +5513,8 @@ fat-burners:
   - fat burnrs any good
   - patla hone wali chai kaam karti hai kya
   - fat burner ke nuksan
+  - should i take a fat burner
+  - do slimming pills really work
 collagen:
   - is collagen powder a scam
   - collagen for skin and joints
@@ -5232,6 +5533,9 @@ collagen:
   - colagen supplement
   - collagen kya hota hai
   - collagen se skin acchi hoti hai kya
+  - do collagen supplements really help
+  - is there a vegetarian collagen
+  - collagen powder lena chahiye kya
 ashwagandha:
   - does ashwagandha calm you
   - shatavari and other herbs
@@ -5250,6 +5554,9 @@ ashwagandha:
   - ashwaganda for women
   - ashwagandha ke fayde
   - shatavari lena theek hai kya
+  - should i take ashwagandha
+  - does ashwagandha reduce stress
+  - ashwagandha ke nuksan kya hai
 workout-supplements:
   - do i need bcaa
   - is pre workout safe
@@ -5268,6 +5575,9 @@ workout-supplements:
   - preworkout powdr safe?
   - bcaa lena chahiye kya
   - gym wale supplement zaruri hai kya
+  - do bcaas work
+  - is pre workout bad for you
+  - pre workout powder ke nuksan
 probiotics:
   - is curd enough for gut health
   - are probiotic capsules needed
@@ -5287,6 +5597,8 @@ probiotics:
   - gut helth tips
   - pachan kaise sudhare
   - probiotic lena chahiye kya
+  - are probiotics good for you
+  - how to get a healthy gut
 weight-loss-basics:
   - how big a deficit is sensible
   - i want to slim down the healthy way
@@ -5645,6 +5957,14 @@ body-fat:
   - body fat kaise nape
   - what body fat is too high for a woman
   - body fat kitne percent sahi hai
+  - what should my body fat be
+  - is 25 percent body fat good for a woman
+  - how accurate are body fat scales
+  - how to calculate body fat percent
+  - why does my body fat reading change daily
+  - is a bca test reliable
+  - normal bodyfat for ladies
+  - machine ka fat percent sahi hota hai kya
 metabolism:
   - is my metabolism broken
   - how do i speed up metabolism
@@ -5711,6 +6031,8 @@ crash-diets:
   - crash deit effects
   - gm diet karna theek hai kya
   - crash dieting ke nuksan
+  - are crash diets bad
+  - is a very low calorie diet a good idea
 loose-skin:
   - will my skin sag after losing
   - can i get rid of cellulite or stretch marks
@@ -5730,6 +6052,8 @@ loose-skin:
   - lose skin after slimming
   - wajan ghatne par skin latak jati hai kya
   - cellulite kaise kam kare
+  - will i get loose skin if i lose weight
+  - can cellulite be removed
 weight-loss-medication:
   - what are these weight loss injections everyone mentions
   - how do glp 1 drugs work
@@ -5748,6 +6072,9 @@ weight-loss-medication:
   - ozempik for weight
   - motape ka injection kya hota hai
   - weight loss ki dawai safe hoti hai kya
+  - how does ozempic cause weight loss
+  - who are weight loss drugs meant for
+  - mounjaro kya hota hai
 food-intolerance:
   - milk doesn't suit me but curd does
   - can't have nuts, what gives the same benefits
@@ -5763,6 +6090,14 @@ food-intolerance:
   - food intolerence test
   - kaunsa khana suit nahi karta kaise pata kare
   - doodh se allergy ho to kya le
+  - what is lactose intolerance
+  - are food sensitivity kits worth it
+  - what can replace milk for lactose intolerance
+  - how to keep a food and symptom diary
+  - is lactose free milk ok for a milk allergy
+  - what to eat instead of peanuts with an allergy
+  - lactos intolerant diet
+  - allergy aur intolerance me kya farak hai
 immunity-skin:
   - i catch every cold going round the office, can food help
   - what should i eat for a bridal glow
@@ -5780,6 +6115,11 @@ immunity-skin:
   - imunity boosting food
   - skin glow ke liye kya khaye
   - rog pratirodhak shakti kaise badhaye
+  - which foods strengthen the immune system
+  - does amla boost immunity
+  - what to eat for clear, healthy skin
+  - do immunity supplements work
+  - immunity ke liye kya khana chahiye
 joint-strength:
   - bad knees run in my family, how do i protect mine
   - will lunges wear out my cartilage
@@ -5796,6 +6136,11 @@ joint-strength:
   - strong knes tips
   - ghutne mazboot kaise kare
   - squats se ghutne kharab hote hai kya
+  - how to protect my joints when exercising
+  - exercises for stronger knees
+  - is jogging bad for knees long term
+  - is weight training good for joints
+  - daudne se ghutne ghis jate hai kya
 desk-stiffness:
   - nine hours in a chair and i feel like a plank of wood
   - what can i do between calls to loosen up
@@ -5811,6 +6156,14 @@ desk-stiffness:
   - stifness from desk job
   - office me baithkar akdan kaise door kare
   - laptop par kaam se gardan akad jati hai
+  - stretches for people who sit all day
+  - how to loosen tight shoulders from computer work
+  - my body feels stiff after long meetings
+  - how often should i get up from my chair
+  - hip stretches after a day of sitting
+  - what helps tech neck stiffness
+  - stiff from siting too long
+  - der tak baithne se jakdan hoti hai
 exercise-mood:
   - why do i feel happier after a run
   - which kind of movement is best for a grumpy day
@@ -5826,6 +6179,13 @@ exercise-mood:
   - exercise for mood boost
   - exercise se mood accha hota hai kya
   - walk se mann halka hota hai kya
+  - why does exercise make you feel good
+  - does working out help with low mood
+  - which workout is best for anxiety
+  - does lifting help mental health
+  - can a short walk cheer me up
+  - excercise and mental helth
+  - workout se ghabrahat kam hoti hai kya
 mild-cramps:
   - just a light dull crampy feeling, will stretching help
   - does a hot water bag or moving work better for small cramps
@@ -5840,6 +6200,14 @@ mild-cramps:
   - mild crmps tips
   - halke cramps me walk theek hai kya
   - garam pani ki thaili se cramps me aaram milta hai kya
+  - what helps mild period cramps
+  - are slight cramps on day one common
+  - which stretches ease light cramps
+  - is heat good for mild cramps
+  - does regular exercise make cramps milder
+  - how long do mild cramps usually last
+  - mild peroid cramps remedy
+  - halke cramps ke liye gharelu upay
 ritu-macro-water-targets:
   - how did you arrive at my grams of protein
   - is my hydration goal based on my body weight
@@ -5855,6 +6223,12 @@ ritu-macro-water-targets:
   - how r macros calculated
   - app protein ka target kaise nikalta hai
   - macros kaha se badalte hai
+  - how does ritu decide my protein goal
+  - why did the app pick this water target
+  - how is my fat target calculated
+  - what macro split does ritu use
+  - where are the daily targets in settings
+  - pani ka goal app kaise tay karta hai
 ritu-no-deficit:
   - chose weight loss but my budget looks like maintenance
   - why does it not accept the goal weight i typed
@@ -5870,6 +6244,12 @@ ritu-no-deficit:
   - app me calorie ki minimum limit kyu hai
   - why does ritu limit some goals
   - why is my weight loss goal not applied
+  - why won't the app let me go under 1200
+  - why does ritu refuse my goal weight
+  - why does ritu give no deficit to breastfeeding mothers
+  - what is the lowest target weight the app allows
+  - why didn't my calories drop after choosing weight loss
+  - app calories kam kyu nahi karne deta
 ritu-life-stage:
   - the ovulation marker has gone from my calendar
   - how do i tell the app i'm on the pill
@@ -5886,6 +6266,11 @@ ritu-life-stage:
   - life stage seting
   - life stage kaise badle
   - period tracking band kaise kare
+  - how do i change my cycle mode
+  - where do i select perimenopause
+  - why is the fertile window not showing
+  - is there a no periods option
+  - pregnancy mode kaise on kare
 ritu-recovery:
   - what goes into the readiness thing
   - why is my recovery card blank
@@ -5900,6 +6285,13 @@ ritu-recovery:
   - recovry score explained
   - recovery check in kaise kare
   - app me neend kaha dale
+  - how does ritu know if i'm recovered
+  - what is the readiness score based on
+  - how does the app measure training load
+  - why does recovery show no data
+  - where do i enter soreness in the app
+  - how does recovry check work
+  - recovery score ka matlab kya hai
 ritu-export-delete:
   - i want a copy of everything i've logged
   - how do i close my profile permanently
@@ -5916,6 +6308,11 @@ ritu-export-delete:
   - delet account how
   - apna data kaise download karu
   - sara data kaise mitaye
+  - where is the delete account option
+  - how do i get my records as a file
+  - can i wipe everything from the server
+  - does deleting my account cancel premium
+  - account hamesha ke liye band karna hai
 ritu-offline:
   - no signal in my gym basement, will it still save
   - will my entries show up on my other phone
@@ -5930,6 +6327,13 @@ ritu-offline:
   - ofline mode?
   - net na ho to data save hoga kya
   - dusre phone me data aayega kya
+  - can i use the app with no data
+  - will offline entries sync later
+  - can i log in on a second phone
+  - which features need internet
+  - do exercise animations play offline
+  - does it work without intrnet
+  - offline me kya kya chalta hai
 ritu-coach:
   - do you change things without asking me
   - is a real trainer reading these
@@ -5944,6 +6348,11 @@ ritu-coach:
   - voice mod how
   - coach se bolkar baat kaise kare
   - coach insaan hai ya machine
+  - are you a bot
+  - what are you able to help with
+  - can you speak your answers aloud
+  - r u a human
+  - aap kis cheez me madad kar sakti ho
 ritu-import:
   - i have three years of dates in another tracker
   - can i move my apple health records here
@@ -5958,6 +6367,14 @@ ritu-import:
   - imprt old data
   - flo ka data kaise import kare
   - purani history isme aa sakti hai kya
+  - how do i move from flo to ritu
+  - can i bring in data from my old period app
+  - how to upload a clue export
+  - which apps can ritu import from
+  - do i have to retype my old periods
+  - how to get apple health history into ritu
+  - tranfer history from other tracker
+  - dusre app se data kaise transfer kare
 ritu-app-lock:
   - my kids use my phone, can i hide this
   - does it support fingerprint to open
@@ -5972,6 +6389,14 @@ ritu-app-lock:
   - app lok setting
   - app par password kaise lagaye
   - fingerprint lock laga sakte hai kya
+  - how do i password protect ritu
+  - can the app ask for my fingerprint
+  - how to enable face unlock
+  - can i hide ritu's screen in recent apps
+  - i share a phone, can i lock this app
+  - how to remove the passcode
+  - pascode for the app
+  - app ko lock kaise karu
 ritu-units:
   - i think in lbs and feet, can it show those
   - where's the dark theme
@@ -5987,6 +6412,13 @@ ritu-units:
   - dark mod setting
   - kg se pound kaise kare
   - profile kaise badle
+  - how to show weight in pounds
+  - can i use feet and inches
+  - how to go back to light mode
+  - does the app have a night theme
+  - where do i edit my body details
+  - chnage units to kg
+  - dark mode kaise on kare
 ritu-doctor-report:
   - gynae visit on friday, can i print my dates
   - need a summary of my last six cycles for the clinic
@@ -6001,6 +6433,15 @@ ritu-doctor-report:
   - docter report how
   - doctor ke liye report kaise nikale
   - purane periods kaha dikhte hai
+  - how do i make a report for my gynaecologist
+  - can the app summarise my cycles for an appointment
+  - where is the report for your doctor option
+  - how to show my doctor my period history
+  - where do i find my older cycles
+  - can i send my cycle summary to my gynae
+  - where can i view my cycle patterns in ritu
+  - cycle reprot for clinic
+  - doctor ko period history kaise dikhau
 fibroids-cysts:
   - are fibroids common in your forties
   - is an ovarian cyst the same as pcos
@@ -6014,6 +6455,16 @@ fibroids-cysts:
   - what are fibriods
   - fibroid kya hota hai
   - ovary me cyst ho to exercise kar sakte hai kya
+  - what causes fibroids
+  - are fibroids cancerous
+  - are ovarian cysts dangerous
+  - what is a simple cyst on the ovary
+  - which exercises are ok with fibroids
+  - can yoga shrink a cyst
+  - foods to eat with fibroids
+  - is running allowed with an ovarian cyst
+  - ovarain cyst meaning
+  - bachchedani ki rasoli kya hoti hai
 blood-donation:
   - blood camp at office tomorrow, can i gym after
   - what should i eat after giving blood
@@ -6026,6 +6477,18 @@ blood-donation:
   - gym after blood donaton
   - khoon dene ke baad exercise kab kare
   - raktdaan ke baad kya khaye
+  - can i go to the gym after giving blood
+  - how many days of rest after blood donation
+  - can i run the day after donating
+  - is yoga ok after donating blood
+  - how to rebuild iron after donating
+  - why is running harder after a blood donation
+  - should i donate blood before a race
+  - what to drink after giving blood
+  - does donating blood lower stamina
+  - excercise after donating blod
+  - blood donate karne ke baad gym ja sakte hai kya
+  - khoon dene ke baad kitne din aaram kare
 blisters-chafing:
   - inner thighs rub on long walks in summer
   - which socks stop shoe bites
@@ -6039,8 +6502,31 @@ blisters-chafing:
   - chaffing tips
   - chalne se jaangh ragadti hai kya karu
   - joote katne se kaise bache
+  - how to prevent chafing
+  - best socks to avoid blisters
+  - what to wear so my thighs don't rub
+  - is anti chafe cream useful
+  - why do i get calluses from dumbbells
+  - how to break in new shoes without blisters
+  - how to stop underarm chafing on runs
+  - how to avoid blisers on a trek
+  - pair me chhale na pade iske liye kya kare
+  - gym se haath me gatte kyu padte hai
 walking-pace:
   - how fast should my walk be
+  - what is a brisk walk
+  - what is a good walking pace
+  - is 5 km per hour brisk
+  - how long should one km take to walk
+  - how to walk faster
+  - does walking speed matter
+  - how many steps per minute is brisk
+  - what is interval walking
+  - is a slow stroll still beneficial
+  - i walk a km in 13 minutes, is that good
+  - brisk waking speed
+  - brisk walk kise kehte hai
+  - walk ki speed kitni honi chahiye
 treadmill:
   - does incline on the treadmill make strolling more useful
   - treadmill or road for a new runner
@@ -6091,22 +6577,121 @@ tabata:
   - tabata for beginners
   - are tabata rounds better than a steady jog
   - can i do tabata every single day
+  - how does tabata work
+  - benefits of tabata
+  - is tabata good for weight loss
+  - how long is a tabata workout
+  - how to do tabata at home
+  - is tabata safe
+  - does tabata burn many calories
+  - tabbata training
+  - tabata kaise karte hai
+  - tabata se wajan ghatta hai kya
 emom-amrap:
   - what is emom or amrap
+  - what does emom stand for
+  - what is an amrap workout
+  - how does an emom work
+  - how to do an amrap
+  - what does amrap on the last set mean
+  - as many reps as possible meaning
+  - what is a 10 minute emom
+  - benefits of emom training
+  - do i rest during an amrap
+  - what is a workout for time
+  - amrapp meaning
+  - amrap kya hota hai
+  - emom workout kaise karte hai
 circuits:
   - how often is too often for bootcamp style classes
   - is circuit style interval training effective
+  - benefits of circuit training
+  - how does a circuit workout work
+  - example of a beginner circuit
+  - circuit training vs hiit
+  - how many exercises in a circuit
+  - how long should a circuit last
+  - are bootcamps effective
+  - can i do a circuit at home
+  - is circuit training better than normal weights
+  - circut training meaning
+  - circuit workout kaise kare
+  - circuit me kitne round kare
 short-workout:
   - those 7 minute all out circuits, any good
+  - quick workout i can do right now
+  - suggest a short workout
+  - 10 minute home workout
+  - 15 min full body routine without equipment
+  - what can i do in five minutes
+  - 20 minute beginner session
+  - fast workout for a lazy day
+  - i have a quarter of an hour before my call, give me some moves
+  - a tiny workout please
+  - quick bodyweight routine
+  - shrot workout idea
+  - chhota sa workout batao
+  - 15 minute me kaunsi exercise karu
 long-distance-running:
   - training for a half marathon
   - how do i go from 5 to 10 km
+  - 10k training plan
+  - how to prepare for a marathon
+  - how long does it take to train for a half
+  - how to increase my running distance
+  - can a beginner run a half marathon
+  - how many runs a week for a 10k
+  - how to build up to 15 km
+  - what to do in the last week before a marathon
+  - how slow should a long run be
+  - marathan training tips
+  - lambi doori kaise daude
+  - 10 km race ki taiyari kaise karu
 faster-5k:
   - how to run faster
+  - how to improve my 5k time
+  - how do i get faster at running
+  - is 35 minutes good for 5 km
+  - average 5k time for beginners
+  - interval sessions for a quicker 5k
+  - i'm a slow runner, how do i speed up
+  - how to go from 8 to 7 minutes per km
+  - do tempo runs make you faster
+  - how to get a parkrun personal best
+  - what is fartlek training
+  - increse running pace
+  - tez kaise daude
+  - 5 km ka time kaise kam kare
 vo2-max:
   - how to raise vo2 max
+  - what does vo2 max mean
+  - normal vo2 max by age
+  - is a vo2 max of 32 good
+  - how is vo2 max measured
+  - best workout to increase vo2 max
+  - how long does it take to raise vo2 max
+  - what is the cardio fitness score on apple watch
+  - why is vo2 max important
+  - does vo2 max fall with age
+  - how to improve aerobic capacity
+  - vo 2 max explaind
+  - vo2 max kaise badhaye
+  - vo2 max kitna hona chahiye
 hiking:
   - trek in two months, how do i build my wind
+  - how to get fit for trekking
+  - training plan for a hike
+  - how fit do i need to be for a trek
+  - benefits of hiking
+  - how many weeks to prepare for kedarkantha
+  - exercises for mountain climbing trips
+  - how to avoid altitude sickness
+  - what snacks to take trekking
+  - how to make downhill walking easier
+  - going to everest base camp next year, how do i train
+  - hikking preparation
+  - pahad chadhne ke liye stamina kaise banaye
+  - yatra ki chadhai ke liye kaise taiyar ho
 resting-heart-rate:
   - what is a good resting heart rate
   - is a resting pulse of 70 good
@@ -6127,10 +6712,31 @@ swimming:
   - i prefer swimming to the gym
   - can swimming replace the gym
   - is swimming good exercise
+  - benefits of swimming
+  - how long should i swim
+  - swimming tips for beginners
+  - is breaststroke or freestyle better exercise
+  - does swimming tone the body
+  - is 35 too late to learn swimming
+  - does water aerobics count as cardio
+  - how to breathe while swimming
+  - is swiming good cardio
+  - swimming se wajan kam hota hai kya
 cycling:
   - is cycling to work a proper workout
   - is cycling good for weight loss
   - cycle chalane se wajan kam hota hai kya
+  - benefits of cycling
+  - how long should i cycle each day
+  - is an exercise bike a good workout
+  - is indoor cycling effective
+  - does cycling bulk up legs
+  - cycling tips for beginners
+  - is 10 km of cycling a day good
+  - is spinning good for fat loss
+  - do i need padded shorts for biking
+  - is cycleing good cardio
+  - roz kitni cycle chalani chahiye
 skipping-rope:
   - benefits of skipping rope
   - is jump rope good for fat loss
@@ -6152,8 +6758,30 @@ racket-team-sports:
   - i play pickleball on weekends, enough?
   - does playing a sport count as cardio
   - is tennis good exercise
+  - is badminton good for weight loss
+  - benefits of playing tennis
+  - is squash a good workout
+  - does basketball or volleyball count as exercise
+  - how to get quicker on court
+  - do i need strength training if i play a sport
+  - is padel good cardio
+  - is badmiton enough exercise
+  - cricket khelna exercise me ginta hai kya
 barre-aerobics:
   - is aerobics a good workout
+  - benefits of barre
+  - what happens in a barre class
+  - is barre good for beginners
+  - does barre tone you
+  - is aerobics good for weight loss
+  - what is a step class
+  - is bodypump strength training
+  - are group fitness classes effective
+  - is rebounding good exercise
+  - how many aerobics classes a week
+  - aerobix benefits
+  - barre workout kya hota hai
+  - aerobics se wajan ghatta hai kya
 sauna-steam:
   - does the steam room take off weight
   - does steam bath reduce fat
@@ -6430,9 +7058,30 @@ weekend-only-training:
   - can only go twice a week, any point
   - can i get anywhere with only weekends
   - are two sessions a week worth doing
+  - is exercising once a week worth it
+  - are weekend workouts enough
+  - can i do all 150 minutes on the weekend
+  - can i build muscle training twice a week
+  - how to plan saturday and sunday workouts
+  - i get just one free day a week to train
+  - are weekend warriors healthy
+  - only 2 dayz a week gym ok
+  - hafte me sirf do din exercise kaafi hai kya
 twice-a-day:
   - can i split my workout through the day
   - is twice a day training too much
+  - is it ok to exercise morning and evening
+  - two workouts in one day
+  - is going to the gym twice daily bad
+  - can i do cardio in the morning and lift at night
+  - are two 15 minute sessions as good as one 30
+  - how long a gap between morning and evening training
+  - can i swim and do yoga on the same day
+  - will training twice a day speed up weight loss
+  - i already worked out today, can i go again
+  - workout twise a day
+  - subah shaam dono time workout karna theek hai kya
+  - subah yoga aur shaam ko gym kar sakti hu kya
 comparison:
   - she slimmed down in weeks and i'm inching along
   - why is everyone quicker than me at losing
@@ -6465,6 +7114,18 @@ yoga-styles:
 yoga-nidra:
   - what is savasana for
   - why do we lie in corpse pose
+  - how to do yoga nidra
+  - benefits of yoga nidra
+  - what is non sleep deep rest
+  - does yoga nidra help you sleep
+  - how long should yoga nidra be
+  - can i do yoga nidra every day
+  - what is a body scan meditation
+  - is nsdr as good as a nap
+  - i always fall asleep in shavasana, is that ok
+  - yoganidra benifits
+  - yog nidra ke fayde
+  - shavasan kyu karte hai
 mobility-vs-flexibility:
   - what are dynamic stretches
   - is daily stretching ok
@@ -6602,6 +7263,18 @@ hostel-food:
 hotel-workout:
   - on a work trip all week with no gym
   - how to exercise on a business trip
+  - how to work out in a hotel
+  - small space workout
+  - quiet workout for a hotel room
+  - travel workout with no equipment
+  - should i pack a resistance band for my trip
+  - how to keep my strength on a conference trip
+  - exercises for an airbnb stay
+  - i only have the floor beside the bed
+  - no jumping routine for a small room
+  - travel workot routine
+  - chhote kamre me exercise kaise kare
+  - tour par hu room me kya workout karu
 label-claims:
   - is this multigrain no added sugar stuff really healthy
   - packet says multigrain and baked, is it actually good
@@ -6651,8 +7324,31 @@ deload:
   - should i take an easy week every so often
   - how to deload
   - deload week kya hota hai
+  - do i need a deload
+  - when should i deload
+  - benefits of a deload week
+  - how long does a deload last
+  - what weights to use on a deload
+  - what should i eat during a deload
+  - is a light week good for progress
+  - why do programmes have a recovery week
+  - dload week explained
+  - deload kaise karte hai
 checking-form:
   - why is good form important
+  - how to check my form
+  - how to improve my lifting technique
+  - how can i tell if i'm doing an exercise wrong
+  - can i learn proper form without a trainer
+  - what angle should i record my sets from
+  - signs of bad form
+  - my form breaks on the last reps
+  - is it ok to swing the weight
+  - how to keep my back neutral
+  - how to fix my form at home
+  - corect form tips
+  - exercise sahi tarike se ho rahi hai kaise jane
+  - bina trainer ke form kaise sudhare
 muscle-cramps:
   - calf cramps up in the pool
   - how to prevent muscle cramps in exercise
@@ -6686,18 +7382,63 @@ lifting-accessories:
 sleep-schedule:
   - can i catch up on weekends
   - how to sleep early
+  - how to go to bed earlier
+  - how to get up at 6 every day
+  - is sleeping late bad if i get eight hours
+  - how to keep a regular sleep routine
+  - is it ok to sleep in on sundays
+  - my sleep timing is all over the place
+  - how to beat jet lag after a us flight
+  - do i have to sleep by 10 pm
+  - how to shift my bedtime
+  - fix my sleep shedule
+  - sone ka time kaise theek kare
+  - raat ko jaldi sone ki aadat kaise dale
 sleep-stages:
   - how to get deep sleep
+  - what are the stages of sleep
+  - how much deep sleep is normal
+  - how to increase rem sleep
+  - difference between rem and deep sleep
+  - what is core sleep on my watch
+  - is one hour of deep sleep enough
+  - which sleep stage is the most restorative
+  - is the 90 minute sleep cycle real
+  - why is most of my night light sleep
+  - what is sleep inertia
+  - deep sleap too low on tracker
+  - deep sleep kitni honi chahiye
+  - rem sleep kya hoti hai
 screens-sleep:
   - i scroll till late and can't drop off
   - i lie awake scrolling till 2
   - phone keeps me up, what else can i do at bedtime
   - does screen time affect sleep
+  - is it bad to use my phone before bed
+  - how to stop using my phone at night
+  - does watching tv before bed affect sleep
+  - i'm hooked on instagram at bedtime
+  - should i keep my phone out of the bedroom
+  - does blue light keep you awake
+  - night is my only me time so i keep scrolling
+  - is reading on a screen in bed ok
+  - phone adiction at night
+  - mobile dekhne se neend kharab hoti hai kya
 racing-thoughts:
   - mind races when i lie down
   - mind races when i get into bed
   - mind keeps racing when the lights go off
   - how to stop overthinking
+  - can't sleep because of overthinking
+  - how to calm my mind before bed
+  - too many thoughts at night
+  - how to start journaling
+  - i replay conversations in bed
+  - my to do list runs in my head at bedtime
+  - how to switch my brain off
+  - should i write things down before sleeping
+  - racing thougts at night
+  - sote waqt bahut khayal aate hai
 shift-work-meals:
   - i work nights, when do i eat and train
   - i work nights as a nurse, when do i eat and train
@@ -6715,28 +7456,123 @@ shift-work-meals:
   - raat ki duty me khana kab khaye
 morning-routine:
   - how to create a morning routine
+  - suggest a morning routine
+  - what to do right after waking up
+  - healthy morning habits
+  - quick wake up exercises
+  - morning yoga for five minutes
+  - stretches to do before getting out of bed
+  - do i need a 5 am routine
+  - simple way to get my body going each morning
+  - ideal morning for a working woman
+  - moring streches
+  - subah ki halki exercise batao
+  - din ki shuruaat kaise kare
 personal-trainer:
   - do i need a personal trainer to begin lifting
+  - should i hire a trainer
+  - is personal training worth it
+  - how to find a good fitness trainer
+  - how do i know my trainer is qualified
+  - can i go to the gym without a trainer
+  - what should i ask a trainer before signing up
+  - how to choose a gym
+  - should i pay for a yearly membership
+  - is online coaching worth paying for
+  - my trainer shames me and sells supplements, should i switch
+  - personel trainer needed?
+  - accha trainer kaise chune
+  - kaunsa gym join karu
 workout-splits:
   - full body or body part days for a novice
   - best workout split
+  - which split is best for women
+  - full body vs upper lower
+  - best 3 day split
+  - what is a good 5 day gym split
+  - is push pull legs good for beginners
+  - how should i arrange my gym week
+  - can i train back and biceps together
+  - what is a bro split
+  - should i train one muscle a day
+  - workout splitt for beginner
+  - full body kare ya alag alag body part
+  - push pull legs kya hota hai
 gym-terms:
   - what is hypertrophy
   - what does 3 sets of 10 mean
   - what are sets and reps
   - set aur rep ka matlab kya hai
+  - what does reps mean
+  - what is a set in the gym
+  - what does 4x8 mean
+  - how do i read 2 x 15 on a workout
+  - common gym terms for beginners
+  - what does volume mean in lifting
+  - warm up set vs working set
+  - what does load mean in a workout
+  - meaning of repetitons
+  - reps kya hote hai
 bulking-cutting:
   - how to bulk as a woman
   - should i bulk or cut
+  - what does bulking mean
+  - what is a cutting phase
+  - difference between bulking and cutting
+  - how to cut without losing muscle
+  - how many calories for a bulk
+  - how long should i bulk
+  - do i have to bulk to get muscle
+  - when should i end a cut
+  - is dirty bulking bad
+  - bulking and cuting for girls
+  - pehle bulk kare ya cut
+  - cutting kaise karte hai
 training-to-failure:
   - should i go until i can't do another rep
   - is training to failure needed
   - should i go to failure on every set
+  - what is training to failure
+  - is lifting to failure good
+  - can i build muscle without going to failure
+  - how do i know i've reached failure
+  - how many reps short of failure should i stop
+  - should beginners train to failure
+  - is it safe to squat to failure
+  - how often should i go to failure
+  - do i need to push every set to the limit
+  - train to faliure or not
+  - failure tak jana kya hota hai
 rpe:
   - what does rir mean
+  - what does rpe stand for
+  - how to use rpe
+  - what is perceived exertion
+  - what does rpe 6 feel like
+  - what rpe should i train at
+  - what does 2 reps in reserve mean
+  - how hard is 7 out of 10 effort
+  - is rpe 10 the maximum
+  - how does rpe work for cardio
+  - how do i know how many reps i have left
+  - rpe scael explained
+  - rpe ka matlab batao
+  - effort ko 1 se 10 me kaise aanke
 supersets:
   - what is a superset
   - superset kya hota hai
+  - how do supersets work
+  - benefits of supersets
+  - give me an example of a superset
+  - should i do supersets
+  - can beginners superset
+  - do supersets build muscle
+  - what is a triset
+  - can i superset biceps and triceps
+  - two exercises without a break, what is that called
+  - superset vs circuit
+  - supper set meaning
+  - superset ke fayde kya hai
 resistance-bands:
   - are resistance bands enough
   - are resistance bands as good as the gym
@@ -6769,23 +7605,94 @@ household-weights:
   - pani ki bottle se exercise kar sakte hai kya
 fitness-challenges:
   - can youtube workouts give real results
+  - are fitness challenges worth it
+  - what is 75 hard
+  - does the chloe ting challenge work
+  - should i do a 30 day squat challenge
+  - can i transform my body in 21 days
+  - are instagram workouts any good
+  - how to pick a good youtube workout
+  - can i trust fitness influencers
+  - is it ok to do a different video every day
+  - will a 28 day shred really work
+  - fitness chalenge results
+  - 30 din ka challenge kaam karta hai kya
+  - online workout video se fayda hota hai kya
 calisthenics:
   - is bodyweight training enough
   - how to progress bodyweight exercises
+  - benefits of calisthenics
+  - is calisthenics good for women
+  - can i get strong with only my bodyweight
+  - calisthenics or gym
+  - basic calisthenics moves
+  - how often should i do calisthenics
+  - how long does a handstand take to learn
+  - what is street workout
+  - can i learn calisthenics at 35
+  - calisthetics routine
+  - calisthenics kya hota hai
+  - apne body weight se muscle banti hai kya
 compound-isolation:
   - what are compound exercises
   - what is an isolation exercise
+  - difference between compound and isolation
+  - list some compound lifts
+  - are isolation exercises necessary
+  - is a squat a compound movement
+  - benefits of compound movements
+  - should i do compounds before isolation
+  - what exercise should i start my session with
+  - what is accessory work
+  - which is better, single joint or multi joint
+  - isolaton exercise examples
+  - compound aur isolation me kya farak hai
+  - gym me pehle kaunsi exercise kare
 older-beginners:
   - is 60 too old to start exercising
+  - best exercises for senior citizens
+  - can a 70 year old start strength training
+  - simple exercises for elderly parents
+  - my mom is 68 and has never exercised
+  - is walking enough for older adults
+  - how to stop muscle loss in old age
+  - how can seniors avoid falling
+  - gentle routine for my grandma
+  - i am 64 and new to exercise
+  - is the gym safe after 65
+  - exercise for eldery women
+  - saath saal ke baad kaunsi exercise kare
+  - dadi ke liye aasan exercise
 visceral-fat:
   - how to lose visceral fat
   - what does the visceral number on my scale mean
+  - how to reduce visceral fat
+  - what is a normal visceral fat level
+  - why is visceral fat bad
+  - what is subcutaneous fat
+  - how do i know if i have visceral fat
+  - what causes fat around the organs
+  - does exercise reduce internal fat
+  - is an apple shape riskier
+  - is visceral fat of 9 high
+  - visceral fatt reduce tips
+  - visceral fat kaise kam kare
+  - visceral fat kitna hona chahiye
 progress-photos:
   - how to measure my waist
   - how to track progress with a tape
   - how often should i take measurements
   - are progress photos useful
   - inch tape se naap kaise le
+  - how do i track inches lost
+  - which body parts should i measure
+  - best lighting and pose for progress pics
+  - how often should i take progress pictures
+  - when in the day should i measure myself
+  - other ways to track progress than weight
+  - how to measure hips correctly
+  - progres photo tips
+  - progress photo kaise le
 weight-loss-meals:
   - best diet for weight loss
   - diet plan for weight loss
@@ -7265,3 +8172,317 @@ workout-hygiene:
   - showering after excercise
   - gym ke baad roz baal dhone chahiye kya
   - workout ke kapdo se badbu kaise hataye
+office-workout:
+  - how to exercise at my desk
+  - simple exercises at work
+  - can i work out while sitting
+  - leg exercises under the desk
+  - what can i do on my lunch break at the office
+  - workplace fitness ideas
+  - moves i can do without colleagues noticing
+  - exercises for people with desk jobs
+  - does a standing desk count as exercise
+  - no sweat routine for the workday
+  - exercise using just my office chair
+  - desk excercises for women
+  - office me kaunsi exercise kar sakte hai
+  - kursi par baithkar karne wali exercise
+bedtime-stretching:
+  - is stretching before bed good
+  - yoga before sleep
+  - evening stretch routine
+  - which stretches help you sleep
+  - calming poses for the night
+  - stretches i can do in bed at night
+  - benefits of viparita karani
+  - how long to keep legs up the wall
+  - five minutes of stretching before lights out
+  - is it ok to do yoga at bedtime
+  - gentle night routine to relax my body
+  - yoga befor sleeping
+  - raat ko sone se pehle stretching batao
+  - acchi neend ke liye aasan
+family-exercise:
+  - how to work out with kids at home
+  - fun exercises for children and parents
+  - how to get my family active
+  - mom and toddler workout
+  - couple workout ideas
+  - how do i get my kids to exercise
+  - can my son join my workouts
+  - activities for a family sunday
+  - does playing with my kids count as a workout
+  - how to train when the little one won't leave me alone
+  - is it safe to keep weights around children
+  - famly workout ideas
+  - chhote bachche ke saath workout kaise karu
+  - pure parivar ke liye exercise batao
+teen-fitness:
+  - can a 15 year old go to the gym
+  - workout tips for teenage girls
+  - how to increase height
+  - does the gym stop growth
+  - can yoga make me taller
+  - at what age can you start lifting
+  - how much exercise does a teenager need
+  - is dieting ok for teens
+  - i'm 17, can i do weights
+  - does skipping rope add height
+  - are supplements ok under 18
+  - exercise to increse hight
+  - height badhane ki exercise
+  - kis umar me gym shuru karna chahiye
+sleep-aids:
+  - what is melatonin
+  - is melatonin safe
+  - do sleep supplements work
+  - can melatonin be taken every night
+  - side effects of melatonin
+  - does melatonin help jet lag
+  - should i try a weighted blanket
+  - does a sleep mask work
+  - do pillow sprays and essential oils help
+  - what ac temperature is best for sleep
+  - are rain sounds good for sleeping
+  - sleep gummys any good
+  - neend wali gummies kaam karti hai kya
+  - sone ke liye kamra kitna thanda ho
+endurance-fuel:
+  - what to eat before a marathon
+  - how to fuel a half marathon
+  - when should i take a gel
+  - should i carb load for a 10k
+  - what to eat on race morning
+  - natural alternatives to energy gels
+  - do i need food on a two hour run
+  - how to avoid bonking
+  - what snacks for a 50 km ride
+  - dinner before a long run
+  - can i eat a banana mid race
+  - carb loding explained
+  - marathon ke dauran kya khaye
+  - lambi daud me energy ke liye kya le
+running-form:
+  - how to improve running technique
+  - correct way to run
+  - how should my foot land when running
+  - is heel striking bad
+  - should i run on my toes
+  - ideal cadence for running
+  - should i take short or long strides
+  - how to breathe when jogging
+  - should i lean forward when i run
+  - is 180 steps a minute necessary
+  - how to run more lightly
+  - proper runing form
+  - daudne ka sahi tarika kya hai
+  - running me naak se saans le ya muh se
+walking-or-running:
+  - should i walk or run
+  - is walking as good as running
+  - which is better for weight loss, walking or running
+  - does running burn more calories than walking
+  - brisk walk vs jog
+  - is running necessary if i walk daily
+  - which is healthier, jogging or walking
+  - is walking 5 km the same as running 5 km
+  - how much walking equals a 15 minute run
+  - which is gentler, a run or a walk
+  - will i get fitter faster by running instead of walking
+  - walking or joging
+  - walk karu ya running
+  - wajan ghatane ke liye daudna accha hai ya chalna
+boxing-martial-arts:
+  - benefits of kickboxing
+  - is boxing good for weight loss
+  - how to start boxing
+  - can i do boxing at home
+  - which martial art is best for women
+  - best self defence class to join
+  - is muay thai a good workout
+  - am i too old to learn karate
+  - is boxing cardio or strength
+  - do i need gloves for a punching bag
+  - will i get hit in a boxing class
+  - marshal arts for fitness
+  - ladkiyo ke liye self defence kaunsa sahi hai
+  - kickboxing se wajan kam hota hai kya
+outdoor-safety:
+  - how to stay safe while running
+  - is it safe to walk alone at night
+  - how to deal with street dogs when running
+  - safety tips for a 5 am jog
+  - what to do if someone follows me on a run
+  - i get catcalled when i exercise outside
+  - do i need reflective gear
+  - how to run safely in traffic
+  - should i share my location on runs
+  - i feel unsafe in the park after sunset
+  - how to choose a safe walking route
+  - womens safty on walks
+  - walk par kutte peeche pad jate hai
+  - akele daudne me darr lagta hai
+drop-sets:
+  - how to do drop sets
+  - benefits of drop sets
+  - are drop sets necessary
+  - when should i use a drop set
+  - how many drops in one drop set
+  - drop set vs superset
+  - how does pyramid training work
+  - should i increase the weight each set
+  - are rest pause sets effective
+  - what is a strip set
+  - example of a dumbbell drop set
+  - dropp sets worth it
+  - drop set kaise lagate hai
+  - pyramid set kya hota hai
+tempo:
+  - how fast should i do my reps
+  - is lifting slowly more effective
+  - how to read tempo numbers
+  - what is eccentric training
+  - should i lower the weight slowly
+  - what is a tempo squat
+  - what does concentric mean
+  - does time under tension build muscle
+  - what is a pause rep
+  - ideal rep speed
+  - what does 3010 mean in my programme
+  - ecentric reps meaning
+  - exercise me tempo kya hota hai
+  - weight kitni speed se uthaye
+one-rep-max:
+  - what is a one rep max
+  - how to find my 1rm
+  - how to test my max squat safely
+  - how to estimate 1rm without testing
+  - what does 80 percent of max mean
+  - what does hitting a pr mean
+  - what is a personal record in lifting
+  - should beginners max out
+  - i can deadlift 40 kg for 5, what's my max
+  - what is a 5rm
+  - do i need to know my maximum lift
+  - one repp max calculator
+  - 1rm kya hota hai
+  - gym me pr ka matlab kya hai
+mind-muscle:
+  - how to improve mind muscle connection
+  - why can't i feel the target muscle
+  - is it bad if i don't feel an exercise
+  - does the mind muscle connection matter
+  - what is a muscle pump
+  - do i need to feel the burn
+  - should i focus on the muscle while lifting
+  - i don't feel my chest in presses
+  - does a muscle grow if i can't feel it
+  - what is muscle activation
+  - how do i feel my lats
+  - mind mussle connection tips
+  - mind muscle connection kaise banaye
+  - pump na aaye to exercise bekar hai kya
+range-of-motion:
+  - is full range of motion better
+  - are half squats ok
+  - how to squat deeper
+  - do half reps build muscle
+  - what are partial reps
+  - what does squatting to parallel mean
+  - why can't i get low in squats
+  - should i go all the way down on each rep
+  - why does range of motion matter
+  - are pulse squats as good as full ones
+  - squat dept tips
+  - range of motion kya hota hai
+  - aadhe reps karne se fayda hota hai kya
+isometrics:
+  - what is an isometric hold
+  - benefits of isometric training
+  - is a 30 second plank good
+  - how to hold a plank longer
+  - how long should a wall sit be
+  - is a one minute plank enough
+  - examples of static exercises
+  - do isometrics make you stronger
+  - how many planks should i do
+  - are holds as good as reps
+  - my plank time is stuck
+  - isometic exercise benefits
+  - wall sit kitne second kare
+  - isometric exercise kya hoti hai
+plyometrics:
+  - benefits of plyometrics
+  - what is jump training
+  - examples of plyometric exercises
+  - should beginners do plyometrics
+  - are box jumps safe
+  - how often should i do plyo
+  - how to train for power
+  - do jumping exercises help bones
+  - how to improve my vertical jump
+  - what is the right way to land
+  - are explosive exercises worth doing
+  - pylometrics meaning
+  - plyometric exercise kya hoti hai
+  - box jump kaise shuru kare
+uneven-strength:
+  - why is one side stronger
+  - my right arm lifts more than my left
+  - how to even out both sides
+  - one leg is weaker in lunges
+  - are muscle imbalances normal
+  - should i start with my weaker side
+  - should i use different weights for each arm
+  - benefits of single arm exercises
+  - my non dominant side tires first
+  - one bicep is smaller than the other
+  - what is unilateral training
+  - unevan strength left and right
+  - dono side barabar kaise kare
+  - left haath se kam reps hote hai
+grip-strength:
+  - how to get a stronger grip
+  - exercises for grip
+  - my grip is weak
+  - my hands give up during rows
+  - how to strengthen forearms
+  - benefits of farmer's walks
+  - how long should i dead hang
+  - the bar keeps slipping in deadlifts
+  - how often should i train grip
+  - does squeezing a ball improve grip
+  - how to make wrists stronger
+  - grip strenght tips
+  - haath ki grip kaise badhaye
+  - dumbbell haath se chhoot jata hai
+crossfit-functional:
+  - is crossfit good for weight loss
+  - benefits of functional training
+  - what does functional fitness mean
+  - should i try crossfit
+  - is crossfit dangerous
+  - hyrox vs crossfit
+  - can a beginner do hyrox
+  - what happens in a crossfit class
+  - examples of functional exercises
+  - how many crossfit sessions a week
+  - is f45 style training good
+  - crosfit for ladies
+  - crossfit kya hota hai
+  - hyrox ki taiyari kaise kare
+gym-etiquette:
+  - what are the basic gym rules
+  - gym dos and don'ts
+  - how to behave in a gym
+  - what do i say if a machine is taken
+  - is it rude to ask how many sets are left
+  - do i need to rerack plates
+  - can i take videos in the gym
+  - what should i carry to the gym
+  - do i need a towel at the gym
+  - someone asked to work in with me, what do i do
+  - is it ok to use two machines at once
+  - gym manners for beginers
+  - gym ke niyam kya hote hai
+  - machine khali na ho to kya bole
