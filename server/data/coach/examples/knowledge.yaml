@@ -109,7 +109,6 @@ hiit:
 running:
   - couch potato here, i'd love to run one day
   - i can't jog more than a minute
-  - signed up for a 10k with zero training
   - daudna kaise shuru karu
   - how do i go from walking to running
   - signed up for a 5k and have never run
@@ -133,6 +132,7 @@ running:
   - how to strat runing
   - jogging shuru karne ka tarika
   - 5 km daudne ki taiyari kaise kare
+  - how do i start running from scratch
 stamina:
   - two flights of stairs and i'm huffing
   - i run out of gas halfway through class
@@ -145,7 +145,6 @@ stamina:
   - two flights and i'm puffing, how do i get fitter
   - i fade halfway through every dance class
   - jaldi thak jati hu, dum kaise badhau
-  - want to last a full game of badminton
   - how do i stop needing breaks in aerobics
   - what builds lung power for sports
   - how to build stamina
@@ -155,11 +154,12 @@ stamina:
   - my stamina is very low
   - how long does it take to build endurance
   - how to not get tired so fast while exercising
-  - how to improve aerobic fitness
   - what increases stamina
   - incrase stamna
   - stamina bahut kam hai kya karu
   - exercise me jaldi na thakne ke liye kya kare
+  - how can i exercise for longer without tiring
+  - how do i get more staying power
 heart-rate-zones:
   - my watch shows 150 bpm on the cross trainer, good?
   - what pulse should i train at
@@ -260,9 +260,7 @@ sweating:
   - i drip more than everyone in class
   - does more sweat mean more fat melting
   - pasina nahi aata workout me
-  - do sauna belts work
   - i am drenched after ten minutes, does that mean more fat loss
-  - should i wear a sweat belt
   - hardly any sweat today so was it useless
   - my friend is drenched and i'm dry, is she burning more
   - should i switch off the ac to lose more
@@ -276,6 +274,8 @@ sweating:
   - do i need to sweat to lose weight
   - is swetting a sign of fat burn
   - zyada pasina aana accha hai kya
+  - is it good to sweat more in a workout
+  - do i burn less fat if i train under a fan
 hot-weather:
   - it's 42 degrees outside, how do i keep training
   - humid mumbai afternoons wipe me out on runs
@@ -1660,7 +1660,6 @@ ovulation-signs:
   - noticed clear stretchy discharge today
   - does temperature rise after ovulation
   - are those lh strips reliable
-  - what does the body do when the egg is released
   - how does basal temperature charting work
   - is higher libido mid month a clue
   - what are the signs of ovulation
@@ -1674,6 +1673,7 @@ ovulation-signs:
   - ovulation me discharge kaisa hota hai
   - how to tell when ovulation is happening
   - are ovulation strips accurate
+  - which body changes show that ovulation is near
 safe-days:
   - can i count on the non fertile days to avoid pregnancy
   - can i use the calendar instead of condoms
@@ -1931,7 +1931,6 @@ detox:
   - influencer is selling a liver reset
   - body ko andar se saaf karne wali diet
   - is a fruit only day good for cleansing
-  - do green juices clean the gut
   - how to detox my body
   - is detox water good for weight loss
   - what is a detox diet
@@ -1944,6 +1943,7 @@ detox:
   - detoxx drinks work?
   - detox water peene se kya hota hai
   - sharir ke toxins kaise nikale
+  - does the body need help clearing toxins
 morning-drinks:
   - apple cider vinegar shots
   - warm lemon honey on waking
@@ -1981,7 +1981,6 @@ late-eating:
   - der raat khane se wajan badhta hai kya
   - must i close the kitchen by seven
   - my shift ends at 11 so i eat at midnight
-  - is a glass of milk at bedtime fattening
   - how big a gap between dinner and sleep
   - do calories count more at night
   - is late dinner bad
@@ -1996,6 +1995,7 @@ late-eating:
   - late nite eating bad?
   - raat ka khana kitne baje khana chahiye
   - khakar turant sona theek hai kya
+  - does a late dinner slow fat loss
 keto:
   - thinking of going zero carb
   - is keto doable for a vegetarian
@@ -2019,7 +2019,6 @@ keto:
   - keto ke nuksan kya hai
 dairy:
   - is milk inflammatory
-  - milk upsets my tummy, alternatives
   - milk upsets my tummy
   - should i quit dairy
   - reels say milk is bad for women
@@ -2036,8 +2035,8 @@ dairy:
   - raat ko dahi khana chahiye kya
   - doodh se motapa badhta hai kya
   - is curd good for weight loss
-  - is it ok to drink milk at night
   - do adults need milk
+  - is dairy good for women
 nuts:
   - how many badam a day
   - is peanut butter fattening
@@ -2110,7 +2109,6 @@ habit-building:
   - how do i make it stick this time
   - consistency nahi aati
   - how long until it feels automatic
-  - i keep switching off the alarm instead of training
   - i'm all or nothing with routines
   - i start strong and drop it in a week
   - how do i make exercise stick
@@ -2135,6 +2133,7 @@ habit-building:
   - how to be consistant
   - aadat banne me kitne din lagte hai
   - routine kaise follow kare
+  - how do i keep a new habit going
 low-motivation:
   - zero drive lately
   - i know what to do but can't make myself
@@ -2143,7 +2142,6 @@ low-motivation:
   - netflix is calling louder than the gym
   - zero willpower this evening
   - what do people do on days they don't feel like it
-  - is discipline more useful than feeling inspired
   - how to get motivated to work out
   - workout motivation tips
   - how to stay motivated
@@ -2156,6 +2154,7 @@ low-motivation:
   - motivaton tips
   - aalas kaise door kare
   - motivation kaise banaye rakhe
+  - i don't feel like working out these days
 missed-workouts:
   - skipped the whole week, is it all lost
   - does one missed session set me back
@@ -2212,7 +2211,6 @@ no-time:
   - got just a few spare minutes a day, worth it?
   - two kids and a job, where does exercise fit
   - do three five minute bits add up
-  - what's the minimum that still works
   - time hi nahi milta, kya karu
   - twelve hour workdays, is there any point in short sessions
   - what's the most efficient workout for a busy mom
@@ -2226,6 +2224,7 @@ no-time:
   - no tym for gym tips
   - job ke saath exercise kaise kare
   - das minute ki exercise kaafi hai kya
+  - i'm too busy to work out
 goal-setting:
   - i don't know what to aim for
   - is 10 kg by summer realistic
@@ -2662,6 +2661,7 @@ hot-flushes:
   - menopause me raat ko pasina kyu aata hai
   - hot flash kam kaise kare
   - how to cope with hot flushes
+  - night sweats ruin my rest
 menopause-food:
   - what should a 55 year old woman eat
   - does soy help in menopause
@@ -2685,7 +2685,6 @@ menopause-food:
   - which nutrients matter most after menopause
 menopause-sleep:
   - wide awake at 3 since the change began
-  - night sweats ruin my rest
   - since turning 47 i am wide awake at night
   - so forgetful since perimenopause started
   - since turning 47 i'm awake at 3 every night
@@ -2704,6 +2703,7 @@ menopause-sleep:
   - why is it hard to sleep in menopause
   - what helps brain fog in perimenopause
   - menopause me acchi neend kaise aaye
+  - does concentration get worse around menopause
 bone-health:
   - osteopenia runs in the family
   - haddiyan majboot kaise kare
@@ -2936,7 +2936,6 @@ zinc-iodine:
   - do i need iodised salt
   - zinc foods for vegetarians
   - is rock salt missing iodine
-  - what helps immunity
   - we use only rock salt, am i missing iodine
   - where do vegetarians get zinc
   - what is zinc good for
@@ -2953,6 +2952,7 @@ zinc-iodine:
   - are pumpkin seeds high in zinc
   - can i get iodine without iodised salt
   - iodine wala namak zaruri hai kya
+  - do vegetarians get enough zinc
 yoga:
   - is yoga alone enough to get fit
   - i only do yoga, am i missing anything
@@ -3184,7 +3184,6 @@ portions:
   - how big is one serving in katoris
   - i eat healthy stuff but probably too much of it
   - is the hand method accurate for servings
-  - how do i stop finishing everything on the plate
   - how much dal and rice is one meal
   - portion control tips
   - what is a serving size
@@ -3199,6 +3198,7 @@ portions:
   - porton size guide
   - khane ki matra kaise tay kare
   - ek katori kitni hoti hai
+  - how do i judge a portion by eye
 calorie-counting:
   - weighing everything is tedious, any shortcut
   - do i have to track forever
@@ -3719,13 +3719,13 @@ family-meals:
   - how to say no to extra helpings
   - how to eat well at my in laws
   - how to make family meals healthier
-  - canteen food tips
   - sasural me diet kaise kare
   - can i lose weight eating what my family eats
   - how to handle oily home food
   - how to deal with relatives pushing food
   - ghar wale zabardasti khilate hai to kya karu
   - how to eat healthy when someone else cooks for the family
+  - how do i manage portions at family dinners
 travel:
   - living out of hotels this month
   - train journey food
@@ -3750,7 +3750,6 @@ travel:
   - how to stay healthy on a trip
 food-labels:
   - how do i read the back of a packet
-  - are digestive biscuits really healthy
   - are protein bars and granola good for me
   - what should i check on the back of the box
   - per 100 g or per serve, which do i look at
@@ -3769,6 +3768,7 @@ food-labels:
   - why does ingredient order matter
   - what counts as ultra processed
   - packet ke peeche kya padhna chahiye
+  - which numbers on a nutrition label matter most
 going-vegan:
   - quitting all animal products, what to watch
   - what nutrients do vegans miss
@@ -4482,7 +4482,6 @@ rest-days:
   - can i train seven days straight
   - how should i spend my day off from the gym
   - i feel like i lose progress if i take sunday off
-  - is walking allowed on my off day
   - roz exercise karna theek hai ya gap du
   - can i train the same muscles back to back
   - is one day off a week enough
@@ -4495,10 +4494,11 @@ rest-days:
   - will rest days slow my progress
   - how long do muscles take to recover
   - rest day tips
-  - can i do yoga on a rest day
   - r rest days needed
   - hafte me kitne din aaram karna chahiye
   - rest day par kya karna chahiye
+  - how many days off do i need each week
+  - do i really need a day off from training
 overtraining:
   - each session is a slog lately and i'm irritable
   - getting weaker and moodier despite training hard
@@ -4648,6 +4648,7 @@ ritu-calorie-target:
   - calorie ka formula kya hai ritu me
   - how did the app come up with my calories
   - does ritu use bmr to set calories
+  - what maths does the app use for my daily calories
 ritu-predictions:
   - the app got my period date wrong
   - why does the calendar show a range and not one day
@@ -4887,7 +4888,6 @@ training-after-poor-sleep:
 naps-shifts:
   - is an afternoon nap good
   - is an afternoon nap bad
-  - i work us hours, how do i manage sleep and meals
   - is an afternoon siesta bad for weight
   - rotating duty messes up my body clock
   - is napping healthy
@@ -4906,9 +4906,9 @@ naps-shifts:
   - is it ok to sleep in the afternoon
   - how to get good sleep after night duty
   - din me kitni der sona chahiye
+  - should i nap before a night shift
 stress:
   - deadlines have me tense all the time
-  - how do i switch off after work
   - feeling frazzled
   - bahut tension hai, relax kaise karu
   - work is getting on top of me
@@ -4922,7 +4922,6 @@ stress:
   - tension kam kaise karu
   - always on edge with deadlines, what helps
   - can being stressed stall my progress
-  - simple ways to switch off after office
   - too much on my plate at home and work, how to relax
   - how to reduce stress
   - stress relief tips
@@ -4936,6 +4935,8 @@ stress:
   - stres managment
   - tanav kaise door kare
   - dimag shant kaise rakhe
+  - what helps with everyday stress
+  - how do i feel less tense
 cortisol:
   - is cortisol belly a thing
   - does hiit spike stress hormones
@@ -5609,8 +5610,6 @@ weight-loss-basics:
   - i have 25 kg to lose, how do i begin
   - desperate to lose weight, what works
   - i am dying to slim down
-  - does eating spicy or oily food slow weight loss
-  - will one dessert hurt my weight loss
   - need to drop about 8 kilos, where do i start
   - i want to slim down sensibly
   - how do i lose weight without giving up everything i like
@@ -5626,7 +5625,6 @@ weight-loss-basics:
   - work from home made me gain 9 kilos, how to reverse it
   - give me the three things that matter most for fat loss
   - desk job, two kids, 15 extra kilos, where do i start
-  - can i get slimmer eating normal ghar ka khana
   - how does a deficit actually work
   - i keep hearing different things about losing weight, what's true
   - how to become slim naturally
@@ -5807,7 +5805,6 @@ belly-fat:
   - tond kaise andar kare
   - my saree petticoat shows a tyre, how to lose it
   - everything i eat goes to my middle
-  - do sweat belts reduce the waist
   - side fat spilling over my jeans
   - i want a flatter midsection for a crop top
   - is there any food that targets the stomach
@@ -6098,6 +6095,7 @@ food-intolerance:
   - what to eat instead of peanuts with an allergy
   - lactos intolerant diet
   - allergy aur intolerance me kya farak hai
+  - milk upsets my tummy, alternatives
 immunity-skin:
   - i catch every cold going round the office, can food help
   - what should i eat for a bridal glow
@@ -6120,6 +6118,7 @@ immunity-skin:
   - what to eat for clear, healthy skin
   - do immunity supplements work
   - immunity ke liye kya khana chahiye
+  - what helps immunity
 joint-strength:
   - bad knees run in my family, how do i protect mine
   - will lunges wear out my cartilage
@@ -6353,6 +6352,8 @@ ritu-coach:
   - can you speak your answers aloud
   - r u a human
   - aap kis cheez me madad kar sakti ho
+  - does anything change before i tap apply
+  - can the coach replace a doctor
 ritu-import:
   - i have three years of dates in another tracker
   - can i move my apple health records here
@@ -6647,6 +6648,7 @@ long-distance-running:
   - marathan training tips
   - lambi doori kaise daude
   - 10 km race ki taiyari kaise karu
+  - signed up for a 10k with zero training
 faster-5k:
   - how to run faster
   - how to improve my 5k time
@@ -6677,6 +6679,7 @@ vo2-max:
   - vo 2 max explaind
   - vo2 max kaise badhaye
   - vo2 max kitna hona chahiye
+  - how to improve aerobic fitness
 hiking:
   - trek in two months, how do i build my wind
   - how to get fit for trekking
@@ -6767,6 +6770,7 @@ racket-team-sports:
   - is padel good cardio
   - is badmiton enough exercise
   - cricket khelna exercise me ginta hai kya
+  - want to last a full game of badminton
 barre-aerobics:
   - is aerobics a good workout
   - benefits of barre
@@ -6812,6 +6816,9 @@ fitness-gadgets:
   - waist traner results
   - slimming belt se charbi kam hoti hai kya
   - vibration machine se wajan ghatta hai kya
+  - do sauna belts work
+  - should i wear a sweat belt
+  - do sweat belts reduce the waist
 menstrual-phase:
   - why do periods happen
   - what is a period
@@ -6962,6 +6969,7 @@ ovulatory-phase:
   - ovulatry phase explained
   - ovulation ka matlab samjhao
   - ovulatory phase me kya hota hai
+  - what does the body do when the egg is released
 seeds:
   - are pumpkin seeds good for women
   - benefits of flaxseed
@@ -7037,6 +7045,8 @@ bedtime-snack:
   - what snacks should i avoid before sleep
   - midnite snack ideas
   - raat ko doodh peekar sona accha hai kya
+  - is a glass of milk at bedtime fattening
+  - is it ok to drink milk at night
 time-off:
   - will i lose muscle after one week off
   - what happens if i skip a week of gym
@@ -7067,6 +7077,7 @@ weekend-only-training:
   - are weekend warriors healthy
   - only 2 dayz a week gym ok
   - hafte me sirf do din exercise kaafi hai kya
+  - what's the minimum that still works
 twice-a-day:
   - can i split my workout through the day
   - is twice a day training too much
@@ -7215,6 +7226,7 @@ south-indian-food:
   - is idly healthy
   - dosa khane se wajan badhta hai kya
   - south indian khane me protein kaise badhaye
+  - what should a healthy andhra lunch plate have
 desserts:
   - what can i have when i want mithai
   - can i have dessert and still lose weight
@@ -7230,6 +7242,7 @@ desserts:
   - are jaggery sweets lower in calories
   - dark choclate good or bad
   - meethe me healthy kya khaye
+  - will one dessert hurt my weight loss
 street-food:
   - is pizza once a week ok
   - street food with friends, what's the lighter choice
@@ -7260,6 +7273,7 @@ hostel-food:
   - mess food is so oily, what do i do
   - mess ka khana khakar fit kaise rahe
   - pg me protein kaise pura kare
+  - canteen food tips
 hotel-workout:
   - on a work trip all week with no gym
   - how to exercise on a business trip
@@ -7289,6 +7303,8 @@ label-claims:
   - is dextrose the same as sugar
   - is museli realy healthy
   - brown bread sach me healthy hai kya
+  - does sugar free on the pack mean it's good for me
+  - are digestive biscuits really healthy
 rest-day-food:
   - do i eat the same on non gym days
   - do i need protein on rest days
@@ -7439,6 +7455,8 @@ racing-thoughts:
   - should i write things down before sleeping
   - racing thougts at night
   - sote waqt bahut khayal aate hai
+  - how do i switch off after work
+  - simple ways to switch off after office
 shift-work-meals:
   - i work nights, when do i eat and train
   - i work nights as a nurse, when do i eat and train
@@ -7454,6 +7472,7 @@ shift-work-meals:
   - how to eat when my shifts change every week
   - shift workr diet
   - raat ki duty me khana kab khaye
+  - i work us hours, how do i manage sleep and meals
 morning-routine:
   - how to create a morning routine
   - suggest a morning routine
@@ -7468,6 +7487,7 @@ morning-routine:
   - moring streches
   - subah ki halki exercise batao
   - din ki shuruaat kaise kare
+  - how to wake my body up gently
 personal-trainer:
   - do i need a personal trainer to begin lifting
   - should i hire a trainer
@@ -7708,6 +7728,7 @@ weight-loss-meals:
   - diet chart for wait loss
   - patle hone ke liye diet chart
   - motapa kam karne ka khana batao
+  - can i get slimmer eating normal ghar ka khana
 fad-diets:
   - are fad diets bad
   - what is a fad diet
@@ -7858,6 +7879,7 @@ spicy-food:
   - spicey food good or bad
   - mirchi khane se wajan ghatta hai kya
   - garam taseer wala khana sach hota hai kya
+  - does eating spicy or oily food slow weight loss
 cold-mornings:
   - how to work out in winter
   - how to stay motivated in cold weather
@@ -7873,6 +7895,7 @@ cold-mornings:
   - exersise in cold wether
   - sardi me subah walk ke liye kaise uthe
   - razai se nikalne ka mann nahi karta
+  - i keep switching off the alarm instead of training
 after-work:
   - too tired to work out after office
   - how to find energy for the gym after work
@@ -7948,6 +7971,7 @@ accountability:
   - workout budy needed
   - gym partner kaise dhundhe
   - koi saath ho tabhi walk hoti hai
+  - is discipline more useful than feeling inspired
 unsupportive-family:
   - my husband doesn't want me to go to the gym
   - my mother in law taunts me for exercising
@@ -8008,6 +8032,7 @@ smoothies:
   - helthy smoothee recipe
   - smoothie kaise banaye
   - juice accha hai ya smoothie
+  - do green juices clean the gut
 soft-drinks:
   - is coke bad for you
   - how much sugar is in a soft drink
@@ -8097,6 +8122,8 @@ slow-eating:
   - mindfull eating tips
   - dheere khana kaise seekhe
   - khana chaba kar khane ke fayde
+  - how do i slow down at meals
+  - how do i stop finishing everything on the plate
 calories-basics:
   - what are calories
   - explain calories simply
@@ -8142,6 +8169,8 @@ active-recovery:
   - active recovry exercises
   - rest day par halki walk kar sakte hai kya
   - active recovery me kya karna chahiye
+  - is walking allowed on my off day
+  - can i do yoga on a rest day
 hrv:
   - what does hrv mean
   - what is heart rate variability
@@ -8396,6 +8425,7 @@ range-of-motion:
   - squat dept tips
   - range of motion kya hota hai
   - aadhe reps karne se fayda hota hai kya
+  - is a bigger range better than a heavier weight
 isometrics:
   - what is an isometric hold
   - benefits of isometric training
