@@ -2037,6 +2037,7 @@ dairy:
   - is curd good for weight loss
   - do adults need milk
   - is dairy good for women
+  - are milk and curd healthy to have every day
 nuts:
   - how many badam a day
   - is peanut butter fattening
