@@ -1,4 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
 
 import { Chip } from '../Chip';
 import { EmptyState } from '../EmptyState';
@@ -19,7 +22,7 @@ export function CoachIntro({ prompts, onSend }: Props): ReactNode {
       title="Ask me anything about your day"
       message="I answer from your own logs. Tell me “2 roti and dal for lunch” and I’ll log it for you."
     >
-      <Column align="center">
+      <Column align="center" style={styles.prompts}>
         {prompts.slice(0, MAX_PROMPT_COUNT).map((prompt) => (
           <Chip key={prompt} label={prompt} onPress={() => onSend(prompt)} />
         ))}
@@ -27,3 +30,6 @@ export function CoachIntro({ prompts, onSend }: Props): ReactNode {
     </EmptyState>
   );
 }
+
+// The prompts are wider than the buttons for which `EmptyState` is padded.
+const styles = StyleSheet.create({ prompts: { marginHorizontal: -SPACING.xl } });

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 import { canStartPeriod } from '@/domain/cycle/edits';
@@ -9,6 +9,9 @@ import { useCycleActions } from '@/hooks/cycle/useCycleActions';
 
 import { Button } from '../Button';
 import { Row } from '../Layout';
+
+/** On a narrower phone, the icon would wrap the label. */
+const MIN_WIDTH_FOR_ICON = 360;
 
 interface Props {
   analysis: CycleAnalysis;
@@ -19,6 +22,7 @@ interface Props {
 export function CycleFooter({ analysis, onLogToday }: Props): ReactNode {
   const navigation = useNavigation();
   const { startPeriod } = useCycleActions(analysis);
+  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICON;
   const { cycles, days, status, today } = analysis;
   const start = cycles.at(-1)?.start;
   const canStart = start !== today && canStartPeriod(days, today);
@@ -28,7 +32,7 @@ export function CycleFooter({ analysis, onLogToday }: Props): ReactNode {
         <Button
           fill
           variant="secondary"
-          icon="water"
+          icon={isNarrow ? undefined : 'water'}
           iconColor="period"
           label={canStart ? 'Period started' : 'Edit period'}
           style={styles.button}
@@ -40,5 +44,4 @@ export function CycleFooter({ analysis, onLogToday }: Props): ReactNode {
   );
 }
 
-// The labels stay on one line on a 320 pt phone.
-const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.xs } });
+const styles = StyleSheet.create({ button: { paddingHorizontal: SPACING.md } });
