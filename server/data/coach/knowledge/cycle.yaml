@@ -520,7 +520,7 @@
     - menstural cup for beginners
     - menstrual cup kaise use kare
   answer: >-
-    A menstrual cup is a reusable silicone cup that collects flow, is safe whether or not you have had sex, and cannot get lost inside. With clean hands, fold it, insert it and let it open. Empty it within 8 to 12 hours, pinching the base first, and boil it between periods. Ask a clinician if you have an IUD; sudden fever or rash needs urgent care.
+    A menstrual cup is a reusable silicone cup that collects flow, is safe whether or not you have had sex, and cannot get lost inside. With clean hands, fold it, insert it and let it open. Empty it every 4 to 8 hours, and within 12 at most, pinching the base first, and boil it between periods. Ask a clinician if you have an IUD; sudden fever or rash needs urgent care.
   variants:
     - when: { lifeStage: [postpartum] }
       text: >-
@@ -582,7 +582,7 @@
     - postpond periods for function
     - period aage kaise badhaye
   answer: >-
-    No food or home remedy, including papaya, vinegar or jaggery, reliably delays a period, brings it early or shortens it. A doctor can prescribe hormones to postpone one, so ask a few weeks ahead; they do not suit everyone, so avoid buying them on your own. If it does arrive on the day, it is safe to take part in anything you wish.
+    No food or home remedy, including papaya, vinegar or jaggery, reliably delays a period, brings it early or shortens it. A doctor can prescribe hormones to postpone one, so ask a few weeks ahead; they do not suit everyone, so avoid buying them on your own. If it does arrive on the day, it is safe to take part in anything. If it is late and you could be pregnant, take a test.
 
 - id: period-myths
   topic: cycle

@@ -112,7 +112,7 @@
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
-        Choose walking until at least 12 weeks after birth and your pelvic floor feels ready.
+        Choose walking in pregnancy and for at least 12 weeks after birth, until your clinician agrees.
 
 - id: shoes
   topic: equipment

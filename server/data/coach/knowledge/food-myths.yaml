@@ -304,7 +304,7 @@
     - sprots good or bad
     - ankurit moong ke fayde
   answer: >-
-    Sprouts are a good source of fibre and folate, and sprouting makes their iron easier to absorb. It does not add protein: a katori of home-sprouted moong has about 5 to 7 g, so pair it with another source. Raw sprouts can carry bacteria, so rinse, refrigerate and cook them until steaming hot. Any time of day is fine.
+    Sprouts are a good source of fibre and folate, and sprouting makes their iron easier to absorb. It does not add protein: a katori of home-sprouted moong has about 5 to 7 g, so pair it with another source. Raw sprouts can carry bacteria, so rinse, refrigerate and cook them until steaming hot, always so in pregnancy. Any time of day is fine.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-

@@ -182,11 +182,11 @@
     - hibiscus and pepermint tea benefits
     - herbal chai ke fayde
   answer: >-
-    Herbal teas such as chamomile, tulsi, ginger and peppermint are caffeine-free and count towards your fluids, though their health effects are small. Green tea has about 30 mg of caffeine a cup and matcha, its powdered form, about double; kombucha and decaf have a little. Two or three cups a day are fine. Skip slimming blends and concentrated extracts.
+    Herbal teas such as chamomile, tulsi, ginger and peppermint are caffeine-free and count towards your fluids, though their health effects are small. Green tea has about 30 mg of caffeine a cup and matcha, its powdered form, about double; kombucha and decaf have a little. Two or three cups a day are fine. Skip slimming blends and concentrated extracts, and check any herb with your clinician in pregnancy.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
-        Keep to one or two cups, avoid kombucha and check herbs with your clinician.
+        Keep to one or two cups, and avoid kombucha.
 
 - id: milk-types
   topic: hydration

@@ -356,7 +356,7 @@
     No single food boosts immunity or skin, but a varied diet supports both. Get vitamin C from amla, guava, oranges and other fruit, eat colourful vegetables, nuts and enough protein, and keep up your water and sleep. Supplements add little unless you are deficient.
 
 - id: weight-loss-meals
-  topic: nutrition
+  topic: weight
   questions:
     - what to eat to lose weight
     - indian diet plan for weight loss
@@ -445,7 +445,7 @@
     - tifin recipes for working women
     - tiffin me kya le jau
   answer: >-
-    A good tiffin has a protein, a vegetable and a grain. Try rotis with dry chana and sabzi, a tofu roll, soya pulao, moong chilla with chutney, or idlis with sundal, plus fruit. Without a fridge, choose freshly cooked dry dishes, use an insulated box and eat within about four hours. Rice, coconut chutney and dairy spoil fastest in the heat.
+    A good tiffin has a protein, a vegetable and a grain. Try rotis with dry chana and sabzi, a tofu roll, soya pulao, moong chilla with chutney, or idlis with sundal, plus fruit. Without a fridge, pack freshly cooked dry dishes in a box that keeps them hot or cold, and eat within about four hours. Rice, coconut chutney and dairy spoil fastest in the heat.
   variants:
     - when: { diet: [veg, eggetarian] }
       text: >-
@@ -679,7 +679,7 @@
     - calaries meaning
     - calorie kya hoti hai
   answer: >-
-    A calorie, written kcal on labels, is a unit of energy equal to about 4.2 kilojoules. Maintenance is the intake that keeps your weight steady, about 1,600 to 2,400 kcal a day for most women, depending on size and activity. Vegetables give few per bite and oil many, but no food has negative calories.
+    A food calorie, written kcal on labels, is a unit of energy equal to about 4.2 kilojoules. Maintenance is the intake that keeps your weight steady, about 1,600 to 2,400 kcal a day for most women, depending on size and activity. Vegetables give few per bite and oil many, but no food has negative calories.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-

@@ -184,7 +184,7 @@
     - resting hart rate range
     - normal pulse kitni honi chahiye
   answer: >-
-    A normal resting heart rate is about 60 to 100 beats a minute, and often lower in fit people. Count your pulse for a minute before getting up. Regular cardio lowers it over months, while poor sleep, heat, alcohol and the luteal phase add a few beats. See a doctor if it stays above 100 or is irregular, and urgently with faintness or chest pain.
+    A normal resting heart rate is about 60 to 100 beats a minute, and often lower in fit people. Count your pulse for a minute before getting up. Regular cardio lowers it over months, while poor sleep, heat, alcohol and the luteal phase add a few beats. See a doctor if it stays above 100, is irregular or is under 50 with tiredness, and urgently with faintness or chest pain.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -224,7 +224,7 @@
     - suana safe for women
     - steam lene ke fayde
   answer: >-
-    A sauna, steam room or warm bath is relaxing and may ease stiffness, but it does not burn fat or remove toxins, and Epsom salts add little. Use it after training for 10 to 15 minutes, drink water and leave if you feel light-headed. Skip it when unwell or after alcohol, and ask your doctor if you have heart or blood pressure problems.
+    A sauna, steam room or warm bath is relaxing and may ease stiffness, but it does not burn fat or remove toxins, and Epsom salts add little. Use it after training for 10 to 15 minutes, drink water and leave if you feel light-headed. Skip it in pregnancy, when unwell or after alcohol, and ask your doctor if you have heart or blood pressure problems.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-

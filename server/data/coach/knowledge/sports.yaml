@@ -58,7 +58,7 @@
     - treking tips for beginners
     - trek ki taiyari kaise kare
   answer: >-
-    To prepare for a trek or hike, allow 6 to 8 weeks of brisk walks, stairs, step-ups and lunges, plus a longer weekly walk in your shoes and pack. Carry water, snacks and layers; poles ease descents. Above 2,500 m, climb gradually. Headache with nausea means go no higher, and confusion or breathlessness at rest means descend and get help.
+    To prepare for a trek or hike, allow 6 to 8 weeks of brisk walks, stairs, step-ups and lunges, plus a longer weekly walk in your shoes and pack. Carry water, snacks and layers; poles ease descents. Above 2,500 m, climb gradually. With headache and nausea, go no higher, and descend if it does not settle. Confusion or breathlessness at rest means descend and get help.
   variants:
     - when: { lifeStage: [pregnant] }
       text: >-
@@ -283,4 +283,4 @@
     - safty while jogging outdoors
     - andhere me walk karna safe hai kya
   answer: >-
-    For safer outdoor exercise, choose lit, busy routes or a group, share your live location and keep one ear free. Face oncoming traffic and wear something reflective. If stray dogs approach, slow to a walk and move away calmly; any bite needs washing and same-day medical care. Harassment is never your fault, so head towards people and call for help.
+    For safer outdoor exercise, choose lit, busy routes or a group, share your live location and keep one ear free. Face oncoming traffic and wear something reflective. If stray dogs approach, slow to a walk and move away calmly; wash any bite or scratch with soap for 15 minutes, and get rabies care the same day. Harassment is never your fault, so head towards people and call for help.

@@ -246,7 +246,7 @@
     - '1 rep maximum formula'
     - one rep max kaise nikale
   answer: >-
-    Your one-rep max, or 1RM, is the heaviest weight you can lift once, and a PR or PB is any personal best. You can estimate it without testing: a weight you can just lift ten times is about 75% of it, and five times about 87%. Test only with solid technique, a full warm-up and a spotter or safety bars.
+    Your one-rep max, or 1RM, is the heaviest weight you can lift once, and a PR or PB is any personal best. You can estimate it without testing: a weight you can just lift ten times is about 75% of it, and five times about 87%. Test only with solid technique, a full warm-up and a spotter or safety bars, and not with high blood pressure.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
@@ -322,7 +322,7 @@
     - how to increase my plank time
     - plank kitni der karna chahiye
   answer: >-
-    Isometric exercises work a muscle without movement, as in a plank or wall sit. Two or three holds of 20 to 60 seconds are enough, and ten seconds is a fine start. Add five seconds a week, then choose a harder version instead of holding for minutes. Keep breathing throughout, and combine holds with moving exercises for all-round strength.
+    Isometric exercises work a muscle without movement, as in a plank or wall sit. Two or three holds of 20 to 60 seconds are enough, and ten seconds is a fine start. Add five seconds a week, then choose a harder version instead of holding for minutes. Keep breathing throughout, as holding your breath raises blood pressure, and combine holds with moving exercises for all-round strength.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
@@ -348,7 +348,7 @@
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
-        Leave jump training until at least 12 weeks after birth and your pelvic floor feels ready.
+        Leave jump training out in pregnancy and for at least 12 weeks after birth, until your clinician agrees.
 
 - id: uneven-strength
   topic: techniques
@@ -387,7 +387,7 @@
     To build grip strength, finish two workouts a week with farmer's carries, walking with a heavy weight in each hand, or dead hangs from a bar. Do three rounds of 20 to 40 seconds. Chalk helps with sweaty palms, and straps let your legs keep working when your forearms tire first. Expect a difference within about six weeks.
 
 - id: bulking-cutting
-  topic: techniques
+  topic: weight
   questions:
     - what is bulking and cutting
     - should i bulk or cut first
@@ -406,7 +406,7 @@
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
-        Cutting is not suitable while pregnant or establishing breastfeeding.
+        Cutting is not suitable while pregnant or breastfeeding.
 
 - id: calisthenics
   topic: techniques
@@ -442,7 +442,7 @@
     - what is hybrid training
     - functional training kya hoti hai
   answer: >-
-    Functional training uses whole-body moves such as lifting, carrying and pushing. CrossFit mixes these with barbells and fast intervals, and Hyrox is a race that alternates running with workout stations. They build strength and stamina together, with injury rates like other sports. Choose a coach who scales workouts, start with two sessions a week and put technique before speed.
+    Functional training uses whole-body moves such as lifting, carrying and pushing. CrossFit mixes these with barbells and fast intervals, and Hyrox is a race that alternates running with workout stations. They build strength and stamina together, with injury rates like other sports. Choose a coach who scales workouts, start with two sessions a week and put technique before speed. Dark urine or badly swollen muscles afterwards need urgent care.
   variants:
     - when: { lifeStage: [pregnant, postpartum] }
       text: >-
