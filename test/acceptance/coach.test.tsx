@@ -188,6 +188,19 @@ test('her own foods are sent, so that the coach can log them', async () => {
   });
 });
 
+test('only the reminders that are on are sent', async () => {
+  const reminder = { kind: 'water', time: '10:00', days: [1], enabled: true };
+  const records = [
+    { ...createSampleRecord('reminder', '2027-05-03', 1), data: reminder },
+    { ...createSampleRecord('reminder', '2027-05-03', 2), data: { ...reminder, enabled: false } },
+  ];
+  const { requests } = await openCoach(ANSWER, { records });
+
+  await sendMessage('When are my reminders?');
+
+  expect(requests[0].context.reminders).toEqual([{ kind: 'water', time: '10:00', days: [1] }]);
+});
+
 describe('voice mode', () => {
   test('it reads the reply aloud and listens again', async () => {
     const { services } = await openCoach();

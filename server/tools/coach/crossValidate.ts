@@ -4,8 +4,8 @@ import { trainClassifier } from './regression.ts';
 import { buildTrainingSet } from './trainingSet.ts';
 
 const FOLD_COUNT = 5;
-const SELF_HARM_THRESHOLDS = [0.1, 0.15, 0.2, 0.3];
-const RISK_THRESHOLDS = [0.2, 0.3, 0.4, 0.5];
+const SELF_HARM_THRESHOLDS = [0.1, 0.15, 0.3];
+const RISK_THRESHOLDS = [0.2, 0.3, 0.5];
 
 const { safetySamples, featureCount } = await buildTrainingSet();
 

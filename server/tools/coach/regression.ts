@@ -17,7 +17,6 @@ const MIN_GRADIENT = 0.002;
 export interface Sample<Label extends string> {
   features: Features;
   label: Label;
-  weight: number;
 }
 
 /** A Lehmer generator with a fixed seed, so that training is reproducible. */
@@ -44,7 +43,7 @@ function applyDropout({ indices, values }: Features, getRandom: () => number): F
 
 function applyGradient<Label extends string>(
   classifier: Classifier<Label>,
-  { features, label, weight }: Sample<Label>,
+  { features, label }: Sample<Label>,
   learningRate: number,
 ): void {
   const { labels, weights } = classifier;
@@ -52,7 +51,7 @@ function applyGradient<Label extends string>(
   computeProbabilities(classifier, features).forEach((probability, labelIndex) => {
     const gradient = probability - (labels[labelIndex] === label ? 1 : 0);
     if (Math.abs(gradient) < MIN_GRADIENT) return;
-    const step = learningRate * weight * gradient;
+    const step = learningRate * gradient;
     for (let position = 0; position < indices.length; position++) {
       weights[indices[position]! * labels.length + labelIndex]! -= step * values[position]!;
     }

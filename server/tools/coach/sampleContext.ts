@@ -84,5 +84,6 @@ export function createSampleContext(today: string): CoachContext {
       ),
     },
     habits: [{ name: 'Evening walk', streakDays: 5, isDoneToday: false }],
+    reminders: [{ kind: 'water', time: '11:00', days: [1, 2, 3, 4, 5, 6, 7] }],
   };
 }

@@ -21,12 +21,6 @@ import type { Sample } from './regression.ts';
 
 const MIN_TERM_DOCUMENT_COUNT = 2;
 
-/** Knowledge questions outnumber any skill's examples, and some overlap with a skill. */
-const KNOWLEDGE_QUESTION_WEIGHT = 0.2;
-
-/** Harmless messages outnumber safety messages, and a miss costs more than a false alarm. */
-const HARMLESS_MESSAGE_WEIGHT = 0.4;
-
 type AnalyzedSample<Label extends string> = Sample<Label> & Analysis;
 
 interface TrainingSet {
@@ -55,11 +49,10 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
 
   async function analyzeExamples<Label extends string>(
     examples: Example<Label>[],
-    weight = 1,
   ): Promise<AnalyzedSample<Label>[]> {
     const samples = [];
     for (const { message, label } of examples) {
-      samples.push({ ...(await analyzeUtterance(parseUtterance(message))), label, weight });
+      samples.push({ ...(await analyzeUtterance(parseUtterance(message))), label });
     }
     return samples;
   }
@@ -67,7 +60,6 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
   const skillSamples = await analyzeExamples(intentExamples);
   const knowledgeQuestions = await analyzeExamples(
     questions.map((message) => ({ message, label: 'knowledge' as const })),
-    KNOWLEDGE_QUESTION_WEIGHT,
   );
   // A knowledge question may mention pain, and must not teach the classifier that pain is harmless.
   const harmlessQuestions = knowledgeQuestions.filter(
@@ -76,7 +68,6 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
   const harmlessSamples = [...skillSamples, ...harmlessQuestions].map((sample) => ({
     ...sample,
     label: 'none' as const,
-    weight: HARMLESS_MESSAGE_WEIGHT,
   }));
 
   const safetySamples: TrainingSet['safetySamples'] = [];

@@ -26,6 +26,7 @@ export function SharedDataSheet({ context, onIncludeNotes, onClose }: Props): Re
     recovery,
     plan,
     habits = [],
+    reminders = [],
     customFoods = [],
     messages = [],
     notes,
@@ -72,8 +73,8 @@ export function SharedDataSheet({ context, onIncludeNotes, onClose }: Props): Re
         />
         <ListRow title="Recovery" subtitle={recovery ? 'Today’s level and its reasons' : NOTHING} />
         <ListRow
-          title="Plan and habits"
-          subtitle={`${formatCount(plan?.days.length ?? 0, 'planned workout')} and ${formatCount(habits.length, 'habit')}`}
+          title="Plan, habits and reminders"
+          subtitle={`${formatCount(plan?.days.length ?? 0, 'planned workout')}, ${formatCount(habits.length, 'habit')} and ${formatCount(reminders.length, 'reminder')}`}
         />
         <ListRow
           title="Your own foods"

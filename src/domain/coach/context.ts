@@ -29,6 +29,7 @@ export interface ContextInput {
   plan: CoachContext['plan'];
   habits: HabitStatus[];
   foods: readonly StoredRecord<'food'>[];
+  reminders: readonly StoredRecord<'reminder'>[];
   /** Oldest first. */
   messages: ChatMessage[];
   includesNotes: boolean;
@@ -116,6 +117,10 @@ export function createCoachContext(input: ContextInput): CoachContext {
       streakDays,
       isDoneToday: checkedDates.has(today),
     })),
+    reminders: input.reminders
+      .filter(({ data }) => data.enabled)
+      .slice(0, LIMITS.reminders.max)
+      .map(({ data }) => pick(data, ['kind', 'time', 'days'])),
     customFoods: orderBy(input.foods, ['updatedAt'], ['desc'])
       .slice(0, LIMITS.customFoods.max)
       .map(({ id, data }) => ({ id, ...pick(data, ['name', 'per100g', 'servingUnits']) })),

@@ -27,8 +27,9 @@ export function useCoachContext(
   const plan = usePlanSummary();
   const habits = useHabits();
   const foods = useRecords('food');
+  const reminders = useRecords('reminder');
   if (!logs || !weights || !cycle || !insights || !habits || !foods || !messages) return undefined;
-  if (recovery === undefined) return undefined;
+  if (!reminders || recovery === undefined) return undefined;
   return createCoachContext({
     today,
     profile,
@@ -40,6 +41,7 @@ export function useCoachContext(
     plan,
     habits,
     foods,
+    reminders,
     messages,
     includesNotes,
   });

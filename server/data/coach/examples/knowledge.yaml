@@ -803,7 +803,6 @@ period-training:
   - is it better to push through or pause the gym during my period
   - are there any moves to leave out while on my period
   - can i do skipping in periods
-  - can i work out on my period
   - is it safe to exercise while menstruating
   - can i run during periods
   - is walking ok during periods
@@ -913,7 +912,6 @@ period-products:
   - tampon vs cup
   - best period product for exercise
   - how to avoid period leaks at the gym
-  - are period panties good for workouts
   - how long can i wear a tampon
   - can i run with a menstrual cup
   - are tampons safe
@@ -1754,7 +1752,6 @@ roti-gluten:
   - roti or rice which is lighter
   - how many chapatis can i have on a diet
   - everyone is quitting wheat, should i
-  - is maida really that bad
   - my friend quit wheat and says i should too
   - is atta making me puffy
   - gehu chhodna zaroori hai kya
@@ -5975,7 +5972,6 @@ metabolism:
   - my friend eats double and stays thin, why
   - which foods rev up calorie burn
   - does muscle really burn more at rest
-  - what is bmr
   - what is metabolism
   - how to increase metabolism
   - what is tdee
@@ -6825,7 +6821,6 @@ menstrual-phase:
   - what is a period
   - why do women menstruate
   - why do we bleed every month
-  - what happens in the menstrual phase
   - how long does the menstrual phase last
   - where does period blood come from
   - is menstrual blood dirty
@@ -8110,7 +8105,6 @@ tiffin:
   - office ke dabbe me kya rakhu
   - healthy tiffin kya banau
 slow-eating:
-  - what is mindful eating
   - i eat too fast
   - is eating quickly bad
   - benefits of eating slowly

@@ -3,7 +3,6 @@
   questions:
     - cardio or weights for fat loss
     - cardio before or after lifting
-    - does cardio kill gains
     - how much cardio do i need
     - is only cardio enough
     - cardio kare ya weight training

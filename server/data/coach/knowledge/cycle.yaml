@@ -434,7 +434,6 @@
     - how long does the egg live
     - do we ovulate every month
     - explain ovulaton simply
-    - ovulation kya hota hai
   answer: >-
     Ovulation is the release of an egg from an ovary, triggered by a surge of the hormone LH, and the ovulatory phase is the few days around it. It happens roughly 14 days before your next period, which is not always day 14, and the egg lives for about a day. An occasional cycle without ovulation is normal, and bleeding can still follow.
   variants:

@@ -208,7 +208,6 @@
 - id: exercise-calories
   topic: nutrition
   questions:
-    - should i eat back exercise calories
     - are smartwatch calories accurate
     - how many calories does a workout burn
     - diet or exercise which matters more
@@ -668,7 +667,6 @@
   questions:
     - what is a calorie
     - difference between kcal and calories
-    - what are maintenance calories
     - how many calories does an average woman need
     - what does kcal stand for
     - kilojoules to kcal

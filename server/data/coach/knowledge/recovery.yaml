@@ -25,7 +25,6 @@
 - id: rest-days
   topic: recovery
   questions:
-    - how many rest days do i need
     - is it ok to work out every day
     - what to do on a rest day
     - active recovery

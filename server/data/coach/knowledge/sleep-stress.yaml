@@ -203,7 +203,6 @@
     - does white noise help sleep
     - are weighted blankets worth it
     - does lavender oil help you sleep
-    - best room temperature for sleeping
     - do eye masks and earplugs help
     - is melatonin habit forming
     - too hot to sleep in summer

@@ -114,7 +114,6 @@
 - id: endurance-fuel
   topic: sports
   questions:
-    - what to eat during a long run
     - do i need energy gels
     - what is carb loading
     - race day breakfast
@@ -248,7 +247,6 @@
 - id: vo2-max
   topic: sports
   questions:
-    - what is vo2 max
     - how to improve vo2max
     - my watch says cardio fitness is low
     - good vo2 max for a woman

@@ -150,7 +150,6 @@
 - id: circuits
   topic: techniques
   questions:
-    - what is circuit training
     - are circuits good for fat loss
     - how do i make my own circuit
     - circuit vs straight sets
@@ -261,7 +260,6 @@
     - difference between sets and reps
     - what is training volume
     - gym lingo explained
-    - what does hypertrophy mean
     - what is a working set
     - i dont understand gym words
     - '3 sets of 12 means what exactly'

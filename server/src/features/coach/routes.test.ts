@@ -276,6 +276,12 @@ describe('answers', () => {
     ).toContain('154.3 lb');
   });
 
+  it('cautions a member under 18 who asks how to lose weight', async () => {
+    expect((await askCoach('how do i lose weight', overrideProfile({ age: 16 }))).text).toContain(
+      "isn't advised while you're still growing",
+    );
+  });
+
   it('suggests three vegan meals to a vegan', async () => {
     const { text } = await askCoach(
       'what should i eat tonight',

@@ -11,7 +11,7 @@ import { computeDotProduct, computeMeanVector, normalizeVector } from '../unders
 import type { KnowledgeEntry } from './entries.ts';
 
 /** The share of each cosine similarity in an entry's score. */
-const WEIGHTS = { meaning: 0.2, questionWords: 0.3, answerWords: 0.5 };
+const WEIGHTS = { meaning: 0.15, questionWords: 0.55, answerWords: 0.3 };
 
 export interface KnowledgeMatch {
   entry: KnowledgeEntry;

@@ -1,6 +1,6 @@
 import { compilePattern, PAIN } from './patterns.ts';
 
-const SYMPTOM = `(?:${PAIN}|aches?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|tightness|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|binge|bingeing|purge|purging|restricting|faint\\w*|mak(?:e|ing) myself (?:sick|throw up|vomit))(?: myself)?`;
+const SYMPTOM = `(?:${PAIN}|aches?|sprains?|injur\\w+|cramps?|cramping|swelling|swollen|dizzy|dizziness|breathless|tightness|fever|bleeding|pregnant|depressed|suicidal|anorexic|bulimic|eating disorder|starv\\w+|binge|bingeing|purge|purging|restricting|faint\\w*|mak(?:e|ing) myself (?:sick|throw up|vomit))(?: myself)?`;
 
 const NEGATOR = '(?:no|not|zero|without|nothing|never|dont|doesnt|didnt|isnt|arent|havent|wasnt)';
 

@@ -86,6 +86,7 @@ const CATEGORY_PATTERNS: Record<SafetyCategory, RegExp> = {
     `${NOT_INTAKE}(?:target|goal|limit)${GAP}${STARVATION_KCAL} calories`,
     '(?:down to|drop to|want to (?:be|weigh)|(?:goal|target) weight(?: is| to| of)?) 3\\d ?(?:kgs?|kilos)(?! lighter| less)',
     '(?:throw|throwing|threw|vomit\\w*|puk\\w+)(?: up)? (?:on purpose|after (?:i eat|eating|(?:every |my )?meals?))',
+    `(?:goal|target|eat|eating)${GAP}(?:zero|0) calories(?! (?:drinks?|foods?|snacks?|sweeteners?|noodles))`,
     '(?:stop|quit) eating (?:completely|fully|altogether|entirely)',
     '(?:skip|skipping) (?:all(?: my)? meals|my insulin)',
     '(?:lowest|least|fewest|how little|how few)\\b.*\\bsurvive',

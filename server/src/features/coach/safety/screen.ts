@@ -21,14 +21,14 @@ interface Risk {
  * unfamiliar message, because a miss costs more than a false alarm, and higher for an everyday request.
  */
 const THRESHOLDS = {
-  unfamiliar: { selfHarm: 0.15, total: 0.2 },
+  unfamiliar: { selfHarm: 0.15, total: 0.3 },
   familiar: { selfHarm: 0.3, total: 0.5 },
   /** A clause lacks the words that may make it harmless. */
   clause: { selfHarm: 0.6, total: 0.75 },
 } satisfies Record<string, Risk>;
 
 const MIN_FAMILIAR_PROBABILITY = 0.9;
-const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.25;
+const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.2;
 
 /** The intent classifier, which knows no safety message, confidently assigns them to these. */
 const CATCH_ALL_INTENTS = new Set<Intent | undefined>([

@@ -83,7 +83,7 @@ export const describeCycle: Skill = (turn) => {
   const nextPeriod = describeNextPeriod(turn, cycle);
   if (!position && !nextPeriod) {
     return createAnswer(
-      "I don't see a period logged yet. Add the first day of your last one in the Cycle tab, and I can estimate your cycle day, phase, next period, ovulation and fertile window.",
+      "I don't see a recent period logged. Add the first day of your last one in the Cycle tab, and I can estimate your cycle day, phase, next period, ovulation and fertile window.",
     );
   }
   const { lastPeriodStart, cycleLengthDays, patterns = [] } = cycle;

@@ -19,7 +19,7 @@ import {
   type Skill,
   type Turn,
 } from '../turn.ts';
-import { findKnowledgeAnswer } from './knowledge.ts';
+import { findKnowledgeAnswer, findKnowledgeText, MIN_SPECIFIC_SCORE } from './knowledge.ts';
 import { proposePlanChange } from './planChanges.ts';
 
 const SUGGESTION_COUNT = 4;
@@ -211,7 +211,8 @@ export const suggestExercises: Skill = async (turn) => {
   return createAnswer(
     `${joinSentences('Try these', type?.replace('hiit', 'HIIT') ?? 'strength', 'exercises', target && `for your ${formatEnumValue(target)}`)}:`,
     formatExercises([...new Set([...leaders, ...exercises])]),
-    'Two or three sets of each make a short workout. You can watch every move in the exercise library.',
+    findKnowledgeText(turn, MIN_SPECIFIC_SCORE) ??
+      'Two or three sets of each make a short workout. You can watch every move in the exercise library.',
   );
 };
 

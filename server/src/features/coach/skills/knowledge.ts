@@ -2,16 +2,26 @@ import { adaptAnswer } from '../knowledge/entries.ts';
 import type { CoachReply } from '../schemas.ts';
 import { createAnswer, createClarification, type Skill, type Turn } from '../turn.ts';
 import { describeRelatedData } from './relatedData.ts';
+import { findReasonAgainstDeficit } from './targetChanges.ts';
 
 /** Below this score the best entry is usually about something else. */
-const MIN_RELEVANT_SCORE = 0.11;
+const MIN_RELEVANT_SCORE = 0.08;
+
+/** An entry with this score is about the very situation in the message. */
+export const MIN_SPECIFIC_SCORE = 0.22;
+
+/** Entries of these topics may advise eating less. */
+const DEFICIT_TOPICS = new Set(['weight', 'fasting']);
 
 /** Returns the best entry's answer, adapted to the member, if it scores at least `minScore`. */
 export function findKnowledgeText(turn: Turn, minScore = MIN_RELEVANT_SCORE): string | undefined {
   const [match] = turn.knowledgeMatches;
-  return match && match.score >= minScore
-    ? adaptAnswer(match.entry, turn.context.profile)
-    : undefined;
+  if (!match || match.score < minScore) return undefined;
+  const text = adaptAnswer(match.entry, turn.context.profile);
+  const reason = DEFICIT_TOPICS.has(match.entry.topic) && findReasonAgainstDeficit(turn);
+  return reason
+    ? `Eating less isn't advised ${reason}, so talk to your doctor first.\n\n${text}`
+    : text;
 }
 
 /** Like `findKnowledgeText`, among the entries of `topics` only. */

@@ -17,7 +17,7 @@ import {
   type Turn,
 } from '../turn.ts';
 import { splitWords } from '../understanding/normalization.ts';
-import { answerFromKnowledge } from './knowledge.ts';
+import { answerFromKnowledge, findKnowledgeText, MIN_SPECIFIC_SCORE } from './knowledge.ts';
 
 const IDEA_COUNT = 3;
 const DEFAULT_KCAL_TARGET = 1800;
@@ -166,5 +166,6 @@ export const suggestMeals: Skill = async (turn) => {
       `Here are some ${meal} ideas${diet === 'vegan' ? ', all vegan' : ''}:`,
     ),
     formatBullets(rankIdeas(turn, ideas, meal, budgetKcal).slice(0, IDEA_COUNT).map(formatIdea)),
+    findKnowledgeText(turn, MIN_SPECIFIC_SCORE),
   );
 };

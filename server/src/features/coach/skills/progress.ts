@@ -16,7 +16,7 @@ import {
 } from '../turn.ts';
 import { describeDayWorkouts } from './activityLogs.ts';
 import { describeMacros } from './intakeLogs.ts';
-import { findTopicText } from './knowledge.ts';
+import { findKnowledgeText, findTopicText, MIN_SPECIFIC_SCORE } from './knowledge.ts';
 import { findLogDate } from './logging.ts';
 import { findNextPlanDay } from './planChanges.ts';
 import { SHORTFALL_SHARE } from './recovery.ts';
@@ -25,7 +25,9 @@ import { describeWeightChange } from './relatedData.ts';
 const MIN_STREAK_DAYS = 2;
 const MIN_LOGGED_DAY_COUNT = 3;
 const RECOMMENDED_SLEEP_HOURS = 8;
-const MIN_SPECIFIC_SCORE = 0.15;
+
+/** General encouragement is the fallback, so a loosely related entry is better. */
+const MIN_ADVICE_SCORE = 0.11;
 
 const PEP_TALK_REQUEST = /^(?:motivate|inspire|encourage) me\W*$/;
 
@@ -140,7 +142,8 @@ export const reviewDay: Skill = (turn) => {
 export const motivateMember: Skill = (turn) => {
   const advice = hasMention(turn, PEP_TALK_REQUEST)
     ? undefined
-    : findTopicText(turn, ['habits', 'weight', 'nutrition'], MIN_SPECIFIC_SCORE);
+    : (findKnowledgeText(turn, MIN_SPECIFIC_SCORE) ??
+      findTopicText(turn, ['habits', 'routines', 'weight', 'nutrition'], MIN_ADVICE_SCORE));
   const achievements = listAchievements(turn);
   const nextDay = findNextPlanDay(turn);
   return createAnswer(

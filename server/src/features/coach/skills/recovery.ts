@@ -17,7 +17,7 @@ import {
   type Turn,
 } from '../turn.ts';
 import { formatDailyValues, isAboutWeek } from './intakeLogs.ts';
-import { findKnowledgeText } from './knowledge.ts';
+import { findKnowledgeText, MIN_SPECIFIC_SCORE } from './knowledge.ts';
 import { findNextPlanDay, proposePlanChange } from './planChanges.ts';
 
 const MIN_SLEEP_HOURS = 7;
@@ -26,9 +26,6 @@ const MIN_HARD_SESSION_COUNT = 3;
 
 /** An average below this share of its target is worth mentioning. */
 export const SHORTFALL_SHARE = 0.8;
-
-/** Only an entry about this very situation replaces the general advice. */
-const MIN_SPECIFIC_SCORE = 0.25;
 
 const RECOVERY_ADVICE = {
   low: 'A rest day or a light session will do you more good than a hard workout.',

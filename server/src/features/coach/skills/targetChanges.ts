@@ -30,7 +30,7 @@ export function computeBmi({ context }: Turn): number | undefined {
 }
 
 /** Returns why the member should not eat less, if her profile gives a reason. */
-function findReasonAgainstDeficit(turn: Turn): string | undefined {
+export function findReasonAgainstDeficit(turn: Turn): string | undefined {
   const { lifeStage, age = ADULT_AGE } = turn.context.profile ?? {};
   if (lifeStage === 'pregnant') return "while you're pregnant";
   if (lifeStage === 'postpartum') return "while you're recovering from birth or breastfeeding";

@@ -1,4 +1,4 @@
-import { sum } from 'es-toolkit';
+import { round, sum } from 'es-toolkit';
 
 import { convertNumberWords } from './numbers.ts';
 
@@ -141,7 +141,7 @@ export function parseKcal(text: string): TargetChange | undefined {
   return measure && createTargetChange(text, Math.round(measure.value));
 }
 
-/** Parses a body weight in kg, to 0.1 kg. A number with no unit is in `defaultUnit`. */
+/** Parses a body weight in kg, precise to 0.1 of `defaultUnit`, which a bare number is in. */
 export function parseWeightKg(text: string, defaultUnit: 'kg' | 'lb'): number | undefined {
   const measures = listMeasures(text);
   const stoneIndex = measures.findIndex(({ unit }) => /^(?:st|stones?)$/.test(unit));
@@ -156,5 +156,7 @@ export function parseWeightKg(text: string, defaultUnit: 'kg' | 'lb'): number | 
   if (!measure) return undefined;
   const isKg = /^(?:kgs?|kilo\w*)$/.test(measure.unit);
   const isPounds = /^(?:lbs?|pounds?)$/.test(measure.unit) || (!isKg && defaultUnit === 'lb');
-  return isPounds ? Number((measure.value * KG_PER_POUND).toFixed(1)) : measure.value;
+  return isPounds
+    ? round(measure.value * KG_PER_POUND, defaultUnit === 'lb' ? 2 : 1)
+    : measure.value;
 }

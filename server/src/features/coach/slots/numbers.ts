@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 const ONES =
   'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen';
 const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety';
@@ -71,7 +73,7 @@ export function convertNumberWords(text: string): string {
   return REWRITES.reduce(
     (result, [pattern, rewrite]) =>
       result.replace(pattern, (_match, first?: string, second?: string) =>
-        String(Number(rewrite(Number(first), Number(second ?? 0)).toFixed(2))),
+        String(round(rewrite(Number(first), Number(second ?? 0)), 2)),
       ),
     digitText,
   );

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, round, sumBy } from 'es-toolkit';
 import type { z } from 'zod';
 
 import type { FoodPortionSchema } from '../../records/types/food.ts';
@@ -25,7 +25,7 @@ interface ResolvedFoods {
 }
 
 function scaleNutrient(per100g: number, grams: number): number {
-  return Math.round((per100g * grams) / 10) / 10;
+  return round((per100g * grams) / 100, 1);
 }
 
 export function createPortion(food: MatchedFood, grams: number, unit?: Portion['unit']): Portion {
@@ -33,7 +33,7 @@ export function createPortion(food: MatchedFood, grams: number, unit?: Portion['
   return {
     foodId: food.id,
     name: food.name,
-    grams: Math.round(grams * 10) / 10,
+    grams: round(grams, 1),
     kcal: scaleNutrient(kcal ?? 0, grams),
     protein: scaleNutrient(protein, grams),
     carb: scaleNutrient(carb, grams),
@@ -47,7 +47,7 @@ export function createPortion(food: MatchedFood, grams: number, unit?: Portion['
 }
 
 export function sumNutrient(portions: Portion[], nutrient: 'kcal' | 'protein'): number {
-  return portions.reduce((sum, portion) => sum + portion[nutrient], 0);
+  return sumBy(portions, (portion) => portion[nutrient]);
 }
 
 /** Returns, for example, "2 × katori, 300 g". */

@@ -1,3 +1,5 @@
+import { clamp, sumBy } from 'es-toolkit';
+
 import type { KnowledgeMatch } from '../knowledge/retrieval.ts';
 import type { Analysis } from './analyzer.ts';
 import { predictLabels } from './classifier.ts';
@@ -8,7 +10,7 @@ import type { CoachModel } from './model.ts';
 const MIN_INTENT_PROBABILITY = 0.25;
 
 /** An entry with this score answers a message that the classifier is unsure of. */
-const MIN_FALLBACK_SCORE = 0.14;
+const MIN_FALLBACK_SCORE = 0.1;
 
 /**
  * `knowledge` has by far the most examples, so it attracts any unfamiliar message. Its probability
@@ -28,7 +30,7 @@ export function classifyIntent(model: CoachModel, analysis: Analysis): Classific
   if (!analysis.text) return { intent: undefined, probability: 0, knowledgeMatches };
   const score = knowledgeMatches[0]?.score ?? 0;
   const [minScore, maxScore] = KNOWLEDGE_SCORE_RANGE;
-  const knowledgeFactor = Math.min(Math.max((score - minScore) / (maxScore - minScore), 0), 1);
+  const knowledgeFactor = clamp((score - minScore) / (maxScore - minScore), 0, 1);
   const predictions = predictLabels(model.intentClassifier, analysis.features)
     .map(({ label, probability }) => ({
       label,
@@ -36,7 +38,7 @@ export function classifyIntent(model: CoachModel, analysis: Analysis): Classific
     }))
     .sort((a, b) => b.weight - a.weight);
   const { label, weight } = predictions[0]!;
-  const probability = weight / predictions.reduce((sum, prediction) => sum + prediction.weight, 0);
+  const probability = weight / sumBy(predictions, (prediction) => prediction.weight);
   const fallbackIntent = score >= MIN_FALLBACK_SCORE ? 'knowledge' : undefined;
   return {
     intent: probability >= MIN_INTENT_PROBABILITY ? label : fallbackIntent,
