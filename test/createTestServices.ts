@@ -1,3 +1,5 @@
+import { noop } from 'es-toolkit';
+
 import type { Services } from '@/core/services/services';
 
 import { createFakeDeviceLock } from '../dev/fakeDeviceLock';
@@ -60,6 +62,7 @@ export function createTestServices(server: FakeServer) {
     apiUrl: 'https://api.example.com',
     httpAdapter: server.createAdapter(() => network.isOnline),
     clock: createFakeClock(),
+    reloadIfTimeZoneChanged: noop,
     keyValueStore: createMemoryStore(),
     secureStore: createMemoryStore(),
     cryptography: nodeCryptography,

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { noop } from 'es-toolkit';
 
 import { createDeviceCryptography } from '@/core/services/cryptography';
 import type { Services } from '@/core/services/services';
@@ -19,6 +20,7 @@ export function createPreviewServices(
   return {
     apiUrl,
     clock: { now: () => new Date() },
+    reloadIfTimeZoneChanged: noop,
     keyValueStore: AsyncStorage,
     secureStore: AsyncStorage,
     cryptography: createDeviceCryptography(),

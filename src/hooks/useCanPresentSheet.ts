@@ -10,6 +10,10 @@ let mountedSheetCount = 0;
 /** Emits when a sheet unmounts. */
 export const sheetDismissals = new Emitter();
 
+export function isSheetOpen(): boolean {
+  return mountedSheetCount > 0;
+}
+
 /**
  * False for a moment on iOS when this sheet replaces another. UIKit refuses to present a modal
  * while the previous one is still presented, and React Native does not retry.

@@ -11,6 +11,7 @@ import { usePhotoConfirmationSync } from '@/hooks/food/usePhotoConfirmations';
 import { useEntitlementSync } from '@/hooks/premium/useSubmitReceipt';
 import { useReminderSchedule } from '@/hooks/reminders/useReminderSchedule';
 import { useReminderTaps } from '@/hooks/reminders/useReminderTaps';
+import { useTimeZoneReload } from '@/hooks/useTimeZoneReload';
 import { CoachScreen } from '@/screens/coach/CoachScreen';
 import { CycleScreen } from '@/screens/cycle/CycleScreen';
 import { FoodScreen } from '@/screens/food/FoodScreen';
@@ -37,6 +38,7 @@ export function TabNavigator(): ReactNode {
   useReminderTaps();
   useEntitlementSync();
   usePhotoConfirmationSync();
+  useTimeZoneReload();
 
   return (
     <>

@@ -115,6 +115,46 @@ describe('reminders', () => {
   });
 });
 
+describe('the reload for a new time zone', () => {
+  const waitUntilIdle = () => act(async () => jest.advanceTimersByTime(1000));
+
+  /** Resumes the app after `openPage`, and returns the spy on the reload since then. */
+  async function resumeAfter(openPage: () => Promise<void>) {
+    const reload = jest.fn();
+    await renderMemberApp({
+      prepare: ({ services }) => (services.reloadIfTimeZoneChanged = reload),
+    });
+    await openPage();
+    await waitUntilIdle();
+    reload.mockClear();
+    await setAppState('active');
+    await waitUntilIdle();
+    return reload;
+  }
+
+  async function openQuickAdd() {
+    await openTab('Food');
+    await press('Quick add');
+  }
+
+  test('runs when the app resumes on a tab', async () => {
+    expect(await resumeAfter(() => openTab('Food'))).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['a sheet', openQuickAdd, 'Close'],
+    ['a screen', () => press('Settings'), 'Back'],
+  ])('waits until %s above the tabs closes', async (_name, openPage, closeLabel) => {
+    const reload = await resumeAfter(openPage);
+    expect(reload).not.toHaveBeenCalled();
+
+    await press(closeLabel);
+    await waitUntilIdle();
+
+    expect(reload).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('habits and progress', () => {
   test('a suggested habit can be added and ticked for a past day', async () => {
     await renderMemberApp();

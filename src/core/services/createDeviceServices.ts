@@ -3,7 +3,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { unavailableBilling } from './billing';
 import { createDeviceCamera } from './camera';
 import { createDeviceClipCache } from './clipCache';
-import { createDeviceClock } from './clock';
 import { createDeviceCryptography } from './cryptography';
 import { createDeviceLock } from './deviceLock';
 import { createDeviceFilePicker } from './filePicker';
@@ -14,12 +13,14 @@ import { createDeviceNotifier } from './notifier';
 import { createDeviceSecureStore } from './secureStore';
 import type { Services } from './services';
 import { DeviceTimePicker } from './TimePicker';
+import { createTimeZoneReloader } from './timeZone';
 
 /** The entry adds `speech`, because merely importing its native module fails in Expo Go. */
 export function createDeviceServices(apiUrl: string): Omit<Services, 'speech'> {
   return {
     apiUrl,
-    clock: createDeviceClock(),
+    clock: { now: () => new Date() },
+    reloadIfTimeZoneChanged: createTimeZoneReloader(),
     keyValueStore: AsyncStorage,
     secureStore: createDeviceSecureStore(),
     cryptography: createDeviceCryptography(),

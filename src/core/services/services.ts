@@ -4,7 +4,6 @@ import type { ComponentType } from 'react';
 import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { ClipCache } from './clipCache';
-import type { Clock } from './clock';
 import type { Cryptography } from './cryptography';
 import type { DeviceLock } from './deviceLock';
 import type { FilePicker } from './filePicker';
@@ -22,7 +21,9 @@ export interface Services {
   apiUrl: string;
   /** Replaces axios's HTTP transport. */
   httpAdapter?: AxiosAdapter;
-  clock: Clock;
+  clock: { now(): Date };
+  /** Restarts the JavaScript if `Date` still uses a time zone that the phone has left. */
+  reloadIfTimeZoneChanged: () => void;
   keyValueStore: KeyValueStore;
   secureStore: SecureStore;
   cryptography: Cryptography;

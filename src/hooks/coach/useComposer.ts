@@ -4,8 +4,8 @@ import { useState } from 'react';
 
 import { hasStatus, isConnectionError } from '@/core/api/ApiError';
 import { useMember } from '@/core/auth/MemberProvider';
-import { getTimeZone } from '@/core/services/clock';
 import { useServices } from '@/core/services/ServicesProvider';
+import { getTimeZone } from '@/core/services/timeZone';
 import { useSnackbar } from '@/core/SnackbarProvider';
 import type { CoachContext } from '@/domain/coach/context';
 import { type CoachReply, createExchange, MAX_MESSAGE_LENGTH } from '@/domain/coach/messages';

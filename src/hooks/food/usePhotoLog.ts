@@ -5,8 +5,8 @@ import { noop } from 'es-toolkit';
 import { hasStatus } from '@/core/api/ApiError';
 import { useMember } from '@/core/auth/MemberProvider';
 import type { PhotoSource } from '@/core/services/camera';
-import { getTimeZone } from '@/core/services/clock';
 import { useServices } from '@/core/services/ServicesProvider';
+import { getTimeZone } from '@/core/services/timeZone';
 import { useSnackbar } from '@/core/SnackbarProvider';
 import {
   createPhotoConfirmation,
