@@ -47,7 +47,7 @@ describe('onboarding', () => {
 
     await enterNumber('Birth year', '97');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Enter a year from 1927 to 2014.');
+    expect(screen.getByRole('alert')).toHaveTextContent('Enter a year from 1927 to 2013.');
   });
 
   test('a restart resumes at the same step with the typed answer', async () => {

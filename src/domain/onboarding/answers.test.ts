@@ -49,6 +49,13 @@ test('skipped optional answers take their defaults', () => {
   });
 });
 
+test.each([
+  ['2013', undefined],
+  ['2014', 'Enter a year from 1927 to 2013.'],
+])('she must be 13 before this year’s birthday: %s gives %s', (birthYear, expectedError) => {
+  expect(getStepError('birthYear', { ...DRAFT, birthYear }, TODAY)).toBe(expectedError);
+});
+
 test('weight loss needs a target weight', () => {
   expect(getStepError('targetWeight', { ...DRAFT, goal: 'lose_weight' }, TODAY)).toMatch(
     /^Enter a number/,

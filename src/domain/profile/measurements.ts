@@ -7,7 +7,8 @@ import { parseDecimal, validateNumber, type Validation } from '../numbers';
 import { formatQuantity, type Unit, type UnitSystem, validateQuantity } from '../units';
 import { getMinHealthyWeightKg } from './targets';
 
-const AGE_LIMITS = { min: 13, max: 100 };
+const MIN_AGE = 13;
+const MAX_AGE = 100;
 const CENTIMETRES_PER_INCH = 2.54;
 
 /** A height as typed. The unit system decides which fields count. */
@@ -18,8 +19,9 @@ export interface HeightText {
 }
 
 export function validateBirthYear(text: string, today: LocalDate): Validation<number> {
-  const min = getYear(today) - AGE_LIMITS.max;
-  const max = getYear(today) - AGE_LIMITS.min;
+  const min = getYear(today) - MAX_AGE;
+  // Her birthday may still lie ahead this year.
+  const max = getYear(today) - MIN_AGE - 1;
   const result = validateNumber(text, { min, max }, { isInteger: true });
   return result.error === undefined ? result : { error: `Enter a year from ${min} to ${max}.` };
 }
