@@ -21,6 +21,15 @@ test.each(['dal rice', '(', '.*'])('%j finds nothing', (query) => {
   expect(filterByName(NAMES, query, String)).toEqual([]);
 });
 
+test.each([
+  ['dla', 'Dal', false],
+  ['sambra', 'Sambar', true],
+  ['smabra', 'Sambar', false],
+  ['briyain', 'Biryani', true],
+])('a longer word may have more typos: whether %j finds %j is %s', (query, name, expected) => {
+  expect(filterByName([name], query, String).length > 0).toBe(expected);
+});
+
 test('a whole word ranks before a prefix', () => {
   expect(filterByName(['Dalia', 'Moong dal'], 'dal', String)).toEqual(['Moong dal', 'Dalia']);
 });

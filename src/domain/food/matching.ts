@@ -1,7 +1,8 @@
+import measureDistance from 'damerau-levenshtein';
 import { deburr } from 'es-toolkit';
 
-import { isWithinTypoLimit } from '../typos';
-
+const MIN_LENGTH_FOR_ONE_TYPO = 4;
+const MIN_LENGTH_FOR_TWO_TYPOS = 7;
 const MIN_MISTYPED_PREFIX_LENGTH = 5;
 
 /** Lower-case words, with the common variants of romanized Indian names made equal. */
@@ -14,6 +15,20 @@ function splitWords(text: string): string[] {
     .replace(/([a-z])\1+/g, '$1')
     .split(/[\s,.()/&'’+-]+/)
     .filter(Boolean);
+}
+
+function getMaxTypoCount({ length }: string): number {
+  if (length < MIN_LENGTH_FOR_ONE_TYPO) return 0;
+  return length < MIN_LENGTH_FOR_TWO_TYPOS ? 1 : 2;
+}
+
+/** A typo is one missing, extra or wrong letter, or two adjacent letters that are swapped. */
+function isWithinTypoLimit(term: string, word: string): boolean {
+  const maxTypoCount = getMaxTypoCount(term);
+  return (
+    Math.abs(word.length - term.length) <= maxTypoCount &&
+    measureDistance(term, word).steps <= maxTypoCount
+  );
 }
 
 /** Another first letter usually names another food: "cake" and "hake", "malt" and "salt". */
