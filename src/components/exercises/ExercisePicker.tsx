@@ -8,6 +8,7 @@ import type { Exercise } from '@/domain/exercises/catalogue';
 import { isSafeForStage } from '@/domain/exercises/constraints';
 import { formatCount } from '@/domain/numbers';
 import { useGentleStage } from '@/hooks/exercises/useGentleStage';
+import { useCanPresentSheet } from '@/hooks/useCanPresentSheet';
 
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -32,6 +33,7 @@ export function ExercisePicker({ maxCount, onAdd, onClose }: Props): ReactNode {
   const stage = useGentleStage();
   // A modal is drawn above the lock screen, so it hides while the app is locked.
   const isLocked = useContext(AppLockContext)?.isLocked;
+  const canPresent = useCanPresentSheet();
   const [selection, setSelection] = useState<Exercise[]>([]);
 
   function renderExercise(exercise: Exercise): ReactNode {
@@ -66,7 +68,7 @@ export function ExercisePicker({ maxCount, onAdd, onClose }: Props): ReactNode {
   );
   return (
     <Modal
-      visible={!isLocked}
+      visible={canPresent && !isLocked}
       statusBarTranslucent
       navigationBarTranslucent
       aria-label={TITLE}
