@@ -3,6 +3,8 @@ import { format } from 'date-fns/format';
 import type { ReactNode } from 'react';
 import { Platform, Pressable } from 'react-native';
 
+import { toLocalDate } from '@/domain/dates';
+
 export interface TimePickerProps {
   /** `HH:mm`. */
   value: string;
@@ -21,7 +23,8 @@ export function DeviceTimePicker({
 }: TimePickerProps): ReactNode {
   const pickerProps = {
     mode: 'time',
-    value: new Date(`2000-01-01T${value}:00`),
+    // Hermes applies today's standard offset to any date, and the native picker that date's own.
+    value: new Date(`${toLocalDate(new Date())}T${value}:00`),
     onValueChange: (_event: unknown, date: Date) => onChange(format(date, 'HH:mm')),
   } as const;
 
