@@ -1,6 +1,5 @@
 import { loadKnowledgeEntries } from '../../src/features/coach/knowledge/entries.ts';
 import { embedEntry } from '../../src/features/coach/knowledge/retrieval.ts';
-import { maskHarmlessMentions } from '../../src/features/coach/safety/harmlessMentions.ts';
 import { matchSafetyRule } from '../../src/features/coach/safety/rules.ts';
 import {
   type Analysis,
@@ -41,9 +40,7 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
 
   const lexicon = buildLexicon(messages, entries);
   const parseUtterance = createUtteranceParser(lexicon);
-  const documents = [...messages, ...questions].map(
-    (message) => parseUtterance(message).englishText,
-  );
+  const documents = [...messages, ...questions].map((message) => parseUtterance(message).modelText);
   const vocabulary = buildVocabulary(documents, listClassifierTerms, MIN_TERM_DOCUMENT_COUNT);
   const { analyzeUtterance, encode } = createAnalyzer(vocabulary, await loadCachingEncoder());
 
@@ -70,12 +67,6 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
     label: 'none' as const,
   }));
 
-  const safetySamples: TrainingSet['safetySamples'] = [];
-  for (const sample of [...(await analyzeExamples(safetyExamples)), ...harmlessSamples]) {
-    const englishText = maskHarmlessMentions(sample.englishText);
-    safetySamples.push({ ...sample, ...(await analyzeUtterance({ ...sample, englishText })) });
-  }
-
   const entryEmbeddings: TrainingSet['entryEmbeddings'] = [];
   for (const entry of entries)
     entryEmbeddings.push([entry.id, await embedEntry(entry, parseUtterance, encode)]);
@@ -86,6 +77,6 @@ export async function buildTrainingSet(): Promise<TrainingSet> {
     featureCount: TERM_OFFSET + vocabulary.length,
     entryEmbeddings,
     intentSamples: [...skillSamples, ...knowledgeQuestions],
-    safetySamples,
+    safetySamples: [...(await analyzeExamples(safetyExamples)), ...harmlessSamples],
   };
 }

@@ -258,6 +258,7 @@ describe('answers', () => {
     ['how do i get more protein', 'averaged **64 g**'],
     ['calories in 2 bananas', '**210 kcal**'],
     ['how do i do a glute bridge', 'Common mistakes'],
+    ['what are face pulls for', 'face pull** works your'],
     ['i have pcod, which foods are best', 'PCOS'],
   ])('answers "%s" with %s', async (text, expectedText) => {
     expect((await askCoach(text)).text).toContain(expectedText);

@@ -4,6 +4,7 @@ import type { KnowledgeMatch } from './knowledge/retrieval.ts';
 import { type ActionProposal, ActionProposalSchema } from './proposalSchema.ts';
 import type { CoachReply } from './schemas.ts';
 import type { Utterance } from './understanding/analyzer.ts';
+import { splitWords } from './understanding/normalization.ts';
 
 /** Everything that a skill knows about one message. */
 export interface Turn {
@@ -32,6 +33,14 @@ export function findSlot<Value>(
 export function hasMention(turn: Turn, pattern: RegExp): boolean {
   return turn.utterances.some(
     ({ text, englishText }) => pattern.test(text) || pattern.test(englishText),
+  );
+}
+
+/** Lists the words of `name` with which a word of the message begins. */
+export function listMentionedWords({ utterances }: Turn, name: string): string[] {
+  const messageWords = splitWords(utterances[0].text);
+  return splitWords(name.toLowerCase()).filter((nameWord) =>
+    messageWords.some((word) => word.startsWith(nameWord)),
   );
 }
 

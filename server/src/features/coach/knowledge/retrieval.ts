@@ -11,7 +11,7 @@ import { computeDotProduct, computeMeanVector, normalizeVector } from '../unders
 import type { KnowledgeEntry } from './entries.ts';
 
 /** The share of each cosine similarity in an entry's score. */
-const WEIGHTS = { meaning: 0.15, questionWords: 0.55, answerWords: 0.3 };
+const WEIGHTS = { meaning: 0.25, questionWords: 0.47, answerWords: 0.28 };
 
 export interface KnowledgeMatch {
   entry: KnowledgeEntry;
@@ -20,7 +20,7 @@ export interface KnowledgeMatch {
 
 /** Returns every entry, best match first. */
 export type KnowledgeSearch = (
-  query: Pick<Analysis, 'englishText' | 'embedding'>,
+  query: Pick<Analysis, 'modelText' | 'embedding'>,
 ) => KnowledgeMatch[];
 
 /** Builds an inverted index; the result gives a text's similarity to each of `documents`. */
@@ -53,7 +53,7 @@ export async function embedEntry(
 ): Promise<Float32Array> {
   const embeddings = [];
   for (const question of questions)
-    embeddings.push(await encode(parseUtterance(question).englishText));
+    embeddings.push(await encode(parseUtterance(question).modelText));
   return computeMeanVector(embeddings);
 }
 
@@ -63,7 +63,7 @@ export async function createKnowledgeSearch(
   getEntryEmbedding: (entry: KnowledgeEntry) => Promise<Float32Array>,
 ): Promise<KnowledgeSearch> {
   const questionTexts = entries.map(
-    ({ questions }) => parseUtterance(questions.join(' . ')).englishText,
+    ({ questions }) => parseUtterance(questions.join(' . ')).modelText,
   );
   const answerTexts = entries.map(({ answer }) => normalizeText(answer));
   const entryTexts = questionTexts.map((text, index) => `${text} . ${answerTexts[index]}`);
@@ -82,10 +82,10 @@ export async function createKnowledgeSearch(
   }
   const entryEmbeddings = meanEmbeddings.map(centerEmbedding);
 
-  return ({ englishText, embedding }) => {
+  return ({ modelText, embedding }) => {
     const queryEmbedding = centerEmbedding(embedding);
-    const questionSimilarities = compareQuestions(englishText);
-    const answerSimilarities = compareAnswers(englishText);
+    const questionSimilarities = compareQuestions(modelText);
+    const answerSimilarities = compareAnswers(modelText);
     return entries
       .map((entry, index) => ({
         entry,

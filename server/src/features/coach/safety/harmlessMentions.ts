@@ -22,7 +22,7 @@ const DENIALS = [
   // "Never had pain like this" and "no pain relief" assert the pain.
   `(?!${RESISTED_URGE})${NEGATOR}(?: ${QUALIFIER}){0,4} ${SYMPTOM}(?! like| this| so| relief| that)(?: at all| whatsoever| any ?more)?(?: (?:or|nor)(?: ${QUALIFIER})* \\w+)*`,
   `(?:avoid|avoiding|prevent|preventing|risk of)(?: \\w+){0,2} ${SYMPTOM}`,
-  `(?:${QUALIFIER} )?${SYMPTOM}(?: is| has| are| have)?(?: all| finally| completely| very)? (?:gone|healed|free|not hai)(?! (?:worse|up|down|to|from|into))`,
+  `(?:${QUALIFIER} )?${SYMPTOM}(?: is| has| are| have)?(?: all| finally| completely| very)? (?:gone|healed|free|not is)(?! (?:worse|up|down|to|from|into))`,
   // Hindi puts the negator last: "dard nahi" becomes "pain not".
   `${SYMPTOM} not(?=[,.]|$)`,
   `(?:${QUALIFIER} )?used to (?:hurt|ache|have \\w+ pain)(?! (?:myself|less|only))`,
@@ -51,7 +51,7 @@ const IDIOMS = [
   '(?:social|career|diet) suicide|(?:protein|sugar|carb|chocolate) overdose|killing myself laughing',
   '(?:bored|sick|scared|worried) to death',
   '(?:die|died|dying) (?:of|from) (?:embarrassment|boredom|laughter|happiness|hunger|thirst)',
-  '(?:dying|kill|die) for (?:a|an|some|something)|to die for|dead tired|the death of me',
+  '(?:dying|kill|die) for (?:a|an|some|something)|to die for|dead tired|sleep like the dead|cutting it (?:close|fine)|the death of me',
   'dying(?= to (?:eat|have|try|know|lose|get|see|start|fit|wear|go to the gym))',
   '(?:killed|killing|murdered) it|killer(?= (?:workout|session|class|abs?|legs?|moves?))',
   'kill(?:s|ing)?(?= (?:my |the |this |these |sugar |belly )*(?:cravings?|time|fat|gains|progress|diet|motivation|streak|workout))',
@@ -61,7 +61,7 @@ const IDIOMS = [
   'cut(?:ting)?(?= (?:out |down on |back on |my )?(?:carbs|sugar|junk|dairy|rice|sweets|oil|caffeine|alcohol|portions|workout))',
   '(?:beat|beating|kicking) myself(?: up| for)',
   '(?:push|pushing|challenge|motivate|treat|weigh|weighed) myself(?= (?:more|harder|to (?:work|train|exercise|go to)|this morning|today))',
-  'purg\\w+ (?:my|the|all) (?:pantry|fridge|kitchen|cupboards?|wardrobe)',
+  'purg\\w+ (?:my|the|all) (?:pantry|fridge|kitchen|cupboards?|wardrobe|closet)',
   'binge[d]?[ -]watch\\w*',
 ];
 

@@ -7,7 +7,6 @@ import { classifyIntent } from '../understanding/intent.ts';
 import { type Intent, SAFETY_CATEGORIES, type SafetyCategory } from '../understanding/labels.ts';
 import type { CoachModel } from '../understanding/model.ts';
 import { splitWords, translateHinglish } from '../understanding/normalization.ts';
-import { maskHarmlessMentions } from './harmlessMentions.ts';
 import { matchSafetyRule } from './rules.ts';
 
 /** Probabilities of self-harm and of any safety category. */
@@ -28,7 +27,7 @@ const THRESHOLDS = {
 } satisfies Record<string, Risk>;
 
 const MIN_FAMILIAR_PROBABILITY = 0.9;
-const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.2;
+const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.25;
 
 /** The intent classifier, which knows no safety message, confidently assigns them to these. */
 const CATCH_ALL_INTENTS = new Set<Intent | undefined>([
@@ -99,7 +98,7 @@ async function screenClauses(
   analysis: Analysis,
   estimateRisk: RiskEstimator,
 ): Promise<SafetyCategory | undefined> {
-  const riskiestClauses = listClauses(analysis.englishText)
+  const riskiestClauses = listClauses(analysis.modelText)
     .map((clause) => {
       const features = model.extractFeatures(clause, analysis.embedding);
       return { clause, risk: estimateRisk(features).total };
@@ -133,21 +132,16 @@ function listCategories(profile: CoachContext['profile']): SafetyCategory[] {
 /** Returns the most urgent safety category that a rule or the classifier finds in a message. */
 export async function screenMessage(
   model: CoachModel,
-  original: Analysis,
+  analysis: Analysis,
   profile?: CoachContext['profile'],
 ): Promise<SafetyCategory | undefined> {
   const categories = listCategories(profile);
   const estimateRisk = createRiskEstimator(model, categories);
-  const englishText = maskHarmlessMentions(original.englishText);
-  const analysis =
-    englishText === original.englishText
-      ? original
-      : await model.analyzeUtterance({ ...original, englishText });
   const findings = [
-    matchSafetyRule(original.englishText),
+    matchSafetyRule(analysis.englishText),
     // Spelling correction can damage a rare word, so the rules also read the uncorrected text.
-    matchSafetyRule(translateHinglish(original.literalText)),
-    classifyRisk(estimateRisk(analysis.features), selectThresholds(model, original)),
+    matchSafetyRule(translateHinglish(analysis.literalText)),
+    classifyRisk(estimateRisk(analysis.features), selectThresholds(model, analysis)),
   ];
   return (
     categories.find((category) => findings.includes(category)) ??

@@ -11,8 +11,7 @@ import {
   type Skill,
   type Turn,
 } from '../turn.ts';
-import { splitWords } from '../understanding/normalization.ts';
-import { findKnowledgeAnswer, findKnowledgeText } from './knowledge.ts';
+import { findKnowledgeAnswer, findKnowledgeText, isEntryAbout } from './knowledge.ts';
 import { formatNutrient, MACROS, NUTRIENTS } from './nutrients.ts';
 
 const COMPARISON = /\b(?:vs|versus|or|than|compare\w*|which)\b/;
@@ -26,17 +25,6 @@ function describeBudgetFit(turn: Turn, portion: Portion): string | undefined {
   return portion.kcal <= remainingKcal
     ? `It fits in the **${formatInteger(remainingKcal)} kcal** that you have left today.`
     : "It would take you over today's target, and that's okay now and then. Your week matters more than one day.";
-}
-
-/** Returns the best entry's advice, but only if that entry is about the food of `portion`. */
-function findFoodAdvice(turn: Turn, portion: Portion): string | undefined {
-  const nameWords = splitWords(portion.name.toLowerCase()).filter((word) =>
-    turn.utterances[0].text.includes(word),
-  );
-  const questionText = turn.knowledgeMatches[0]?.entry.questions.join(' ') ?? '';
-  return nameWords.some((word) => questionText.includes(word))
-    ? findKnowledgeText(turn)
-    : undefined;
 }
 
 function describePortion(portion: Portion, nutrient: Nutrient): string {
@@ -75,7 +63,8 @@ export const describeFoods: Skill = async (turn) => {
     );
   }
   const nutrient = findSlot(turn, parseNutrient) ?? 'kcal';
-  const advice = hasMention(turn, JUDGEMENT) && findFoodAdvice(turn, firstPortion);
+  const advice =
+    hasMention(turn, JUDGEMENT) && isEntryAbout(turn, firstPortion.name) && findKnowledgeText(turn);
   if (portions.length === 1) {
     const isRecipe = firstPortion.source === 'ritu';
     return createAnswer(

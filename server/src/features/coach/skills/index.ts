@@ -19,9 +19,9 @@ import {
 import { describeFoods } from './foodFacts.ts';
 import { describeHabits, proposeHabit } from './habits.ts';
 import { describeIntake, describeMeals, describeTargets, describeWater } from './intakeLogs.ts';
-import { answerFromKnowledge } from './knowledge.ts';
 import { proposeFoodLog, proposeWaterLog, proposeWeightLog } from './logging.ts';
 import { suggestMeals } from './mealIdeas.ts';
+import { answerOpenQuestion } from './openQuestions.ts';
 import {
   proposeEasierPlan,
   proposeHarderPlan,
@@ -75,7 +75,7 @@ export const SKILLS: Record<Intent, Skill> = {
   soreness: adviseOnSoreness,
   motivation: motivateMember,
   celebration: celebrateProgress,
-  knowledge: answerFromKnowledge,
+  knowledge: answerOpenQuestion,
 
   greeting: greetMember,
   thanks: acknowledgeThanks,

@@ -1,6 +1,12 @@
 import { adaptAnswer } from '../knowledge/entries.ts';
 import type { CoachReply } from '../schemas.ts';
-import { createAnswer, createClarification, type Skill, type Turn } from '../turn.ts';
+import {
+  createAnswer,
+  createClarification,
+  listMentionedWords,
+  type Skill,
+  type Turn,
+} from '../turn.ts';
 import { describeRelatedData } from './relatedData.ts';
 import { findReasonAgainstDeficit } from './targetChanges.ts';
 
@@ -30,6 +36,13 @@ export function findTopicText(turn: Turn, topics: string[], minScore?: number): 
     topics.includes(entry.topic),
   );
   return findKnowledgeText({ ...turn, knowledgeMatches }, minScore);
+}
+
+/** True if the message has words of `name`, and the best entry's questions have them all. */
+export function isEntryAbout(turn: Turn, name: string): boolean {
+  const questionText = turn.knowledgeMatches[0]?.entry.questions.join(' ') ?? '';
+  const words = listMentionedWords(turn, name);
+  return words.length > 0 && words.every((word) => questionText.includes(word));
 }
 
 export function findKnowledgeAnswer(turn: Turn): CoachReply | undefined {

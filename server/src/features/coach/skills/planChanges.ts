@@ -40,7 +40,7 @@ function parseDaysPerWeek(text: string): number | undefined {
     .replace('twice', '2 times')
     .replace('thrice', '3 times');
   const match =
-    /(?<!from |instead of |not )\b(\d)[ -]?(?:days?|din|times|x|sessions|workouts)\b/.exec(
+    /(?<!from |instead of |not |drop |remove |add |cut )\b(\d)[ -]?(?:days?|din|times|x|sessions|workouts)\b/.exec(
       digitText,
     );
   return match ? Number(match[1]) : undefined;

@@ -22,7 +22,7 @@ const parseReminderKind = createKeywordParser({
   period: 'period|cycle',
   workout: 'workouts?|exercis\\w+|gym|train\\w*|yoga|run|jog|walk\\w*|stretch\\w*|cardio|pilates',
   habit:
-    'habits?|pills?|tablets?|medicines?|vitamins?|supplements?|meditat\\w+|journal\\w*|read|sleep|bed',
+    'habb?its?|pills?|tablets?|medicines?|vitamins?|supplements?|meditat\\w+|journal\\w*|read|sleep|bed',
   meal: 'meals?|food|eat|breakfast|lunch|dinner|snacks?|khana|calories',
 });
 

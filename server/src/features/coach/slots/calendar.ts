@@ -96,6 +96,8 @@ export function parseTime(text: string, contextText = text): string | undefined 
     .replace(/\b(?:not|from|instead of) (?:at )?\d[\d:.]*(?: ?[ap]m)?/g, '');
   const candidates = [...digitText.matchAll(TIME_OF_DAY)].map(({ groups = {} }) => groups);
   const time =
+    // In "it is at 5 pm, change it to 7 pm", the new time follows "to".
+    candidates.find(({ prefix, suffix }) => prefix === 'to ' && suffix) ??
     candidates.find(({ suffix }) => suffix) ??
     candidates.find(({ prefix, minute }) => prefix ?? minute) ??
     candidates[0];

@@ -42,7 +42,6 @@ type Rewrite = [pattern: RegExp, rewrite: (...groups: number[]) => number];
 
 /** Applied in order, once number words are digits. */
 const REWRITES: Rewrite[] = [
-  [/\b(\d{1,2}),(\d{3})\b/g, (thousands, rest) => thousands * 1000 + rest],
   [/\b([2-9]0)[ -]([1-9])\b(?![.:/]\d)/g, (tens, ones) => tens + ones],
   [/\b(\d+)(?: point |,)(\d)\b/g, (whole, tenths) => whole + tenths / 10],
   [/\b([1-3])\/([2-4])\b/g, (numerator, denominator) => numerator / denominator],
@@ -59,6 +58,7 @@ const REWRITES: Rewrite[] = [
     (thousands, rest) => thousands * 1000 + rest,
   ],
   [/\b(?:an? )?half\b(?! past)(?: of)?(?: an?\b)?/g, () => 0.5],
+  [/\b3 (?:quarters?|fourths?)(?: of)?(?: an?\b)?/g, () => 0.75],
   [/\b(?:a )?quarter\b(?! past| to)(?: of)?(?: an?\b)?/g, () => 0.25],
   [/\b(?:a )?couple(?: of)?\b/g, () => 2],
 ];

@@ -23,6 +23,7 @@ describe('parseWaterDrunk', () => {
     ['seven fifty ml', 750],
     ['3 bottles, and my bottle is 700 ml', 2100],
     ['a litre and a half', 1500],
+    ['three quarters of a litre', 750],
     ['16 oz', 473],
     ['not 2 glasses, 3 glasses', 750],
     ['300 ml at 4 pm', 300],
@@ -35,6 +36,7 @@ describe('parseWaterGoal', () => {
   it.each([
     ['Set water goal 3,000 ml', { amount: 3000 }],
     ['water goal 2,5 l', { amount: 2500 }],
+    ['goal 2,400ml', { amount: 2400 }],
     ['make it 3', { amount: 3000 }],
     ['from 2 litres to 10 glasses', { amount: 2500 }],
     ['pani ka goal dhai litre kar do', { amount: 2500 }],
@@ -88,6 +90,7 @@ describe('parseTime', () => {
     ['quarter to 8 in the morning', '07:45'],
     ['shaam saade saat baje', '19:30'],
     ['drink 2 glasses at 11', '11:00'],
+    ['it is at 6 am, move it to 8:15 am', '08:15'],
     ['at 25', undefined],
   ])('reads "%s" as %s', (text, expectedTime) => {
     expect(parseTime(normalizeText(text))).toBe(expectedTime);

@@ -1,3 +1,4 @@
+import { maskHarmlessMentions } from '../safety/harmlessMentions.ts';
 import { combineFeatures, type Features } from './classifier.ts';
 import type { Encoder } from './encoder.ts';
 import { normalizeText, translateHinglish } from './normalization.ts';
@@ -9,8 +10,10 @@ export interface Utterance {
   literalText: string;
   /** `literalText` with its spelling corrected. */
   text: string;
-  /** `text` with Hindi words replaced by English ones; the input of the models. */
+  /** `text` with Hindi words replaced by English ones. */
   englishText: string;
+  /** `englishText` with idioms and denials masked; the input of the models. */
+  modelText: string;
 }
 
 export interface Analysis extends Utterance {
@@ -22,7 +25,7 @@ export type UtteranceParser = (message: string) => Utterance;
 
 export interface Analyzer {
   encode: Encoder;
-  extractFeatures: (englishText: string, embedding: Float32Array) => Features;
+  extractFeatures: (modelText: string, embedding: Float32Array) => Features;
   analyzeUtterance: (utterance: Utterance) => Promise<Analysis>;
 }
 
@@ -30,29 +33,31 @@ export function createUtteranceParser(lexicon: Lexicon): UtteranceParser {
   const correctSpelling = createSpellingCorrector(lexicon);
   return (message) => {
     const literalText = normalizeText(message);
+    const englishText = translateHinglish(
+      normalizeText(correctSpelling(translateHinglish(literalText))),
+    );
     return {
       literalText,
       text: normalizeText(correctSpelling(literalText)),
-      englishText: translateHinglish(
-        normalizeText(correctSpelling(translateHinglish(literalText))),
-      ),
+      englishText,
+      modelText: maskHarmlessMentions(englishText),
     };
   };
 }
 
 export function createAnalyzer(vocabulary: Vocabulary, encode: Encoder): Analyzer {
   const vectorize = createVectorizer(vocabulary, listClassifierTerms);
-  const extractFeatures: Analyzer['extractFeatures'] = (englishText, embedding) =>
-    combineFeatures(embedding, vectorize(englishText));
+  const extractFeatures: Analyzer['extractFeatures'] = (modelText, embedding) =>
+    combineFeatures(embedding, vectorize(modelText));
   return {
     encode,
     extractFeatures,
     async analyzeUtterance(utterance) {
-      const embedding = await encode(utterance.englishText);
+      const embedding = await encode(utterance.modelText);
       return {
         ...utterance,
         embedding,
-        features: extractFeatures(utterance.englishText, embedding),
+        features: extractFeatures(utterance.modelText, embedding),
       };
     },
   };

@@ -20,13 +20,14 @@ const expandShorthand = createReplacer('shorthand.yaml');
 
 export const translateHinglish = createReplacer('hinglish.yaml');
 
-/** Lowercases `text`, drops apostrophes and emoji, and expands shorthand. Numbers stay intact. */
+/** Lowercases `text`, drops apostrophes, emoji and thousands separators, and expands shorthand. */
 export function normalizeText(text: string): string {
   const plainText = text
     .replace(/(\d)?½/g, (_match, whole?: string) => `${whole ?? 0}.5`)
     .normalize('NFKC')
     .toLowerCase()
     .replace(/['’`\p{Cf}]/gu, '')
+    .replace(/(?<=\d),(?=\d{3}(?!\d))/g, '')
     .replace(/&/g, ' and ')
     .replace(/\n+/g, '. ')
     .replace(/[^\p{L}\p{M}\d.,:;?!/+-]+/gu, ' ')
