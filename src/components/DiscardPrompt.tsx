@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Divider } from 'react-native-paper';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 
@@ -18,6 +19,7 @@ export function DiscardPrompt({ onDiscard, onCancel }: Props): ReactNode {
   useAnnouncement(QUESTION);
   return (
     <>
+      <Divider />
       <Text variant="section" role="alert" aria-live="polite" align="center">
         {QUESTION}
       </Text>
