@@ -124,6 +124,10 @@ describe('prediction', () => {
     expect(analysis.cycles).toHaveLength(3);
   });
 
+  it('still counts the days late when the last period is long past', () => {
+    expect(analyzeLengths([28, 28], '2027-07-19').staleDaysLate).toBe(421);
+  });
+
   it('keeps the ovulation of completed cycles when the last period is long past', () => {
     const analysis = analyzeLengths([28, 28], '2027-07-19');
     expect(getFertility(analysis, '2026-04-01').ovulation).toBe('2026-04-12');

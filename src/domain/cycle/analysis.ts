@@ -95,6 +95,7 @@ export function analyzeCycles(
     periodLengthDays,
     hasOvulation: isRegular && settings.lifeStage === 'natural',
     prediction: isPredicting ? estimate : null,
+    staleDaysLate: status === 'stale' && estimate ? estimate.daysLate : null,
     cycleDay: isPredicting ? countDaysBetween(lastStart, today) + 1 : null,
     phase: null,
   };

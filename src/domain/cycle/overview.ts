@@ -67,13 +67,19 @@ function describeSpan(analysis: CycleAnalysis, prediction: Prediction): Descript
   return { headline: `Period in ${fewest}–${most} days`, details };
 }
 
-function describeMissingEstimate({ status, cycles, today }: CycleAnalysis): Description {
+function describeMissingEstimate({
+  status,
+  cycles,
+  today,
+  staleDaysLate,
+}: CycleAnalysis): Description {
   const lastStart = cycles.at(-1)?.start;
-  if (status === 'stale' && lastStart) {
+  if (staleDaysLate && lastStart) {
     return {
       headline: 'No recent period logged',
       details: [
-        `The last one here began on ${formatPastDate(lastStart, today)}. Add your latest to get estimates again.`,
+        `The last one here began on ${formatPastDate(lastStart, today)}, so the next would be ${formatCount(staleDaysLate, 'day')} late.`,
+        'Add your latest. If there’s been none and pregnancy is possible, a test can tell.',
       ],
     };
   }

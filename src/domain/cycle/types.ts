@@ -66,6 +66,8 @@ export interface CycleAnalysis {
   /** Whether ovulation, the fertile window and the non-menstrual phases apply. */
   hasOvulation: boolean;
   prediction: Prediction | null;
+  /** The days since the last predicted start, for a stale history only. */
+  staleDaysLate: number | null;
   /** 1 on the first day of the latest period. */
   cycleDay: number | null;
   phase: Phase | null;
