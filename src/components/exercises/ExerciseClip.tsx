@@ -3,7 +3,7 @@ import { useVideoPlayer, VideoView } from 'expo-video';
 import { type ReactNode, useEffect } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '@/constants/theme';
+import { MIN_TARGET_SIZE, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import type { Exercise } from '@/domain/exercises/catalogue';
 import { useClip } from '@/hooks/exercises/useClips';
@@ -50,10 +50,12 @@ export function ExerciseClip({ exercise, height }: Props): ReactNode {
   const { data: uri, isError, refetch } = useClip(exercise);
   // Screens stay mounted in the stack, and Android has only a few video decoders.
   const isFocused = useIsFocused();
+  // The notice goes below the poster, where it cannot cover the figure's feet.
+  const posterSize = isError ? height - MIN_TARGET_SIZE : height;
   return (
     <View style={[styles.frame, { height, backgroundColor: colors.figureBackground }]}>
       <View role="img" accessible aria-label={`Animation of ${exercise.name}`}>
-        <ExercisePoster exercise={exercise} size={height} />
+        <ExercisePoster exercise={exercise} size={posterSize} />
         {uri && isFocused && <LoopingVideo key={uri} uri={uri} />}
       </View>
       {isError && (
