@@ -72,7 +72,7 @@ test('barcode scanner', async ({ page, context }) => {
   await context.setOffline(false);
   await tap(page, 'Try again');
   await expect(page.getByText('New food')).toBeVisible();
-  await captureTallScreen(page, 'food-scanner-unknown', 1000);
+  await captureTallScreen(page, 'food-scanner-unknown', 1050);
 });
 
 test('photo logging', async ({ page, context }) => {

@@ -9,7 +9,7 @@ import {
 } from '@/domain/food/customFoods';
 import type { Form } from '@/hooks/food/useForm';
 
-import { Row } from '../Layout';
+import { Column, Row } from '../Layout';
 import { NumberField } from '../NumberField';
 import { Section } from '../Section';
 import { SegmentedControl } from '../SegmentedControl';
@@ -64,27 +64,31 @@ export function CustomFoodFields({ form }: { form: Form<CustomFoodForm, unknown>
         />
       </Row>
       <Section title="From the label" footnote="Only the calories are needed.">
-        <SegmentedControl
-          label="The values are"
-          options={BASIS_OPTIONS}
-          value={form.values.basis}
-          onChange={(basis) => form.setField('basis', basis)}
-        />
-        <Row gap="md">
-          {renderNutrient('kcal', 'Calories')}
-          {renderNutrient('protein', 'Protein')}
-        </Row>
-        <Row gap="md">
-          {renderNutrient('carb', 'Carbs')}
-          {renderNutrient('fat', 'Fat')}
-        </Row>
+        <Column gap="lg">
+          <SegmentedControl
+            label="The values are"
+            options={BASIS_OPTIONS}
+            value={form.values.basis}
+            onChange={(basis) => form.setField('basis', basis)}
+          />
+          <Row gap="md">
+            {renderNutrient('kcal', 'Calories')}
+            {renderNutrient('protein', 'Protein')}
+          </Row>
+          <Row gap="md">
+            {renderNutrient('carb', 'Carbs')}
+            {renderNutrient('fat', 'Fat')}
+          </Row>
+        </Column>
       </Section>
-      <Section title="If it’s listed" footnote="An empty field counts as unknown, not as zero.">
-        <Row>{renderNutrient('fibre', 'Fibre')}</Row>
-        <Row gap="md">
-          {renderNutrient('ironMg', 'Iron')}
-          {renderNutrient('calciumMg', 'Calcium')}
-        </Row>
+      <Section title="If it’s listed" footnote="If you leave these empty, they count as unknown.">
+        <Column gap="lg">
+          <Row>{renderNutrient('fibre', 'Fibre')}</Row>
+          <Row gap="md">
+            {renderNutrient('ironMg', 'Iron')}
+            {renderNutrient('calciumMg', 'Calcium')}
+          </Row>
+        </Column>
       </Section>
     </>
   );

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     gap: SPACING.md,
     paddingLeft: MEAL_TITLE_INDENT,
     paddingRight: SPACING.sm,
-    paddingVertical: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   entryName: { flex: 1, minWidth: 0 },
   macros: {
@@ -113,5 +113,5 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  repeatChip: { alignSelf: 'flex-start', paddingLeft: MEAL_TITLE_INDENT },
+  repeatChip: { alignSelf: 'flex-start', paddingLeft: MEAL_TITLE_INDENT, paddingRight: SPACING.sm },
 });

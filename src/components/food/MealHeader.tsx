@@ -14,7 +14,7 @@ import { Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { MEAL_ICONS } from './mealIcons';
 
-const TILE_SIZE = 38;
+const TILE_SIZE = 36;
 
 /** Aligns the rest of a meal's card with its title. */
 export const MEAL_TITLE_INDENT = SPACING.sm + TILE_SIZE + SPACING.md;

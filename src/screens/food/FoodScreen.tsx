@@ -33,7 +33,7 @@ export function FoodScreen(): ReactNode {
       title="Food"
       actions={<DayControls date={date} today={today} onChange={selectDate} />}
     >
-      {logs ? <DaySummaryCard eaten={sumNutrients(portions)} /> : <Skeleton height={110} />}
+      {logs ? <DaySummaryCard eaten={sumNutrients(portions)} /> : <Skeleton height={114} />}
       <LogActions date={date} />
       {isFocused && <PendingPhotoBanner />}
       {logs ? (
