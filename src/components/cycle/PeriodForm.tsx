@@ -44,7 +44,7 @@ interface Props {
 function getInstruction(selection: PeriodSelection | null): string {
   if (!selection) return 'Tap the first day of your period.';
   return selection.end === null
-    ? 'Tap the last day, or save with the start alone.'
+    ? 'Tap the last day, or save just the first day.'
     : 'Tap the next day to extend it, or a new first day.';
 }
 
@@ -133,7 +133,7 @@ export function PeriodForm({ analysis, cycle, initialSelection }: Props): ReactN
       {joinedStart && !error && (
         <Banner
           icon="information-circle-outline"
-          text={`This is within ${MIN_FLOW_FREE_DAYS} days of your period of ${formatPastDate(joinedStart, today)}, so they count as one cycle.`}
+          text={`This is within ${MIN_FLOW_FREE_DAYS} days of the period that began on ${formatPastDate(joinedStart, today)}, so they count as one cycle.`}
         />
       )}
     </StackScreen>

@@ -32,7 +32,7 @@ export function LookupFailureSheet(props: Props): ReactNode {
     >
       <Text color="textSecondary">
         {isOffline
-          ? 'This product isn’t on your phone yet. Ones you’ve scanned lately work offline.'
+          ? 'You’re offline, so Ritu can only find products you’ve scanned recently.'
           : 'Wait a moment and try again.'}
       </Text>
     </Sheet>

@@ -12,7 +12,7 @@ import { type ChoiceHandlers, ChoiceSection } from './ChoiceSection';
 
 const FAILURE_TEXTS = {
   offline: 'Needs connection for the full catalogue. Foods saved on this phone still work.',
-  failed: 'The catalogue search didn’t work. Foods saved on this phone still do.',
+  failed: 'Ritu couldn’t search the catalogue. Foods saved on this phone still work.',
 };
 
 interface Props extends ChoiceHandlers {
@@ -46,7 +46,7 @@ export function SearchResults({ library, query, ...handlers }: Props): ReactNode
         <EmptyState
           icon="search"
           title="What did you eat?"
-          message="Search in English, Hinglish or Hindi. The foods you log will wait for you here."
+          message="Search in English, Hinglish or Hindi. Foods you log appear here next time."
         />
       )}
       {isEmpty && query !== '' && (

@@ -40,7 +40,7 @@ export function ExerciseDetailScreen({
         <EmptyState
           icon="barbell-outline"
           title="This exercise has been retired"
-          message="It’s no longer in the library. Your logged sets are safe."
+          message="It’s no longer in the library, but the sets you logged are still in your history."
         >
           <Button variant="secondary" label="Go back" onPress={() => navigation.goBack()} />
         </EmptyState>
@@ -60,7 +60,7 @@ export function ExerciseDetailScreen({
           <Text variant="title">{exercise.name}</Text>
           {exercise.aliases.length > 0 && (
             <Text variant="bodySmall" color="textSecondary">
-              Also called {exercise.aliases.slice(0, 3).join(', ')}
+              Also called: {exercise.aliases.slice(0, 3).join(', ')}
             </Text>
           )}
         </Column>
