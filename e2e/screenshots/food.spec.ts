@@ -56,6 +56,23 @@ test('food diary', async ({ page }) => {
   await captureScreen(page, 'food-diary-empty');
 });
 
+test('food diary while it loads', async ({ page }) => {
+  await openDiary(page);
+  // AsyncStorage resolves with the result of getItem, so a pending promise suspends the read.
+  await page.addInitScript(() => {
+    const { getItem } = Storage.prototype;
+    Object.assign(Storage.prototype, {
+      getItem(this: Storage, key: string) {
+        return key.includes('records/foodLog') ? new Promise(() => {}) : getItem.call(this, key);
+      },
+    });
+  });
+  await page.reload();
+  await openTab(page, 'Food');
+  await expect(page.getByRole('progressbar', { name: 'Loading' }).last()).toBeVisible();
+  await captureScreen(page, 'food-diary-loading');
+});
+
 test('food diary over the target, offline', async ({ page, context }) => {
   const feast = { ...createQuickPortion(1150), name: 'Wedding buffet' };
   await openDiary(page, [...createDiary(), createPortionLog(getToday(), 'breakfast', feast)]);
