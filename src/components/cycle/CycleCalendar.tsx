@@ -26,7 +26,7 @@ export function CycleCalendar({ analysis, onSelectDate }: Props): ReactNode {
   }
 
   return (
-    <CalendarCard kinds={listLegendKinds(analysis)}>
+    <CalendarCard kinds={listLegendKinds(analysis)} hasEntryMarks>
       <MonthCalendar
         key={getMonth(today)}
         initialDate={today}
