@@ -95,7 +95,7 @@ export const reviewWeek: Skill = (turn) => {
   const waterGoal = profile.waterTargetMl && formatWater(turn, profile.waterTargetMl);
   const lines = formatBullets([
     workoutCount !== undefined &&
-      `Workouts: **${workoutCount}**${week.workoutMinutes ? `, ${formatInteger(week.workoutMinutes)} minutes` : ''}`,
+      `Workouts: **${workoutCount}**${week.workoutMinutes ? ` (${formatInteger(week.workoutMinutes)} minutes in all)` : ''}`,
     averageKcal !== undefined &&
       `Calories: **${formatInteger(averageKcal)} kcal** a day${formatTarget(profile.kcalTarget)}`,
     averageProteinG !== undefined &&
