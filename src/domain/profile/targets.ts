@@ -62,6 +62,10 @@ export function getNoDeficitReason(inputs: TargetInputs, today: LocalDate): stri
   return 'You’re at or below your target weight, so your calories are set to keep you steady.';
 }
 
+export function hasKcalDeficit(inputs: TargetInputs, today: LocalDate): boolean {
+  return inputs.goal === 'lose_weight' && getNoDeficitReason(inputs, today) === null;
+}
+
 /** The weight to show as her goal, or null if reaching it would need an unsafe deficit. */
 export function getGoalWeightKg(inputs: TargetInputs, today: LocalDate): number | null {
   const isUnsafe =
@@ -82,8 +86,8 @@ export function getKcalTargetNotice(profile: Profile, today: LocalDate): string 
 function computeKcalTarget(inputs: TargetInputs, today: LocalDate): number {
   const age = getYear(today) - inputs.birthYear;
   const basalKcal = 10 * inputs.weightKg + 6.25 * inputs.heightCm - 5 * age - 161;
-  const hasDeficit = inputs.goal === 'lose_weight' && getNoDeficitReason(inputs, today) === null;
-  const kcal = basalKcal * ACTIVITY_FACTORS[inputs.activity] - (hasDeficit ? DEFICIT_KCAL : 0);
+  const deficitKcal = hasKcalDeficit(inputs, today) ? DEFICIT_KCAL : 0;
+  const kcal = basalKcal * ACTIVITY_FACTORS[inputs.activity] - deficitKcal;
   const { min, max } = FIELD_LIMITS.Profile.kcalTarget;
   return clamp(Math.round(kcal), min, max);
 }
