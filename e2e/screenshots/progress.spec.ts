@@ -53,6 +53,7 @@ test('progress, habits and recovery without history', async ({ page }) => {
   await tap(page, 'Back');
 
   await tap(page, 'Recovery trend');
+  await page.getByText('Weight deleted').waitFor({ state: 'hidden' });
   await captureTallScreen(page, 'recovery-empty', 1100);
   await captureNarrowScreen(page, 'recovery-empty-narrow');
   await tap(page, 'Back');
