@@ -42,7 +42,7 @@ export function Chip({
       ]}
     >
       {icon && <Icon name={icon} size={15} color={contentColor} />}
-      <Text variant="label" color={contentColor}>
+      <Text variant="label" color={contentColor} align="center">
         {label}
       </Text>
     </View>

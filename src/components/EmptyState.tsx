@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { RADIUS, SPACING, type Tone, TONES } from '@/constants/theme';
-import { useTheme } from '@/core/preferences/ThemeProvider';
+import { SPACING, type Tone } from '@/constants/theme';
 
-import { Icon, type IconName } from './Icon';
+import type { IconName } from './Icon';
+import { IconHalo } from './IconHalo';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -18,15 +18,10 @@ interface Props {
 }
 
 /** An empty, offline, error or permission-denied state, centred in the remaining space. */
-export function EmptyState({ icon, tone = 'primary', title, message, children }: Props): ReactNode {
-  const { colors } = useTheme();
+export function EmptyState({ icon, tone, title, message, children }: Props): ReactNode {
   return (
     <Column gap="xl" justify="center" style={styles.container}>
-      <View style={[styles.halo, { backgroundColor: colors[TONES[tone].container] }]}>
-        <View style={[styles.disc, { backgroundColor: colors.surface }]}>
-          <Icon name={icon} size={42} color={TONES[tone].content} />
-        </View>
-      </View>
+      <IconHalo icon={icon} tone={tone} />
       <Column gap="sm">
         <Text variant="heading" align="center">
           {title}
@@ -46,13 +41,5 @@ export function EmptyState({ icon, tone = 'primary', title, message, children }:
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xl },
-  halo: { alignSelf: 'center', padding: 22, borderRadius: RADIUS.full },
-  disc: {
-    width: 88,
-    height: 88,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.full,
-  },
   actions: { paddingHorizontal: SPACING.xl },
 });

@@ -14,7 +14,7 @@ interface Props<T> {
   /** The fields differ from their initial values, so dismissing the sheet asks first. */
   isDirty: boolean;
   /** A button under Save, such as Delete or Reset. */
-  secondaryAction?: { label: string; onPress: () => Promise<boolean> };
+  secondaryAction?: { label: string; isDestructive?: boolean; onPress: () => Promise<boolean> };
   /** Resolves to whether the value was saved; the sheet stays open otherwise. */
   onSave: (value: T) => Promise<boolean>;
   onClose: () => void;
@@ -55,7 +55,7 @@ export function FormSheet<T>(props: Props<T>): ReactNode {
       <Button label={saveLabel} isLoading={isSaving} onPress={submitForm} />
       {secondaryAction && (
         <Button
-          variant="secondary"
+          variant={secondaryAction.isDestructive ? 'destructive' : 'secondary'}
           label={secondaryAction.label}
           disabled={isSaving}
           onPress={() => closeAfterSave(secondaryAction.onPress())}

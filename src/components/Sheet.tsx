@@ -103,8 +103,8 @@ export function Sheet({ title, subtitle, footer, isDirty, onClose, children }: P
             <GestureDetector gesture={swipeGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-                <Row>
-                  <Column fill>
+                <Row align="flex-start" style={styles.titleRow}>
+                  <Column fill style={styles.titles}>
                     <Text variant="heading">{title}</Text>
                     {subtitle && (
                       <Text variant="caption" color="textSecondary">
@@ -141,7 +141,10 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   backdrop: { flexGrow: 1, justifyContent: 'flex-end' },
   sheet: { flexShrink: 1, borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
-  header: { gap: SPACING.sm, padding: SPACING.sm, paddingLeft: SPACING.lg },
+  header: { gap: SPACING.sm, padding: SPACING.sm },
+  titleRow: { paddingLeft: SPACING.sm },
+  // Centres the first line of the title on the close button, with or without a subtitle.
+  titles: { paddingTop: SPACING.sm },
   handle: { alignSelf: 'center', width: 36, height: 4, borderRadius: RADIUS.full },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.md },

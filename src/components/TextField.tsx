@@ -18,6 +18,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   /** Leaves the label to screen readers. */
   isLabelHidden?: boolean;
   error?: string;
+  /** Marks the field without a message, where several fields share one. */
+  isInvalid?: boolean;
   hint?: string;
   icon?: IconName;
   /** A unit, shown after the value. */
@@ -34,6 +36,7 @@ export function TextField(props: TextFieldProps): ReactNode {
     label,
     isLabelHidden,
     error,
+    isInvalid = Boolean(error),
     hint,
     icon,
     suffix,
@@ -68,7 +71,10 @@ export function TextField(props: TextFieldProps): ReactNode {
       <View
         style={[
           styles.frame,
-          { backgroundColor: colors.surface, borderColor: error ? colors.error : idleBorderColor },
+          {
+            backgroundColor: colors.surface,
+            borderColor: isInvalid ? colors.error : idleBorderColor,
+          },
           trailing ? styles.frameWithTrailing : undefined,
         ]}
       >

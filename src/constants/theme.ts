@@ -35,6 +35,7 @@ export const LIGHT_COLORS = {
   fat: '#FBBF24',
   /** The backdrop of the exercise clips, which is the same in both modes. */
   figureBackground: '#FBF6EE',
+  figureDisc: '#FAEACB',
 };
 
 export type Colors = typeof LIGHT_COLORS;

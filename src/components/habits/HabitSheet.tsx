@@ -37,6 +37,7 @@ export function HabitSheet({ habit, onClose }: Props): ReactNode {
       secondaryAction={
         habit && {
           label: 'Delete habit',
+          isDestructive: true,
           onPress: () => saveRecords(createHabitDeletion(habit, reminders), 'Habit deleted'),
         }
       }

@@ -28,15 +28,15 @@ export function WelcomeHero({ isCompact }: { isCompact: boolean }): ReactNode {
   const size = Math.min(width * 0.76, height * (isCompact ? 0.3 : 0.36));
   return (
     <View aria-hidden style={[styles.hero, !isCompact && styles.regularHero]}>
-      <Image
-        source={figureImage}
-        style={{
-          width: size,
-          height: size,
-          borderRadius: size / 2,
-          backgroundColor: colors.figureBackground,
-        }}
-      />
+      <View
+        style={[
+          styles.circle,
+          { width: size, height: size, backgroundColor: colors.figureBackground },
+        ]}
+      >
+        <View style={[styles.disc, { backgroundColor: colors.figureDisc }]} />
+        <Image source={figureImage} style={styles.figure} />
+      </View>
       {!isCompact &&
         BADGES.map(({ icon, color, label, position }) => (
           <Row
@@ -61,6 +61,17 @@ export function WelcomeHero({ isCompact }: { isCompact: boolean }): ReactNode {
 const styles = StyleSheet.create({
   hero: { alignItems: 'center' },
   regularHero: { paddingVertical: SPACING.lg },
+  circle: { borderRadius: RADIUS.full, overflow: 'hidden' },
+  disc: {
+    position: 'absolute',
+    top: '10%',
+    left: '10%',
+    width: '80%',
+    height: '80%',
+    borderRadius: RADIUS.full,
+  },
+  // Smaller than the circle and above its centre, so that the edge does not clip the feet.
+  figure: { position: 'absolute', top: '3%', left: '4%', width: '90%', height: '90%' },
   badge: {
     position: 'absolute',
     paddingHorizontal: SPACING.lg,

@@ -41,6 +41,7 @@ export function HeightFields({ value, units, error, onChange, onSubmit }: Props)
           label="Feet"
           suffix="ft"
           value={value.feet}
+          isInvalid={Boolean(error)}
           autoFocus
           onChangeText={(feet) => onChange({ ...value, feet })}
           submitBehavior="submit"
@@ -52,6 +53,7 @@ export function HeightFields({ value, units, error, onChange, onSubmit }: Props)
           label="Inches"
           suffix="in"
           value={value.inches}
+          isInvalid={Boolean(error)}
           onChangeText={(inches) => onChange({ ...value, inches })}
           onSubmitEditing={onSubmit}
         />

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LineChart } from 'react-native-gifted-charts';
@@ -78,7 +79,7 @@ export function WeightChart({ points, range, periodRanges }: Props): ReactNode {
           endSpacing={MAX_DOT_RADIUS}
           color1="transparent"
           dataPointsColor1={colors.textSecondary}
-          dataPointsRadius1={dayWidth < 3 ? 1 : MAX_DOT_RADIUS}
+          dataPointsRadius1={clamp(dayWidth / 3, 1, MAX_DOT_RADIUS)}
           color2={colors.primary}
           thickness2={3}
           strokeLinecap2="round"

@@ -35,7 +35,13 @@ export function WeightSheet({ entry, onClose }: Props): ReactNode {
       // Converting the rounded text back would move a weight that she did not change.
       validation={text === initialText ? { value: initialKg } : validateWeight(text, weight)}
       isDirty={text !== initialText}
-      secondaryAction={entry && { label: 'Delete entry', onPress: () => saveWeight(date, null) }}
+      secondaryAction={
+        entry && {
+          label: 'Delete entry',
+          isDestructive: true,
+          onPress: () => saveWeight(date, null),
+        }
+      }
       onSave={(kg) => saveWeight(date, kg)}
       onClose={onClose}
     >

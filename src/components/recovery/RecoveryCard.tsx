@@ -14,6 +14,9 @@ import { Text } from '../Text';
 import { CheckInCard } from './CheckInCard';
 import { LEVEL_APPEARANCES } from './recoveryAppearance';
 
+/** The no-break space keeps the dot from starting a line. */
+const REASON_SEPARATOR = '\u00A0· ';
+
 /** Today's card: the check-in until it is answered, then the advice and its reasons. */
 export function RecoveryCard(): ReactNode {
   const navigation = useNavigation();
@@ -33,7 +36,7 @@ export function RecoveryCard(): ReactNode {
         <Text variant="overline">Recovery</Text>
         <Text variant="bodyStrong">{RECOVERY_ADVICE[level]}</Text>
         <Text variant="caption" color="textSecondary">
-          {reasons.map(({ text }) => text).join(' · ')}
+          {reasons.map(({ text }) => text).join(REASON_SEPARATOR)}
         </Text>
       </Column>
       <Icon name="chevron-forward" size={18} color="textSecondary" />

@@ -61,6 +61,7 @@ export function ReminderSheet({ record, habitId, onClose }: Props): ReactNode {
       secondaryAction={
         record && {
           label: 'Delete reminder',
+          isDestructive: true,
           onPress: () => saveRecords([createDeletion(record)], 'Reminder deleted'),
         }
       }

@@ -16,7 +16,7 @@ import { useFinishWorkout } from '@/hooks/workouts/useFinishWorkout';
 import { Button } from '../../Button';
 import { Card } from '../../Card';
 import { EmptyState } from '../../EmptyState';
-import { IconTile } from '../../IconTile';
+import { IconHalo } from '../../IconHalo';
 import { Column, Row } from '../../Layout';
 import { StackScreen } from '../../StackScreen';
 import { Statistic } from '../../Statistic';
@@ -79,8 +79,8 @@ export function FinishView({ workout, now, dispatch, onContinue, onClose }: Prop
   );
   return (
     <StackScreen isModal gap="lg" title={workout.title} onBack={onClose} footer={footer}>
-      <Column gap="sm" align="center" justify="center" style={{ flexGrow: 1 }}>
-        {height > SMALL_SCREEN_HEIGHT && <IconTile icon="trophy" size={72} />}
+      <Column gap="lg" align="center" justify="center" style={{ flexGrow: 1 }}>
+        {height > SMALL_SCREEN_HEIGHT && <IconHalo icon="trophy" />}
         <Text variant="title">Well done</Text>
       </Column>
       {!onContinue && <PreviousSetBanner workout={workout} dispatch={dispatch} />}
