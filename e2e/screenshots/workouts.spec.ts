@@ -58,6 +58,7 @@ test('the plan and its editors', async ({ page }) => {
   await tap(page, 'Skip this workout');
   await captureScreen(page, 'workouts-skipped');
   await tap(page, 'Previous week');
+  await expect(page.getByText('Workout skipped')).toBeHidden();
   await captureScreen(page, 'workouts-done-day');
 
   await tap(page, 'Create a routine');
@@ -102,7 +103,7 @@ test('history and progress after a finished plan', async ({ page }) => {
     .first()
     .click();
   await captureScreen(page, 'workouts-session');
-  await tap(page, 'Correct this workout');
+  await tap(page, 'Edit workout log');
   await captureBothWidths(page, 'workouts-session-editor');
   await typeText(page, 'Duration', '0');
   await captureScreen(page, 'workouts-session-editor-error');
@@ -128,6 +129,7 @@ test('the offers on a hard day', async ({ page }) => {
   await tap(page, 'Go lighter');
   await captureScreen(page, 'workouts-lighter');
   await tap(page, 'Next week');
+  await expect(page.getByText('Made lighter')).toBeHidden();
   await captureScreen(page, 'workouts-premium-offer');
 });
 

@@ -25,7 +25,7 @@ const POINTS: Feature[] = [
     icon: 'hand-left',
     tone: 'luteal',
     title: 'Listen to your body',
-    text: 'Stop if you feel pain, dizzy or short of breath, and get help if it doesn’t pass.',
+    text: 'Stop if you’re in pain, dizzy or short of breath, and get help if it doesn’t pass.',
   },
 ];
 

@@ -17,7 +17,7 @@ test('she answers the unit question, sees the preview and imports', async () => 
   const { services } = await chooseFile(WEIGHTS_CSV);
   await press('Pounds, 149 lb', 'radio');
   await press('Continue');
-  expect(await screen.findByText('2 weights')).toBeOnTheScreen();
+  expect(await screen.findByText('2 weight entries')).toBeOnTheScreen();
   expect(services.filePicker.copies).toEqual([]);
 
   await press('Add to Ritu');

@@ -27,7 +27,7 @@ const CONTENT: Record<ImportFailure, ComponentProps<typeof EmptyState>> = {
     icon: 'help-circle',
     title: 'Ritu doesn’t know this file',
     message:
-      'Choose an export from Clue, Flo, drip, Apple Health, MyFitnessPal or Ritu. If it’s now a spreadsheet, save it as CSV UTF-8 first.',
+      'Choose an export from Clue, Flo, drip, Apple Health, MyFitnessPal or Ritu. If you turned it into a spreadsheet, save that as CSV UTF-8 first.',
   },
   newer_version: {
     icon: 'arrow-up-circle',

@@ -16,7 +16,7 @@ const ROWS: Record<
     tone: 'luteal',
     nouns: ['day of symptoms or notes', 'days of symptoms or notes'],
   },
-  weights: { icon: 'scale', tone: 'fertile', nouns: ['weight', 'weights'] },
+  weights: { icon: 'scale', tone: 'fertile', nouns: ['weight entry', 'weight entries'] },
   foodDays: { icon: 'restaurant', tone: 'success', nouns: ['day of meals', 'days of meals'] },
   waterDays: { icon: 'water', tone: 'water', nouns: ['day of water', 'days of water'] },
   workouts: { icon: 'barbell', tone: 'primary', nouns: ['workout', 'workouts'] },

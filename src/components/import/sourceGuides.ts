@@ -20,7 +20,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: 'Periods, symptoms, notes and weight',
     steps: [
       'In Clue, open Settings and choose Download my data. Keep the password it shows you.',
-      'Save the ZIP from Clue’s email to your phone.',
+      'Save the ZIP from Clue’s e-mail to your phone.',
       'Choose the ZIP here, and enter that password.',
     ],
     note: 'An older .cluedata backup works too.',
@@ -32,7 +32,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: 'Periods, symptoms, moods and notes',
     steps: [
       'In Flo, open Help, choose Contact us and ask for your data as JSON.',
-      'Save the file from Flo’s email to your phone.',
+      'Save the file from Flo’s e-mail to your phone.',
       'Choose the ZIP or the .json file here, not the .txt one.',
     ],
     note: 'Periods that Flo predicts for the future are left out.',
@@ -68,7 +68,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: 'Meal totals and weight',
     steps: [
       'In MyFitnessPal, open Nutrition or Progress and choose Export. This needs their Premium.',
-      'Save the ZIP from their email.',
+      'Save the ZIP from their e-mail.',
       'Choose the ZIP here, or the .csv files inside it.',
     ],
     note: 'Their export has no food names, so each meal comes in as one total.',

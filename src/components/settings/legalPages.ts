@@ -10,7 +10,7 @@ const PRIVACY: Paragraph[] = [
   },
   {
     heading: 'Where it is kept',
-    text: 'Encrypted on your phone, and on Ritu’s own server. It travels between them over an encrypted connection. It is not end-to-end encrypted: the server can read it, to sync it and to answer you.',
+    text: 'On your phone, where it is encrypted, and on Ritu’s own server. It travels between them over an encrypted connection. It is not end-to-end encrypted: the server can read it, to sync it and to answer you.',
   },
   {
     heading: 'Who else gets it',
@@ -41,7 +41,7 @@ const TERMS: Paragraph[] = [
   },
   {
     heading: 'Your account',
-    text: 'What you log belongs to you. Keep access to your e-mail address, because it is how you sign in. Don’t use Ritu to harm others or to disrupt the service.',
+    text: 'You sign in with your e-mail address, so keep access to it. What you log belongs to you. Don’t use Ritu to harm others or to disrupt the service.',
   },
   {
     heading: 'Premium',

@@ -52,7 +52,7 @@ export function validateHeight(text: HeightText, units: UnitSystem): Validation<
     Number.isInteger(feet) && inches < 12 && heightCm >= limits.min && heightCm <= limits.max;
   return isValid
     ? { value: heightCm }
-    : { error: 'Enter your height in feet and inches, like 5 and 4.' };
+    : { error: 'Enter a height like 5 ft 4 in, with inches under 12.' };
 }
 
 export function validateWeight(text: string, unit: Unit): Validation<number> {

@@ -29,7 +29,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         >
           <PremiumBenefits
             title="You have Premium"
-            text={`Active until ${formatDate(premiumUntil, 'd MMMM yyyy')}. Manage a subscription in your store account.`}
+            text={`Active until ${formatDate(premiumUntil, 'd MMMM yyyy')}. Manage your subscription in your store account.`}
           />
         </StackScreen>
       ) : (

@@ -26,8 +26,8 @@ export function WeightHistoryScreen(): ReactNode {
       {entries?.length === 0 && (
         <EmptyState
           icon="scale"
-          title="No weights yet"
-          message="Once a week is enough to see a trend."
+          title="No entries yet"
+          message="Logging your weight once a week is enough to see a trend."
         />
       )}
       {newestFirst.length > 0 && (

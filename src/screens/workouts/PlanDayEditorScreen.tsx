@@ -53,7 +53,7 @@ function PlanDayForm({
         onChange={(newTitle) => setDraft({ ...draft, title: newTitle })}
       />
       <Text variant="bodySmall" color="textSecondary">
-        Tap an exercise to change its sets or remove it. The main work needs at least one.
+        Tap an exercise to change its sets or remove it. Keep at least one in the main work.
       </Text>
       {SECTIONS.map((section) => (
         <ItemListEditor

@@ -14,7 +14,7 @@ import { useCatalogue } from '@/hooks/exercises/useCatalogue';
 import { useSession } from '@/hooks/workouts/useSession';
 import { useSessionForm } from '@/hooks/workouts/useSessionForm';
 
-const TITLE = 'Correct workout';
+const TITLE = 'Edit workout log';
 
 function SessionForm({ session }: { session: Session }): ReactNode {
   const { catalogue } = useCatalogue();

@@ -43,7 +43,7 @@ export function WorkoutSessionScreen({
       action={
         <IconButton
           icon="create-outline"
-          label="Correct this workout"
+          label="Edit workout log"
           onPress={() => navigation.navigate('SessionEditor', { sessionId, date })}
         />
       }

@@ -27,7 +27,7 @@ export function DayNotices({ adaptedDay, onSetLight }: Props): ReactNode {
         <Banner
           icon="medkit-outline"
           tone="water"
-          text="Kept low in intensity. Ask your clinician before you start, and stop if you feel pain or dizziness, or bleed."
+          text="Kept low in intensity. Ask your clinician before you start, and stop if you have pain, dizziness or bleeding."
         />
       )}
       {setOffset !== 0 && (

@@ -46,7 +46,7 @@ export function SwapSheet({ exercise, adaptedDay, catalogue, onSwap, onClose }: 
   return (
     <Sheet
       title="Swap exercise"
-      subtitle={`Like ${exercise.name}, for your level and equipment`}
+      subtitle={`Similar to ${exercise.name}, for your level and equipment`}
       footer={alternatives.length > 0 && footer}
       onClose={onClose}
     >
