@@ -56,7 +56,7 @@ test('a new member logs a day offline and finds it in PostgreSQL and on a second
   await tap(page, 'Add Banana');
   await tap(page, 'Done');
   await openTab(page, 'Cycle');
-  await tap(page, 'Period started');
+  await tap(page, 'It started today');
   await openTab(page, 'Today');
   await tap(page, 'Add a glass of water');
   await expectLoggedDay(page);
