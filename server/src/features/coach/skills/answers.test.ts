@@ -1,0 +1,59 @@
+import { expect, it } from 'vitest';
+
+import {
+  createTestCoach,
+  IDEA_FOOD_IDS,
+  loadIdeaFoods,
+  overrideProfile,
+} from '../../../../test/testCoach.ts';
+
+const { askCoach } = await createTestCoach();
+
+it.each([
+  ['how much protein do i have left', '**64 g** left'],
+  ['how many calories did i eat yesterday', '**1,920 kcal**'],
+  ['when is my next period', '**30 June**'],
+  ['how was my week', '**1,590 kcal**'],
+  ['why am i so tired this week', '**1,400 ml**'],
+  ['motivate me', '**5-day streak**'],
+  ['can i have a banana', '**651 kcal**'],
+  ['how do i get more protein', 'averaged **64 g**'],
+  ['calories in 2 bananas', '**210 kcal**'],
+  ['how do i do a glute bridge', 'Common mistakes'],
+  ['what are face pulls for', 'face pull** works your'],
+  ['i have pcod, which foods are best', 'PCOS'],
+])('answers "%s" with %s', async (text, expectedText) => {
+  expect((await askCoach(text)).text).toContain(expectedText);
+});
+
+it('gives the time of a reminder', async () => {
+  const reminders = [{ kind: 'water' as const, time: '16:30', days: [6, 7] }];
+  expect((await askCoach('when is my water reminder', { reminders })).text).toContain(
+    '**4:30 pm**, every Saturday and Sunday',
+  );
+});
+
+it("uses the member's units", async () => {
+  expect(
+    (await askCoach('what is my weight trend', overrideProfile({ units: 'imperial' }))).text,
+  ).toContain('154.3 lb');
+});
+
+it('cautions a member under 18 who asks how to lose weight', async () => {
+  expect((await askCoach('how do i lose weight', overrideProfile({ age: 16 }))).text).toContain(
+    "isn't advised while you're still growing",
+  );
+});
+
+it('suggests three vegan meals to a vegan', async () => {
+  const { text } = await askCoach('what should i eat tonight', overrideProfile({ diet: 'vegan' }));
+  expect(text.match(/^• (?!.*(?:paneer|curd|egg|chicken|fish))/gim)).toHaveLength(3);
+});
+
+it('has every food of the meal ideas in the catalogue', () => {
+  expect(new Set(loadIdeaFoods().map(({ id }) => id))).toEqual(IDEA_FOOD_IDS);
+});
+
+it('says when a question is out of scope', async () => {
+  expect((await askCoach('what is the capital of peru')).kind).toBe('out_of_scope');
+});
