@@ -1,6 +1,7 @@
 import { differenceInCalendarDays, format, parse, parseISO } from 'date-fns';
 
-import { KG_PER_POUND, ML_PER_FLUID_OUNCE } from './slots/amounts.ts';
+import { KG_PER_POUND } from './slots/amounts.ts';
+import { ML_PER_FLUID_OUNCE } from './slots/volumes.ts';
 import type { Turn } from './turn.ts';
 
 const INTEGER_FORMAT = new Intl.NumberFormat('en-GB', { maximumFractionDigits: 0 });

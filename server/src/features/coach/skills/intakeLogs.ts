@@ -12,7 +12,7 @@ import {
   formatWater,
   formatWeight,
 } from '../formatting.ts';
-import { ML_PER_GLASS } from '../slots/amounts.ts';
+import { ML_PER_GLASS } from '../slots/volumes.ts';
 import { DAY_MENTION } from '../slots/calendar.ts';
 import { type Nutrient, parseMeal, parseNutrient } from '../slots/keywords.ts';
 import {

@@ -6,7 +6,8 @@ import {
   formatWater,
   formatWeight,
 } from '../formatting.ts';
-import { parseWaterDrunk, parseWeightKg } from '../slots/amounts.ts';
+import { parseWeightKg } from '../slots/amounts.ts';
+import { parseWaterDrunk } from '../slots/volumes.ts';
 import { parseDates } from '../slots/calendar.ts';
 import { getMealAtHour, parseMeal } from '../slots/keywords.ts';
 import { describeAmount, findPortions, sumNutrient } from '../slots/portions.ts';

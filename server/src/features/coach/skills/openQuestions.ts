@@ -12,15 +12,19 @@ const TECHNIQUE_QUESTION = /\b(?:form|technique|fix|muscles)\b/;
 /** In a longer message, too many other words are also part of some food's name. */
 const MAX_NUTRIENT_QUESTION_WORD_COUNT = 6;
 
-/** One word of a name, such as "morning" or "stand", is usually a coincidence. */
-async function namesOtherExercise(turn: Turn): Promise<boolean> {
+/**
+ * True if the message names an exercise that the best entry does not cover. One word of a name,
+ * such as "morning" or "stand", is usually a coincidence.
+ */
+async function hasUncoveredExercise(turn: Turn): Promise<boolean> {
   const exercises = await turn.catalogue.listExercises();
   const exercise = findNamedExercise(turn.utterances[0].text, exercises);
   if (exercise?.type !== 'strength' || isEntryAbout(turn, exercise.name)) return false;
   return listMentionedWords(turn, exercise.name).length > 1 || hasMention(turn, TECHNIQUE_QUESTION);
 }
 
-async function asksNutrientOfOtherFood(turn: Turn): Promise<boolean> {
+/** True if the message asks for a nutrient of a food that the best entry does not cover. */
+async function hasUncoveredFood(turn: Turn): Promise<boolean> {
   const [{ text }] = turn.utterances;
   if (!parseNutrient(text) || splitWords(text).length > MAX_NUTRIENT_QUESTION_WORD_COUNT)
     return false;
@@ -34,7 +38,7 @@ async function asksNutrientOfOtherFood(turn: Turn): Promise<boolean> {
 
 /** Answers from the knowledge base, unless the question names something that only a catalogue covers. */
 export const answerOpenQuestion: Skill = async (turn) => {
-  if (await namesOtherExercise(turn)) return explainExercise(turn);
-  if (await asksNutrientOfOtherFood(turn)) return describeFoods(turn);
+  if (await hasUncoveredExercise(turn)) return explainExercise(turn);
+  if (await hasUncoveredFood(turn)) return describeFoods(turn);
   return answerFromKnowledge(turn);
 };

@@ -1,5 +1,7 @@
 import { formatInteger, formatWater } from '../formatting.ts';
-import { ML_PER_GLASS, parseKcal, parseWaterGoal, type TargetChange } from '../slots/amounts.ts';
+import { parseKcal } from '../slots/amounts.ts';
+import type { TargetChange } from '../slots/measures.ts';
+import { ML_PER_GLASS, parseWaterGoal } from '../slots/volumes.ts';
 import {
   createAnswer,
   createClarification,

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { normalizeText } from '../understanding/normalization.ts';
-import { parseKcal, parseWaterDrunk, parseWaterGoal, parseWeightKg } from './amounts.ts';
+import { parseKcal, parseWeightKg } from './amounts.ts';
+import { parseWaterDrunk, parseWaterGoal } from './volumes.ts';
 import { parseDates, parseTime } from './calendar.ts';
 import { parseFoodMentions } from './foodMentions.ts';
 import { parseReminderTask } from './habitNames.ts';
