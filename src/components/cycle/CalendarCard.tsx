@@ -40,7 +40,7 @@ export function CalendarCard({ kinds, hasEntryMarks, children }: Props): ReactNo
           </LegendItem>
         ))}
         {hasEntryMarks && (
-          <Row gap="md">
+          <Row wrap justify="center" gap="xs" style={styles.entryMarks}>
             <LegendItem label="Spotting">
               <Icon name="water" size={12} color="period" />
             </LegendItem>
@@ -56,5 +56,6 @@ export function CalendarCard({ kinds, hasEntryMarks, children }: Props): ReactNo
 
 const styles = StyleSheet.create({
   card: { padding: SPACING.sm },
+  entryMarks: { flexShrink: 1, columnGap: SPACING.md },
   legend: { columnGap: SPACING.md, paddingBottom: SPACING.xs },
 });
