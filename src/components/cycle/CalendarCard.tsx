@@ -40,7 +40,7 @@ export function CalendarCard({ kinds, hasEntryMarks, children }: Props): ReactNo
           </LegendItem>
         ))}
         {hasEntryMarks && (
-          <Row wrap justify="center" gap="xs" style={styles.entryMarks}>
+          <Row wrap justify="center" style={styles.entryMarks}>
             <LegendItem label="Spotting">
               <Icon name="water" size={12} color="period" />
             </LegendItem>
