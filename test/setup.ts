@@ -1,15 +1,11 @@
 import 'react-native-gesture-handler/jestSetup';
 
-import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 
 configure({ asyncUtilTimeout: 10_000 });
-
-// React Query's default timer would deliver its updates after `act` has returned.
-notifyManager.setScheduler(queueMicrotask);
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import {
   type PersistedClient,
   persistQueryClientRestore,
@@ -10,6 +10,9 @@ import {
 import type { EncryptedStore } from '../storage/EncryptedStore';
 
 const MAX_PERSISTED_QUERY_COUNT = 150;
+
+// The default scheduler is a timer, which leaves outdated controls tappable until it fires.
+notifyManager.setScheduler(queueMicrotask);
 
 /**
  * Spread into a query's options to keep its result across restarts. Only for small server
