@@ -24,7 +24,7 @@ export type StackParamList = {
   SyncStatus: undefined;
 
   ExerciseDetail: { exerciseId: string };
-  ExerciseProgress: { exerciseId: string };
+  ExerciseProgress: { exerciseId: string; name: string };
   LoggedExercises: undefined;
   NewPlan: undefined;
   PlanDayEditor: { dayId: string };

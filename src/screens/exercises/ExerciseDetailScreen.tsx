@@ -71,7 +71,9 @@ export function ExerciseDetailScreen({
               icon="trending-up"
               title="Your progress"
               subtitle={`Last time ${formatSet(lastPerformance.bestSet, weight)}`}
-              onPress={() => navigation.push('ExerciseProgress', { exerciseId })}
+              onPress={() =>
+                navigation.push('ExerciseProgress', { exerciseId, name: exercise.name })
+              }
             />
           </ListGroup>
         )}

@@ -12,7 +12,7 @@ export function ExerciseProgressScreen({
   navigation,
   route,
 }: ScreenProps<'ExerciseProgress'>): ReactNode {
-  const { exerciseId } = route.params;
+  const { exerciseId, name } = route.params;
   const history = useExerciseHistory();
   const performances = history?.get(exerciseId);
   const guideButton = (
@@ -23,11 +23,7 @@ export function ExerciseProgressScreen({
     />
   );
   return (
-    <StackScreen
-      title={performances?.at(-1)?.name ?? 'Your progress'}
-      gap="lg"
-      action={guideButton}
-    >
+    <StackScreen title={name} gap="lg" action={guideButton}>
       {!history && <Skeleton height={120} count={3} />}
       {history && !performances && (
         <EmptyState

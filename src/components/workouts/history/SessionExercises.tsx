@@ -52,7 +52,7 @@ export function SessionExercises({ session }: { session: Session }): ReactNode {
               title={name}
               subtitle={formatSets(sets, weight)}
               leading={<ExercisePoster exercise={catalogue?.byId.get(exerciseId)} />}
-              onPress={() => navigation.navigate('ExerciseProgress', { exerciseId })}
+              onPress={() => navigation.navigate('ExerciseProgress', { exerciseId, name })}
             />
           ))}
         </ListGroup>

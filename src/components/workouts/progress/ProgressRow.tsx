@@ -17,6 +17,7 @@ export function ProgressRow({ performances }: { performances: readonly Performan
   const { exerciseId, name } = performances.at(-1)!;
   const { symbol, points } = createProgressSeries(performances, useUnits().weight);
   const latestValue = points.at(-1)?.value ?? 0;
+  const latestText = `${formatNumber(latestValue, 1)} ${symbol}`;
   const gain = latestValue - (points[0]?.value ?? 0);
   const sessionCount = formatCount(performances.length, 'workout');
   return (
@@ -25,9 +26,9 @@ export function ProgressRow({ performances }: { performances: readonly Performan
       subtitle={
         gain > 0 ? `Up ${formatNumber(gain, 1)} ${symbol} in ${sessionCount}` : sessionCount
       }
-      value={`${formatNumber(latestValue, 1)} ${symbol}`}
+      numeral={{ text: latestText, label: latestText }}
       leading={<ExercisePoster exercise={catalogue?.byId.get(exerciseId)} size={44} />}
-      onPress={() => navigation.navigate('ExerciseProgress', { exerciseId })}
+      onPress={() => navigation.navigate('ExerciseProgress', { exerciseId, name })}
     />
   );
 }
