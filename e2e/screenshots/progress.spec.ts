@@ -12,6 +12,9 @@ test('progress and habits with history', async ({ page }) => {
   await captureScreen(page, 'progress-year');
   await page.getByText('Water · daily average').scrollIntoViewIfNeeded();
   await captureNarrowScreen(page, 'progress-year-narrow');
+  await tap(page, '2 months', 'radio');
+  await page.getByText('Water · daily average').scrollIntoViewIfNeeded();
+  await captureNarrowScreen(page, 'progress-two-months-narrow');
   await tap(page, 'All entries');
   await captureScreen(page, 'weight-entries');
   await tap(page, 'Log weight');

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { type ColorName, FONTS } from '@/constants/theme';
+import { type ColorName, FONTS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
-import type { Series } from '@/domain/progress/series';
+import { describeExtremes, type Series } from '@/domain/progress/series';
 
 import { Card } from '../Card';
 import { Column, Row } from '../Layout';
@@ -14,7 +14,8 @@ import { ChartFrame, TOP_PADDING } from './ChartFrame';
 
 const CHART_HEIGHT = 84;
 const BAR_GAP = 7;
-const MAX_WIDE_BAR_COUNT = 9;
+/** More columns than this are too narrow for a legible `2,500` at 320 pt. */
+const MAX_VALUE_COUNT = 9;
 
 interface Props {
   title: string;
@@ -38,10 +39,9 @@ export function BarChartCard(props: Props): ReactNode {
   const formatWithSymbol = (value: number): string =>
     compact([formatValue(value), symbol]).join(' ');
   const summary = bars
-    .map(
-      ({ label, value }) => `${label} ${value === null ? 'not logged' : formatWithSymbol(value)}`,
-    )
+    .map(({ name, value }) => `${name} ${value === null ? 'not logged' : formatWithSymbol(value)}`)
     .join(', ');
+  const showsValues = bars.length <= MAX_VALUE_COUNT;
   return (
     <Card gap="sm">
       <Row gap="sm">
@@ -92,21 +92,30 @@ export function BarChartCard(props: Props): ReactNode {
           </View>
         )}
       </ChartFrame>
-      <Row aria-hidden>
+      <Row aria-hidden style={styles.labels}>
         {bars.map(({ label, value }, index) => (
           <Column key={index} fill align="center">
+            {showsValues && (
+              <Text maxScale={1} style={styles.value}>
+                {value === null ? '–' : formatValue(value)}
+              </Text>
+            )}
             <Text
+              variant="caption"
+              color="textSecondary"
               maxScale={1}
-              style={[styles.value, bars.length > MAX_WIDE_BAR_COUNT && styles.narrowValue]}
+              style={showsValues && styles.label}
             >
-              {value === null ? '–' : formatValue(value)}
-            </Text>
-            <Text variant="caption" color="textSecondary" maxScale={1} style={styles.label}>
               {label}
             </Text>
           </Column>
         ))}
       </Row>
+      {!showsValues && (
+        <Text variant="caption" color="textSecondary">
+          {describeExtremes(bars, formatValue)}
+        </Text>
+      )}
     </Card>
   );
 }
@@ -114,8 +123,7 @@ export function BarChartCard(props: Props): ReactNode {
 const styles = StyleSheet.create({
   // Centres each bar above its label.
   bars: { paddingLeft: BAR_GAP / 2 },
+  labels: { marginTop: -SPACING.sm },
   value: { fontFamily: FONTS.condensedSemiBold, fontSize: 13, lineHeight: 16 },
-  // Twelve columns of "2,500" must fit in 320 pt.
-  narrowValue: { fontSize: 10 },
   label: { fontSize: 11, lineHeight: 14 },
 });

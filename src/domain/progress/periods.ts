@@ -19,7 +19,10 @@ export type ChartPeriod = 'week' | 'twoMonths' | 'year';
 
 /** The dates that one bar covers. */
 export interface Bucket extends DateRange {
+  /** Short enough to fit under the bar. */
   label: string;
+  /** The unabbreviated `label`. */
+  name: string;
 }
 
 const WEEK_COUNT = 9;
@@ -32,6 +35,7 @@ function listWeeks(today: LocalDate): Bucket[] {
       start,
       end: weekOffset === 0 ? today : addDays(start, 6),
       label: formatDate(start, 'd/M'),
+      name: `Week of ${formatDate(start)}`,
     };
   });
 }
@@ -45,7 +49,12 @@ export function getMonthRange(date: LocalDate, monthOffset: number): DateRange {
 function listMonths(today: LocalDate): Bucket[] {
   return range(1 - MONTH_COUNT, 1).map((monthOffset) => {
     const { start, end } = getMonthRange(today, monthOffset);
-    return { start, end: monthOffset === 0 ? today : end, label: formatDate(start, 'MMMMM') };
+    return {
+      start,
+      end: monthOffset === 0 ? today : end,
+      label: formatDate(start, 'MMMMM'),
+      name: formatDate(start, 'MMMM'),
+    };
   });
 }
 
@@ -57,6 +66,7 @@ export function listBuckets(period: ChartPeriod, today: LocalDate): Bucket[] {
     start: date,
     end: date,
     label: formatDate(date, 'EEE'),
+    name: formatDate(date, 'EEEE'),
   }));
 }
 

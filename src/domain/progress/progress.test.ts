@@ -3,7 +3,7 @@ import type { StoredRecord } from '../records';
 import { UNITS } from '../units';
 import { averageLoggedDays, sumByDate } from './dailyTotals';
 import { getMonthRange, listBuckets } from './periods';
-import { createAverageSeries, createWorkoutSeries } from './series';
+import { createAverageSeries, createWorkoutSeries, describeExtremes } from './series';
 import { summarizeWeek } from './weeklyReview';
 import { computeWeightTrend, createWeightChanges, describeWeightChange } from './weight';
 
@@ -119,5 +119,22 @@ describe('weight', () => {
 
   test('deleting the latest weight returns to the one before', () => {
     expect(getProfileChange('2027-05-01', null)).toMatchObject({ weightKg: 72 });
+  });
+});
+
+describe('the caption of the year chart', () => {
+  function describeYear(totals: Record<string, number>) {
+    const { bars } = createAverageSeries(createTotals(totals), listBuckets('year', TODAY), TODAY);
+    return describeExtremes(bars, String);
+  }
+
+  test('names the lowest and the highest logged month', () => {
+    expect(describeYear({ '2027-01-10': 1900, '2027-02-10': 1800, '2027-04-10': 1700 })).toBe(
+      'Lowest 1700 in April · highest 1900 in January',
+    );
+  });
+
+  test('names a single logged month once', () => {
+    expect(describeYear({ '2027-04-10': 1700 })).toBe('1700 in April');
   });
 });

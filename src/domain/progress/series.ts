@@ -1,10 +1,16 @@
+import { maxBy, minBy } from 'es-toolkit';
+
 import { countDaysBetween, type DateRange, isInRange, type LocalDate } from '../dates';
 import { averageLoggedDays, type DailyTotals } from './dailyTotals';
 import { type Bucket, getBucketsRange } from './periods';
 
+export interface Bar extends Pick<Bucket, 'label' | 'name'> {
+  /** Null is a gap. */
+  value: number | null;
+}
+
 export interface Series {
-  /** A null value is a gap. */
-  bars: { label: string; value: number | null }[];
+  bars: Bar[];
   /** The figure for the whole period, or null if nothing is logged in it. */
   overall: number | null;
 }
@@ -17,6 +23,7 @@ export function createAverageSeries(
   return {
     bars: buckets.map((bucket) => ({
       label: bucket.label,
+      name: bucket.name,
       value: averageLoggedDays(totals, bucket, today),
     })),
     overall: averageLoggedDays(totals, getBucketsRange(buckets), today),
@@ -37,8 +44,20 @@ export function createWorkoutSeries(sessionDates: LocalDate[], buckets: Bucket[]
   return {
     bars: buckets.map((bucket) => ({
       label: bucket.label,
+      name: bucket.name,
       value: countPerWeek(sessionDates, bucket),
     })),
     overall: start ? countPerWeek(sessionDates, { ...range, start }) : null,
   };
+}
+
+/** `Lowest 1,728 in January · highest 1,775 in September`. At least one of `bars` has a value. */
+export function describeExtremes(bars: Bar[], formatValue: (value: number) => string): string {
+  const loggedBars = bars.flatMap(({ name, value }) => (value === null ? [] : [{ name, value }]));
+  const minBar = minBy(loggedBars, ({ value }) => value)!;
+  const maxBar = maxBy(loggedBars, ({ value }) => value)!;
+  const [minText, maxText] = [minBar, maxBar].map(
+    ({ name, value }) => `${formatValue(value)} in ${name}`,
+  );
+  return minBar === maxBar ? minText! : `Lowest ${minText} · highest ${maxText}`;
 }
