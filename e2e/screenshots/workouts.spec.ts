@@ -39,7 +39,7 @@ test('the plan and its editors', async ({ page }) => {
   await tap(page, 'Workout options');
   await captureScreen(page, 'workouts-options');
   await tap(page, 'Move to another day');
-  await captureScreen(page, 'workouts-move');
+  await captureBothWidths(page, 'workouts-move');
   await tap(page, 'Close');
 
   await tap(page, 'Workout options');
@@ -187,10 +187,8 @@ test('a swap without a match, and a workout that another phone deletes', async (
   await openTab(page, 'Workouts');
   await tap(page, 'Swap Goblet squat');
   await captureScreen(page, 'workouts-swap-empty');
-  await tap(page, 'Close');
 
-  await tap(page, 'Workout options');
-  await tap(page, 'Edit exercises and sets');
+  await tap(page, 'Edit workout');
   await page.request.post(`${API_URL}/records/batch`, {
     headers: { Authorization: `Bearer ${token}` },
     data: { records: [{ ...day, data: null, updatedAt: new Date().toISOString() }] },

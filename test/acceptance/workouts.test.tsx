@@ -152,10 +152,21 @@ describe('the plan', () => {
     await openPlan();
     await press('Workout options');
     await press('Move to another day');
-    await press('Thursday 6 May', 'radio');
+    await press('Thursday 6 May, free', 'radio');
 
     expect(await screen.findByLabelText('Thursday 6 May, pending')).toBeChecked();
     expect(screen.getByLabelText('Tuesday 4 May, rest day')).toBeOnTheScreen();
+  });
+
+  test('the calendar for moving a day marks the dates that have a workout', async () => {
+    const days = [createPlanDay(TODAY), createPlanDay('2027-05-12', { title: 'Upper body' })];
+    await renderWorkoutsApp({ records: [createPlan(), ...days] });
+    await openTab('Workouts');
+    await press('Workout options');
+
+    await press('Move to another day');
+
+    expect(screen.getByRole('radio', { name: 'Wednesday 12 May, Upper body' })).toBeOnTheScreen();
   });
 
   test('a routine gets the picked exercises in the order of their selection', async () => {
@@ -200,4 +211,16 @@ describe('the plan', () => {
 
     expect(await screen.findByLabelText('Air squat, 2 × 10')).toBeOnTheScreen();
   });
+});
+
+test('an exercise’s progress keeps its title after its only workout is deleted', async () => {
+  await renderWorkoutsApp({ records: [createPlan(), createSquatSession(TODAY, 10)] });
+  await press('Progress');
+  await press(/^Goblet squat/);
+  await press(/^Today, /);
+
+  await press('Delete workout');
+
+  await screen.findByText('No sets in the last 12 months');
+  expect(screen.getByRole('heading', { name: 'Goblet squat' })).toBeOnTheScreen();
 });

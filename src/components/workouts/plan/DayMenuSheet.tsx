@@ -2,30 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import type { LocalDate } from '@/domain/dates';
-import { getPlanRange, type Plan, type PlanDay } from '@/domain/workouts/plan';
+import type { ActivePlan, PlanDay } from '@/domain/workouts/plan';
 import { useToday } from '@/hooks/useToday';
 import type { DayActions } from '@/hooks/workouts/useDayActions';
 
-import { DatePicker } from '../../DatePicker';
 import { FieldError } from '../../FieldError';
 import { Column } from '../../Layout';
 import { ListRow } from '../../ListRow';
 import { Sheet } from '../../Sheet';
+import { PlanCalendar } from './PlanCalendar';
 
 interface Props {
-  plan: Plan;
+  activePlan: ActivePlan;
   day: PlanDay;
   actions: DayActions;
   onMoved: (date: LocalDate) => void;
   onClose: () => void;
 }
 
-export function DayMenuSheet({ plan, day, actions, onMoved, onClose }: Props): ReactNode {
+export function DayMenuSheet({ activePlan, day, actions, onMoved, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const [isMoving, setIsMoving] = useState(false);
   const [moveError, setMoveError] = useState<string>();
-  const { start, end } = getPlanRange(plan);
 
   const createHandler = (action: () => void) => (): void => {
     onClose();
@@ -50,12 +49,7 @@ export function DayMenuSheet({ plan, day, actions, onMoved, onClose }: Props): R
         }
         onClose={onClose}
       >
-        <DatePicker
-          value={day.date}
-          minDate={today > start ? today : start}
-          maxDate={end}
-          onChange={moveToDate}
-        />
+        <PlanCalendar activePlan={activePlan} selectedDate={day.date} onSelect={moveToDate} />
         <FieldError message={moveError} />
       </Sheet>
     );

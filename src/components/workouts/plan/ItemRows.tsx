@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import type { Catalogue, Exercise } from '@/domain/exercises/catalogue';
 import { formatQuantity } from '@/domain/units';
 import { formatPrescription, type PlanItem } from '@/domain/workouts/items';
@@ -37,6 +39,7 @@ export function ItemRows({ items, catalogue, onSwap }: Props): ReactNode {
               icon="swap-horizontal"
               color="textSecondary"
               label={`Swap ${exercise.name}`}
+              style={styles.swapButton}
               onPress={() => onSwap(exercise)}
             />
           )
@@ -46,3 +49,5 @@ export function ItemRows({ items, catalogue, onSwap }: Props): ReactNode {
     );
   });
 }
+
+const styles = StyleSheet.create({ swapButton: { marginRight: -SPACING.sm } });

@@ -96,7 +96,7 @@ export function PlanDayCard(props: Props): ReactNode {
       </Column>
       {isMenuOpen && (
         <DayMenuSheet
-          plan={activePlan.plan}
+          activePlan={activePlan}
           day={day}
           actions={actions}
           onMoved={onMoved}

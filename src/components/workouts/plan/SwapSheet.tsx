@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useState } from 'react';
 
 import { listAlternatives } from '@/domain/exercises/alternatives';
@@ -6,11 +7,13 @@ import { isAllowed } from '@/domain/exercises/constraints';
 import type { AdaptedDay } from '@/domain/workouts/adaptDay';
 import { hasExercise } from '@/domain/workouts/planEdits';
 
-import { Checkbox } from '../../Checkbox';
+import { Button } from '../../Button';
 import { EmptyState } from '../../EmptyState';
 import { ExerciseRow } from '../../exercises/ExerciseRow';
 import { Column } from '../../Layout';
+import { ListGroup } from '../../ListGroup';
 import { Sheet } from '../../Sheet';
+import { SwitchRow } from '../../SwitchRow';
 
 const ALTERNATIVE_COUNT = 12;
 
@@ -23,6 +26,7 @@ interface Props {
 }
 
 export function SwapSheet({ exercise, adaptedDay, catalogue, onSwap, onClose }: Props): ReactNode {
+  const navigation = useNavigation();
   const [includesLaterDays, setIncludesLaterDays] = useState(false);
   const alternatives = listAlternatives(
     catalogue,
@@ -36,26 +40,33 @@ export function SwapSheet({ exercise, adaptedDay, catalogue, onSwap, onClose }: 
     onSwap(replacement, includesLaterDays);
   }
 
-  const footer = (
-    <Checkbox
-      label="Also swap it in later workouts"
-      isChecked={includesLaterDays}
-      onChange={setIncludesLaterDays}
-    />
-  );
+  function openEditor(): void {
+    onClose();
+    navigation.navigate('PlanDayEditor', { dayId: adaptedDay.day.id });
+  }
+
   return (
     <Sheet
       title="Swap exercise"
       subtitle={`Similar to ${exercise.name}, for your level and equipment`}
-      footer={alternatives.length > 0 && footer}
       onClose={onClose}
     >
-      {alternatives.length === 0 && (
+      {alternatives.length === 0 ? (
         <EmptyState
           icon="swap-horizontal"
           title="No close match"
-          message="Choose “Edit exercises and sets” in the workout’s menu to pick from the whole library."
-        />
+          message="Edit this workout to pick from the whole library."
+        >
+          <Button variant="secondary" label="Edit workout" onPress={openEditor} />
+        </EmptyState>
+      ) : (
+        <ListGroup>
+          <SwitchRow
+            title="Also swap in later workouts"
+            value={includesLaterDays}
+            onChange={setIncludesLaterDays}
+          />
+        </ListGroup>
       )}
       <Column>
         {alternatives.map((alternative) => (

@@ -1,23 +1,18 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type ColorName, RADIUS, SPACING } from '@/constants/theme';
+import { RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 import { formatDate, formatLongDate } from '@/domain/dateFormats';
 import { type DateRange, listDates, type LocalDate } from '@/domain/dates';
 import type { PlanDay } from '@/domain/workouts/plan';
 import type { Session } from '@/domain/workouts/sessions';
 
-import { Icon, type IconName } from '../../Icon';
+import { Icon } from '../../Icon';
 import { Row } from '../../Layout';
 import { Text } from '../../Text';
 import { Touchable } from '../../Touchable';
-
-const STATUS_MARKS: Record<PlanDay['data']['status'], { icon: IconName; color: ColorName }> = {
-  done: { icon: 'checkmark-circle', color: 'success' },
-  skipped: { icon: 'remove-circle-outline', color: 'textSecondary' },
-  pending: { icon: 'barbell', color: 'textSecondary' },
-};
+import { STATUS_MARKS } from './statusMarks';
 
 interface Props {
   week: DateRange;
