@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { type ColorName, RADIUS, SPACING } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
 
 import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -68,9 +68,7 @@ export function Button({
       ]}
       {...props}
     >
-      {isLoading && (
-        <ActivityIndicator aria-hidden size={18} color={colors[variantColors.content]} />
-      )}
+      {isLoading && <Spinner color={variantColors.content} />}
       {icon && !isLoading && (
         <Icon name={icon} size={18} color={iconColor ?? variantColors.content} />
       )}

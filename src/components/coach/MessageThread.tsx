@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { Divider } from 'react-native-paper';
 
 import { SPACING } from '@/constants/theme';
 import type { ChatMessage } from '@/domain/coach/messages';
@@ -10,6 +10,7 @@ import { useToday } from '@/hooks/useToday';
 
 import { Button } from '../Button';
 import { Column, Row } from '../Layout';
+import { Spinner } from '../Spinner';
 import { Text } from '../Text';
 import { MessageBubble } from './MessageBubble';
 import { ProposalCard } from './ProposalCard';
@@ -68,7 +69,7 @@ export function MessageThread({ messages, pendingText, onLoadEarlier }: Props): 
     <Column gap="md" style={styles.row}>
       <MessageBubble author="user" text={pendingText} />
       <Row gap="sm" aria-live="polite">
-        <ActivityIndicator aria-hidden size={16} />
+        <Spinner />
         <Text variant="caption" color="textSecondary">
           Thinking…
         </Text>
@@ -76,24 +77,27 @@ export function MessageThread({ messages, pendingText, onLoadEarlier }: Props): 
     </Column>
   );
   return (
-    <FlatList
-      ref={listRef}
-      inverted
-      data={newestFirst}
-      keyExtractor={(message) => message.id}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={pendingExchange || null}
-      ListFooterComponent={
-        onLoadEarlier && (
-          <Button variant="link" label="Show earlier messages" onPress={onLoadEarlier} />
-        )
-      }
-      renderItem={({ item, index }) => (
-        <MessageRow message={item} isFirstOfDay={item.date !== newestFirst[index + 1]?.date} />
-      )}
-    />
+    <>
+      <Divider />
+      <FlatList
+        ref={listRef}
+        inverted
+        data={newestFirst}
+        keyExtractor={(message) => message.id}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={pendingExchange || null}
+        ListFooterComponent={
+          onLoadEarlier && (
+            <Button variant="link" label="Show earlier messages" onPress={onLoadEarlier} />
+          )
+        }
+        renderItem={({ item, index }) => (
+          <MessageRow message={item} isFirstOfDay={item.date !== newestFirst[index + 1]?.date} />
+        )}
+      />
+    </>
   );
 }
 

@@ -1,8 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
-import { useTheme } from '@/core/preferences/ThemeProvider';
 import type { PhotoDraft } from '@/domain/food/photoDraft';
 import { getScanStatus, type ScanStatus } from '@/hooks/food/getScanStatus';
 import type { PhotoLog } from '@/hooks/food/usePhotoLog';
@@ -14,6 +12,7 @@ import type { IconName } from '../Icon';
 import { IconTile } from '../IconTile';
 import { Column, Row } from '../Layout';
 import { Skeleton } from '../Skeleton';
+import { Spinner } from '../Spinner';
 import { StackScreen } from '../StackScreen';
 import { Text } from '../Text';
 import { PhotoPreview } from './PhotoPreview';
@@ -56,7 +55,6 @@ interface Props {
 /** The photo screen while the photo has no scan result: in progress, or why there is none. */
 export function PhotoUpload({ photoLog, draft }: Props): ReactNode {
   const navigation = useNavigation();
-  const { colors } = useTheme();
   const status = getScanStatus(photoLog, useIsPremium());
   const { icon, title, message } = NOTICES[status];
 
@@ -83,11 +81,7 @@ export function PhotoUpload({ photoLog, draft }: Props): ReactNode {
       <PhotoPreview uri={draft.photoUri} aspectRatio={1.2} onDiscard={photoLog.discardDraft} />
       <Card accessible aria-live="polite">
         <Row gap="md">
-          {icon ? (
-            <IconTile icon={icon} size={44} />
-          ) : (
-            <ActivityIndicator aria-hidden size={32} color={colors.primary} />
-          )}
+          {icon ? <IconTile icon={icon} size={44} /> : <Spinner size="large" />}
           <Column fill>
             <Text variant="section">{title}</Text>
             <Text variant="bodySmall" color="textSecondary">

@@ -4,8 +4,8 @@ import { DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { type Colors, FONTS } from '@/constants/theme';
 
 /**
- * Sets the colours that Paper's `ActivityIndicator` and `Divider` read. Importing `MD3DarkTheme`
- * would bundle all of Paper, whose Babel plugin has no path for it.
+ * Replaces Paper's default purple and its `Divider` colour. Importing `MD3DarkTheme` would bundle
+ * all of Paper, whose Babel plugin has no path for it.
  */
 export function createPaperTheme(colors: Colors, isDark: boolean): MD3Theme {
   return {

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { Button } from '@/components/Button';
 import { FullScreenState } from '@/components/FullScreenState';
 import { SignOutButton } from '@/components/settings/SignOutButton';
+import { Spinner } from '@/components/Spinner';
 import { useMember } from '@/core/auth/MemberProvider';
 import { useSyncStatus } from '@/hooks/useSyncStatus';
 
@@ -21,7 +21,7 @@ export function FirstSyncScreen(): ReactNode {
         title="Getting things ready"
         message="This only takes a moment."
       >
-        <ActivityIndicator aria-label="Loading" />
+        <Spinner label="Loading" size="large" />
       </FullScreenState>
     );
   }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native-paper';
 
 import { ListGroup } from '@/components/ListGroup';
 import { ListRow } from '@/components/ListRow';
 import { Section } from '@/components/Section';
 import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
 import { SheetRow } from '@/components/settings/SheetRow';
+import { Spinner } from '@/components/Spinner';
 import { StackScreen } from '@/components/StackScreen';
 import { SwitchRow } from '@/components/SwitchRow';
 import { AppLockContext } from '@/core/appLock';
@@ -43,9 +43,7 @@ export function PrivacyScreen(): ReactNode {
             title="Export my data"
             subtitle="Everything, as one JSON file"
             disabled={dataExport.isPending}
-            trailing={
-              dataExport.isPending && <ActivityIndicator aria-label="Exporting" size={20} />
-            }
+            trailing={dataExport.isPending && <Spinner label="Exporting" />}
             onPress={() => dataExport.mutate()}
           />
           <SheetRow
