@@ -1,7 +1,14 @@
+import { expect } from '@playwright/test';
+
 import { createDefaultReminders } from '@/domain/reminders/reminders';
 
 import { openMemberApp, tap, test, typeText } from '../support/app';
-import { captureNarrowScreen, captureScreen, captureTallScreen } from '../support/captureScreen';
+import {
+  captureNarrowScreen,
+  captureScreen,
+  captureTallScreen,
+  NARROW_VIEWPORT,
+} from '../support/captureScreen';
 
 const SUBSCREENS = {
   targets: 'Daily targets',
@@ -36,6 +43,14 @@ test('Premium', async ({ page }) => {
   await tap(page, 'Continue');
   await page.getByText('You have Premium').waitFor();
   await captureScreen(page, 'paywall-premium');
+});
+
+test('the paywall shows both plans without scrolling on the smallest phone', async ({ page }) => {
+  await page.setViewportSize(NARROW_VIEWPORT);
+  await openMemberApp(page);
+  await tap(page, 'Settings');
+  await tap(page, /^Ritu Premium/);
+  await expect(page.getByRole('radiogroup')).toBeInViewport({ ratio: 1 });
 });
 
 test('editing the profile and the targets', async ({ page }) => {

@@ -4,6 +4,9 @@ import { DARK_COLORS, LIGHT_COLORS } from '@/constants/theme';
 
 import { findAccessibilityProblems } from './findAccessibilityProblems';
 
+/** The smallest supported phone. */
+export const NARROW_VIEWPORT = { width: 320, height: 568 };
+
 const SETTLE_MS = 350;
 const BACKGROUND_COLORS = { dark: DARK_COLORS.background, light: LIGHT_COLORS.background };
 
@@ -56,5 +59,5 @@ export function captureTallScreen(page: Page, name: string, height = 1500) {
 
 /** Captures the screen on the smallest supported phone. */
 export function captureNarrowScreen(page: Page, name: string) {
-  return captureAtSize(page, name, { width: 320, height: 568 });
+  return captureAtSize(page, name, NARROW_VIEWPORT);
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
 import { type ReactNode, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/core/services/ServicesProvider';
 import { usePurchase } from '@/hooks/premium/usePurchase';
@@ -13,11 +14,16 @@ import { StackScreen } from '../StackScreen';
 import { Text } from '../Text';
 import { TextLink } from '../TextLink';
 import { PlanPicker } from './PlanPicker';
-import { PremiumBenefits } from './PremiumBenefits';
+import { CompactPremiumBenefits, PremiumBenefits } from './PremiumBenefits';
 import { PurchaseBanner } from './PurchaseBanner';
+
+const TITLE = 'Ritu Premium';
+/** Below this window height, the logo and the full benefits would push the plans out of view. */
+const MIN_REGULAR_HEIGHT = 780;
 
 export function PremiumOffer({ text }: { text: string }): ReactNode {
   const navigation = useNavigation();
+  const isCompact = useWindowDimensions().height < MIN_REGULAR_HEIGHT;
   const { billing } = useServices();
   const {
     data: plans = [],
@@ -73,8 +79,17 @@ export function PremiumOffer({ text }: { text: string }): ReactNode {
   }
 
   return (
-    <StackScreen isModal gap="xl" footer={footer}>
-      <PremiumBenefits title="Ritu Premium" text={text} />
+    <StackScreen
+      isModal
+      title={isCompact ? TITLE : undefined}
+      gap={isCompact ? 'md' : 'xl'}
+      footer={footer}
+    >
+      {isCompact ? (
+        <CompactPremiumBenefits text={text} />
+      ) : (
+        <PremiumBenefits title={TITLE} text={text} />
+      )}
       {renderPlans()}
       <Text variant="caption" color="textSecondary" align="center">
         Tracking is always free.

@@ -13,7 +13,7 @@ const REASON_TEXTS = {
   coach: 'You’ve used today’s 10 coach messages. Your message is saved as a draft.',
   photo: 'You’ve used today’s 3 photo scans. Your photo is saved as a draft.',
   adaptation: 'Let your plan grow with you, week by week.',
-  none: 'More from your coach, your camera and your plan.',
+  none: 'More from your coach, camera and plan.',
 };
 
 export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): ReactNode {
