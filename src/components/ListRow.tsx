@@ -22,13 +22,26 @@ export interface ListRowProps {
   leading?: ReactNode;
   /** A control beside the row, outside its tap target. It replaces the chevron. */
   trailing?: ReactNode;
+  /** Omits the chevron, for a row that acts at once and opens nothing. */
+  isAction?: boolean;
   disabled?: boolean;
   onPress?: () => void;
 }
 
 export function ListRow(props: ListRowProps): ReactNode {
-  const { title, subtitle, value, numeral, icon, tone, leading, trailing, disabled, onPress } =
-    props;
+  const {
+    title,
+    subtitle,
+    value,
+    numeral,
+    icon,
+    tone,
+    leading,
+    trailing,
+    isAction,
+    disabled,
+    onPress,
+  } = props;
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size={36} />)}
@@ -52,7 +65,9 @@ export function ListRow(props: ListRowProps): ReactNode {
           {numeral.text}
         </Text>
       )}
-      {onPress && !trailing && <Icon name="chevron-forward" size={18} color="textSecondary" />}
+      {onPress && !trailing && !isAction && (
+        <Icon name="chevron-forward" size={18} color="textSecondary" />
+      )}
     </>
   );
   return (

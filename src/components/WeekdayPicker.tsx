@@ -22,7 +22,8 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
     <Row gap="xs">
       {WEEKDAY_NAMES.map((name, index) => {
         const isSelected = value.includes(index + 1);
-        const backgroundColor = isSelected ? colors.primary : colors.surfaceVariant;
+        const backgroundColor = isSelected ? colors.primaryContainer : colors.surface;
+        const borderColor = isSelected ? colors.primary : colors.outline;
         return (
           <Touchable
             key={name}
@@ -30,12 +31,12 @@ export function WeekdayPicker({ value, onChange }: Props): ReactNode {
             aria-label={name}
             aria-checked={isSelected}
             onPress={() => onChange(xor(value, [index + 1]))}
-            style={[styles.day, { backgroundColor }]}
+            style={[styles.day, { backgroundColor, borderColor }]}
           >
             <Text
               variant="label"
               maxScale={1.15}
-              color={isSelected ? 'onPrimary' : 'textSecondary'}
+              color={isSelected ? 'primaryText' : 'textSecondary'}
             >
               {name.slice(0, 3)}
             </Text>
@@ -54,5 +55,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.control,
+    borderWidth: 1,
   },
 });

@@ -24,11 +24,11 @@ export function RoundButton({
         alignItems: 'center',
         justifyContent: 'center',
         borderRadius: RADIUS.full,
-        backgroundColor: colors.primary,
+        backgroundColor: props.disabled ? colors.outline : colors.primary,
       }}
       {...props}
     >
-      <Icon name={icon} size={24} color="onPrimary" />
+      <Icon name={icon} size={24} color={props.disabled ? 'text' : 'onPrimary'} />
     </Touchable>
   );
 }

@@ -55,9 +55,15 @@ export function MealSheet({ target: { date, meal }, logs, onClose }: Props): Rea
       <ListGroup>
         <ListRow icon="bookmark-outline" title="Save as a meal" onPress={() => setIsNaming(true)} />
         {date !== today && (
-          <ListRow icon="copy-outline" title="Copy to today" onPress={copyToToday} />
+          <ListRow isAction icon="copy-outline" title="Copy to today" onPress={copyToToday} />
         )}
-        <ListRow icon="trash-outline" tone="error" title={`Clear ${meal}`} onPress={clearMeal} />
+        <ListRow
+          isAction
+          icon="trash-outline"
+          tone="error"
+          title={`Clear ${meal}`}
+          onPress={clearMeal}
+        />
       </ListGroup>
     </Sheet>
   );

@@ -8,7 +8,7 @@ import { Card } from '../Card';
 import { EmptyState } from '../EmptyState';
 import { type Feature, FeatureRow } from '../FeatureRow';
 
-/** Fills the screen, or with `isCompact` is a card above the problems that need her attention. */
+/** Fills the screen, or with `isCompact` is a card below the problems that need her attention. */
 export function SyncSummary({ isCompact }: { isCompact: boolean }): ReactNode {
   const isOnline = useSyncStatus('isOnline');
   const isBackingOff = useSyncStatus('isBackingOff');

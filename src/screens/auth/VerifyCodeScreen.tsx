@@ -7,6 +7,7 @@ import { FieldError } from '@/components/FieldError';
 import { Column } from '@/components/Layout';
 import { PageIntro } from '@/components/PageIntro';
 import { StackScreen } from '@/components/StackScreen';
+import { Text } from '@/components/Text';
 import type { ScreenProps } from '@/core/routes';
 import { useSnackbar } from '@/core/SnackbarProvider';
 import { useSignIn } from '@/hooks/auth/useSignIn';
@@ -44,7 +45,12 @@ export function VerifyCodeScreen({ route }: ScreenProps<'VerifyCode'>): ReactNod
     <StackScreen gap="xl" footer={footer}>
       <PageIntro
         title="Check your inbox"
-        text={`Enter the code we sent to ${email}. It works for 10 minutes.`}
+        text={
+          <>
+            Your code works for 10 minutes. We sent it to{'\n'}
+            <Text variant="bodyStrong">{email}</Text>
+          </>
+        }
       />
       <Column gap="sm">
         <CodeField value={code} hasError={error !== undefined} onChange={changeCode} />

@@ -88,7 +88,8 @@ export function CoachScreen(): ReactNode {
         variant="caption"
         color="textSecondary"
         align="center"
-        style={{ flexShrink: 0, paddingBottom: SPACING.sm }}
+        // The scroll view has the same top padding, so the line stays still when a thread starts.
+        style={{ flexShrink: 0, paddingTop: hasThread ? SPACING.xs : 0, paddingBottom: SPACING.sm }}
       >
         For information only, not medical advice
       </Text>

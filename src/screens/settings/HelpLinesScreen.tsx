@@ -33,7 +33,7 @@ export function HelpLinesScreen(): ReactNode {
                 icon={isEmergency ? 'medkit' : 'call'}
                 tone={isEmergency ? 'period' : 'fertile'}
                 title={title}
-                value={number}
+                numeral={{ text: number, label: number }}
                 onPress={() => callNumber(number)}
               />
             ))}

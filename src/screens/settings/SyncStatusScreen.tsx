@@ -18,7 +18,6 @@ export function SyncStatusScreen(): ReactNode {
 
   return (
     <StackScreen title="Sync" gap="lg" footer={<SyncButton />}>
-      <SyncSummary isCompact={hasDataLossNotice || hasFailedEntries} />
       {hasDataLossNotice && <DataLossCard />}
       {hasFailedEntries && (
         <Section
@@ -30,6 +29,7 @@ export function SyncStatusScreen(): ReactNode {
           ))}
         </Section>
       )}
+      <SyncSummary isCompact={hasDataLossNotice || hasFailedEntries} />
     </StackScreen>
   );
 }
