@@ -93,7 +93,7 @@ test('a photo that she has corrected is recognized the next time', async ({ page
   await expect(page.getByText(/^No food found/)).toBeVisible();
   await expect(page.getByAltText('Your photo')).toHaveJSProperty('naturalWidth', 800);
 
-  await tap(page, 'Add a food by search');
+  await tap(page, 'Search for a food');
   await typeText(page, 'Search foods', 'banana');
   await tap(page, 'Add Banana');
   const confirmation = page.waitForResponse((response) => response.request().method() === 'PUT');

@@ -96,7 +96,7 @@ export function PhotoReview({ photoLog, draft, scan }: Props): ReactNode {
       {isPlateEmpty && suggestions}
       <PortionList
         title="On your plate"
-        addLabel="Add a food by search"
+        addLabel="Search for a food"
         portions={items}
         describePortion={(item) => describePhotoItem(scan, item)}
         onChange={setItems}

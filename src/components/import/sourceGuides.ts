@@ -19,7 +19,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     tone: 'fertile',
     contents: 'Periods, symptoms, notes and weight',
     steps: [
-      'In Clue, open Settings and choose Download my data. Keep the password it shows you.',
+      'In Clue, open Settings and choose “Download my data”. Keep the password it shows you.',
       'Save the ZIP from Clue’s e-mail to your phone.',
       'Choose the ZIP here, and enter that password.',
     ],
@@ -31,7 +31,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     tone: 'period',
     contents: 'Periods, symptoms, moods and notes',
     steps: [
-      'In Flo, open Help, choose Contact us and ask for your data as JSON.',
+      'In Flo, open Help, choose “Contact us” and ask for your data as JSON.',
       'Save the file from Flo’s e-mail to your phone.',
       'Choose the ZIP or the .json file here, not the .txt one.',
     ],
@@ -43,8 +43,8 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     tone: 'luteal',
     contents: 'Bleeding, pain, moods and notes',
     steps: [
-      'In drip, open Settings and choose Manage your data.',
-      'Choose Export data and save the file to your phone.',
+      'In drip, open Settings and choose “Manage your data”.',
+      'Choose “Export data” and save the file to your phone.',
       'Choose the .csv file here.',
     ],
     note: 'Bleeding that you excluded in drip comes in as spotting.',
@@ -56,7 +56,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     contents: 'Periods, symptoms, weight and water',
     steps: [
       'In Health, tap your picture at the top right.',
-      'Choose Export All Health Data, then Save to Files.',
+      'Choose “Export All Health Data”, then “Save to Files”.',
       'Choose export.zip here. There’s no need to unzip it.',
     ],
     note: 'A large export can take several minutes to read.',
@@ -67,7 +67,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     tone: 'water',
     contents: 'Meal totals and weight',
     steps: [
-      'In MyFitnessPal, open Nutrition or Progress and choose Export. This needs their Premium.',
+      'In MyFitnessPal, open Nutrition or Progress and choose “Export”. It needs MyFitnessPal Premium.',
       'Save the ZIP from their e-mail.',
       'Choose the ZIP here, or the .csv files inside it.',
     ],
@@ -79,7 +79,7 @@ export const SOURCE_GUIDES: Record<ImportSource, SourceGuide> = {
     tone: 'primary',
     contents: 'Everything in an earlier export',
     steps: [
-      'In the account you’re moving from, open Settings, then Privacy and data, and choose Export my data.',
+      'In the account you’re moving from, open Settings, then “Privacy and data”, and choose “Export my data”.',
       'Save the file to your phone.',
       'Choose the .json file here.',
     ],

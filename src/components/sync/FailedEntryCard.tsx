@@ -58,7 +58,7 @@ export function FailedEntryCard({ entry }: { entry: PendingEntry }): ReactNode {
       {isConfirming && (
         <ConfirmSheet
           title="Discard this change?"
-          message="This phone goes back to the copy in your account, if there is one."
+          message="If your account has an earlier version of this entry, that comes back. Otherwise the entry is removed."
           confirmLabel="Discard change"
           isLoading={discard.isPending}
           onConfirm={() => discard.mutate()}

@@ -13,7 +13,7 @@ export function explainTargets(
   today: LocalDate,
 ): Record<Profile['customTargets'][number], string> {
   const { protein, water } = RATES_BY_UNITS[profile.units];
-  const deficit = hasKcalDeficit(profile, today) ? ', less 400 kcal for weight loss' : '';
+  const deficit = hasKcalDeficit(profile, today) ? ', minus 400 kcal for weight loss' : '';
   return {
     kcal: `Ritu works it out from your age, height, weight and activity${deficit}. It is never under 1,200.`,
     macros: `Protein is ${protein} you weigh, fat is a quarter of your calories, and carbs are the rest.`,

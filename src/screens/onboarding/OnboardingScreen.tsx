@@ -52,7 +52,7 @@ export function OnboardingScreen({ route }: ScreenProps<'Onboarding'>): ReactNod
       {isSignedIn && stepNumber === 1 && (
         <Banner
           icon="person-add-outline"
-          text="This account is new, so let’s set it up. Expected your history? Go back and try another e-mail address."
+          text="This account is new, so let’s set it up. Looking for your history? Go back and try another e-mail address."
         />
       )}
       <PageIntro {...QUESTIONS[step]} />
