@@ -8,6 +8,7 @@ import { formatDate } from '../dateFormats';
 import {
   addDays,
   type DateRange,
+  getMonth,
   getTrailingRange,
   getWeekStart,
   listDates,
@@ -31,10 +32,12 @@ const MONTH_COUNT = 12;
 function listWeeks(today: LocalDate): Bucket[] {
   return range(1 - WEEK_COUNT, 1).map((weekOffset) => {
     const start = addDays(getWeekStart(today), weekOffset * 7);
+    const showsMonth =
+      weekOffset === 1 - WEEK_COUNT || getMonth(addDays(start, -7)) !== getMonth(start);
     return {
       start,
       end: weekOffset === 0 ? today : addDays(start, 6),
-      label: formatDate(start, 'd/M'),
+      label: formatDate(start, showsMonth ? 'd/M' : 'd'),
       name: `Week of ${formatDate(start)}`,
     };
   });

@@ -71,6 +71,12 @@ describe('averages', () => {
     expect(createWorkoutSeries(dates, listBuckets('twoMonths', '2027-05-02')).overall).toBe(2);
   });
 
+  test('a week’s label has the month only where that changes', () => {
+    const labels = listBuckets('twoMonths', TODAY).map((bucket) => bucket.label);
+
+    expect(labels).toEqual(['8/3', '15', '22', '29', '5/4', '12', '19', '26', '3/5']);
+  });
+
   test('a year has twelve calendar months', () => {
     expect(
       listBuckets('year', TODAY)

@@ -4,7 +4,7 @@ import { countDaysBetween, type DateRange, isInRange, type LocalDate } from '../
 import { averageLoggedDays, type DailyTotals } from './dailyTotals';
 import { type Bucket, getBucketsRange } from './periods';
 
-export interface Bar extends Pick<Bucket, 'label' | 'name'> {
+interface Bar extends Pick<Bucket, 'label' | 'name'> {
   /** Null is a gap. */
   value: number | null;
 }
