@@ -37,7 +37,9 @@ export function ExerciseGuide({ exercise }: { exercise: Exercise }): ReactNode {
           {exercise.targetMuscles.map((muscle, index) => (
             <Chip
               key={muscle}
-              label={formatMuscle(muscle)}
+              label={
+                index === 0 ? `Mainly ${formatMuscle(muscle).toLowerCase()}` : formatMuscle(muscle)
+              }
               tone={index === 0 ? 'primary' : undefined}
             />
           ))}

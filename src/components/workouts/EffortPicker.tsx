@@ -42,9 +42,13 @@ export function EffortPicker({ value, onChange }: Props): ReactNode {
           onChange={onChange}
         />
       ))}
-      <Text variant="bodySmall" color="textSecondary" aria-live="polite">
+      <Text
+        variant="label"
+        color={value === null ? 'textSecondary' : 'primaryText'}
+        aria-live="polite"
+      >
         {value === null
-          ? '1 is barely an effort, and 10 is all you had.'
+          ? 'Choose one: 1 is easiest, 10 is all you had.'
           : `${value} · ${EFFORT_DESCRIPTIONS[value - 1]}`}
       </Text>
     </Column>

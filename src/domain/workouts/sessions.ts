@@ -75,9 +75,9 @@ export function formatSets(sets: readonly LoggedSet[], unit: Unit): string {
     : texts.join(', ');
 }
 
-/** `32 min · 180 kcal · effort 6`. */
+/** `32 min · 180 kcal · effort 6/10`. */
 export function describeSession(data: SessionData): string {
-  return `${getSessionMinutes(data)} min · ${formatNumber(data.kcalEstimate)} kcal · effort ${data.effort}`;
+  return `${getSessionMinutes(data)} min · ${formatNumber(data.kcalEstimate)} kcal · effort ${data.effort}/10`;
 }
 
 export function validateMinutes(text: string): Validation<number> {

@@ -44,7 +44,7 @@ export function NewPlanForm({ activePlan, catalogue }: Props): ReactNode {
         <Banner
           icon="medkit-outline"
           tone="water"
-          text="Your plan stays low in intensity at your life stage. Ask your clinician before you start."
+          text="Ritu keeps your plan gentle at this life stage. Ask your clinician before you start."
         />
       )}
       <ProgrammePicker

@@ -62,7 +62,7 @@ export function SwapSheet({ exercise, adaptedDay, catalogue, onSwap, onClose }: 
       ) : (
         <ListGroup>
           <SwitchRow
-            title="Also swap in later workouts"
+            title="Also swap it in later workouts"
             value={includesLaterDays}
             onChange={setIncludesLaterDays}
           />

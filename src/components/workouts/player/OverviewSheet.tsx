@@ -1,5 +1,8 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import { RADIUS, SPACING } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
 import { formatPrescription } from '@/domain/workouts/items';
 import {
   type ActiveWorkout,
@@ -43,12 +46,14 @@ function describeEntry(entry: WorkoutEntry, isCurrent: boolean): string {
 
 /** Lets her reorder the workout in progress, and add or remove sets and exercises. */
 export function OverviewSheet({ workout, dispatch, onClose }: Props): ReactNode {
+  const { colors } = useTheme();
   const currentEntry = findCurrentSet(workout)?.entry;
   const editEntries = (edit: (entries: WorkoutEntry[]) => WorkoutEntry[]): void =>
     dispatch((current, now) => replaceEntries(current, edit(current.entries), now));
 
   function renderEntry(entry: WorkoutEntry, index: number): ReactNode {
     const { exercise, sets } = entry;
+    const isCurrent = entry === currentEntry;
     const startEntry = (): void => {
       editEntries((entries) => bringForward(entries, index));
       onClose();
@@ -70,20 +75,24 @@ export function OverviewSheet({ workout, dispatch, onClose }: Props): ReactNode 
       </Row>
     );
     return (
-      <ExerciseRow
+      <View
         key={`${index}/${exercise.id}`}
-        exercise={exercise}
-        subtitle={describeEntry(entry, entry === currentEntry)}
-        trailing={setButtons}
-        onPress={countDoneSets([entry]) < sets.length ? startEntry : undefined}
-      />
+        style={[styles.row, isCurrent && { backgroundColor: colors.primaryContainer }]}
+      >
+        <ExerciseRow
+          exercise={exercise}
+          subtitle={describeEntry(entry, isCurrent)}
+          trailing={setButtons}
+          onPress={countDoneSets([entry]) < sets.length ? startEntry : undefined}
+        />
+      </View>
     );
   }
 
   return (
     <Sheet
       title={workout.title}
-      subtitle="Tap an exercise to do it now, or change its sets."
+      subtitle="Tap an exercise to do it now. Use − and + for its sets."
       footer={<AddEntriesButton workout={workout} dispatch={dispatch} />}
       onClose={onClose}
     >
@@ -91,3 +100,7 @@ export function OverviewSheet({ workout, dispatch, onClose }: Props): ReactNode 
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -SPACING.sm, paddingLeft: SPACING.sm, borderRadius: RADIUS.card },
+});

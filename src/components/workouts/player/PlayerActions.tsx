@@ -51,11 +51,9 @@ function getMainAction(workout: ActiveWorkout, current: SetPosition): Action {
     return { label: 'Resume', icon: 'play', transition: resumeWorkout };
   if (workout.phase === 'work')
     return { label: getDoneLabel(workout, current), icon: 'checkmark', transition: completeSet };
-  return {
-    label: workout.phase === 'rest' ? 'Skip rest' : 'Start now',
-    icon: 'play-skip-forward',
-    transition: startSet,
-  };
+  if (workout.phase === 'rest')
+    return { label: 'Skip rest', icon: 'play-skip-forward', transition: startSet };
+  return { label: 'Start now', icon: 'play', transition: startSet };
 }
 
 export function PlayerActions({ workout, current, hasInputError, dispatch }: Props): ReactNode {

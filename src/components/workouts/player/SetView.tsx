@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
@@ -105,6 +105,7 @@ export function SetView({ workout, current, now, header, dispatch }: Props): Rea
             icon="information-circle-outline"
             color="textSecondary"
             label="How to do it"
+            style={styles.guideButton}
             onPress={openGuide}
           />
         </Row>
@@ -128,3 +129,5 @@ export function SetView({ workout, current, now, header, dispatch }: Props): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ guideButton: { marginRight: -SPACING.md } });

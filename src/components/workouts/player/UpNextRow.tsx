@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '@/constants/theme';
 import type { Exercise } from '@/domain/exercises/catalogue';
 
 import { ExercisePoster } from '../../exercises/ExercisePoster';
@@ -26,8 +28,11 @@ export function UpNextRow({ exercise, onSkipTo }: Props): ReactNode {
         icon="play-skip-forward-outline"
         color="textSecondary"
         label="Next exercise"
+        style={styles.skipButton}
         onPress={onSkipTo}
       />
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ skipButton: { marginRight: -SPACING.md } });
