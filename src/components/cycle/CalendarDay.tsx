@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
@@ -12,6 +12,10 @@ import { Text } from '../Text';
 import { Touchable, type TouchableProps } from '../Touchable';
 import { DAY_KINDS, DayDisc } from './DayDisc';
 
+const MAX_DISC_SIZE = 37;
+/** A disc's share of the window's width, which leaves a gap between discs at 320 pt. */
+const DISC_WIDTH_RATIO = 0.108;
+
 interface Props extends TouchableProps {
   date: LocalDate;
   mark: DayMark;
@@ -21,6 +25,10 @@ interface Props extends TouchableProps {
 
 export function CalendarDay({ date, mark, isToday, isInMonth, ...props }: Props): ReactNode {
   const { colors } = useTheme();
+  const discSize = Math.min(
+    MAX_DISC_SIZE,
+    Math.floor(useWindowDimensions().width * DISC_WIDTH_RATIO),
+  );
   const appearance = mark.kind && DAY_KINDS[mark.kind];
   const color = appearance?.content ?? (isInMonth ? 'text' : 'textSecondary');
   const labelParts = [
@@ -32,7 +40,7 @@ export function CalendarDay({ date, mark, isToday, isInMonth, ...props }: Props)
   ];
   return (
     <Touchable aria-label={labelParts.filter(Boolean).join(', ')} style={styles.target} {...props}>
-      <DayDisc kind={mark.kind} size={37} isToday={isToday}>
+      <DayDisc kind={mark.kind} size={discSize} isToday={isToday}>
         <Text variant={isInMonth ? 'bodyStrong' : 'body'} color={color} maxScale={1.15}>
           {formatDate(date, 'd')}
         </Text>

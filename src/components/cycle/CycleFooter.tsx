@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useTheme } from '@/core/preferences/ThemeProvider';
 import { canStartPeriod } from '@/domain/cycle/edits';
 import type { CycleAnalysis } from '@/domain/cycle/types';
 import { useCycleActions } from '@/hooks/cycle/useCycleActions';
@@ -10,7 +11,7 @@ import { useCycleActions } from '@/hooks/cycle/useCycleActions';
 import { Button } from '../Button';
 import { Row } from '../Layout';
 
-/** On a narrower phone, the icon would wrap the label. */
+/** Below this width, at 100% text, the icon would crowd the label. */
 const MIN_WIDTH_FOR_ICON = 360;
 
 interface Props {
@@ -22,7 +23,9 @@ interface Props {
 export function CycleFooter({ analysis, onLogToday }: Props): ReactNode {
   const navigation = useNavigation();
   const { startPeriod } = useCycleActions(analysis);
-  const isNarrow = useWindowDimensions().width < MIN_WIDTH_FOR_ICON;
+  const { width, fontScale } = useWindowDimensions();
+  const { textScale } = useTheme();
+  const isNarrow = width < MIN_WIDTH_FOR_ICON * fontScale * textScale;
   const { cycles, days, status, today } = analysis;
   const start = cycles.at(-1)?.start;
   const canStart = start !== today && canStartPeriod(days, today);

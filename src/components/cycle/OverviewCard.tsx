@@ -26,7 +26,7 @@ export function OverviewCard({ analysis }: { analysis: CycleAnalysis }): ReactNo
   const { overline, headline, details } = getOverview(analysis);
   return (
     <Card style={cycleDay !== null && styles.cardWithRing}>
-      <Row gap="md">
+      <Row gap="md" align={status === 'stale' ? 'flex-start' : 'center'}>
         {cycleDay === null ? (
           <IconTile icon={status === 'stale' ? 'calendar' : 'pause'} tone="period" size={56} />
         ) : (
@@ -41,7 +41,7 @@ export function OverviewCard({ analysis }: { analysis: CycleAnalysis }): ReactNo
             {overline}
           </Text>
           <Text variant="heading">{bindNumbers(headline)}</Text>
-          <Column>
+          <Column gap={status === 'stale' ? 'xs' : undefined}>
             {details.map((detail) => (
               <Text key={detail} variant="caption" color="textSecondary">
                 {bindNumbers(detail)}

@@ -42,6 +42,7 @@ export function SymptomPicker({ form }: { form: DayForm }): ReactNode {
           isLabelHidden
           placeholder="Add your own symptom"
           value={symptomText}
+          isInvalid={errors.symptoms !== undefined}
           returnKeyType="done"
           onChangeText={form.setSymptomText}
           onSubmitEditing={form.addTypedSymptom}

@@ -12,11 +12,10 @@ import { Card } from '../Card';
 import { Checkbox } from '../Checkbox';
 import { Icon } from '../Icon';
 import { Row } from '../Layout';
-import { ListGroup } from '../ListGroup';
-import { ListRow } from '../ListRow';
 import { Skeleton } from '../Skeleton';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
+import { StatusCard } from '../workouts/StatusCard';
 
 export function HabitsCard(): ReactNode {
   const navigation = useNavigation();
@@ -27,15 +26,13 @@ export function HabitsCard(): ReactNode {
   if (!statuses) return <Skeleton height={84} />;
   if (statuses.length === 0) {
     return (
-      <ListGroup>
-        <ListRow
-          icon="checkmark-done"
-          tone="success"
-          title="Add a habit"
-          subtitle="Small things, every day"
-          onPress={() => navigation.navigate('Habits', { isAdding: true })}
-        />
-      </ListGroup>
+      <StatusCard
+        icon="checkmark-done"
+        tone="success"
+        title="Add a habit"
+        caption="Small things, every day"
+        onPress={() => navigation.navigate('Habits', { isAdding: true })}
+      />
     );
   }
 

@@ -48,7 +48,7 @@ function createWorkoutTip({ sessions, cycle: { today } }: TipInput): string | un
   ).length;
   return workoutCount < MIN_WORKOUT_COUNT
     ? undefined
-    : `${workoutCount} workouts in the last 7 days. Showing up like this is what changes things.`;
+    : `${workoutCount} workouts in the last 7 days. That consistency is what builds fitness.`;
 }
 
 /** Low recovery comes first. Otherwise the days rotate through what her own logs show. */

@@ -36,7 +36,7 @@ function getLateAdvice({ today }: CycleAnalysis, { range, daysLate }: Prediction
 
 function describeDate(analysis: CycleAnalysis, prediction: Prediction): Description {
   const { nextStart, range, daysLate } = prediction;
-  const estimate = `${analysis.phase === 'menstrual' ? 'Next estimated' : 'Estimated'} ${formatDate(nextStart)}`;
+  const estimate = `${analysis.phase === 'menstrual' ? 'Next one around' : 'Estimated'} ${formatDate(nextStart)}`;
   if (daysLate > 0) {
     const advice = getLateAdvice(analysis, prediction);
     return { headline: `${formatCount(daysLate, 'day')} late`, details: [estimate, advice] };
@@ -78,8 +78,8 @@ function describeMissingEstimate({
     return {
       headline: 'No recent period logged',
       details: [
-        `The last one here began on ${formatPastDate(lastStart, today)}, so the next would be ${formatCount(staleDaysLate, 'day')} late.`,
-        'Add your latest. If there’s been none and pregnancy is possible, a test can tell.',
+        `Your last logged period began on ${formatPastDate(lastStart, today)}, so the next would be ${formatCount(staleDaysLate, 'day')} late.`,
+        'If you’ve had one since, add it. If not, and pregnancy is possible, a test can tell.',
       ],
     };
   }
