@@ -3,11 +3,12 @@ import { useMutation } from '@tanstack/react-query';
 
 import { useServices } from '@/core/services/ServicesProvider';
 import type { ActiveWorkout } from '@/domain/workouts/player/activeWorkout';
-import { completeDay, createSession } from '@/domain/workouts/player/finishWorkout';
+import { createSession, finishPlanDay } from '@/domain/workouts/player/finishWorkout';
 
 import { useProfile } from '../useProfile';
 import { useDayRecords } from '../useRecords';
 import { useSaveRecords } from '../useSaveRecords';
+import { useActivePlan } from './useActivePlan';
 import { useActiveWorkout } from './useActiveWorkout';
 
 interface WorkoutFinisher {
@@ -22,12 +23,14 @@ export function useFinishWorkout(workout: ActiveWorkout): WorkoutFinisher {
   const { weightKg } = useProfile();
   const saveRecords = useSaveRecords();
   const { setWorkout } = useActiveWorkout();
+  const activePlan = useActivePlan() ?? null;
   const days = useDayRecords('planDay', workout.planDay?.date ?? workout.date);
 
   async function persistWorkout(effort: number): Promise<void> {
     const session = createSession(workout, effort, weightKg, clock.now().getTime());
     const day = days?.find(({ id, data }) => id === workout.planDay?.id && data.status !== 'done');
-    if (!(await saveRecords(day ? [session, completeDay(day, workout)] : [session]))) return;
+    const changes = day ? finishPlanDay(activePlan, day, workout, session) : [session];
+    if (!(await saveRecords(changes))) return;
     navigation.dispatch(
       StackActions.replace('WorkoutSession', {
         sessionId: session.id,

@@ -1,8 +1,9 @@
 import { sumBy } from 'es-toolkit';
 
-import type { RecordChange } from '../../records';
+import { isInRange } from '../../dates';
+import { createDeletion, type RecordChange } from '../../records';
 import { estimateSetSeconds, type PlanItem, type Section } from '../items';
-import { type PlanDay, updateDay } from '../plan';
+import { type ActivePlan, getPlanRange, type PlanDay, updateDay } from '../plan';
 import { estimateKcal, type LoggedExercise, type LoggedSet, type Session } from '../sessions';
 import { type ActiveWorkout, getElapsedSeconds, type WorkoutEntry } from './activeWorkout';
 
@@ -31,6 +32,11 @@ export function estimateWorkoutKcal(workout: ActiveWorkout, weightKg: number, no
   return estimateKcal(getMeanMet(workout, elapsedSeconds), weightKg, elapsedSeconds / 60);
 }
 
+/** The entries that a session stores: all but the warm-up and the cool-down. */
+export function listMainEntries({ entries }: ActiveWorkout): WorkoutEntry[] {
+  return entries.filter(({ section }) => section === 'items');
+}
+
 function toLoggedExercise(entry: WorkoutEntry): LoggedExercise {
   const { exercise, item } = entry;
   const target = item.reps === null ? null : { sets: item.sets, reps: item.reps };
@@ -44,8 +50,7 @@ export function createSession(
   now: number,
 ): Session {
   const elapsedSeconds = getElapsedSeconds(workout, now);
-  const exercises = workout.entries
-    .filter(({ section }) => section === 'items')
+  const exercises = listMainEntries(workout)
     .map(toLoggedExercise)
     .filter(({ sets }) => sets.length > 0);
   const data = {
@@ -62,7 +67,7 @@ export function createSession(
 }
 
 /** Marks `day` done and stores the items as they were prescribed, adaptation included. */
-export function completeDay(day: PlanDay, { entries }: ActiveWorkout): RecordChange {
+function completeDay(day: PlanDay, { entries }: ActiveWorkout): PlanDay {
   const listSectionItems = (name: Section): PlanItem[] =>
     entries.filter(({ section }) => section === name).map(({ item }) => item);
   return updateDay(day, {
@@ -71,4 +76,26 @@ export function completeDay(day: PlanDay, { entries }: ActiveWorkout): RecordCha
     items: listSectionItems('items'),
     coolDown: listSectionItems('coolDown'),
   });
+}
+
+/** Saves `session` and completes `day`, which moves to the session's date if that is free. */
+export function finishPlanDay(
+  activePlan: ActivePlan | null,
+  day: PlanDay,
+  workout: ActiveWorkout,
+  session: Session,
+): RecordChange[] {
+  const doneDay = completeDay(day, workout);
+  const isDateFree =
+    activePlan?.plan.id === day.data.planId &&
+    isInRange(session.date, getPlanRange(activePlan.plan)) &&
+    !activePlan.days.some(({ date }) => date === session.date);
+  if (!isDateFree) return [session, doneDay];
+
+  const movedDay = { ...doneDay, id: `${session.id}:${session.date}`, date: session.date };
+  return [
+    { ...session, data: { ...session.data, planDayId: movedDay.id } },
+    movedDay,
+    createDeletion(day),
+  ];
 }

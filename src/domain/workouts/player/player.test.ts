@@ -1,5 +1,7 @@
 import {
   CATALOGUE,
+  createPlan,
+  createPlanDay,
   createSquatSession,
   createTimedItem,
   SQUAT_ITEM,
@@ -17,7 +19,7 @@ import {
 } from './activeWorkout';
 import { getCue } from './cues';
 import { bringForward, replaceEntries, undoPreviousSet } from './entryEdits';
-import { createSession } from './finishWorkout';
+import { createSession, finishPlanDay } from './finishWorkout';
 import {
   advanceWorkout,
   completeSet,
@@ -202,5 +204,31 @@ describe('the session', () => {
       completedItems: 1,
       exercises: [{ name: 'March' }],
     });
+  });
+});
+
+describe('finishing a missed day', () => {
+  const missedDay = createPlanDay('2027-05-04');
+  const workout = completeSet(startWorkout([SQUAT_ITEM]), MINUTE);
+  const session = createSession(workout, 7, 70, MINUTE);
+
+  test('on a free date moves the day to that date', () => {
+    const activePlan = { plan: createPlan(), days: [missedDay] };
+    const movedDayId = 'workout:2027-05-05';
+
+    expect(finishPlanDay(activePlan, missedDay, workout, session)).toMatchObject([
+      { type: 'workoutSession', data: { planDayId: movedDayId } },
+      { id: movedDayId, date: '2027-05-05', data: { status: 'done' } },
+      { id: missedDay.id, data: null },
+    ]);
+  });
+
+  test('on the date of another workout keeps both dates', () => {
+    const activePlan = { plan: createPlan(), days: [missedDay, createPlanDay('2027-05-05')] };
+
+    expect(finishPlanDay(activePlan, missedDay, workout, session)).toMatchObject([
+      session,
+      { id: missedDay.id, date: '2027-05-04', data: { status: 'done' } },
+    ]);
   });
 });
