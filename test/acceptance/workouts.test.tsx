@@ -139,6 +139,21 @@ describe('the player', () => {
       exercises: [{ sets: [{ kg: 10 }, { kg: 12.5 }] }],
     });
   });
+
+  test('the set count at the finish leaves out the warm-up', async () => {
+    const item = { ...SQUAT_ITEM, sets: 1 };
+    const day = createPlanDay(TODAY, {
+      warmUp: [{ ...item, exerciseId: 'air-squat' }],
+      items: [item],
+    });
+    await renderWorkoutsApp({ records: [createPlan(), day] });
+    await completeFirstSet();
+    await pressAndWait('Skip rest');
+
+    await press('Finish');
+
+    expect(await screen.findByText('Set')).toBeOnTheScreen();
+  });
 });
 
 describe('the plan', () => {

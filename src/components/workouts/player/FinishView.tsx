@@ -8,7 +8,7 @@ import {
   formatClock,
   getElapsedSeconds,
 } from '@/domain/workouts/player/activeWorkout';
-import { estimateWorkoutKcal } from '@/domain/workouts/player/finishWorkout';
+import { estimateWorkoutKcal, listMainEntries } from '@/domain/workouts/player/finishWorkout';
 import type { Transition } from '@/domain/workouts/player/transitions';
 import { useProfile } from '@/hooks/useProfile';
 import { useFinishWorkout } from '@/hooks/workouts/useFinishWorkout';
@@ -42,9 +42,9 @@ export function FinishView({ workout, now, dispatch, onContinue, onClose }: Prop
   const { weightKg } = useProfile();
   const { isSaving, saveWorkout } = useFinishWorkout(workout);
   const [effort, setEffort] = useState<number | null>(null);
-  const doneCount = countDoneSets(workout.entries);
+  const setCount = countDoneSets(listMainEntries(workout));
 
-  if (doneCount === 0) {
+  if (countDoneSets(workout.entries) === 0) {
     return (
       <StackScreen
         isModal
@@ -87,7 +87,7 @@ export function FinishView({ workout, now, dispatch, onContinue, onClose }: Prop
       <Card>
         <Row>
           <Statistic value={formatClock(getElapsedSeconds(workout, now))} label="Time" />
-          <Statistic value={formatNumber(doneCount)} label={doneCount === 1 ? 'Set' : 'Sets'} />
+          <Statistic value={formatNumber(setCount)} label={setCount === 1 ? 'Set' : 'Sets'} />
           <Statistic
             value={formatNumber(estimateWorkoutKcal(workout, weightKg, now))}
             label="Est. kcal"
