@@ -24,7 +24,7 @@ export function createDeviceServices(apiUrl: string): Omit<Services, 'speech'> {
     keyValueStore: AsyncStorage,
     secureStore: createDeviceSecureStore(),
     cryptography: createDeviceCryptography(),
-    network: createDeviceNetwork(),
+    network: createDeviceNetwork(apiUrl),
     clipCache: createDeviceClipCache(),
     camera: createDeviceCamera(),
     filePicker: createDeviceFilePicker(),
