@@ -55,7 +55,9 @@ async function requestGoogleCredential(
     extraParams: { nonce: await hashNonce(nonce), prompt: 'select_account' },
   });
   const result = await request.promptAsync(GOOGLE_ENDPOINTS);
-  if (result.type === 'error') throw new Error(`Google sign-in failed: ${result.error?.code}`);
+  // Cancel on Google's consent page redirects with `access_denied`.
+  if (result.type === 'error' && result.error?.code !== 'access_denied')
+    throw new Error(`Google sign-in failed: ${result.error?.code}`);
   if (result.type !== 'success') return null;
 
   const { idToken } = await exchangeCodeAsync(
