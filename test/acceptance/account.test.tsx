@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { RecordChange } from '@/domain/records';
 
@@ -84,6 +84,15 @@ describe('her data', () => {
 
     expect(server.listRecords('profile')[0].data.targetWeightKg).toBe(62);
   });
+});
+
+test('the text size follows a screen reader, which changes the value without sliding', async () => {
+  await renderMemberApp();
+  await press('Settings');
+
+  fireEvent(await screen.findByLabelText('Text size'), 'valueChange', 1.2);
+
+  expect(await screen.findByText('120%')).toBeOnTheScreen();
 });
 
 describe('closing a sheet with typed text', () => {

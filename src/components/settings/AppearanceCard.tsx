@@ -58,7 +58,8 @@ export function AppearanceCard(): ReactNode {
           minimumTrackTintColor={colors.primary}
           maximumTrackTintColor={colors.outline}
           thumbTintColor={colors.primary}
-          onSlidingComplete={(textScale) => updateAppearance({ textScale: round(textScale, 1) })}
+          // TalkBack changes the value without `onSlidingComplete`.
+          onValueChange={(textScale) => updateAppearance({ textScale: round(textScale, 1) })}
           style={{ height: MIN_TARGET_SIZE }}
         />
       </Column>
