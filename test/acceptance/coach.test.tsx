@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { CoachReply } from '@/domain/coach/messages';
 
 import { FakeProblem } from '../fakes/FakeServer';
+import { createPlan, createPlanDay, EXERCISES } from '../fixtures/workouts';
 import { openTab, press, renderMemberApp, restartApp, typeText } from '../renderApp';
 import { createSampleRecord } from '../sampleRecords';
 
@@ -186,6 +187,17 @@ test('her own foods are sent, so that the coach can log them', async () => {
   expect(requests[0].context).toMatchObject({
     customFoods: [{ id: food.id, name: food.data.name }],
   });
+});
+
+test('a workout missed before this Monday is sent, so that the coach can move it', async () => {
+  const { requests } = await openCoach(ANSWER, {
+    records: [createPlan({ startDate: '2027-04-26' }), createPlanDay('2027-05-02')],
+    prepare: ({ server }) => server.setHandler('GET /exercises', () => ({ exercises: EXERCISES })),
+  });
+
+  await sendMessage('Move Sunday’s workout to today');
+
+  expect(requests[0].context.plan.days).toMatchObject([{ date: '2027-05-02', status: 'pending' }]);
 });
 
 test('only the reminders that are on are sent', async () => {

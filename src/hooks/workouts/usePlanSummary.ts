@@ -1,6 +1,7 @@
 import { addDays, getWeekStart, isInRange } from '@/domain/dates';
 import type { Schemas } from '@/domain/records';
 import { estimateMinutes, listItems } from '@/domain/workouts/items';
+import { findMissedDay } from '@/domain/workouts/plan';
 
 import { useCatalogue } from '../exercises/useCatalogue';
 import { useToday } from '../useToday';
@@ -10,7 +11,7 @@ import { useDayAdapter } from './useDayAdapter';
 const LOOKAHEAD_DAYS = 7;
 const MAX_DAY_COUNT = 14;
 
-/** The plan from Monday to a week ahead, for the coach's context. */
+/** The plan from Monday to a week ahead, and a missed day before that, for the coach's context. */
 export function usePlanSummary(): Schemas['CoachContext']['plan'] {
   const today = useToday();
   const activePlan = useActivePlan();
@@ -19,7 +20,10 @@ export function usePlanSummary(): Schemas['CoachContext']['plan'] {
   if (!activePlan || !adaptDay || !catalogue) return undefined;
 
   const range = { start: getWeekStart(today), end: addDays(today, LOOKAHEAD_DAYS) };
-  const days = activePlan.days.filter(({ date }) => isInRange(date, range)).slice(0, MAX_DAY_COUNT);
+  const missedDay = findMissedDay(activePlan.days, today);
+  const days = activePlan.days
+    .filter((day) => day === missedDay || isInRange(day.date, range))
+    .slice(0, MAX_DAY_COUNT);
   return {
     days: days.map((day) => {
       const adaptedDay = adaptDay(day);
