@@ -35,3 +35,8 @@ test('low recovery outranks everything else', () => {
     /lighter workout/,
   );
 });
+
+test('low recovery offers no lighter workout once she has trained', () => {
+  const sessions = [createSampleRecord('workoutSession', '2027-05-04', 1)];
+  expect(createTip({ sessions, recovery: { level: 'low', reasons: [] } })).not.toMatch(/workout/);
+});

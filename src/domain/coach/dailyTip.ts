@@ -23,6 +23,9 @@ const LOW_PROTEIN_SHARE = 0.75;
 const LOW_RECOVERY_TIP =
   'Running low today? Ask me for a lighter workout, or for ways to sleep better.';
 
+const LOW_RECOVERY_AFTER_WORKOUT_TIP =
+  'You’ve done enough for today. Ask me for ways to sleep better.';
+
 const PROTEIN_SOURCES: Record<Profile['diet'], string> = {
   vegan: 'Tofu, soya chunks or an extra katori of dal',
   veg: 'Paneer, curd or an extra katori of dal',
@@ -53,8 +56,11 @@ function createWorkoutTip({ sessions, cycle: { today } }: TipInput): string | un
 
 /** Low recovery comes first. Otherwise the days rotate through what her own logs show. */
 export function createDailyTip(input: TipInput): string {
-  const { recovery, insights, cycle } = input;
-  if (recovery?.level === 'low') return LOW_RECOVERY_TIP;
+  const { recovery, insights, cycle, sessions } = input;
+  if (recovery?.level === 'low') {
+    const hasTrained = sessions.some(({ date }) => date === cycle.today);
+    return hasTrained ? LOW_RECOVERY_AFTER_WORKOUT_TIP : LOW_RECOVERY_TIP;
+  }
 
   const personalTips = [
     insights.currentPatterns.map(describePattern)[0],
