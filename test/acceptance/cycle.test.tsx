@@ -124,6 +124,15 @@ test('a day that is logged without any period shows on a calendar', async () => 
   expect(await screen.findByLabelText('Monday 3 May, has entries')).toBeOnTheScreen();
 });
 
+test('a single cycle has no variation', async () => {
+  await openCycleTab(REGULAR_STARTS.slice(1));
+
+  await press('History and insights');
+
+  await screen.findByText(/^Based on one cycle/);
+  expect(screen.queryByText('0 days')).toBeNull();
+});
+
 test('the pregnant life stage pauses estimates', async () => {
   await openCycleTab(REGULAR_STARTS);
   await press('Cycle settings');

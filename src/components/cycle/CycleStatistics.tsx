@@ -17,8 +17,13 @@ function formatDays(dayCount: number | undefined): string {
   return dayCount === undefined ? '–' : formatCount(dayCount, 'day');
 }
 
+function getVariation(summary: LengthSummary | null): number | undefined {
+  return summary && summary.count > 1 ? summary.max - summary.min : undefined;
+}
+
 function describeVariation(summary: LengthSummary | null): string {
   if (!summary) return 'Your averages appear after your first full cycle.';
+  if (summary.count === 1) return 'Based on one cycle. Variation appears after the second.';
   return summary.min === summary.max
     ? `Your cycles so far lasted ${summary.min} days.`
     : `Your recent cycles lasted ${summary.min}–${summary.max} days.`;
@@ -30,10 +35,7 @@ export function CycleStatistics({ cycleLength, periodLength }: Props): ReactNode
       <Row>
         <Statistic label="Average cycle" value={formatDays(cycleLength?.mean)} />
         <Statistic label="Average period" value={formatDays(periodLength?.mean)} />
-        <Statistic
-          label="Variation"
-          value={formatDays(cycleLength ? cycleLength.max - cycleLength.min : undefined)}
-        />
+        <Statistic label="Variation" value={formatDays(getVariation(cycleLength))} />
       </Row>
       <Text variant="caption" color="textSecondary" align="center">
         {describeVariation(cycleLength)}

@@ -38,7 +38,8 @@ export function getDayMark(analysis: CycleAnalysis, date: LocalDate): DayMark {
   return {
     kind: getDayKind(analysis, date),
     hasSpotting: day?.flow === 'spotting',
-    hasObservations: day !== undefined && hasObservations(day),
+    // The daily check-in also writes `energy`, which would mark every date.
+    hasObservations: day !== undefined && hasObservations({ ...day, energy: null }),
   };
 }
 

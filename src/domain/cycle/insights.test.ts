@@ -83,6 +83,7 @@ it('compares workout effort between phases', () => {
 
 it('summarizes cycle lengths', () => {
   expect(summarizeCycles(analyzeLengths([26, 31, 28]).cycles).cycleLength).toEqual({
+    count: 3,
     mean: 28,
     min: 26,
     max: 31,

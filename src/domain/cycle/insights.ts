@@ -33,6 +33,7 @@ export interface CycleInsights {
 }
 
 export interface LengthSummary {
+  count: number;
   mean: number;
   min: number;
   max: number;
@@ -41,6 +42,7 @@ export interface LengthSummary {
 function summarizeLengths(lengths: number[]): LengthSummary | null {
   if (lengths.length === 0) return null;
   return {
+    count: lengths.length,
     mean: Math.round(mean(lengths)),
     min: Math.min(...lengths),
     max: Math.max(...lengths),

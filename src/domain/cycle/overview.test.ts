@@ -1,4 +1,4 @@
-import { analyzeLengths } from '../../../test/fixtures/cycle';
+import { analyzeEntries, analyzeLengths, createEntry } from '../../../test/fixtures/cycle';
 import { getDayMark } from './calendar';
 import { getOverview } from './overview';
 import { listRingArcs } from './ring';
@@ -50,4 +50,16 @@ it('dates the last period of an old history with its year', () => {
 it('assumes no period days after bleeding in pregnancy', () => {
   const analysis = analyzeLengths([], '2026-04-28', { lifeStage: 'pregnant' });
   expect(getDayMark(analysis, '2026-04-27').kind).toBeNull();
+});
+
+it.each([
+  ['2026-05-20', 'Likely between 21 and 27 May'],
+  ['2026-05-23', 'Likely by 27 May'],
+])('names no past date as likely on %s', (today, expectedText) => {
+  expect(getOverview(analyzeLengths([28, 28], today)).details[1]).toBe(expectedText);
+});
+
+it('does not mark a day that has only the energy of a check-in', () => {
+  const analysis = analyzeEntries([createEntry('2026-05-03', { energy: 4 })], '2026-05-04');
+  expect(getDayMark(analysis, '2026-05-03').hasObservations).toBe(false);
 });

@@ -1,5 +1,5 @@
 import { formatDate, formatPastDate } from '@/domain/dateFormats';
-import { countDaysBetween, type DateRange, getMonth } from '@/domain/dates';
+import { countDaysBetween, type DateRange, getMonth, type LocalDate } from '@/domain/dates';
 import { formatCount } from '@/domain/numbers';
 
 import { LIFE_STAGE_LABELS, PHASE_LABELS } from './labels';
@@ -17,7 +17,8 @@ interface Overview {
 
 type Description = Omit<Overview, 'overline'>;
 
-function describeRange({ start, end }: DateRange): string {
+function describeRange({ start, end }: DateRange, today: LocalDate): string {
+  if (start < today && today <= end) return `by ${formatDate(end, 'd MMM')}`;
   const startPattern = getMonth(start) === getMonth(end) ? 'd' : 'd MMM';
   return `between ${formatDate(start, startPattern)} and ${formatDate(end, 'd MMM')}`;
 }
@@ -45,7 +46,7 @@ function describeDate(analysis: CycleAnalysis, prediction: Prediction): Descript
   const dayName = ['today', 'tomorrow'][dayCount];
   return {
     headline: dayName ? `Period may start ${dayName}` : `Period in about ${dayCount} days`,
-    details: [estimate, `Likely ${describeRange(range)}`],
+    details: [estimate, `Likely ${describeRange(range, analysis.today)}`],
   };
 }
 
@@ -57,7 +58,7 @@ function describeSpan(analysis: CycleAnalysis, prediction: Prediction): Descript
   );
   const details = [
     `Your cycles run ${shortest}–${longest} days`,
-    `Next likely ${describeRange(range)}`,
+    `Next likely ${describeRange(range, analysis.today)}`,
   ];
   if (daysLate > 0) return { headline: `${formatCount(daysLate, 'day')} late`, details };
   if (analysis.today >= range.start) return { headline: 'Period could start any day', details };
