@@ -70,7 +70,7 @@ export function WeeklyReviewCard(): ReactNode {
   return (
     <Section
       title="Your last 7 days"
-      footnote={`You logged on ${week.loggedDayCount} of 7 days. Days without logs don’t count towards averages.`}
+      footnote={`You logged on ${week.loggedDayCount} of 7 days. Food and water averages skip days without logs, and today unless it’s the only one.`}
     >
       <ListGroup>
         {metrics.map(({ field, formatValue, ...row }) => {
