@@ -4,7 +4,7 @@ import { explainTargets } from './targetExplanations';
 const TODAY = '2027-05-04';
 
 test('names the deficit of a member who is losing weight', () => {
-  expect(explainTargets(createProfile(), TODAY).kcal).toContain('less 400 kcal');
+  expect(explainTargets(createProfile(), TODAY).kcal).toContain('minus 400 kcal');
 });
 
 test.each([{ goal: 'tone' }, { lifeStage: 'pregnant' }] as const)(
