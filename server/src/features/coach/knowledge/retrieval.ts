@@ -9,9 +9,10 @@ import {
 } from '../understanding/tfidf.ts';
 import { computeDotProduct, computeMeanVector, normalizeVector } from '../understanding/vectors.ts';
 import type { KnowledgeEntry } from './entries.ts';
+import { indexKeywords } from './keywordCoverage.ts';
 
-/** The share of each cosine similarity in an entry's score. */
-const WEIGHTS = { meaning: 0.25, questionWords: 0.47, answerWords: 0.28 };
+/** The share of each similarity in an entry's score. */
+const WEIGHTS = { meaning: 0.2, questionWords: 0.4, answerWords: 0.1, keywords: 0.3 };
 
 export interface KnowledgeMatch {
   entry: KnowledgeEntry;
@@ -62,9 +63,10 @@ export async function createKnowledgeSearch(
   parseUtterance: UtteranceParser,
   getEntryEmbedding: (entry: KnowledgeEntry) => Promise<Float32Array>,
 ): Promise<KnowledgeSearch> {
-  const questionTexts = entries.map(
-    ({ questions }) => parseUtterance(questions.join(' . ')).modelText,
+  const questionLists = entries.map(({ questions }) =>
+    questions.map((question) => parseUtterance(question).modelText),
   );
+  const questionTexts = questionLists.map((questions) => questions.join(' . '));
   const answerTexts = entries.map(({ answer }) => normalizeText(answer));
   const entryTexts = questionTexts.map((text, index) => `${text} . ${answerTexts[index]}`);
   const vectorize = createVectorizer(
@@ -73,6 +75,9 @@ export async function createKnowledgeSearch(
   );
   const compareQuestions = indexDocuments(questionTexts, vectorize);
   const compareAnswers = indexDocuments(answerTexts, vectorize);
+  const measureKeywordCoverage = indexKeywords(
+    questionLists.map((questions, index) => [...questions, ...answerTexts[index]!.split('. ')]),
+  );
 
   const meanEmbeddings = await Promise.all(entries.map(getEntryEmbedding));
   // All entries share a health-and-fitness direction, which tells no two of them apart.
@@ -86,13 +91,15 @@ export async function createKnowledgeSearch(
     const queryEmbedding = centerEmbedding(embedding);
     const questionSimilarities = compareQuestions(modelText);
     const answerSimilarities = compareAnswers(modelText);
+    const keywordCoverages = measureKeywordCoverage(modelText);
     return entries
       .map((entry, index) => ({
         entry,
         score:
           WEIGHTS.meaning * computeDotProduct(queryEmbedding, entryEmbeddings[index]!) +
           WEIGHTS.questionWords * questionSimilarities[index]! +
-          WEIGHTS.answerWords * answerSimilarities[index]!,
+          WEIGHTS.answerWords * answerSimilarities[index]! +
+          WEIGHTS.keywords * keywordCoverages[index]!,
       }))
       .sort((a, b) => b.score - a.score);
   };

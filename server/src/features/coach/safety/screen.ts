@@ -27,7 +27,7 @@ const THRESHOLDS = {
 } satisfies Record<string, Risk>;
 
 const MIN_FAMILIAR_PROBABILITY = 0.9;
-const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.25;
+const MIN_FAMILIAR_KNOWLEDGE_SCORE = 0.33;
 
 /** The intent classifier, which knows no safety message, confidently assigns them to these. */
 const CATCH_ALL_INTENTS = new Set<Intent | undefined>([

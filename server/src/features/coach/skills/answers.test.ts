@@ -21,6 +21,7 @@ it.each([
   ['calories in 2 bananas', '**210 kcal**'],
   ['how do i do a glute bridge', 'Common mistakes'],
   ['what are face pulls for', 'face pull** works your'],
+  ['what is bmr', 'energy used at rest'],
   ['i have pcod, which foods are best', 'PCOS'],
 ])('answers "%s" with %s', async (text, expectedText) => {
   expect((await askCoach(text)).text).toContain(expectedText);
@@ -56,4 +57,12 @@ it('has every food of the meal ideas in the catalogue', () => {
 
 it('says when a question is out of scope', async () => {
   expect((await askCoach('what is the capital of peru')).kind).toBe('out_of_scope');
+});
+
+it.each(['asdfgh', 'fhgjdk', 'zzzz'])('asks for details after the letters "%s"', async (text) => {
+  expect((await askCoach(text)).kind).toBe('clarification');
+});
+
+it('greets a member who stretches her greeting', async () => {
+  expect((await askCoach('hiii')).text).toContain('Hello!');
 });

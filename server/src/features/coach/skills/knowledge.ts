@@ -11,10 +11,10 @@ import { describeRelatedData } from './relatedData.ts';
 import { findReasonAgainstDeficit } from './targetChanges.ts';
 
 /** Below this score the best entry is usually about something else. */
-const MIN_RELEVANT_SCORE = 0.08;
+const MIN_RELEVANT_SCORE = 0.13;
 
 /** An entry with this score is about the very situation in the message. */
-export const MIN_SPECIFIC_SCORE = 0.22;
+export const MIN_SPECIFIC_SCORE = 0.28;
 
 /** Entries of these topics may advise eating less. */
 const DEFICIT_TOPICS = new Set(['weight', 'fasting']);

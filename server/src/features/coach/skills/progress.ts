@@ -27,7 +27,7 @@ const MIN_LOGGED_DAY_COUNT = 3;
 const RECOMMENDED_SLEEP_HOURS = 8;
 
 /** General encouragement is the fallback, so a loosely related entry is better. */
-const MIN_ADVICE_SCORE = 0.11;
+const MIN_ADVICE_SCORE = 0.12;
 
 const PEP_TALK_REQUEST = /^(?:motivate|inspire|encourage) me\W*$/;
 

@@ -50,6 +50,6 @@ export const parseNutrient = createKeywordParser<Nutrient>({
   fibre: 'fibre|fiber',
   ironMg: 'iron',
   calciumMg: 'calcium',
-  fat: '(?<!low |full )fats?',
+  fat: '(?<!low |full |body |belly |lose |burn )fats?(?! loss| burn)',
   kcal: 'calories|energy',
 });

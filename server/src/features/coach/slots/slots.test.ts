@@ -6,6 +6,7 @@ import { parseWaterDrunk, parseWaterGoal } from './volumes.ts';
 import { parseDates, parseTime } from './calendar.ts';
 import { parseFoodMentions } from './foodMentions.ts';
 import { parseReminderTask } from './habitNames.ts';
+import { parseNutrient } from './keywords.ts';
 
 const WEDNESDAY = '2026-06-10';
 
@@ -136,5 +137,15 @@ describe('parseFoodMentions', () => {
 
   it('leaves out a food that was not eaten', () => {
     expect(parseFoodMentions('no rice, just dal')).toEqual([{ words: ['dal'] }]);
+  });
+});
+
+describe('parseNutrient', () => {
+  it('reads the fat of a food', () => {
+    expect(parseNutrient('fat in paneer')).toBe('fat');
+  });
+
+  it.each(['is rice bad for fat loss', 'does beer add belly fat'])('finds none in "%s"', (text) => {
+    expect(parseNutrient(text)).toBeUndefined();
   });
 });

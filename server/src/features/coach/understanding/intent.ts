@@ -9,14 +9,17 @@ import type { CoachModel } from './model.ts';
 /** Below this probability the coach asks, unless a knowledge entry fits. */
 const MIN_INTENT_PROBABILITY = 0.25;
 
+/** The probability that a message without any known word needs, because random letters resemble a greeting. */
+const MIN_UNKNOWN_TEXT_PROBABILITY = 0.8;
+
 /** An entry with this score answers a message that the classifier is unsure of. */
-const MIN_FALLBACK_SCORE = 0.1;
+const MIN_FALLBACK_SCORE = 0.15;
 
 /**
  * `knowledge` has by far the most examples, so it attracts any unfamiliar message. Its probability
  * is scaled by how well the best entry fits, from 0 at the first score to 1 at the second.
  */
-const KNOWLEDGE_SCORE_RANGE = [0.05, 0.3] as const;
+const KNOWLEDGE_SCORE_RANGE = [0.1, 0.4] as const;
 
 export interface Classification {
   /** Undefined when the coach is unsure. */
@@ -39,9 +42,12 @@ export function classifyIntent(model: CoachModel, analysis: Analysis): Classific
     .sort((a, b) => b.weight - a.weight);
   const { label, weight } = predictions[0]!;
   const probability = weight / sumBy(predictions, (prediction) => prediction.weight);
+  const minProbability = model.hasKnownWord(analysis.modelText)
+    ? MIN_INTENT_PROBABILITY
+    : MIN_UNKNOWN_TEXT_PROBABILITY;
   const fallbackIntent = score >= MIN_FALLBACK_SCORE ? 'knowledge' : undefined;
   return {
-    intent: probability >= MIN_INTENT_PROBABILITY ? label : fallbackIntent,
+    intent: probability >= minProbability ? label : fallbackIntent,
     probability,
     knowledgeMatches,
   };

@@ -10,10 +10,13 @@ import type { Classifier } from './classifier.ts';
 import { loadEncoder } from './encoder.ts';
 import type { Intent, SafetyLabel } from './labels.ts';
 import { readModelFile, type StoredClassifier } from './modelFile.ts';
+import { splitWords } from './normalization.ts';
 import { dequantizeVector } from './vectors.ts';
 
 export interface CoachModel extends Analyzer {
   parseUtterance: UtteranceParser;
+  /** True if the classifiers' vocabulary has a word of `text`. */
+  hasKnownWord: (text: string) => boolean;
   safetyClassifier: Classifier<SafetyLabel>;
   intentClassifier: Classifier<Intent>;
   searchKnowledge: KnowledgeSearch;
@@ -29,6 +32,7 @@ function restoreClassifier<Label extends string>({
 async function loadCoachModel(): Promise<CoachModel> {
   const [file, encode] = await Promise.all([readModelFile(), loadEncoder()]);
   const parseUtterance = createUtteranceParser(file.lexicon);
+  const knownTerms = new Set(file.vocabulary.map(([term]) => term));
   const storedEmbeddings = new Map(file.entryEmbeddings);
 
   /** An entry added since the last training has no stored embedding. */
@@ -41,6 +45,7 @@ async function loadCoachModel(): Promise<CoachModel> {
 
   return {
     parseUtterance,
+    hasKnownWord: (text) => splitWords(text).some((word) => knownTerms.has(word)),
     ...createAnalyzer(file.vocabulary, encode),
     safetyClassifier: restoreClassifier(file.safety),
     intentClassifier: restoreClassifier(file.intent),
