@@ -47,6 +47,11 @@ export function findMissedDay(days: readonly PlanDay[], today: LocalDate): PlanD
   return lastDay?.data.status === 'pending' ? lastDay : undefined;
 }
 
+/** A record's date is immutable, so a moved day is a new record whose id starts with `idPrefix`. */
+export function recreateDay({ type, data }: PlanDay, date: LocalDate, idPrefix: string): PlanDay {
+  return { type, id: `${idPrefix}:${date}`, date, data };
+}
+
 export function updateDay(
   { type, id, date, data }: PlanDay,
   changes: Partial<PlanDay['data']>,

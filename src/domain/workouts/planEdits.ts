@@ -10,6 +10,7 @@ import {
   getPlanRange,
   listUpcomingDays,
   type PlanDay,
+  recreateDay,
   updateDay,
   updatePlan,
 } from './plan';
@@ -54,10 +55,7 @@ export function replacePlan(
   return [...creations, updatePlan(current.plan, { status: 'archived' }), ...deletions];
 }
 
-/**
- * Moves `day` to `toDate`, exchanging it with a day that is there and not done. A record's date is
- * immutable, so each moved day is created anew with an id that starts with `idPrefix`.
- */
+/** Moves `day` to `toDate`, exchanging it with a day that is there and not done. */
 export function moveDay(
   { plan, days }: ActivePlan,
   day: PlanDay,
@@ -72,18 +70,12 @@ export function moveDay(
   // The exchange would put the other workout in the past.
   if (otherDay && day.date < today) return { error: 'That day has a workout. Choose a free day.' };
 
-  const recreateDay = (source: PlanDay, date: LocalDate): PlanDay => ({
-    type: 'planDay',
-    id: `${idPrefix}:${date}`,
-    date,
-    data: source.data,
-  });
-  const movedDay = recreateDay(updateDay(day, { status: 'pending' }), toDate);
+  const movedDay = recreateDay(updateDay(day, { status: 'pending' }), toDate, idPrefix);
   if (!otherDay) return { value: [movedDay, createDeletion(day)] };
   return {
     value: [
       movedDay,
-      recreateDay(otherDay, day.date),
+      recreateDay(otherDay, day.date, idPrefix),
       createDeletion(day),
       createDeletion(otherDay),
     ],

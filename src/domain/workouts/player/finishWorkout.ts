@@ -3,7 +3,7 @@ import { sumBy } from 'es-toolkit';
 import { isInRange } from '../../dates';
 import { createDeletion, type RecordChange } from '../../records';
 import { estimateSetSeconds, type PlanItem, type Section } from '../items';
-import { type ActivePlan, getPlanRange, type PlanDay, updateDay } from '../plan';
+import { type ActivePlan, getPlanRange, type PlanDay, recreateDay, updateDay } from '../plan';
 import { estimateKcal, type LoggedExercise, type LoggedSet, type Session } from '../sessions';
 import { type ActiveWorkout, getElapsedSeconds, type WorkoutEntry } from './activeWorkout';
 
@@ -92,7 +92,7 @@ export function finishPlanDay(
     !activePlan.days.some(({ date }) => date === session.date);
   if (!isDateFree) return [session, doneDay];
 
-  const movedDay = { ...doneDay, id: `${session.id}:${session.date}`, date: session.date };
+  const movedDay = recreateDay(doneDay, session.date, session.id);
   return [
     { ...session, data: { ...session.data, planDayId: movedDay.id } },
     movedDay,
