@@ -75,7 +75,7 @@ test('editing the profile and the targets', async ({ page }) => {
 
   await tap(page, 'Daily targets');
   await tap(page, /^Calories/);
-  await typeText(page, 'Calories value', '1500');
+  await typeText(page, 'Daily calories value', '1500');
   await tap(page, 'Save');
   await captureScreen(page, 'settings-targets-warning');
   await tap(page, /^Calories/);

@@ -11,6 +11,7 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface Props extends TouchableProps {
   label: string;
   icon?: IconName;
+  trailingIcon?: IconName;
   /** Fills the chip with a status colour. */
   tone?: Tone;
   /** Makes the chip a toggle. */
@@ -21,6 +22,7 @@ interface Props extends TouchableProps {
 export function Chip({
   label,
   icon,
+  trailingIcon,
   tone,
   isSelected,
   onPress,
@@ -45,6 +47,7 @@ export function Chip({
       <Text variant="label" color={contentColor} align="center">
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={13} color={contentColor} />}
     </View>
   );
   if (!onPress) return pill;

@@ -13,13 +13,12 @@ import { Touchable } from './Touchable';
 
 interface Props {
   value: LocalDate | undefined;
-  minDate?: LocalDate;
   maxDate?: LocalDate;
   onChange: (date: LocalDate) => void;
 }
 
 /** An inline calendar for choosing one date. */
-export function DatePicker({ value, minDate, maxDate, onChange }: Props): ReactNode {
+export function DatePicker({ value, maxDate, onChange }: Props): ReactNode {
   const { colors } = useTheme();
   const today = useToday();
 
@@ -31,7 +30,7 @@ export function DatePicker({ value, minDate, maxDate, onChange }: Props): ReactN
         role="radio"
         aria-label={formatLongDate(date)}
         aria-checked={isSelected}
-        disabled={date < (minDate ?? date) || date > (maxDate ?? date)}
+        disabled={maxDate !== undefined && date > maxDate}
         onPress={() => onChange(date)}
         style={styles.centered}
       >

@@ -65,7 +65,7 @@ describe('her data', () => {
   test('her own water target replaces the computed one', async () => {
     const { server } = await openSettingsRow(/^Daily targets/);
     await press(/^Water/);
-    await typeText('Water value', '3,000');
+    await typeText('Daily water value', '3,000');
 
     await press('Save');
 
@@ -99,7 +99,7 @@ describe('closing a sheet with typed text', () => {
   async function closeEditedSheet() {
     await openSettingsRow(/^Daily targets/);
     await press(/^Water/);
-    await typeText('Water value', '3000');
+    await typeText('Daily water value', '3000');
     await press('Close');
   }
 
@@ -108,7 +108,7 @@ describe('closing a sheet with typed text', () => {
 
     await press('Keep editing');
 
-    expect(screen.getByLabelText('Water value')).toHaveDisplayValue('3000');
+    expect(screen.getByLabelText('Daily water value')).toHaveDisplayValue('3000');
   });
 
   test('closes it if she discards the text', async () => {
@@ -116,7 +116,7 @@ describe('closing a sheet with typed text', () => {
 
     await press('Discard');
 
-    expect(screen.queryByLabelText('Water value')).toBeNull();
+    expect(screen.queryByLabelText('Daily water value')).toBeNull();
   });
 });
 

@@ -6,7 +6,7 @@ import { describeExercise } from '@/domain/exercises/labels';
 import { ListRow, type ListRowProps } from '../ListRow';
 import { ExercisePoster } from './ExercisePoster';
 
-interface Props extends Pick<ListRowProps, 'subtitle' | 'trailing' | 'onPress'> {
+interface Props extends Pick<ListRowProps, 'subtitle' | 'trailing' | 'isAction' | 'onPress'> {
   exercise: Exercise;
 }
 

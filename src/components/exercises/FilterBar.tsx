@@ -62,7 +62,7 @@ export function FilterBar({ filters, onChange }: Props): ReactNode {
               key={filter.name}
               label={valueLabel ?? filter.title}
               aria-label={`${filter.title}: ${valueLabel ?? 'any'}`}
-              icon={value ? 'checkmark' : undefined}
+              trailingIcon="chevron-down"
               tone={value && 'primary'}
               onPress={() => setOpenFilter(filter)}
             />

@@ -22,8 +22,8 @@ export function TargetSheet({ field, onClose }: Props): ReactNode {
   };
   return (
     <NumberSheet
-      title={title}
-      subtitle="Your own daily target stays until you reset it."
+      title={`Daily ${title.toLowerCase()}`}
+      subtitle="Your own target stays until you reset it."
       initialValue={value}
       suffix={unitSymbol}
       validate={validate}

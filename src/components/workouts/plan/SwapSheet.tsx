@@ -72,6 +72,7 @@ export function SwapSheet({ exercise, adaptedDay, catalogue, onSwap, onClose }: 
         {alternatives.map((alternative) => (
           <ExerciseRow
             key={alternative.id}
+            isAction
             exercise={alternative}
             onPress={() => pickReplacement(alternative)}
           />
