@@ -154,6 +154,33 @@ describe('the player', () => {
 
     expect(await screen.findByText('Set')).toBeOnTheScreen();
   });
+
+  test('the set count of a workout in progress leaves out the warm-up', async () => {
+    const day = createPlanDay(TODAY, { warmUp: [{ ...SQUAT_ITEM, exerciseId: 'air-squat' }] });
+    await renderWorkoutsApp({ records: [createPlan(), day] });
+    await completeFirstSet();
+
+    await press('Leave workout');
+    await press('Continue later');
+
+    expect(await screen.findByText('0 of 2 sets done')).toBeOnTheScreen();
+  });
+
+  test('after catching up on a missed day, the plan shows today as done', async () => {
+    const missedDay = createPlanDay('2027-05-03', { items: [{ ...SQUAT_ITEM, sets: 1 }] });
+    await renderWorkoutsApp({ records: [createPlan(), missedDay, createPlanDay('2027-05-05')] });
+    await openTab('Workouts');
+    await press(/Catch up/);
+    await press('Start workout');
+    await pressAndWait('Start now');
+    await press('Finish');
+    await press('Effort 7', 'radio');
+
+    await press('Save workout');
+    await press('Done');
+
+    expect(await screen.findByLabelText('Tuesday 4 May, done')).toBeChecked();
+  });
 });
 
 describe('the plan', () => {

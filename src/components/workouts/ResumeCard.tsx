@@ -7,6 +7,7 @@ import {
   countDoneSets,
   findCurrentSet,
 } from '@/domain/workouts/player/activeWorkout';
+import { listMainEntries } from '@/domain/workouts/player/finishWorkout';
 import { useStartWorkout } from '@/hooks/workouts/useStartWorkout';
 
 import { Button } from '../Button';
@@ -14,13 +15,14 @@ import { WorkoutTeaser } from './WorkoutTeaser';
 
 export function ResumeCard({ workout }: { workout: ActiveWorkout }): ReactNode {
   const { resumeActiveWorkout } = useStartWorkout();
-  const setCount = sumBy(workout.entries, ({ sets }) => sets.length);
+  const mainEntries = listMainEntries(workout);
+  const setCount = sumBy(mainEntries, ({ sets }) => sets.length);
   const entry = findCurrentSet(workout)?.entry ?? workout.entries.at(-1);
   return (
     <WorkoutTeaser
       overline="In progress"
       title={workout.title}
-      caption={`${countDoneSets(workout.entries)} of ${formatCount(setCount, 'set')} done`}
+      caption={`${countDoneSets(mainEntries)} of ${formatCount(setCount, 'set')} done`}
       exercise={entry?.exercise}
       onPress={resumeActiveWorkout}
     >

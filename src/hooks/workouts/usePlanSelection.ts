@@ -18,14 +18,18 @@ export interface PlanSelection {
   selectDate: (date: LocalDate) => void;
 }
 
-/** The date that the Workouts tab shows. It returns to today with a new day or a new plan. */
+/**
+ * The date that the Workouts tab shows. It returns to today with a new day or a new plan, and when
+ * a plan day is finished, which can move that day to today.
+ */
 export function usePlanSelection(): PlanSelection {
   const today = useToday();
   const activePlan = useActivePlan();
   const adaptDay = useDayAdapter(activePlan?.plan);
   const isCreatingPlan = useFirstPlan();
   const [selection, setSelection] = useState<{ scope: string; date: LocalDate }>();
-  const scope = `${today}/${activePlan?.plan.id}`;
+  const doneCount = activePlan?.days.filter(({ data }) => data.status === 'done').length;
+  const scope = `${today}/${activePlan?.plan.id}/${doneCount}`;
   const selectedDate = selection?.scope === scope ? selection.date : today;
   const day = activePlan?.days.find(({ date }) => date === selectedDate);
   return {

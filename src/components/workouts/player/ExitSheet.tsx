@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useSnackbar } from '@/core/SnackbarProvider';
 import { formatCount } from '@/domain/numbers';
 import { type ActiveWorkout, countDoneSets } from '@/domain/workouts/player/activeWorkout';
+import { listMainEntries } from '@/domain/workouts/player/finishWorkout';
 import { useActiveWorkout } from '@/hooks/workouts/useActiveWorkout';
 
 import { Button } from '../../Button';
@@ -19,7 +20,8 @@ export function ExitSheet({ workout, onFinish, onClose }: Props): ReactNode {
   const navigation = useNavigation();
   const showSnackbar = useSnackbar();
   const { setWorkout } = useActiveWorkout();
-  const doneCount = countDoneSets(workout.entries);
+  const hasStarted = countDoneSets(workout.entries) > 0;
+  const setCount = countDoneSets(listMainEntries(workout));
 
   function leavePlayer(): void {
     onClose();
@@ -37,7 +39,7 @@ export function ExitSheet({ workout, onFinish, onClose }: Props): ReactNode {
 
   const footer = (
     <>
-      {doneCount > 0 && <Button label="Finish and save" onPress={onFinish} />}
+      {hasStarted && <Button label="Finish and save" onPress={onFinish} />}
       <Button variant="secondary" label="Continue later" onPress={leavePlayer} />
       <Button variant="destructive" label="Discard workout" onPress={discardWorkout} />
     </>
@@ -45,7 +47,7 @@ export function ExitSheet({ workout, onFinish, onClose }: Props): ReactNode {
   return (
     <Sheet
       title="Leave this workout?"
-      subtitle={`${formatCount(doneCount, 'set')} done so far`}
+      subtitle={`${formatCount(setCount, 'set')} done so far`}
       footer={footer}
       onClose={onClose}
     />
