@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import type { RecordChange } from '@/domain/records';
 
@@ -148,6 +149,19 @@ describe('app lock', () => {
     await setAppState('active');
 
     expect(screen.queryByText('Ritu is locked') !== null).toBe(isLocked);
+  });
+
+  test('the back button closes no screen under the lock', async () => {
+    const { services } = await enableAppLock();
+    await setAppState('background');
+    services.clock.set('2027-05-04T09:05:00');
+    await setAppState('active');
+
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    services.deviceLock.isAuthenticationAccepted = true;
+    await press('Unlock');
+
+    expect(await screen.findByRole('switch', { name: 'App lock' })).toBeOnTheScreen();
   });
 
   test('a reinstall, which keeps only the secure store on iOS, stays locked', async () => {

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
 
 import { AppLockContext } from '@/core/appLock';
 import { useAppLockState } from '@/hooks/settings/useAppLockState';
@@ -15,6 +15,16 @@ export function AppLockGate({ children }: { children: ReactNode }): ReactNode {
   // A focused field under the lock screen would keep its keyboard and still receive text.
   useEffect(() => {
     if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  // Android's back button would otherwise close the screens under the lock screen.
+  useEffect(() => {
+    if (!isLocked || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
   }, [isLocked]);
 
   if (!appLock) return null;
