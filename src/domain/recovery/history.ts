@@ -43,8 +43,8 @@ export function createCheckInChanges(
   date: LocalDate,
   { energy, ...data }: CheckInAnswers,
 ): RecordChange[] {
-  return [
-    { type: 'recoveryCheckIn', id: date, date, data },
-    createDayEdit(cycleDays, date, { energy }),
-  ];
+  const checkIn: RecordChange = { type: 'recoveryCheckIn', id: date, date, data };
+  // A rewrite of the cycle day would replace an edit that another phone has not synced yet.
+  if (cycleDays.get(date)?.energy === energy) return [checkIn];
+  return [checkIn, createDayEdit(cycleDays, date, { energy })];
 }
