@@ -3,7 +3,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { CoachReply } from '@/domain/coach/messages';
 
 import { FakeProblem } from '../fakes/FakeServer';
-import { createPlan, createPlanDay, EXERCISES } from '../fixtures/workouts';
+import { createPlan, createPlanDay, createSquatSession, EXERCISES } from '../fixtures/workouts';
 import { openTab, press, renderMemberApp, restartApp, typeText } from '../renderApp';
 import { createSampleRecord } from '../sampleRecords';
 
@@ -198,6 +198,18 @@ test('a workout missed before this Monday is sent, so that the coach can move it
   await sendMessage('Move Sunday’s workout to today');
 
   expect(requests[0].context.plan.days).toMatchObject([{ date: '2027-05-02', status: 'pending' }]);
+});
+
+test('the sets of her workouts are sent', async () => {
+  const { requests } = await openCoach(ANSWER, {
+    records: [createSquatSession('2027-05-04', 12)],
+  });
+
+  await sendMessage('How heavy did I squat?');
+
+  expect(requests[0].context.days.at(-1).exercises).toEqual([
+    { name: 'Goblet squat', sets: '2 sets of 10 × 12 kg' },
+  ]);
 });
 
 test('only the reminders that are on are sent', async () => {

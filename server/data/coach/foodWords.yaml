@@ -33,7 +33,7 @@ fillers: >-
   piece pieces please portion provide put record regular rich roughly same save serving servings should
   single size sized small snack snacked snacks some source starving supper take taken tell thanks that the
   them there these this those to too took total track typical u uh um umm up us usual value values want was
-  we weight were what whats which whole will wise would yes you your
+  we weight were what whats which whole why will wise would yes you your
   aaj abhi apna bata batao bhi diya dopahar gaya hai hain ho hota hote hoti hu ka kar karo ke kha khaayi
   khaaya khai khaya khaye khayi ki kiya kitna kitne kitni ko kya li likh liya liye lo mai main maine mein
   mera mere meri naashta nashta nashte pe pee pi piya raat se sham shaam subah tha the thi thoda thodi yaar

@@ -47,6 +47,10 @@ export function createSampleContext(today: string): CoachContext {
         proteinG: 74,
         waterMl: 1500,
         workouts,
+        exercises: [
+          { name: 'Goblet squat', sets: '3 sets of 10 × 12 kg' },
+          { name: 'Split squat', sets: '2 sets of 8 × 6 kg' },
+        ],
         foods: [{ meal: 'dinner', name: 'Khichdi', kcal: 480 }],
       },
       { date: getDate(-3), kcal: 1700, proteinG: 70, waterMl: 1450, workouts },

@@ -59,7 +59,7 @@ export function SharedDataSheet({ context, onIncludeNotes, onClose }: Props): Re
         />
         <ListRow
           title="Last 7 days"
-          subtitle="Food, water, workouts, sleep, mood, energy and symptoms"
+          subtitle="Food, water, workouts and sets, sleep, mood, energy and symptoms"
         />
         <ListRow
           title="Weight"

@@ -13,6 +13,7 @@ import { summarizeWeek, type WeekLogs } from '../progress/weeklyReview';
 import { computeWeightTrend } from '../progress/weight';
 import type { Profile, Schemas, StoredRecord } from '../records';
 import type { Recovery } from '../recovery/assessment';
+import { UNITS } from '../units';
 import { omitMissing, summarizeDay } from './daySummaries';
 import type { ChatMessage } from './messages';
 
@@ -101,7 +102,7 @@ export function createCoachContext(input: ContextInput): CoachContext {
     .filter(({ text }) => text);
   return {
     profile: { ...pick(profile, PROFILE_FIELDS), age: getMinimumAge(profile.birthYear, today) },
-    days: dates.map((date) => summarizeDay(date, logs, cycle.days)),
+    days: dates.map((date) => summarizeDay(date, logs, cycle.days, UNITS[profile.units].weight)),
     week: omitMissing(summarizeWeek(logs, getTrailingRange(today, 7), today)),
     weight: summarizeWeight(input.weights),
     cycle: summarizeCycle(input),
@@ -120,7 +121,10 @@ export function createCoachContext(input: ContextInput): CoachContext {
     reminders: input.reminders
       .filter(({ data }) => data.enabled)
       .slice(0, LIMITS.reminders.max)
-      .map(({ data }) => pick(data, ['kind', 'time', 'days'])),
+      .map(({ data }) => ({
+        ...pick(data, ['kind', 'time', 'days']),
+        habitName: input.habits.find(({ habit }) => habit.id === data.habitId)?.habit.data.name,
+      })),
     customFoods: orderBy(input.foods, ['updatedAt'], ['desc'])
       .slice(0, LIMITS.customFoods.max)
       .map(({ id, data }) => ({ id, ...pick(data, ['name', 'per100g', 'servingUnits']) })),

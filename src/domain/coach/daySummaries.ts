@@ -7,8 +7,9 @@ import type { LocalDate } from '../dates';
 import { sumMicronutrient, sumNutrients } from '../food/nutrients';
 import type { WeekLogs } from '../progress/weeklyReview';
 import type { Schemas } from '../records';
+import type { Unit } from '../units';
 import { sumWaterMl } from '../water';
-import { getSessionMinutes, getSessionTitle } from '../workouts/sessions';
+import { formatSets, getSessionMinutes, getSessionTitle } from '../workouts/sessions';
 
 type DaySummary = Schemas['CoachDaySummary'];
 
@@ -40,10 +41,19 @@ function summarizeFood(logs: WeekLogs['foodLogs']): Partial<DaySummary> {
 }
 
 /** The day's totals and ratings. It never includes her note. */
-export function summarizeDay(date: LocalDate, logs: WeekLogs, cycleDays: CycleDays): DaySummary {
+export function summarizeDay(
+  date: LocalDate,
+  logs: WeekLogs,
+  cycleDays: CycleDays,
+  weightUnit: Unit,
+): DaySummary {
   const isOnDate = (record: { date: LocalDate }): boolean => record.date === date;
   const { mood, energy, symptoms } = cycleDays.get(date) ?? {};
-  const workouts = logs.sessions.filter(isOnDate).map(({ data }) => ({
+  const sessions = logs.sessions.filter(isOnDate);
+  const exercises = sessions
+    .flatMap(({ data }) => data.exercises ?? [])
+    .map(({ name, sets }) => ({ name, sets: formatSets(sets, weightUnit) }));
+  const workouts = sessions.map(({ data }) => ({
     title: getSessionTitle(data),
     minutes: getSessionMinutes(data),
     effort: data.effort,
@@ -55,6 +65,7 @@ export function summarizeDay(date: LocalDate, logs: WeekLogs, cycleDays: CycleDa
     ...omitMissing({
       waterMl: sumWaterMl(logs.waterLogs.filter(isOnDate)) || null,
       workouts: workouts.length > 0 ? workouts.slice(0, LIMITS.workouts.max) : null,
+      exercises: exercises.length > 0 ? exercises.slice(0, LIMITS.exercises.max) : null,
       sleepHours: logs.checkIns.find(isOnDate)?.data.sleepHours,
       mood,
       energy,

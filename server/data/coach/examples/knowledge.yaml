@@ -5137,6 +5137,11 @@ sets-reps:
   - is 10 or 15 reps better
   - kitne reps lagane chahiye
 choosing-weight:
+  - how heavy should i go for deadlifts
+  - how heavy should i go as a beginner on lunges
+  - how heavy should my squats be
+  - should i go heavy on rows
+  - how heavy do i go on presses
   - which dumbbells should i buy
   - how heavy is heavy enough
   - buying dumbbells, 2 kg or 5 kg

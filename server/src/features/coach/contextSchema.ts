@@ -54,6 +54,8 @@ const DaySummarySchema = z
         }),
       )
       .max(10),
+    /** `sets` is text in the member's units, such as `3 sets of 10 × 12 kg`. */
+    exercises: z.array(z.object({ name: NameSchema, sets: createTextSchema(1, 500) })).max(40),
     sleepHours: z.number().min(0).max(24),
     mood: z.int().min(1).max(5),
     energy: z.int().min(1).max(5),
@@ -129,14 +131,19 @@ export const CoachContextSchema = z
       /** Complete sentences. */
       reasons: z.array(SentenceSchema).max(6),
     }),
-    /** The active plan's days from the start of this week to 7 days ahead. */
+    /** The active plan's days from the start of this week to 7 days ahead, and a missed day before. */
     plan: z.object({ days: z.array(PlanDaySummarySchema).max(14) }),
     habits: z
       .array(z.object({ name: NameSchema, streakDays: z.int().min(0), isDoneToday: z.boolean() }))
       .max(30),
     /** The reminders that are switched on. */
     reminders: z
-      .array(z.object(ReminderSchema.shape).pick({ kind: true, time: true, days: true }))
+      .array(
+        z
+          .object(ReminderSchema.shape)
+          .pick({ kind: true, time: true, days: true })
+          .extend({ habitName: NameSchema.optional() }),
+      )
       .max(60),
     /** The member's own foods and recipes, most recently changed first. */
     customFoods: z.array(CustomFoodSummarySchema).max(100),

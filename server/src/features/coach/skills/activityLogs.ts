@@ -12,8 +12,17 @@ import {
   formatWeight,
 } from '../formatting.ts';
 import { parseDates } from '../slots/calendar.ts';
-import { createAnswer, findDay, findSlot, hasMention, joinSentences, type Skill } from '../turn.ts';
+import {
+  createAnswer,
+  findDay,
+  findSlot,
+  hasMention,
+  joinSentences,
+  type Skill,
+  type Turn,
+} from '../turn.ts';
 import { formatDailyValues, isAboutWeek } from './intakeLogs.ts';
+import { findLiftAnswer } from './liftLogs.ts';
 import { findNextPlanDay, findPlanDate } from './planChanges.ts';
 import { describeWeightChange, MIN_WEIGHT_CHANGE_KG } from './relatedData.ts';
 import { computeBmi } from './targetChanges.ts';
@@ -50,7 +59,16 @@ export const describeWeight: Skill = (turn) => {
   );
 };
 
-export const describeWorkouts: Skill = (turn) => {
+function describeMissedDays(turn: Turn): string | undefined {
+  const descriptions = (turn.context.plan?.days ?? [])
+    .filter(({ date, status }) => status === 'pending' && date < turn.today)
+    .map(({ date, title }) => `${title} ${formatOnDay(turn, date)}`);
+  return descriptions.length > 0 ? `You missed ${formatList(descriptions)}.` : undefined;
+}
+
+export const describeWorkouts: Skill = async (turn) => {
+  const liftAnswer = await findLiftAnswer(turn);
+  if (liftAnswer) return liftAnswer;
   const date = findSlot(turn, (text) => parseDates(text, turn.today, 'past')[0]);
   if (date && !isAboutWeek(turn)) {
     const workouts = describeDayWorkouts(findDay(turn, date) ?? { date });
@@ -65,6 +83,7 @@ export const describeWorkouts: Skill = (turn) => {
   if (!workoutCount && !dailyValues) {
     return createAnswer(
       "I don't see any workouts logged this week. Even a 10-minute session counts, and it's the easiest way to start.",
+      describeMissedDays(turn),
     );
   }
   const skippedCount =
@@ -75,6 +94,7 @@ export const describeWorkouts: Skill = (turn) => {
         ? `You did **${formatCount(workoutCount, 'workout')}** in the last week${workoutMinutes ? `, ${formatInteger(workoutMinutes)} minutes in all` : ''}.`
         : 'Here are your recent workouts.',
       skippedCount > 0 && `You skipped ${formatCount(skippedCount, 'planned session')}.`,
+      describeMissedDays(turn),
     ),
     dailyValues,
   );

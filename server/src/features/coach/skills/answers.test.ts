@@ -21,6 +21,11 @@ it.each([
   ['calories in 2 bananas', '**210 kcal**'],
   ['how do i do a glute bridge', 'Common mistakes'],
   ['what are face pulls for', 'face pull** works your'],
+  ['how heavy did i go on goblet squats', 'Goblet squat: **3 sets of 10 × 12 kg**'],
+  ['what was my best deadlift', "I don't see that exercise"],
+  ['why did my calorie target change?', 'follows your weight'],
+  ['i did my evening walk, tick my habit', 'tap it on Today'],
+  ['did i lift this morning', "I don't see a workout logged today"],
   ['what is bmr', 'energy used at rest'],
   ['i have pcod, which foods are best', 'PCOS'],
 ])('answers "%s" with %s', async (text, expectedText) => {
@@ -31,6 +36,20 @@ it('gives the time of a reminder', async () => {
   const reminders = [{ kind: 'water' as const, time: '16:30', days: [6, 7] }];
   expect((await askCoach('when is my water reminder', { reminders })).text).toContain(
     '**4:30 pm**, every Saturday and Sunday',
+  );
+});
+
+it('names the habit of a reminder', async () => {
+  const reminders = [{ kind: 'habit' as const, time: '19:15', days: [1], habitName: 'Read' }];
+  expect((await askCoach('what reminders do i have', { reminders })).text).toContain(
+    'Read: **7:15 pm**',
+  );
+});
+
+it('names a missed workout', async () => {
+  const days = [{ date: '2026-06-09', title: 'Core', status: 'pending' as const, exercises: [] }];
+  expect((await askCoach('did i miss any workouts', { plan: { days } })).text).toContain(
+    'You missed Core yesterday.',
   );
 });
 

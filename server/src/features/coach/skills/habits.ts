@@ -30,5 +30,6 @@ export const describeHabits: Skill = ({ context: { habits = [] } }) => {
           `${name}: ${isDoneToday ? 'done' : 'still to do'}${streakDays > 0 ? `, ${streakDays}-day streak` : ''}`,
       ),
     ),
+    doneCount < habits.length && 'To tick one off, tap it on Today.',
   );
 };

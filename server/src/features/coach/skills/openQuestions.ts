@@ -14,7 +14,7 @@ const MAX_NUTRIENT_QUESTION_WORD_COUNT = 6;
 
 /**
  * True if the message names an exercise that the best entry does not cover. One word of a name,
- * such as "morning" or "stand", is usually a coincidence.
+ * such as "stand", is usually a coincidence.
  */
 async function hasUncoveredExercise(turn: Turn): Promise<boolean> {
   const exercises = await turn.catalogue.listExercises();

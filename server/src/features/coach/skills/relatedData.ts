@@ -15,7 +15,7 @@ type Describer = (turn: Turn) => string | undefined;
 export function describeWeightChange(turn: Turn): string | undefined {
   const change = turn.context.weight?.change;
   if (!change) return undefined;
-  const period = `over the last ${formatCount(change.dayCount, 'day')}`;
+  const period = `over ${formatCount(change.dayCount, 'day')}`;
   if (Math.abs(change.kg) < MIN_WEIGHT_CHANGE_KG) return `Your weight trend is steady ${period}.`;
   return `Your weight trend is **${change.kg < 0 ? 'down' : 'up'} ${formatWeight(turn, Math.abs(change.kg))}** ${period}.`;
 }

@@ -72,8 +72,8 @@ export const describeReminders: Skill = (turn) => {
     .filter(({ kind }) => kind === (askedKind ?? kind))
     .sort((a, b) => a.time.localeCompare(b.time))
     .map(
-      ({ kind, time, days }) =>
-        `${upperFirst(kind)}: **${formatTimeOfDay(time)}**, ${describeSchedule(kind, days)}`,
+      ({ kind, time, days, habitName }) =>
+        `${habitName ?? upperFirst(kind)}: **${formatTimeOfDay(time)}**, ${describeSchedule(kind, days)}`,
     );
   return createAnswer(
     lines.length > 0

@@ -15,7 +15,7 @@ const WEEKDAY_PATTERNS = [
 
 export const DAY_MENTION = new RegExp(
   [
-    '\\b(?:day before yesterday|day after tomorrow|\\d days? ago|last nights?|yesterday|tomorrow|today|tonight|aaj|kal|parso)\\b',
+    '\\b(?:day before yesterday|day after tomorrow|\\d days? ago|last nights?|yesterday|tomorrow|today|tonight|this (?:morning|afternoon|evening)|aaj|kal|parso)\\b',
     ...WEEKDAY_PATTERNS.map(({ source }) => source),
   ].join('|'),
   'g',

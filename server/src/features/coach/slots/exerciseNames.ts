@@ -4,7 +4,7 @@ import { splitWords } from '../understanding/normalization.ts';
 /** A word that ends many exercise names but identifies none. */
 const GENERIC_WORDS = new Set(
   splitWords(`across arm around away back ball band bench body chair down exercise floor flow forward hip hold in
-    knee leg machine off on out over place pose position side step stretch through up walk wall`),
+    knee leg machine morning off on out over place pose position side step stretch through up walk wall`),
 );
 
 const MAX_NAME_WORD_COUNT = 6;
