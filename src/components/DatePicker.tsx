@@ -1,15 +1,13 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
-import { formatDate, formatLongDate } from '@/domain/dateFormats';
 import type { LocalDate } from '@/domain/dates';
 import { useToday } from '@/hooks/useToday';
 
+import { DateOption } from './DateOption';
 import { MonthCalendar } from './MonthCalendar';
-import { Text } from './Text';
-import { Touchable } from './Touchable';
 
 interface Props {
   value: LocalDate | undefined;
@@ -23,34 +21,15 @@ export function DatePicker({ value, maxDate, onChange }: Props): ReactNode {
   const today = useToday();
 
   function renderDay(date: LocalDate, isInMonth: boolean): ReactNode {
-    const isSelected = date === value;
-    const unselectedColor = isInMonth ? 'text' : 'textSecondary';
     return (
-      <Touchable
-        role="radio"
-        aria-label={formatLongDate(date)}
-        aria-checked={isSelected}
+      <DateOption
+        date={date}
+        isInMonth={isInMonth}
+        isSelected={date === value}
         disabled={maxDate !== undefined && date > maxDate}
+        shapeStyle={[styles.disc, date === today && { borderWidth: 2, borderColor: colors.text }]}
         onPress={() => onChange(date)}
-        style={styles.centered}
-      >
-        <View
-          style={[
-            styles.centered,
-            styles.disc,
-            date === today && { borderWidth: 2, borderColor: colors.text },
-            isSelected && { backgroundColor: colors.primary },
-          ]}
-        >
-          <Text
-            variant="bodyStrong"
-            maxScale={1.2}
-            color={isSelected ? 'onPrimary' : unselectedColor}
-          >
-            {formatDate(date, 'd')}
-          </Text>
-        </View>
-      </Touchable>
+      />
     );
   }
 
@@ -58,6 +37,5 @@ export function DatePicker({ value, maxDate, onChange }: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  centered: { alignItems: 'center', justifyContent: 'center' },
   disc: { width: 38, height: 38, borderRadius: RADIUS.full },
 });

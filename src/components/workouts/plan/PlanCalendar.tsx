@@ -3,15 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import { RADIUS } from '@/constants/theme';
 import { useTheme } from '@/core/preferences/ThemeProvider';
-import { formatDate, formatLongDate } from '@/domain/dateFormats';
+import { formatLongDate } from '@/domain/dateFormats';
 import { isInRange, type LocalDate } from '@/domain/dates';
 import { type ActivePlan, getPlanRange } from '@/domain/workouts/plan';
 import { useToday } from '@/hooks/useToday';
 
+import { DateOption } from '../../DateOption';
 import { Icon } from '../../Icon';
 import { MonthCalendar } from '../../MonthCalendar';
-import { Text } from '../../Text';
-import { Touchable } from '../../Touchable';
 import { STATUS_MARKS } from './statusMarks';
 
 const MARK_SIZE = 14;
@@ -32,41 +31,26 @@ export function PlanCalendar({ activePlan, selectedDate, onSelect }: Props): Rea
     const day = activePlan.days.find((candidate) => candidate.date === date);
     const mark = day && STATUS_MARKS[day.data.status];
     const isSelected = date === selectedDate;
-    const unselectedColor = isInMonth ? 'text' : 'textSecondary';
     return (
-      <Touchable
-        role="radio"
+      <DateOption
+        date={date}
+        isInMonth={isInMonth}
+        isSelected={isSelected}
         aria-label={`${formatLongDate(date)}, ${day?.data.title ?? 'free'}`}
-        aria-checked={isSelected}
         disabled={date < today || !isInRange(date, planRange)}
+        shapeStyle={[
+          styles.cell,
+          date === today && { borderColor: colors.primary },
+          day && { backgroundColor: colors.surfaceVariant },
+        ]}
         onPress={() => onSelect(date)}
-        style={styles.target}
       >
-        <View
-          style={[
-            styles.cell,
-            date === today && { borderColor: colors.primary },
-            day && { backgroundColor: isSelected ? colors.primary : colors.surfaceVariant },
-          ]}
-        >
-          <Text
-            variant="bodyStrong"
-            maxScale={1.2}
-            color={isSelected ? 'onPrimary' : unselectedColor}
-          >
-            {formatDate(date, 'd')}
-          </Text>
-          <View style={styles.mark}>
-            {mark && (
-              <Icon
-                name={mark.icon}
-                size={MARK_SIZE}
-                color={isSelected ? 'onPrimary' : mark.color}
-              />
-            )}
-          </View>
+        <View style={styles.mark}>
+          {mark && (
+            <Icon name={mark.icon} size={MARK_SIZE} color={isSelected ? 'onPrimary' : mark.color} />
+          )}
         </View>
-      </Touchable>
+      </DateOption>
     );
   }
 
@@ -74,10 +58,9 @@ export function PlanCalendar({ activePlan, selectedDate, onSelect }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  target: { alignItems: 'center', paddingVertical: 2 },
   cell: {
     width: 38,
-    alignItems: 'center',
+    marginVertical: 2,
     paddingVertical: 3,
     borderRadius: RADIUS.control,
     borderWidth: 1,
