@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/core/preferences/ThemeProvider';
 import { canStartPeriod } from '@/domain/cycle/edits';
 import type { CycleAnalysis } from '@/domain/cycle/types';
 import { useCycleActions } from '@/hooks/cycle/useCycleActions';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 
 import { Button } from '../Button';
 import { Row } from '../Layout';
@@ -23,9 +23,9 @@ interface Props {
 export function CycleFooter({ analysis, onLogToday }: Props): ReactNode {
   const navigation = useNavigation();
   const { startPeriod } = useCycleActions(analysis);
-  const { width, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
-  const isNarrow = width < MIN_WIDTH_FOR_ICON * fontScale * textScale;
+  const { width } = useWindowDimensions();
+  const textScale = useTotalTextScale();
+  const isNarrow = width < MIN_WIDTH_FOR_ICON * textScale;
   const { cycles, days, status, today } = analysis;
   const start = cycles.at(-1)?.start;
   const canStart = start !== today && canStartPeriod(days, today);

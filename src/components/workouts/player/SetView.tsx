@@ -5,7 +5,6 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '@/constants/theme';
-import { useTheme } from '@/core/preferences/ThemeProvider';
 import { formatQuantity, type Unit } from '@/domain/units';
 import { formatPrescription, SECTION_LABELS } from '@/domain/workouts/items';
 import {
@@ -16,6 +15,7 @@ import {
 } from '@/domain/workouts/player/activeWorkout';
 import { pauseWorkout, skipExercise, type Transition } from '@/domain/workouts/player/transitions';
 import { useUnits } from '@/hooks/useProfile';
+import { useTotalTextScale } from '@/hooks/useTotalTextScale';
 import { useSetInputs } from '@/hooks/workouts/useSetInputs';
 
 import { ExerciseClip } from '../../exercises/ExerciseClip';
@@ -57,15 +57,15 @@ function describeSet({ entry, set, setIndex }: SetPosition, unit: Unit): string 
 /** The current set, or the countdown to it. */
 export function SetView({ workout, current, now, header, dispatch }: Props): ReactNode {
   const navigation = useNavigation();
-  const { width, height, fontScale } = useWindowDimensions();
-  const { textScale } = useTheme();
+  const { width, height } = useWindowDimensions();
+  const textScale = useTotalTextScale();
   const insets = useSafeAreaInsets();
   const inputs = useSetInputs(current, dispatch);
   const { weight } = useUnits();
   const { exercise } = current.entry;
   const remainingSeconds = getRemainingSeconds(workout, now);
   const nextEntry = findNextEntry(workout, current);
-  const controlsHeight = CONTROLS_HEIGHT + TEXT_HEIGHT * (fontScale * textScale - 1);
+  const controlsHeight = CONTROLS_HEIGHT + TEXT_HEIGHT * (textScale - 1);
   const freeHeight = height - insets.top - insets.bottom - controlsHeight;
   const isWorking = workout.phase === 'work';
   const isBetweenSets = workout.phase === 'ready' || workout.phase === 'rest';
