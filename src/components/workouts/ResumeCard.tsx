@@ -6,8 +6,8 @@ import {
   type ActiveWorkout,
   countDoneSets,
   findCurrentSet,
+  listMainEntries,
 } from '@/domain/workouts/player/activeWorkout';
-import { listMainEntries } from '@/domain/workouts/player/finishWorkout';
 import { useStartWorkout } from '@/hooks/workouts/useStartWorkout';
 
 import { Button } from '../Button';

@@ -3,7 +3,11 @@ import type { ReactNode } from 'react';
 import { FIELD_LIMITS } from '@/constants/generated/limits';
 import type { Exercise } from '@/domain/exercises/catalogue';
 import { createItem } from '@/domain/workouts/items';
-import { type ActiveWorkout, createEntry } from '@/domain/workouts/player/activeWorkout';
+import {
+  type ActiveWorkout,
+  createEntry,
+  listMainEntries,
+} from '@/domain/workouts/player/activeWorkout';
 import { insertEntries, replaceEntries } from '@/domain/workouts/player/entryEdits';
 import type { Transition } from '@/domain/workouts/player/transitions';
 import { usePrefillLoader } from '@/hooks/workouts/usePrefillLoader';
@@ -18,7 +22,7 @@ interface Props {
 
 export function AddEntriesButton({ workout, variant, dispatch }: Props): ReactNode {
   const loadPrefill = usePrefillLoader();
-  const mainEntryCount = workout.entries.filter(({ section }) => section === 'items').length;
+  const mainEntryCount = listMainEntries(workout).length;
 
   async function addEntries(exercises: Exercise[]): Promise<void> {
     const prefill = await loadPrefill();

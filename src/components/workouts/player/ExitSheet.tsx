@@ -3,8 +3,11 @@ import type { ReactNode } from 'react';
 
 import { useSnackbar } from '@/core/SnackbarProvider';
 import { formatCount } from '@/domain/numbers';
-import { type ActiveWorkout, countDoneSets } from '@/domain/workouts/player/activeWorkout';
-import { listMainEntries } from '@/domain/workouts/player/finishWorkout';
+import {
+  type ActiveWorkout,
+  countDoneSets,
+  listMainEntries,
+} from '@/domain/workouts/player/activeWorkout';
 import { useActiveWorkout } from '@/hooks/workouts/useActiveWorkout';
 
 import { Button } from '../../Button';

@@ -7,8 +7,9 @@ import {
   countDoneSets,
   formatClock,
   getElapsedSeconds,
+  listMainEntries,
 } from '@/domain/workouts/player/activeWorkout';
-import { estimateWorkoutKcal, listMainEntries } from '@/domain/workouts/player/finishWorkout';
+import { estimateWorkoutKcal } from '@/domain/workouts/player/finishWorkout';
 import type { Transition } from '@/domain/workouts/player/transitions';
 import { useProfile } from '@/hooks/useProfile';
 import { useFinishWorkout } from '@/hooks/workouts/useFinishWorkout';

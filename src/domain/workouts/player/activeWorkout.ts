@@ -116,6 +116,11 @@ export function isSkipped({ status }: WorkoutSet): boolean {
   return status === 'skipped';
 }
 
+/** The entries that a session stores: all but the warm-up and the cool-down. */
+export function listMainEntries({ entries }: ActiveWorkout): WorkoutEntry[] {
+  return entries.filter(({ section }) => section === 'items');
+}
+
 export function countDoneSets(entries: readonly WorkoutEntry[]): number {
   return entries.flatMap(({ sets }) => sets).filter(({ status }) => status === 'done').length;
 }

@@ -5,7 +5,12 @@ import { createDeletion, type RecordChange } from '../../records';
 import { estimateSetSeconds, type PlanItem, type Section } from '../items';
 import { type ActivePlan, getPlanRange, type PlanDay, recreateDay, updateDay } from '../plan';
 import { estimateKcal, type LoggedExercise, type LoggedSet, type Session } from '../sessions';
-import { type ActiveWorkout, getElapsedSeconds, type WorkoutEntry } from './activeWorkout';
+import {
+  type ActiveWorkout,
+  getElapsedSeconds,
+  listMainEntries,
+  type WorkoutEntry,
+} from './activeWorkout';
 
 /** Standing and walking between sets. */
 const REST_MET = 2;
@@ -30,11 +35,6 @@ function getMeanMet({ entries }: ActiveWorkout, elapsedSeconds: number): number 
 export function estimateWorkoutKcal(workout: ActiveWorkout, weightKg: number, now: number): number {
   const elapsedSeconds = getElapsedSeconds(workout, now);
   return estimateKcal(getMeanMet(workout, elapsedSeconds), weightKg, elapsedSeconds / 60);
-}
-
-/** The entries that a session stores: all but the warm-up and the cool-down. */
-export function listMainEntries({ entries }: ActiveWorkout): WorkoutEntry[] {
-  return entries.filter(({ section }) => section === 'items');
 }
 
 function toLoggedExercise(entry: WorkoutEntry): LoggedExercise {
