@@ -14,7 +14,7 @@ const ROWS: Record<
   symptomDays: {
     icon: 'pulse',
     tone: 'luteal',
-    nouns: ['day of symptoms or notes', 'days of symptoms or notes'],
+    nouns: ['day of symptoms, ratings or notes', 'days of symptoms, ratings or notes'],
   },
   weights: { icon: 'scale', tone: 'fertile', nouns: ['weight entry', 'weight entries'] },
   foodDays: { icon: 'restaurant', tone: 'success', nouns: ['day of meals', 'days of meals'] },

@@ -1,6 +1,6 @@
 import { isInRange, type LocalDate } from '@/domain/dates';
 
-import { hasObservations } from './cycleDay';
+import { hasSymptomsOrNotes } from './cycleDay';
 import { isFlow } from './periods';
 import { getFertility, isPeriodDay, isPredictedPeriodDay } from './phases';
 import type { CycleAnalysis } from './types';
@@ -38,8 +38,7 @@ export function getDayMark(analysis: CycleAnalysis, date: LocalDate): DayMark {
   return {
     kind: getDayKind(analysis, date),
     hasSpotting: day?.flow === 'spotting',
-    // The daily check-in also writes `energy`, which would mark every date.
-    hasObservations: day !== undefined && hasObservations({ ...day, energy: null }),
+    hasObservations: day !== undefined && hasSymptomsOrNotes(day),
   };
 }
 

@@ -17,9 +17,14 @@ export const EMPTY_CYCLE_DAY: CycleDay = {
   note: '',
 };
 
+/** Counts mood but not energy, which the daily check-in writes too. */
+export function hasSymptomsOrNotes({ symptoms, mood, note }: CycleDay): boolean {
+  return symptoms.length > 0 || mood !== null || note !== '';
+}
+
 /** Whether `day` holds anything besides flow that the member logged. */
 export function hasObservations(day: CycleDay): boolean {
-  return day.symptoms.length > 0 || day.mood !== null || day.energy !== null || day.note !== '';
+  return hasSymptomsOrNotes(day) || day.energy !== null;
 }
 
 export function findDayErrors({ symptoms, note }: CycleDay): DayErrors {
