@@ -30,28 +30,20 @@ test('only the confirmed items are logged and taught to the recognizer', async (
   expect(confirmItems).toHaveBeenCalledWith([{ foodId: RAJMA.id, grams: 150 }]);
 });
 
-test('a confirmation that the server fails is sent again', async () => {
+test.each([
+  [503, 'unavailable', 2],
+  [404, 'not_found', 1],
+])('a confirmation that first gets %i %s is sent %i times', async (status, code, expectedCount) => {
   const { server } = await openDiary();
-  const confirmItems = jest.fn().mockRejectedValueOnce(new FakeProblem(503, 'unavailable'));
+  const confirmItems = jest.fn().mockRejectedValueOnce(new FakeProblem(status, code));
   server.setHandler('POST /food/photo', () => scan);
   server.setHandler('PUT /food/photo/:id/items', confirmItems);
   await takePhoto();
   await press('Add to breakfast');
+
   await act(() => jest.advanceTimersByTimeAsync(10_000));
 
-  expect(confirmItems).toHaveBeenCalledTimes(2);
-});
-
-test('a confirmation of an expired scan is not sent again', async () => {
-  const { server } = await openDiary();
-  const confirmItems = jest.fn().mockRejectedValue(new FakeProblem(404, 'not_found'));
-  server.setHandler('POST /food/photo', () => scan);
-  server.setHandler('PUT /food/photo/:id/items', confirmItems);
-  await takePhoto();
-  await press('Add to breakfast');
-  await act(() => jest.advanceTimersByTimeAsync(10_000));
-
-  expect(confirmItems).toHaveBeenCalledTimes(1);
+  expect(confirmItems).toHaveBeenCalledTimes(expectedCount);
 });
 
 test('a confirmation made offline is sent after a restart', async () => {
