@@ -46,6 +46,13 @@ it('names the habit of a reminder', async () => {
   );
 });
 
+it('says when her logs show no cause of tiredness', async () => {
+  const week = { averageSleepHours: 8, loggedDayCount: 7 };
+  expect((await askCoach('why am i so tired this week', { week })).text).toContain(
+    "I don't see an obvious cause",
+  );
+});
+
 it('names a missed workout', async () => {
   const days = [{ date: '2026-06-09', title: 'Core', status: 'pending' as const, exercises: [] }];
   expect((await askCoach('did i miss any workouts', { plan: { days } })).text).toContain(

@@ -72,7 +72,13 @@ export const explainTiredness: Skill = (turn) => {
   const advice =
     findKnowledgeText(turn, MIN_SPECIFIC_SCORE) ??
     'Feeling tired usually comes down to sleep, too little food or water, stress, or hard training without enough rest. Take it easy today, eat a proper meal with protein, and aim for 7 to 9 hours of sleep. If low energy lasts over two weeks, ask a doctor to check your iron, B12 and thyroid.';
-  if (causes.length === 0) return createAnswer(advice);
+  if (causes.length === 0) {
+    const hasLogs = Boolean(turn.context.week?.loggedDayCount);
+    return createAnswer(
+      hasLogs && "I don't see an obvious cause in your last 7 days of logs.",
+      advice,
+    );
+  }
   return offerLighterDay(
     turn,
     "Here's what stands out in your last 7 days:",
